@@ -1,0 +1,39 @@
+const untranspiled = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  '@?expo',
+  '@gorhom',
+  '@formatjs',
+  'react-intl',
+  'intl-messageformat',
+  'nanoid',
+  'cheap-ruler',
+  'clipper2-ts',
+  'flatbush',
+  'flatqueue',
+  'robust-predicates',
+];
+const transformIgnorePatterns = [
+  `/node_modules/(?!(${untranspiled.join('|')}))`,
+];
+
+const phone = platform => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/src/{device,ui}/**/*.test.{js,jsx,ts,tsx}'],
+  transformIgnorePatterns,
+});
+
+module.exports = {
+  projects: [
+    {
+      displayName: 'core',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/src/{core,cli}/**/*.test.{js,ts}'],
+      transformIgnorePatterns,
+    },
+    phone('ios'),
+    phone('android'),
+  ],
+};
