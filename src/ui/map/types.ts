@@ -1,0 +1,95 @@
+import type {ReactNode, Ref} from 'react';
+
+import type {CapacityAnalysis, ZoneCapacity} from '../../core/analysis/results';
+import type {ObjectRef, Plan, Position} from '../../core/plan/records';
+
+/** Pixels right of and below the map's top left corner. */
+export type ScreenPoint = {x: number; y: number};
+export type Size = {width: number; height: number};
+/** How far bars, sheets and panels reach over each edge of the map. */
+export type Insets = {top: number; right: number; bottom: number; left: number};
+
+/** The middle of the whole view, and a Web Mercator zoom. North is up. */
+export type Camera = {centre: Position; zoom: number};
+
+/** What the map shows at one moment. Overlays get it from `useViewport()`. */
+export type Viewport = Camera &
+  Size & {
+    insets: Insets;
+    /** The middle of what the insets leave: where a crosshair belongs. */
+    focus: ScreenPoint;
+    metresPerPixel: number;
+    toScreen: (position: Position) => ScreenPoint;
+    toPosition: (point: ScreenPoint) => Position;
+  };
+
+export type MapTouch = {
+  point: ScreenPoint;
+  position: Position;
+  pointer: 'touch' | 'mouse';
+  viewport: Viewport;
+};
+
+/** A claimed drag finishes with exactly one call of `end` or `cancel`. */
+export type MapDrag = {
+  /** First called once the finger has moved too far for a tap. */
+  move: (touch: MapTouch) => void;
+  end: (touch: MapTouch) => void;
+  /** A second finger came down, or it was a tap after all (`onTap` follows). */
+  cancel: () => void;
+};
+
+/** Something drawn on the ground. Strokes and dashes are in pixels. */
+export type MapShape = {
+  key: string;
+  stroke?: string;
+  strokeWidth?: number;
+  dash?: number[];
+} & (
+  | {kind: 'area'; rings: Position[][]; fill?: string}
+  | {kind: 'line'; points: Position[]}
+);
+
+export type PlanMapHandle = {
+  /** Null until the map has been laid out. */
+  viewport: () => Viewport | null;
+  /** Glides until the position is at the viewport's focus. */
+  moveTo: (position: Position, zoom?: number) => void;
+  /** Shows all of the positions, or of the plan, inside the insets. */
+  fit: (positions?: Position[]) => void;
+  /** Moves only if it must, and as little as it can, to uncover these. */
+  reveal: (positions: Position[]) => void;
+  zoomBy: (levels: number) => void;
+};
+
+export type PlanMapProps = {
+  ref?: Ref<PlanMapHandle>;
+  plan: Plan;
+  capacity: CapacityAnalysis;
+  /** Read once. 'fit' opens on the whole site. */
+  initialCamera: Camera | 'fit';
+  /** The plan in mid-drag. Only records that differ from `plan` are redrawn. */
+  preview?: Plan | null;
+  /** The dragged zone's live figures, for its colour and label. */
+  previewFigures?: ZoneCapacity | null;
+  /** Shapes over the plan that may change on every frame. */
+  draft?: MapShape[];
+  /** Outlined; an exit also lights up its zones. */
+  selection?: ObjectRef | null;
+  /** The scale bar and the attribution stay inside these. */
+  insets?: Insets;
+  onTap?: (touch: MapTouch) => void;
+  /**
+   * Asked when one finger or the left button comes down. Null leaves the drag
+   * to pan the map. Two fingers, the wheel and other buttons always move it.
+   */
+  claimDrag?: (touch: MapTouch) => MapDrag | null;
+  /** The mouse moved with no button down; null when it left the map. */
+  onHover?: (touch: MapTouch | null) => void;
+  /** On every frame that the camera moves, and when size or insets change. */
+  onViewportChange?: (viewport: Viewport) => void;
+  /** Once the camera has come to rest: the moment to save it. */
+  onCameraRest?: (camera: Camera) => void;
+  /** Handles and hints. They fill the map, take no touches, and may `useViewport()`. */
+  children?: ReactNode;
+};
