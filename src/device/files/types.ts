@@ -1,0 +1,21 @@
+export type PickedFile = {
+  name: string;
+  /** Known before reading, so that a huge file is never loaded. */
+  size: number;
+  read: () => Promise<Uint8Array>;
+};
+
+export type OutgoingFile = {
+  name: string;
+  mimeType: string;
+  content: string | Uint8Array;
+};
+
+export type Files = {
+  /** Null when the user cancels. */
+  pick: () => Promise<PickedFile | null>;
+  /** The share sheet on a phone, a download in the browser. */
+  share: (file: OutgoingFile) => Promise<void>;
+  /** An A4 PDF in the share sheet on a phone, the print dialogue in the browser. */
+  print: (name: string, html: string) => Promise<void>;
+};
