@@ -1,0 +1,64 @@
+import type {ReactElement} from 'react';
+import {useIntl} from 'react-intl';
+import {StyleSheet, View} from 'react-native';
+
+import type {Risk} from '../../core/analysis/results';
+import {riskWords, verdictWords} from '../../core/text/words';
+import {colours, radius, space} from '../theme';
+import {Icon, type IconName} from './Icon';
+import {Text} from './Text';
+
+export type BadgeVerdict = keyof typeof verdictWords;
+
+type Look = {fill: string; ink: string; icon?: IconName};
+
+const FAIL: Look = {fill: colours.danger, ink: colours.ground, icon: 'close'};
+const PLAIN: Look = {fill: colours.wash, ink: colours.quiet};
+
+const LOOKS: Record<Risk | BadgeVerdict, Look> = {
+  low: {fill: colours.risk.low, ink: colours.text},
+  moderate: {fill: colours.risk.moderate, ink: colours.text},
+  high: {fill: colours.risk.high, ink: colours.text},
+  critical: {fill: colours.risk.critical, ink: colours.ground},
+  pass: {fill: colours.pass, ink: colours.ground, icon: 'check'},
+  fail: FAIL,
+  'no-exit': FAIL,
+  'cut-off': FAIL,
+  empty: PLAIN,
+  stale: PLAIN,
+  failed: {fill: colours.paleWarning, ink: colours.text},
+};
+
+type Props = ({risk: Risk} | {verdict: BadgeVerdict}) & {
+  /** In place of the usual word. */
+  label?: string;
+  testID?: string;
+};
+
+/** A risk or a verdict, as a word on its colour. */
+export function Badge(props: Props): ReactElement {
+  const {formatMessage} = useIntl();
+  const kind = 'risk' in props ? props.risk : props.verdict;
+  const {fill, ink, icon} = LOOKS[kind];
+  return (
+    <View style={[styles.badge, {backgroundColor: fill}]} testID={props.testID}>
+      {icon && <Icon name={icon} size={16} colour={ink} />}
+      <Text variant="label" colour={ink} style={styles.word}>
+        {props.label ?? formatMessage({...riskWords, ...verdictWords}[kind])}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: 10,
+    paddingVertical: space.xs,
+    borderRadius: radius.pill,
+  },
+  word: {flexShrink: 1},
+});

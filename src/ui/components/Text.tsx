@@ -1,0 +1,21 @@
+import type {ReactElement} from 'react';
+import {Text as NativeText, type TextProps} from 'react-native';
+
+import {colours, typography} from '../theme';
+
+type Props = TextProps & {variant?: keyof typeof typography; colour?: string};
+
+export function Text({
+  variant = 'body',
+  colour = variant === 'note' ? colours.quiet : colours.text,
+  style,
+  ...props
+}: Props): ReactElement {
+  return (
+    <NativeText
+      maxFontSizeMultiplier={variant === 'display' ? 1.4 : 2}
+      style={[typography[variant], {color: colour}, style]}
+      {...props}
+    />
+  );
+}
