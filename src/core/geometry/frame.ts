@@ -56,3 +56,16 @@ export function frameAt(origin: Position): Frame {
 
   return {origin, toPoint, toPosition};
 }
+
+/**
+ * The cosine of the angle between the ground at two places: the share of an
+ * area at one that a frame at the other shows. Below 0 on the far side of Earth.
+ */
+export function foreshortening(a: Position, b: Position): number {
+  return (
+    Math.sin(a[1] * RADIANS) * Math.sin(b[1] * RADIANS) +
+    Math.cos(a[1] * RADIANS) *
+      Math.cos(b[1] * RADIANS) *
+      Math.cos((a[0] - b[0]) * RADIANS)
+  );
+}

@@ -119,7 +119,8 @@ export const OBJECT_LISTS = [
 ] as const;
 /** The lists whose records are drawn on the map. */
 export type ObjectList = (typeof OBJECT_LISTS)[number];
-export type RecordList = ObjectList | 'scenarios';
+export const RECORD_LISTS = [...OBJECT_LISTS, 'scenarios'] as const;
+export type RecordList = (typeof RECORD_LISTS)[number];
 export type RecordOf<L extends RecordList> = Plan[L][number];
 export type ObjectRef = {list: ObjectList; id: string};
 

@@ -1,0 +1,53 @@
+import {Clipper, ClipType, FillRule} from 'clipper2-ts';
+
+import type {Point} from './frame';
+import {signedArea} from './planar';
+
+/**
+ * Open rings in metres: outlines anticlockwise, holes clockwise. Outlines given
+ * to an operation may overlap; those that it returns do not.
+ */
+export type Region = Point[][];
+
+// At 0.1 mm, a turned 600 m² rectangle reads 599.99.
+const UNITS_PER_M = 1e6;
+
+function combine(type: ClipType, subject: Region, clip: Region): Region {
+  const first = subject[0]?.[0];
+  if (!first) return [];
+  // Small whole numbers keep Clipper off its slow, big-integer arithmetic.
+  const x0 = Math.round(first.x);
+  const y0 = Math.round(first.y);
+  const toUnits = (ring: Point[]): Point[] =>
+    ring.map(({x, y}) => ({
+      x: Math.round((x - x0) * UNITS_PER_M),
+      y: Math.round((y - y0) * UNITS_PER_M),
+    }));
+  return Clipper.booleanOp(
+    type,
+    subject.map(toUnits),
+    clip.map(toUnits),
+    FillRule.NonZero,
+  ).map(ring =>
+    ring.map(({x, y}) => ({x: x0 + x / UNITS_PER_M, y: y0 + y / UNITS_PER_M})),
+  );
+}
+
+export function union(region: Region): Region {
+  return combine(ClipType.Union, region, []);
+}
+
+export function difference(region: Region, removed: Region): Region {
+  return combine(ClipType.Difference, region, removed);
+}
+
+export function intersection(a: Region, b: Region): Region {
+  return combine(ClipType.Intersection, a, b);
+}
+
+/** The outlines must not overlap. */
+export function regionArea(region: Region): number {
+  let area = 0;
+  for (let i = 0; i < region.length; i++) area += signedArea(region[i]!);
+  return area;
+}

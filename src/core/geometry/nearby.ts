@@ -1,0 +1,45 @@
+import Flatbush from 'flatbush';
+
+import type {Box} from './planar';
+
+export type Boxed = {box: Box};
+
+/** Below this, looking at every item is quicker than building an index. */
+const INDEX_FROM = 48;
+const indexes = new WeakMap<readonly Boxed[], Flatbush>();
+
+export function boxesMeet(a: Box, b: Box): boolean {
+  return (
+    a.minX <= b.maxX && b.minX <= a.maxX && a.minY <= b.maxY && b.minY <= a.maxY
+  );
+}
+
+function indexOf(items: readonly Boxed[]): Flatbush {
+  let index = indexes.get(items);
+  if (index) return index;
+  index = new Flatbush(items.length, 8);
+  for (let i = 0; i < items.length; i++) {
+    const {box} = items[i]!;
+    index.add(box.minX, box.minY, box.maxX, box.maxY);
+  }
+  index.finish();
+  indexes.set(items, index);
+  return index;
+}
+
+/**
+ * The rising positions of the items whose boxes meet this one. A long list is
+ * indexed on first use, so it must not change afterwards.
+ */
+export function nearby(items: readonly Boxed[], box: Box): number[] {
+  if (items.length >= INDEX_FROM) {
+    return indexOf(items)
+      .search(box.minX, box.minY, box.maxX, box.maxY)
+      .sort((a, b) => a - b);
+  }
+  const found: number[] = [];
+  for (let i = 0; i < items.length; i++) {
+    if (boxesMeet(items[i]!.box, box)) found.push(i);
+  }
+  return found;
+}

@@ -1,0 +1,94 @@
+import {defineMessages} from '@formatjs/intl';
+
+import {PlanProblem} from './problem';
+import {RECORD_LISTS, type Plan} from './records';
+import {quoted, subjectOf, THE_PROJECT, THE_STANDARD} from './subjects';
+
+const m = defineMessages({
+  repeatedId: {
+    id: 'link.repeatedId',
+    defaultMessage: 'The id {id} is used twice',
+  },
+  project: {
+    id: 'link.project',
+    defaultMessage: 'It belongs to another project, {id}',
+  },
+  zones: {id: 'link.zone', defaultMessage: 'There is no zone with the id {id}'},
+  exits: {id: 'link.exit', defaultMessage: 'There is no exit with the id {id}'},
+  scenario: {
+    id: 'link.scenario',
+    defaultMessage: 'There is no scenario with the id {id}',
+  },
+  standard: {
+    id: 'link.standard',
+    defaultMessage: 'There is no standard with the id {id}',
+  },
+  baseline: {
+    id: 'link.baseline',
+    defaultMessage: 'Exactly one scenario must be the baseline',
+  },
+});
+
+function about(reason: keyof typeof m, id: string): PlanProblem {
+  return new PlanProblem(m[reason], {id: quoted(id)});
+}
+
+function checkKeys(plan: Plan): PlanProblem | null {
+  for (const list of RECORD_LISTS) {
+    const seen = new Set<string>();
+    for (const record of plan[list]) {
+      const problem = seen.has(record.id)
+        ? about('repeatedId', record.id)
+        : record.projectId !== plan.project.id &&
+          about('project', record.projectId);
+      if (problem) return problem.in(subjectOf(list, record, seen.size));
+      seen.add(record.id);
+    }
+  }
+  return null;
+}
+
+function checkTargets(
+  plan: Plan,
+  from: 'exits' | 'scenarios',
+  to: 'zones' | 'exits',
+): PlanProblem | null {
+  const ids = new Set(plan[to].map(({id}) => id));
+  for (const [index, record] of plan[from].entries()) {
+    const links = 'zoneIds' in record ? record.zoneIds : record.disabledExitIds;
+    const missing = links.find(id => !ids.has(id));
+    if (missing !== undefined) {
+      return about(to, missing).in(subjectOf(from, record, index));
+    }
+  }
+  return null;
+}
+
+function checkProject({
+  project,
+  standard,
+  scenarios,
+}: Plan): PlanProblem | null {
+  if (project.standardId !== standard.id) {
+    return about('standard', project.standardId).in(THE_PROJECT);
+  }
+  if (standard.projectId !== undefined && standard.projectId !== project.id) {
+    return about('project', standard.projectId).in(THE_STANDARD);
+  }
+  if (scenarios.filter(({isBaseline}) => isBaseline).length !== 1) {
+    return new PlanProblem(m.baseline);
+  }
+  return scenarios.some(({id}) => id === project.activeScenarioId)
+    ? null
+    : about('scenario', project.activeScenarioId).in(THE_PROJECT);
+}
+
+/** No id twice in a list, and no link to nothing. */
+export function checkLinks(plan: Plan): PlanProblem | null {
+  return (
+    checkKeys(plan) ??
+    checkTargets(plan, 'exits', 'zones') ??
+    checkTargets(plan, 'scenarios', 'exits') ??
+    checkProject(plan)
+  );
+}

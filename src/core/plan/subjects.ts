@@ -1,0 +1,45 @@
+import {defineMessages} from '@formatjs/intl';
+
+import {LIMITS} from './fieldRules';
+import type {Phrase} from './problem';
+import type {RecordList} from './records';
+
+const m = defineMessages({
+  project: {id: 'subject.project', defaultMessage: 'Project'},
+  standard: {id: 'subject.standard', defaultMessage: 'Standard'},
+  zones: {id: 'subject.zone', defaultMessage: 'Zone {name}'},
+  barriers: {id: 'subject.barrier', defaultMessage: 'Barrier {name}'},
+  exits: {id: 'subject.exit', defaultMessage: 'Exit {name}'},
+  congestionPoints: {
+    id: 'subject.congestionPoint',
+    defaultMessage: 'Congestion point {name}',
+  },
+  corridors: {id: 'subject.corridor', defaultMessage: 'Corridor {name}'},
+  scenarios: {id: 'subject.scenario', defaultMessage: 'Scenario {name}'},
+  quoted: {id: 'subject.quoted', defaultMessage: '“{text}”'},
+});
+
+export const THE_PROJECT: Phrase = {descriptor: m.project};
+export const THE_STANDARD: Phrase = {descriptor: m.standard};
+
+/** Text from a file, cut short enough to show. */
+export function quoted(text: string): Phrase {
+  return {
+    descriptor: m.quoted,
+    values: {text: text.slice(0, LIMITS.nameLength)},
+  };
+}
+
+/** How a refusal names a record, which may be malformed: by name or by place. */
+export function subjectOf(
+  list: RecordList,
+  record: unknown,
+  index: number,
+): Phrase {
+  const name = (record as {name?: unknown} | null)?.name;
+  const named = typeof name === 'string' && name.trim() !== '';
+  return {
+    descriptor: m[list],
+    values: {name: named ? quoted(name) : String(index + 1)},
+  };
+}
