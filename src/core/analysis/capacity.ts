@@ -1,0 +1,101 @@
+import {scenarioOf} from '../plan/edits';
+import {DEFAULT_RISK_THRESHOLDS, type Plan, type Zone} from '../plan/records';
+import {finish, type Steps} from '../steps';
+import {groundOf, type Ground} from './ground';
+import {siteCapacity, zoneCapacity, type Conditions} from './occupancy';
+import type {AnalysisOptions, CapacityAnalysis, ZoneCapacity} from './results';
+import {
+  createSiteShapes,
+  sameItems,
+  type SiteShapes,
+  type Strip,
+} from './siteShapes';
+
+export type CapacityAnalyser = {
+  site: (plan: Plan, options?: AnalysisOptions) => CapacityAnalysis;
+  steps: (plan: Plan, options?: AnalysisOptions) => Steps<CapacityAnalysis>;
+  /** One zone alone: cheap enough for every frame of a drag. */
+  zone: (plan: Plan, zoneId: string, options?: AnalysisOptions) => ZoneCapacity;
+};
+
+type Survey = {
+  shapes: SiteShapes;
+  emsStrips: Strip[];
+  /** Filled in as zones are asked for. */
+  grounds: (Ground | undefined)[];
+};
+
+function conditionsOf(plan: Plan, options: AnalysisOptions = {}): Conditions {
+  return {
+    standard: plan.standard,
+    scenario: scenarioOf(plan, options.scenarioId),
+    riskThresholds: options.riskThresholds ?? DEFAULT_RISK_THRESHOLDS,
+  };
+}
+
+/** Keeps its work between calls. Pass `shapesOf` to share that work too. */
+export function createCapacityAnalyser(
+  shapesOf: (plan: Plan) => SiteShapes = createSiteShapes(),
+): CapacityAnalyser {
+  let last: Survey | undefined;
+  const known = new WeakMap<Zone, {inputs: unknown[]; figures: ZoneCapacity}>();
+
+  function surveyOf(plan: Plan): Survey {
+    const shapes = shapesOf(plan);
+    const emsStrips = shapes.corridors.filter(
+      (_, i) => plan.corridors[i]!.kind === 'ems',
+    );
+    if (!last || !sameItems(last.emsStrips, emsStrips)) {
+      last = {shapes, emsStrips, grounds: []};
+    } else if (last.shapes !== shapes) {
+      last = {...last, shapes, grounds: []};
+    }
+    return last;
+  }
+
+  function figuresOf(
+    zone: Zone,
+    index: number,
+    {shapes, emsStrips, grounds}: Survey,
+    conditions: Conditions,
+  ): ZoneCapacity {
+    const ground = (grounds[index] ??= groundOf(shapes, emsStrips, index));
+    const {standard, scenario, riskThresholds} = conditions;
+    const inputs = [ground, standard, scenario, riskThresholds];
+    const before = known.get(zone);
+    if (before && sameItems(before.inputs, inputs)) return before.figures;
+    const figures = zoneCapacity(zone, ground, conditions);
+    known.set(zone, {inputs, figures});
+    return figures;
+  }
+
+  function* steps(
+    plan: Plan,
+    options?: AnalysisOptions,
+  ): Steps<CapacityAnalysis> {
+    const conditions = conditionsOf(plan, options);
+    const survey = surveyOf(plan);
+    const zones: ZoneCapacity[] = [];
+    for (let i = 0; i < plan.zones.length; i++) {
+      if (!survey.grounds[i]) yield;
+      zones.push(figuresOf(plan.zones[i]!, i, survey, conditions));
+    }
+    return {zones, site: siteCapacity(plan.zones, zones)};
+  }
+
+  return {
+    steps,
+    site: (plan, options) => finish(steps(plan, options)),
+    zone(plan, zoneId, options) {
+      const index = plan.zones.findIndex(({id}) => id === zoneId);
+      const zone = plan.zones[index];
+      if (!zone) throw new Error(`The plan has no zone "${zoneId}"`);
+      return figuresOf(
+        zone,
+        index,
+        surveyOf(plan),
+        conditionsOf(plan, options),
+      );
+    },
+  };
+}

@@ -1,0 +1,80 @@
+import {difference, regionArea} from '../geometry/clip';
+import {coveredArea, type Piece} from '../geometry/coverage';
+import {roundDecimal} from './rounding';
+import {
+  piecesNear,
+  sameItems,
+  smallerZonesNear,
+  type SiteShapes,
+  type Strip,
+  type ZoneOutline,
+} from './siteShapes';
+
+/** What the map alone says of a zone's ground. The lines add up to the gross. */
+export type Ground = {
+  grossM2: number;
+  smallerZonesM2: number;
+  barriersM2: number;
+  emsCorridorsM2: number;
+  leftM2: number;
+};
+
+type Neighbours = {zones: ZoneOutline[]; barriers: Piece[]; lanes: Piece[]};
+
+function measure(
+  zone: ZoneOutline,
+  {zones, barriers, lanes}: Neighbours,
+): Ground {
+  const {grossM2, rings, areaScale} = zone;
+  const own =
+    zones.length > 0
+      ? difference(
+          rings,
+          zones.flatMap(other => other.rings),
+        )
+      : rings;
+  const ownArea = regionArea(own);
+  const underBarriers = coveredArea(own, barriers);
+  const underAny =
+    lanes.length > 0 ? coveredArea(own, barriers.concat(lanes)) : underBarriers;
+
+  // Rounding what is left, not what is taken, keeps errors from adding up.
+  const left = (area: number, atMost: number): number =>
+    Math.min(atMost, Math.max(0, roundDecimal(area * areaScale, 2)));
+  const afterZones = left(ownArea, grossM2);
+  const afterBarriers = left(ownArea - underBarriers, afterZones);
+  const leftM2 = left(ownArea - underAny, afterBarriers);
+  return {
+    grossM2,
+    smallerZonesM2: roundDecimal(grossM2 - afterZones, 2),
+    barriersM2: roundDecimal(afterZones - afterBarriers, 2),
+    emsCorridorsM2: roundDecimal(afterBarriers - leftM2, 2),
+    leftM2,
+  };
+}
+
+const measured = new WeakMap<ZoneOutline, Neighbours & {ground: Ground}>();
+
+/** Measured again only when the zone or something near it has changed. */
+export function groundOf(
+  shapes: SiteShapes,
+  emsStrips: Strip[],
+  index: number,
+): Ground {
+  const zone = shapes.zones[index]!;
+  const zones = smallerZonesNear(shapes, index).map(i => shapes.zones[i]!);
+  const barriers = piecesNear(shapes.barriers, zone.box);
+  const lanes = piecesNear(emsStrips, zone.box);
+  const known = measured.get(zone);
+  if (
+    known &&
+    sameItems(known.zones, zones) &&
+    sameItems(known.barriers, barriers) &&
+    sameItems(known.lanes, lanes)
+  ) {
+    return known.ground;
+  }
+  const ground = measure(zone, {zones, barriers, lanes});
+  measured.set(zone, {zones, barriers, lanes, ground});
+  return ground;
+}

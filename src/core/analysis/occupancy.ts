@@ -1,0 +1,108 @@
+import type {
+  RiskThresholds,
+  Scenario,
+  Standard,
+  Zone,
+  ZoneType,
+} from '../plan/records';
+import type {Ground} from './ground';
+import type {Risk, SiteCapacity, ZoneCapacity} from './results';
+import {decimal, floorDecimal, roundDecimal} from './rounding';
+
+export type Conditions = {
+  standard: Standard;
+  scenario: Scenario;
+  riskThresholds: RiskThresholds;
+};
+
+/** The people that a typed population stands for in a scenario. */
+export function populationUsed(typed: number, multiplier: number): number {
+  return roundDecimal(typed * multiplier);
+}
+
+/** The zone type's policy where there is one, else the standard's own. */
+export function densitiesFor(
+  standard: Standard,
+  type: ZoneType,
+): {safeDensity: number; maxDensity: number} {
+  return standard.policies.find(policy => policy.type === type) ?? standard;
+}
+
+/** A null density is people with no ground. */
+export function riskOf(
+  density: number | null,
+  maxDensity: number,
+  [moderate, high, critical]: RiskThresholds,
+): Risk {
+  if (density === null || density > Math.min(maxDensity, critical)) {
+    return 'critical';
+  }
+  if (density > high) return 'high';
+  return density >= moderate ? 'moderate' : 'low';
+}
+
+function densityOf(population: number, usableM2: number): number | null {
+  if (population === 0) return 0;
+  return usableM2 > 0 ? decimal(population / usableM2) : null;
+}
+
+export function zoneCapacity(
+  zone: Zone,
+  ground: Ground,
+  {standard, scenario, riskThresholds}: Conditions,
+): ZoneCapacity {
+  const netM2 = Math.max(0, roundDecimal(ground.leftM2 - zone.exclusionM2, 2));
+  const usableM2 = decimal((netM2 * (100 - scenario.airDeratePct)) / 100);
+  const population = populationUsed(zone.population, scenario.popMultiplier);
+  const density = densityOf(population, usableM2);
+  const {safeDensity, maxDensity} = densitiesFor(standard, zone.type);
+  const safeCapacity = floorDecimal(usableM2 * safeDensity);
+  return {
+    id: zone.id,
+    grossM2: ground.grossM2,
+    deductions: {
+      smallerZonesM2: ground.smallerZonesM2,
+      barriersM2: ground.barriersM2,
+      emsCorridorsM2: ground.emsCorridorsM2,
+      exclusionM2: roundDecimal(ground.leftM2 - netM2, 2),
+      airDerateM2: decimal((netM2 * scenario.airDeratePct) / 100),
+    },
+    usableM2,
+    population,
+    density,
+    areaPerPerson: population > 0 ? decimal(usableM2 / population) : null,
+    safeDensity,
+    maxDensity,
+    safeCapacity,
+    maxCapacity: floorDecimal(usableM2 * maxDensity),
+    fullness: safeCapacity > 0 ? population / safeCapacity : null,
+    risk: riskOf(density, maxDensity, riskThresholds),
+  };
+}
+
+/** Stages add their people, but no area or capacity. */
+export function siteCapacity(
+  zones: Zone[],
+  figures: ZoneCapacity[],
+): SiteCapacity {
+  const site = {
+    grossM2: 0,
+    usableM2: 0,
+    population: 0,
+    safeCapacity: 0,
+    maxCapacity: 0,
+  };
+  figures.forEach((zone, i) => {
+    site.population += zone.population;
+    if (zones[i]!.type === 'stage') return;
+    site.grossM2 += zone.grossM2;
+    site.usableM2 += zone.usableM2;
+    site.safeCapacity += zone.safeCapacity;
+    site.maxCapacity += zone.maxCapacity;
+  });
+  return {
+    ...site,
+    grossM2: roundDecimal(site.grossM2, 2),
+    usableM2: roundDecimal(site.usableM2, 6),
+  };
+}

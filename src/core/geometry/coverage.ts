@@ -1,0 +1,94 @@
+import {intersection, regionArea, type Region} from './clip';
+import type {Point} from './frame';
+import {boxesMeet} from './nearby';
+import type {Box} from './planar';
+
+/** A convex, anticlockwise ring. */
+export type Piece = {ring: Point[]; box: Box};
+
+const NO_AREA_M2 = 1e-9;
+/** About how many corners can be cut while Clipper deals with one. */
+const CLIPPER_COST = 100;
+const CUT_COST = 20;
+
+/** The part left of a → b. It may run along that line and back, with no area. */
+function keepLeft(ring: Point[], a: Point, b: Point): Point[] {
+  const {x, y} = a;
+  const dx = b.x - x;
+  const dy = b.y - y;
+  const kept: Point[] = [];
+  const count = ring.length;
+  let from = ring[count - 1]!;
+  let fromSide = dx * (from.y - y) - dy * (from.x - x);
+  for (let i = 0; i < count; i++) {
+    const to = ring[i]!;
+    const toSide = dx * (to.y - y) - dy * (to.x - x);
+    if (fromSide > 0 !== toSide > 0) {
+      const share = fromSide / (fromSide - toSide);
+      kept.push({
+        x: from.x + (to.x - from.x) * share,
+        y: from.y + (to.y - from.y) * share,
+      });
+    }
+    if (toSide > 0) kept.push(to);
+    from = to;
+    fromSide = toSide;
+  }
+  return kept;
+}
+
+/** Sutherland–Hodgman clipping: right in area for any ring, convex or not. */
+export function insideConvex(ring: Point[], convex: Point[]): Point[] {
+  let kept = ring;
+  let a = convex[convex.length - 1]!;
+  for (let i = 0; i < convex.length && kept.length > 0; i++) {
+    const b = convex[i]!;
+    if (a.x !== b.x || a.y !== b.y) kept = keepLeft(kept, a, b);
+    a = b;
+  }
+  return kept;
+}
+
+const cornerCount = (region: Region): number =>
+  region.reduce((sum, ring) => sum + ring.length, 0);
+
+/** Each piece adds what it covers, less what earlier ones covered of that. */
+function addUp(
+  region: Region,
+  pieces: Piece[],
+  budget: {left: number},
+): number {
+  const cost = CUT_COST + cornerCount(region);
+  const earlier: Piece[] = [];
+  let covered = 0;
+  for (let i = 0; i < pieces.length && budget.left >= 0; i++) {
+    budget.left -= cost + earlier.length;
+    const piece = pieces[i]!;
+    const part = region.map(ring => insideConvex(ring, piece.ring));
+    const area = regionArea(part);
+    if (area < NO_AREA_M2) continue;
+    covered += area;
+    const rivals = earlier.filter(({box}) => boxesMeet(box, piece.box));
+    if (rivals.length > 0) covered -= addUp(part, rivals, budget);
+    earlier.push(piece);
+  }
+  return covered;
+}
+
+/**
+ * The area of the region that lies under any piece. Cutting by one piece at a
+ * time is far quicker than Clipper until pieces pile up or outlines grow long.
+ */
+export function coveredArea(region: Region, pieces: Piece[]): number {
+  const budget = {
+    left: CLIPPER_COST * (cornerCount(region) + 4 * pieces.length),
+  };
+  const area = addUp(region, pieces, budget);
+  if (budget.left >= 0) return area;
+  return regionArea(
+    intersection(
+      region,
+      pieces.map(({ring}) => ring),
+    ),
+  );
+}
