@@ -21,6 +21,7 @@ const transformIgnorePatterns = [
 const phone = platform => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
+  setupFiles: ['<rootDir>/jest.setup.js'],
   testMatch: ['<rootDir>/src/{device,ui}/**/*.test.{js,jsx,ts,tsx}'],
   transformIgnorePatterns,
 });

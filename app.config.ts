@@ -1,0 +1,44 @@
+import type {ExpoConfig} from 'expo/config';
+
+import {version} from './package.json';
+
+const APP_ID = 'org.crowdcapacity.planner';
+const googleMapsKey = process.env.GOOGLE_MAPS_API_KEY;
+
+const config: ExpoConfig = {
+  name: 'Crowd Capacity',
+  slug: 'crowd-capacity',
+  version,
+  platforms: ['ios', 'android', 'web'],
+  userInterfaceStyle: 'light',
+  ios: {bundleIdentifier: APP_ID, supportsTablet: true},
+  android: {
+    package: APP_ID,
+    allowBackup: false,
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.VIBRATE',
+    ],
+  },
+  web: {output: 'single'},
+  plugins: [
+    ['expo-localization', {supportedLocales: ['en', 'es']}],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Your location moves the map to where you stand.',
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    ['react-native-maps', {androidGoogleMapsApiKey: googleMapsKey}],
+  ],
+  // Android's map crashes without a key, so the app must know whether to mount it.
+  extra: {hasGoogleMapsKey: Boolean(googleMapsKey)},
+};
+
+export default config;

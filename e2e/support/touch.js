@@ -1,0 +1,59 @@
+/** Real touch input, through the DevTools protocol. Points are {x, y} in the page. */
+async function touchScreen(page) {
+  const session = await page.context().newCDPSession(page);
+  const send = (type, points) =>
+    session.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: points.map(({x, y}, id) => ({x, y, id})),
+    });
+  const nextFrame = () =>
+    page.evaluate(() => new Promise(requestAnimationFrame));
+  let fingers = [];
+
+  const touch = {
+    async down(...points) {
+      fingers = points;
+      await send('touchStart', points);
+    },
+    /** Moves each finger that is down to its point, in a straight line. */
+    async move(points, steps = 6) {
+      const [from, to] = [fingers, [points].flat()];
+      for (let step = 1; step <= steps; step++) {
+        fingers = from.map(({x, y}, i) => ({
+          x: x + ((to[i].x - x) * step) / steps,
+          y: y + ((to[i].y - y) * step) / steps,
+        }));
+        await send('touchMove', fingers);
+      }
+      await nextFrame();
+    },
+    async up() {
+      await send('touchEnd', []);
+      await nextFrame();
+    },
+    async tap(point) {
+      // Sent together, so that a slow machine cannot turn it into a long press.
+      await Promise.all([send('touchStart', [point]), send('touchEnd', [])]);
+      await nextFrame();
+    },
+    /** One finger, from the first point through each of the others. */
+    async drag(first, ...rest) {
+      await touch.down(first);
+      for (const point of rest) await touch.move(point);
+      await touch.up();
+    },
+    /** Two fingers either side of a point, from one distance apart to another. */
+    async pinch({x, y}, fromApart, toApart) {
+      const pair = apart => [
+        {x: x - apart / 2, y},
+        {x: x + apart / 2, y},
+      ];
+      await touch.down(...pair(fromApart));
+      await touch.move(pair(toApart));
+      await touch.up();
+    },
+  };
+  return touch;
+}
+
+module.exports = {touchScreen};

@@ -1,0 +1,71 @@
+import {newId} from './create';
+import {OBJECT_LISTS, type Plan, type Standard} from './records';
+
+export function withStandard(plan: Plan, standard: Standard): Plan {
+  if (plan.standard === standard) return plan;
+  return {
+    ...plan,
+    project: {...plan.project, standardId: standard.id},
+    standard,
+  };
+}
+
+/** Gives the project a copy of its standard, which Settings no longer changes. */
+export function withOwnStandard(plan: Plan): Plan {
+  return withStandard(plan, {
+    ...plan.standard,
+    id: newId(),
+    projectId: plan.project.id,
+  });
+}
+
+/** The same plan as another project. Record ids need only be unique within one. */
+export function copyOfPlan(plan: Plan, name: string): Plan {
+  const id = newId();
+  const copy: Plan = {...plan, project: {...plan.project, id, name}};
+  for (const list of [...OBJECT_LISTS, 'scenarios'] as const) {
+    const records = plan[list].map(record => ({...record, projectId: id}));
+    Object.assign(copy, {[list]: records});
+  }
+  return plan.standard.projectId ? withOwnStandard(copy) : copy;
+}
+
+function valuesOf(standard: Standard): string {
+  return JSON.stringify([
+    standard.name,
+    standard.safeDensity,
+    standard.maxDensity,
+    standard.flowRatePpmPerM,
+    standard.walkSpeedMps,
+    standard.targetClearMin,
+    standard.maxTravelM,
+    standard.policies
+      .map(p => [p.type, p.safeDensity, p.maxDensity, p.notes])
+      .sort(),
+  ]);
+}
+
+/**
+ * Links the plan to the shared standard that it names if their values agree.
+ * If not, the project keeps its values, as its own copy.
+ */
+export function settleStandard(plan: Plan, shared: Standard[]): Plan {
+  const {standard} = plan;
+  const named = shared.find(other => other.id === standard.id);
+  if (named === standard) return plan;
+  if (!named) {
+    const projectId = plan.project.id;
+    if (standard.projectId === projectId) return plan;
+    return withStandard(plan, {...standard, projectId});
+  }
+  return !standard.projectId && valuesOf(named) === valuesOf(standard)
+    ? withStandard(plan, named)
+    : withOwnStandard(plan);
+}
+
+/** Takes up the present values of the shared standard that the plan uses. */
+export function followStandard(plan: Plan, shared: Standard[]): Plan {
+  if (plan.standard.projectId) return plan;
+  const named = shared.find(other => other.id === plan.standard.id);
+  return named ? withStandard(plan, named) : settleStandard(plan, shared);
+}

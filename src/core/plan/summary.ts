@@ -1,0 +1,22 @@
+import type {Plan, Standard, ZoneType} from './records';
+
+export type ZoneGround = [type: ZoneType, usableM2: number];
+
+/** What the project list needs, so that it never has to open a plan. */
+export type ProjectSummary = {
+  id: string;
+  name: string;
+  updatedAt: string;
+  /** The standard as the project was last saved with it. */
+  standard: Standard | null;
+  /** Areas rather than a total, which an edit to a standard would outdate. */
+  ground: ZoneGround[] | null;
+};
+
+export function summarise(
+  {project, standard}: Plan,
+  ground: ZoneGround[] | null,
+): ProjectSummary {
+  const {id, name, updatedAt} = project;
+  return {id, name, updatedAt, standard, ground};
+}

@@ -1,0 +1,23 @@
+import {StorageUnavailable} from './repository';
+
+/** Long enough for a page that is being reloaded to let go. */
+const WAIT_MS = 2000;
+
+let claim: Promise<void> | undefined;
+
+/** Only one tab can have the database open. It holds a lock until it closes. */
+export function claimStorage(): Promise<void> {
+  claim ??= new Promise((resolve, reject) => {
+    const signal = AbortSignal.timeout(WAIT_MS);
+    navigator.locks
+      .request('projects.db', {signal}, () => {
+        resolve();
+        return new Promise(() => {});
+      })
+      .catch(error => {
+        claim = undefined;
+        reject(signal.aborted ? new StorageUnavailable('other-tab') : error);
+      });
+  });
+  return claim;
+}

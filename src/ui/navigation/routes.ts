@@ -1,0 +1,31 @@
+import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+
+import type {ObjectRef, Position} from '../../core/plan/records';
+
+export type Routes = {
+  ProjectList: undefined;
+  Import: undefined;
+  Settings: undefined;
+  Standard: {standardId: string};
+  // These work on the open project.
+  Editor: {select?: ObjectRef; focus?: Position} | undefined;
+  Objects: undefined;
+  Evacuation: undefined;
+  Findings: undefined;
+  HeatMap: undefined;
+  Scenarios: undefined;
+  Compare: {scenarioIds: string[]};
+  Results: undefined;
+  Export: undefined;
+};
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<
+  Routes,
+  Name
+>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends Routes {}
+  }
+}
