@@ -1,5 +1,30 @@
+import {defineMessages, type IntlShape} from '@formatjs/intl';
+
 import {newId} from './create';
+import {LIMITS} from './fieldRules';
 import {OBJECT_LISTS, type Plan, type Standard} from './records';
+
+const m = defineMessages({
+  copy: {
+    id: 'name.copy',
+    defaultMessage: '{name} {count, plural, =1 {(copy)} other {(copy #)}}',
+  },
+});
+
+/** "Fair (copy)", then "Fair (copy 2)", shortened to fit any name's limit. */
+export function nameOfCopy(
+  intl: Pick<IntlShape, 'formatMessage'>,
+  original: string,
+  others: {name: string}[],
+): string {
+  for (let count = 1; ; count++) {
+    const suffix = intl.formatMessage(m.copy, {name: '', count});
+    const room = LIMITS.projectNameLength - suffix.length;
+    const name = [...original].slice(0, room).join('');
+    const copy = intl.formatMessage(m.copy, {name, count});
+    if (!others.some(other => other.name === copy)) return copy;
+  }
+}
 
 export function withStandard(plan: Plan, standard: Standard): Plan {
   if (plan.standard === standard) return plan;

@@ -1,4 +1,4 @@
-import type {Plan, RecordList, RecordOf, Scenario} from './records';
+import type {Plan, Project, RecordList, RecordOf, Scenario} from './records';
 
 export type Edit = (plan: Plan) => Plan;
 
@@ -70,4 +70,10 @@ export function removeRecord(plan: Plan, list: RecordList, id: string): Plan {
     next.project = {...plan.project, activeScenarioId: baseline.id};
   }
   return next;
+}
+
+/** Sets the project's last-edited date, with any other changes to it. */
+export function editedNow(plan: Plan, changes?: Partial<Project>): Plan {
+  const updatedAt = new Date().toISOString();
+  return {...plan, project: {...plan.project, ...changes, updatedAt}};
 }
