@@ -28,6 +28,17 @@ export function densitiesFor(
   return standard.policies.find(policy => policy.type === type) ?? standard;
 }
 
+export function safeCapacityOf(
+  standard: Standard,
+  type: ZoneType,
+  usableM2: number,
+): number {
+  return floorDecimal(usableM2 * densitiesFor(standard, type).safeDensity);
+}
+
+/** A stage adds its people to the site, but no area or capacity. */
+export const holdsCrowd = (type: ZoneType): boolean => type !== 'stage';
+
 /** A null density is people with no ground. */
 export function riskOf(
   density: number | null,
@@ -56,7 +67,7 @@ export function zoneCapacity(
   const population = populationUsed(zone.population, scenario.popMultiplier);
   const density = densityOf(population, usableM2);
   const {safeDensity, maxDensity} = densitiesFor(standard, zone.type);
-  const safeCapacity = floorDecimal(usableM2 * safeDensity);
+  const safeCapacity = safeCapacityOf(standard, zone.type, usableM2);
   return {
     id: zone.id,
     grossM2: ground.grossM2,
@@ -80,7 +91,6 @@ export function zoneCapacity(
   };
 }
 
-/** Stages add their people, but no area or capacity. */
 export function siteCapacity(
   zones: Zone[],
   figures: ZoneCapacity[],
@@ -94,7 +104,7 @@ export function siteCapacity(
   };
   figures.forEach((zone, i) => {
     site.population += zone.population;
-    if (zones[i]!.type === 'stage') return;
+    if (!holdsCrowd(zones[i]!.type)) return;
     site.grossM2 += zone.grossM2;
     site.usableM2 += zone.usableM2;
     site.safeCapacity += zone.safeCapacity;

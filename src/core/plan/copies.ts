@@ -2,7 +2,7 @@ import {defineMessages, type IntlShape} from '@formatjs/intl';
 
 import {newId} from './create';
 import {LIMITS} from './fieldRules';
-import {OBJECT_LISTS, type Plan, type Standard} from './records';
+import {RECORD_LISTS, type Plan, type Standard} from './records';
 
 const m = defineMessages({
   copy: {
@@ -48,7 +48,7 @@ export function withOwnStandard(plan: Plan): Plan {
 export function copyOfPlan(plan: Plan, name: string): Plan {
   const id = newId();
   const copy: Plan = {...plan, project: {...plan.project, id, name}};
-  for (const list of [...OBJECT_LISTS, 'scenarios'] as const) {
+  for (const list of RECORD_LISTS) {
     const records = plan[list].map(record => ({...record, projectId: id}));
     Object.assign(copy, {[list]: records});
   }
@@ -88,9 +88,16 @@ export function settleStandard(plan: Plan, shared: Standard[]): Plan {
     : withOwnStandard(plan);
 }
 
+/** The present state of a shared standard; nothing for a project's own copy. */
+export function sharedStandardOf(
+  saved: Standard,
+  shared: Standard[],
+): Standard | undefined {
+  return saved.projectId ? undefined : shared.find(({id}) => id === saved.id);
+}
+
 /** Takes up the present values of the shared standard that the plan uses. */
 export function followStandard(plan: Plan, shared: Standard[]): Plan {
-  if (plan.standard.projectId) return plan;
-  const named = shared.find(other => other.id === plan.standard.id);
-  return named ? withStandard(plan, named) : settleStandard(plan, shared);
+  const current = sharedStandardOf(plan.standard, shared);
+  return current ? withStandard(plan, current) : settleStandard(plan, shared);
 }

@@ -1,3 +1,5 @@
+import {holdsCrowd, safeCapacityOf} from '../analysis/occupancy';
+import {sharedStandardOf} from './copies';
 import type {Plan, Standard, ZoneType} from './records';
 
 export type ZoneGround = [type: ZoneType, usableM2: number];
@@ -19,4 +21,16 @@ export function summarise(
 ): ProjectSummary {
   const {id, name, updatedAt} = project;
   return {id, name, updatedAt, standard, ground};
+}
+
+/** The site's safe capacity in its active scenario; null if it is damaged. */
+export function totalCapacity(
+  {standard, ground}: ProjectSummary,
+  shared: Standard[],
+): number | null {
+  if (!standard || !ground) return null;
+  const inForce = sharedStandardOf(standard, shared) ?? standard;
+  return ground
+    .filter(([type]) => holdsCrowd(type))
+    .reduce((sum, zone) => sum + safeCapacityOf(inForce, ...zone), 0);
 }

@@ -1,8 +1,6 @@
-import {OBJECT_LISTS, type Plan} from '../../core/plan/records';
+import {RECORD_LISTS, type Plan} from '../../core/plan/records';
 import type {ZoneGround} from '../../core/plan/summary';
 import type {Database} from './database';
-
-const LISTS = [...OBJECT_LISTS, 'scenarios'] as const;
 
 /** Writes what differs from `stored`, or everything without it. */
 export async function writePlanRows(
@@ -23,7 +21,7 @@ export async function writePlanRows(
        ground = excluded.ground`,
     [id, name, updatedAt, ...json],
   );
-  for (const list of LISTS) {
+  for (const list of RECORD_LISTS) {
     const [before, after] = [stored?.[list], plan[list]];
     if (!before || after.length < before.length) {
       await db.runAsync(
@@ -54,7 +52,7 @@ export async function readPlanRows(db: Database, id: string): Promise<Plan> {
     'SELECT list, record FROM records WHERE project_id = ? ORDER BY list, position',
     [id],
   );
-  const lists = LISTS.map(list => [
+  const lists = RECORD_LISTS.map(list => [
     list,
     records
       .filter(other => other.list === list)

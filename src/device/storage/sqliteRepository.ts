@@ -1,4 +1,7 @@
-import type {Plan, Standard} from '../../core/plan/records';
+import * as v from 'valibot';
+
+import {ZONE_TYPES, type Plan} from '../../core/plan/records';
+import {standardSchema} from '../../core/plan/schemas';
 import {inTransaction, type Database} from './database';
 import {readPlanRows, writePlanRows} from './planRows';
 import type {ExportRecord, ProjectRepository} from './repository';
@@ -9,9 +12,14 @@ type ProjectRow = Record<
   string
 >;
 
-function unlessDamaged<Value>(json: string): Value | null {
+const groundSchema = v.array(v.tuple([v.picklist(ZONE_TYPES), v.number()]));
+
+function unlessDamaged<Value>(
+  schema: v.GenericSchema<unknown, Value>,
+  json: string,
+): Value | null {
   try {
-    return JSON.parse(json);
+    return v.parse(schema, JSON.parse(json));
   } catch {
     return null;
   }
@@ -45,8 +53,8 @@ export async function createSqliteRepository(
       );
       return rows.map(row => ({
         ...row,
-        standard: unlessDamaged(row.standard),
-        ground: unlessDamaged(row.ground),
+        standard: unlessDamaged(standardSchema, row.standard),
+        ground: unlessDamaged(groundSchema, row.ground),
       }));
     },
 
@@ -70,7 +78,9 @@ export async function createSqliteRepository(
       const rows = await select<{standard: string}>(
         'SELECT standard FROM standards ORDER BY rowid',
       );
-      return rows.flatMap(row => unlessDamaged<Standard>(row.standard) ?? []);
+      return rows.flatMap(
+        row => unlessDamaged(standardSchema, row.standard) ?? [],
+      );
     },
 
     saveStandard: standard =>

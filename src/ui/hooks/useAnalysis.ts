@@ -1,0 +1,37 @@
+import {useEffect, useMemo} from 'react';
+import {useStore} from 'zustand';
+
+import {createAnalyser} from '../state/analyser';
+import type {CapacityAnalysis} from '../../core/analysis/results';
+import {useOpenProject} from '../contexts/ProjectContext';
+import {useServices} from '../contexts/ServicesContext';
+import type {AnalysisState} from '../state/analysisRunner';
+import {createPlanAnalysis, type PlanAnalysis} from '../state/planAnalysis';
+
+/** `capacity` is always of the plan as it is now. */
+export type Figures = AnalysisState & {capacity: CapacityAnalysis};
+
+function useFigures(source: PlanAnalysis): Figures {
+  // Either store can change the capacity.
+  useStore(useServices().preferences, state => state.riskThresholds);
+  const capacity = useStore(useOpenProject().store, () => source.capacity());
+  const results = useStore(source.results);
+  return useMemo(() => ({...results, capacity}), [results, capacity]);
+}
+
+/** The active scenario's figures, from the one run that all screens share. */
+export function useAnalysis(): Figures {
+  return useFigures(useOpenProject().analysis);
+}
+
+/** Any scenario's figures, worked out while the component is mounted. */
+export function useScenarioAnalysis(scenarioId: string): Figures {
+  const {store} = useOpenProject();
+  const {preferences} = useServices();
+  const source = useMemo(
+    () => createPlanAnalysis(createAnalyser(), store, preferences, scenarioId),
+    [store, preferences, scenarioId],
+  );
+  useEffect(() => source.follow(), [source]);
+  return useFigures(source);
+}

@@ -1,0 +1,48 @@
+import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import type {ReactElement} from 'react';
+import {useIntl} from 'react-intl';
+
+import {ProjectListScreen} from '../screens/ProjectList';
+import {colours, fonts, typography} from '../theme';
+import type {Routes} from './routes';
+import {ScreenFrame} from './ScreenFrame';
+import {screenTitles} from './screenTitles';
+
+const Stack = createNativeStackNavigator<Routes>();
+
+const theme = {
+  ...DefaultTheme,
+  colors: {
+    ...DefaultTheme.colors,
+    primary: colours.blue,
+    background: colours.ground,
+    card: colours.ground,
+    text: colours.text,
+    border: colours.hairline,
+  },
+};
+
+export function Navigator(): ReactElement {
+  const {formatMessage} = useIntl();
+  return (
+    <NavigationContainer theme={theme}>
+      <Stack.Navigator
+        screenLayout={({route, children}) => (
+          <ScreenFrame name={route.name}>{children}</ScreenFrame>
+        )}
+        screenOptions={({route}) => ({
+          title: formatMessage(screenTitles[route.name]),
+          headerTintColor: colours.text,
+          headerBackButtonDisplayMode: 'minimal',
+          headerTitleStyle: {
+            fontFamily: fonts.bold,
+            fontSize: typography.title.fontSize,
+            fontWeight: 'normal',
+          },
+        })}>
+        <Stack.Screen name="ProjectList" component={ProjectListScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

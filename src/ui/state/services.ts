@@ -1,0 +1,73 @@
+import {createStore, type StoreApi} from 'zustand';
+
+import {createAnalyser} from '../state/analyser';
+import type {Plan} from '../../core/plan/records';
+import type {ZoneGround} from '../../core/plan/summary';
+import type {PreferencesState} from '../../device/preferences/preferencesStore';
+import type {ProjectRepository} from '../../device/storage/repository';
+import {
+  createWriteQueue,
+  type WriteQueue,
+} from '../../device/storage/writeQueue';
+import {loadLibrary, type Library} from './library';
+import {
+  createPlanAnalysis,
+  type Analyser,
+  type PlanAnalysis,
+} from './planAnalysis';
+import {createProjectStore, type ProjectStore} from './projectStore';
+
+export type OpenProject = {
+  store: ProjectStore;
+  analyser: Analyser;
+  analysis: PlanAnalysis;
+};
+
+export type Services = {
+  repository: ProjectRepository;
+  preferences: StoreApi<PreferencesState>;
+  queue: WriteQueue;
+  library: StoreApi<Library>;
+  /** The project opened last. It stays, so that closing screens can still draw. */
+  current: StoreApi<{project: OpenProject | null}>;
+  openProject(projectId: string): Promise<void>;
+};
+
+export async function createServices(
+  repository: ProjectRepository,
+  preferences: StoreApi<PreferencesState>,
+): Promise<Services> {
+  const current: Services['current'] = createStore(() => ({project: null}));
+  let stopAnalysis = (): void => {};
+
+  function groundOf(plan: Plan): ZoneGround[] | null {
+    const open = current.getState().project;
+    const isOpen = open?.store.getState().plan.project.id === plan.project.id;
+    const {riskThresholds} = preferences.getState();
+    try {
+      // The screen needs the same figures next, and finds them cached.
+      const analyser = isOpen ? open.analyser : createAnalyser();
+      const {zones} = analyser.capacity(plan, {riskThresholds});
+      return plan.zones.map(({type}, i) => [type, zones[i]!.usableM2]);
+    } catch {
+      // A plan that cannot be measured must still be saved.
+      return null;
+    }
+  }
+
+  const queue = createWriteQueue();
+  const library = await loadLibrary(repository, queue, groundOf);
+
+  async function openProject(projectId: string): Promise<void> {
+    const plan = await library.getState().loadPlan(projectId);
+    stopAnalysis();
+    current.getState().project?.store.close();
+    const store = createProjectStore(plan, library, queue);
+    const analyser = createAnalyser();
+    const analysis = createPlanAnalysis(analyser, store, preferences);
+    stopAnalysis = analysis.follow();
+    current.setState({project: {store, analyser, analysis}});
+  }
+
+  return {repository, preferences, queue, library, current, openProject};
+}
