@@ -1,0 +1,71 @@
+import {simplify} from '@turf/simplify';
+
+import {frameAt, type Point} from '../geometry/frame';
+import {distance, turn} from '../geometry/planar';
+import type {Position} from '../plan/records';
+import {edgesOf} from './paths';
+import {least, linesMeet} from './vectors';
+
+const MOST_CORNERS = 40;
+/** The share of the stroke, at each end, that may be an overshoot. */
+const OVERSHOOT = 0.25;
+
+function simplified(points: Point[], toleranceM: number): Point[] {
+  const {coordinates} = simplify(
+    {type: 'LineString', coordinates: points.map(({x, y}) => [x, y])},
+    {tolerance: toleranceM, highQuality: true},
+  );
+  return coordinates.length > MOST_CORNERS
+    ? simplified(points, toleranceM * 1.5)
+    : coordinates.map(([x, y]) => ({x: x!, y: y!}));
+}
+
+/** How far along the line each point is, from 0 to 1. */
+function shares(points: Point[]): number[] {
+  let length = 0;
+  return points
+    .map((point, i) => (length += distance(points[i - 1] ?? point, point)))
+    .map(along => along / length);
+}
+
+/** Ends the stroke where it came back closest to its start. */
+function withoutOverrun(points: Point[]): Point[] {
+  const share = shares(points);
+  const tail = points.filter((_, i) => share[i]! >= 1 - OVERSHOOT);
+  const closest = least(tail, point => distance(point, points[0]!));
+  return closest ? points.slice(0, points.indexOf(closest) + 1) : points;
+}
+
+/** Where the tail crosses the head, keeps only the loop between them. */
+function withoutLooseEnds(points: Point[]): Point[] {
+  const share = shares(points);
+  const edges = edgesOf({corners: points, closed: true});
+  for (let i = edges.length - 1; i >= 0; i--) {
+    if (share[i]! > OVERSHOOT) continue;
+    const [a, b] = edges[i]!;
+    for (let j = i + 2; j < edges.length; j++) {
+      const [c, d] = edges[j]!;
+      const crosses =
+        (share[j + 1] ?? 1) >= 1 - OVERSHOOT &&
+        turn(a, b, c) * turn(a, b, d) < 0 &&
+        turn(c, d, a) * turn(c, d, b) < 0;
+      const at = crosses && linesMeet([a, b], [c, d]);
+      if (at) return [at, ...points.slice(i + 1, j + 1)];
+    }
+  }
+  return points;
+}
+
+/** The corners of a finger's stroke: few enough to edit, and cleanly closed. */
+export function freehandCorners(
+  stroke: Position[],
+  toleranceM: number,
+): Position[] {
+  const frame = frameAt(stroke[0]!);
+  const points = withoutOverrun(stroke.map(frame.toPoint));
+  if (points.length < 4) return points.map(frame.toPosition);
+  const corners = simplified(points, toleranceM);
+  // An end that has all but reached the start would leave a hook there.
+  if (distance(corners[0]!, corners.at(-1)!) < 4 * toleranceM) corners.pop();
+  return withoutLooseEnds(corners).map(frame.toPosition);
+}

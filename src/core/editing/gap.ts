@@ -1,0 +1,96 @@
+import {defineMessages} from '@formatjs/intl';
+
+import {frameAt, type Frame, type Point} from '../geometry/frame';
+import {between} from '../geometry/planar';
+import {newId} from '../plan/create';
+import {putRecord} from '../plan/edits';
+import {PlanProblem} from '../plan/problem';
+import type {Barrier, Plan, Position} from '../plan/records';
+import {cutPath} from './gapCut';
+import {nearestPlace, outlinesNear} from './nearby';
+import type {LengthQuestion} from './outcome';
+import {toPath} from './paths';
+
+const m = defineMessages({
+  title: {id: 'editing.gap.title', defaultMessage: 'Cut a gap'},
+  label: {id: 'editing.gap.width', defaultMessage: 'Gap width'},
+  action: {id: 'editing.gap.cut', defaultMessage: 'Cut'},
+  tooShort: {
+    id: 'editing.gap.tooShort',
+    defaultMessage: 'The barrier is too short there for a gap that wide',
+  },
+});
+
+const USUAL_GAP_M = 2;
+
+function cutBarrier(
+  plan: Plan,
+  barrier: Barrier,
+  frame: Frame,
+  widthM: number,
+): {plan: Plan; ends: [Point, Point]} {
+  const {corners, closed} = toPath(barrier.geometry.coordinates);
+  const points = corners.map(frame.toPoint);
+  const cut = cutPath({corners: points, closed}, widthM, barrier.thicknessM);
+  if (!cut) throw new PlanProblem(m.tooShort);
+  const untouched = new Map(points.map((point, i) => [point, corners[i]!]));
+  const pieces = cut.pieces.map((piece, i): Barrier => ({
+    ...barrier,
+    id: i === 0 ? barrier.id : newId(),
+    geometry: {
+      type: 'LineString',
+      coordinates: piece.map(p => untouched.get(p) ?? frame.toPosition(p)),
+    },
+  }));
+  return {
+    plan: pieces.reduce((next, p) => putRecord(next, 'barriers', p), plan),
+    ends: cut.ends,
+  };
+}
+
+/** Also cuts a barrier on the same line, as where two fenced zones meet. */
+export function cutGap(
+  plan: Plan,
+  barrier: Barrier,
+  near: Position,
+  widthM: number,
+): Plan {
+  const frame = frameAt(near);
+  const first = cutBarrier(plan, barrier, frame, widthM);
+  const middle = between(...first.ends, 0.5);
+  const there = frameAt(frame.toPosition(middle));
+  const ends = first.ends.map(end => there.toPoint(frame.toPosition(end)));
+  return outlinesNear(plan, ['barriers'], there, widthM)
+    .filter(
+      other =>
+        other.object !== barrier &&
+        ends.every(
+          end => nearestPlace(other, end).awayM < barrier.thicknessM,
+        ) &&
+        nearestPlace(other).awayM < barrier.thicknessM,
+    )
+    .reduce(
+      (next, {object}) =>
+        cutBarrier(next, object as Barrier, there, widthM).plan,
+      first.plan,
+    );
+}
+
+export function askGapWidth(
+  plan: Plan,
+  barrier: Barrier,
+  near: Position,
+): LengthQuestion {
+  return {
+    kind: 'length',
+    title: m.title,
+    label: m.label,
+    action: m.action,
+    metres: USUAL_GAP_M,
+    answer: widthM => ({
+      kind: 'change',
+      plan: cutGap(plan, barrier, near, widthM),
+      select: null,
+    }),
+  };
+}

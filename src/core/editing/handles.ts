@@ -1,0 +1,99 @@
+import {frameAt, type Point} from '../geometry/frame';
+import {between, boxOf, distance, signedArea} from '../geometry/planar';
+import type {Position} from '../plan/records';
+import {isFreeForm, type CornerRef} from './corners';
+import {centreOf, isCircle, isZone, pathsOf, type MapObject} from './objects';
+import {edgesOf} from './paths';
+import {heading, least, leftOf, ORIGIN, step} from './vectors';
+
+export type Handle = {at: Position} & (
+  | {kind: 'move' | 'turn' | 'radius'}
+  | {kind: 'corner' | 'midpoint'; corner: CornerRef}
+  /** An edge's length, or a circle's radius, which a tap lets the user type. */
+  | {kind: 'length'; corner: CornerRef; metres: number}
+);
+
+// In pixels. A handle only shows where a thumb can tell it from its neighbours.
+const CORNER_SPACING = 14;
+const MIDPOINT_EDGE = 72;
+const LENGTH_EDGE = 48;
+const LENGTH_OFFSET = {x: 44, y: 26};
+const KNOB_OFFSET = 64;
+const ROOMY = 170;
+
+/** What can be grabbed on a selected object, at this scale. */
+export function handlesOf(object: MapObject, metresPerPixel: number): Handle[] {
+  const centre = centreOf(object);
+  if ('point' in object) return [{kind: 'move', at: centre}];
+
+  const frame = frameAt(centre);
+  const toPixels = (position: Position): Point =>
+    step(ORIGIN, frame.toPoint(position), 1 / metresPerPixel);
+  const at = (pixels: Point): Position =>
+    frame.toPosition(step(ORIGIN, pixels, metresPerPixel));
+  const paths = pathsOf(object).map(({corners, closed}) => ({
+    corners: corners.map(toPixels),
+    closed,
+  }));
+
+  // The knobs keep clear of the zone's label, and of a small shape's corners.
+  const box = boxOf(paths[0]!.corners);
+  const roomy =
+    isZone(object) && Math.min(box.maxX - box.minX, -2 * box.minY) > ROOMY;
+  const moveY = roomy ? -48 : box.minY - KNOB_OFFSET;
+  const handles: Handle[] = [{kind: 'move', at: at({x: 0, y: moveY})}];
+
+  if (isCircle(object)) {
+    return [
+      ...handles,
+      {kind: 'radius', at: at({x: box.maxX, y: 0})},
+      {
+        kind: 'length',
+        at: at({x: box.maxX + LENGTH_OFFSET.x + 8, y: 0}),
+        corner: {path: 0, index: 0},
+        metres: object.radiusM,
+      },
+    ];
+  }
+
+  handles.push({kind: 'turn', at: at({x: 0, y: box.maxY + KNOB_OFFSET})});
+  const freeForm = isFreeForm(object);
+  paths.forEach((pixels, path) => {
+    let shown: Point | undefined;
+    pixels.corners.forEach((point, index) => {
+      if (freeForm && shown && distance(shown, point) < CORNER_SPACING) return;
+      shown = point;
+      handles.push({kind: 'corner', at: at(point), corner: {path, index}});
+    });
+    const outward = signedArea(pixels.corners) > 0 ? -1 : 1;
+    edgesOf(pixels).forEach(([a, b], index) => {
+      const length = distance(a, b);
+      const middle = between(a, b, 0.5);
+      const corner = {path, index};
+      if (freeForm && length >= MIDPOINT_EDGE) {
+        handles.push({kind: 'midpoint', at: at(middle), corner});
+      }
+      if (length < LENGTH_EDGE) return;
+      const out = step(ORIGIN, leftOf(heading(a, b)), outward);
+      const aside = {x: out.x * LENGTH_OFFSET.x, y: out.y * LENGTH_OFFSET.y};
+      handles.push({
+        kind: 'length',
+        at: at(step(middle, aside, 1)),
+        corner,
+        metres: length * metresPerPixel,
+      });
+    });
+  });
+  return handles;
+}
+
+export function handleAt(
+  handles: Handle[],
+  position: Position,
+  reachM: number,
+): Handle | undefined {
+  const {toPoint} = frameAt(position);
+  const awayM = ({at}: Handle): number => distance(ORIGIN, toPoint(at));
+  const nearest = least(handles, awayM);
+  return nearest && awayM(nearest) <= reachM ? nearest : undefined;
+}

@@ -1,0 +1,40 @@
+import {defineMessages} from '@formatjs/intl';
+
+import {zonePositions} from '../../geometry/zoneRings';
+import type {Position, ZoneShape} from '../../plan/records';
+import {metresBetween, toPath} from '../paths';
+import {addZone} from './addZone';
+import {lineSketch, type Tool} from './tool';
+
+const m = defineMessages({
+  name: {id: 'tool.circle', defaultMessage: 'Circle'},
+  hint: {
+    id: 'tool.circle.hint',
+    defaultMessage: 'Drag from the centre, or tap centre and edge',
+  },
+});
+
+function shapeOf([centre, edge]: Position[]): ZoneShape {
+  const [lng, lat] = centre!;
+  return {
+    shape: 'circle',
+    centre: {lng, lat},
+    radiusM: metresBetween(centre!, edge!),
+  };
+}
+
+export const circle: Tool = {
+  id: 'circle',
+  icon: 'vector-circle-variant',
+  ...m,
+  drag: 'span',
+  minPoints: 2,
+  maxPoints: 2,
+  snapsAs: 'outline',
+  sketch(points) {
+    const radius = lineSketch(points);
+    if (points.length < 2) return radius;
+    return {...toPath(zonePositions(shapeOf(points))[0]!), legs: radius.legs};
+  },
+  finish: (plan, points, {intl}) => addZone(plan, shapeOf(points), intl),
+};

@@ -1,0 +1,25 @@
+import {defineMessages} from '@formatjs/intl';
+
+import {newCongestionPoint} from '../../plan/create';
+import {added} from '../outcome';
+import {lineSketch, type Tool} from './tool';
+
+const m = defineMessages({
+  name: {id: 'tool.congestionPoint', defaultMessage: 'Congestion point'},
+  hint: {
+    id: 'tool.congestionPoint.hint',
+    defaultMessage: 'Tap where the crowd has to squeeze through',
+  },
+});
+
+export const congestionPoint: Tool = {
+  id: 'congestionPoint',
+  icon: 'arrow-collapse-horizontal',
+  ...m,
+  minPoints: 1,
+  maxPoints: 1,
+  snapsAs: 'pinch',
+  sketch: lineSketch,
+  finish: (plan, [at]) =>
+    added(plan, 'congestionPoints', newCongestionPoint(plan, at!)),
+};

@@ -1,0 +1,39 @@
+import type {IntlShape, MessageDescriptor} from '@formatjs/intl';
+
+import type {Plan, Position} from '../../plan/records';
+import type {Outcome} from '../outcome';
+import {edgesOf, type Path} from '../paths';
+import type {SnapTarget} from '../snapping';
+
+/** A shape as it grows. Each leg is labelled with its length. */
+export type Sketch = Path & {legs: [Position, Position][]};
+
+export type ToolContext = {intl: IntlShape; metresPerPixel: number};
+
+/** A tool knows no map and no screen: it turns points into an outcome. */
+export type Tool = {
+  id: string;
+  /** A Material Community icon. */
+  icon: string;
+  name: MessageDescriptor;
+  hint: MessageDescriptor;
+  /**
+   * What one finger's drag does: `span` gives the first and last point, and
+   * `trace` every point. Without either it pans the map under the crosshair.
+   */
+  drag?: 'span' | 'trace';
+  minPoints: number;
+  /** The tool finishes by itself at this many. */
+  maxPoints?: number;
+  /** Whether a point put on the first one finishes the shape. */
+  closes?: boolean;
+  snapsAs?: SnapTarget;
+  sketch: (points: Position[]) => Sketch;
+  /** Left out by a tool that saves nothing. May throw a PlanProblem. */
+  finish?: (plan: Plan, points: Position[], context: ToolContext) => Outcome;
+};
+
+export function lineSketch(corners: Position[]): Sketch {
+  const path = {corners, closed: false};
+  return {...path, legs: edgesOf(path)};
+}

@@ -1,0 +1,51 @@
+import {frameAt, type Point} from '../geometry/frame';
+import type {Position} from '../plan/records';
+import {
+  centreOf,
+  isCircle,
+  pathsOf,
+  withPaths,
+  type MapObject,
+} from './objects';
+import {DEGREE} from './vectors';
+
+/** Lifts the shape off the ground in metres and lays it down again. */
+function relay(
+  object: MapObject,
+  from: Position,
+  to: Position,
+  change: (point: Point) => Point,
+): MapObject {
+  const {toPoint} = frameAt(from);
+  const {toPosition} = frameAt(to);
+  const carry = (position: Position): Position =>
+    toPosition(change(toPoint(position)));
+  if (isCircle(object)) {
+    const [lng, lat] = carry(centreOf(object));
+    return {...object, centre: {lng, lat}};
+  }
+  return withPaths(
+    object,
+    pathsOf(object).map(path => ({...path, corners: path.corners.map(carry)})),
+  );
+}
+
+/** Keeps every size on the ground, however far north or south it goes. */
+export function moveObject(
+  object: MapObject,
+  from: Position,
+  to: Position,
+): MapObject {
+  return relay(object, from, to, point => point);
+}
+
+/** Clockwise, about the object's centre. */
+export function turnObject(object: MapObject, degrees: number): MapObject {
+  const centre = centreOf(object);
+  const cos = Math.cos(degrees * DEGREE);
+  const sin = Math.sin(degrees * DEGREE);
+  return relay(object, centre, centre, ({x, y}) => ({
+    x: x * cos + y * sin,
+    y: y * cos - x * sin,
+  }));
+}

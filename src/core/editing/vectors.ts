@@ -1,0 +1,54 @@
+import type {Point} from '../geometry/frame';
+import {distance} from '../geometry/planar';
+
+export const ORIGIN: Point = {x: 0, y: 0};
+export const DEGREE = Math.PI / 180;
+
+export const minus = (a: Point, b: Point): Point => ({
+  x: a.x - b.x,
+  y: a.y - b.y,
+});
+
+export const dot = (a: Point, b: Point): number => a.x * b.x + a.y * b.y;
+
+/** A quarter turn anticlockwise. */
+export const leftOf = ({x, y}: Point): Point => ({x: -y, y: x});
+
+export function step(from: Point, direction: Point, length: number): Point {
+  return {x: from.x + direction.x * length, y: from.y + direction.y * length};
+}
+
+/** The unit vector from `a` to `b`; east when they are one point. */
+export function heading(a: Point, b: Point): Point {
+  const length = distance(a, b);
+  return length > 0 ? step(ORIGIN, minus(b, a), 1 / length) : {x: 1, y: 0};
+}
+
+/** Degrees clockwise from north. */
+export const bearing = ({x, y}: Point): number => Math.atan2(x, y) / DEGREE;
+
+/** Where the endless lines through a, b and through c, d meet. */
+export function linesMeet(
+  [a, b]: [Point, Point],
+  [c, d]: [Point, Point],
+): Point | null {
+  const along = heading(a, b);
+  const normal = leftOf(heading(c, d));
+  const slope = dot(along, normal);
+  if (Math.abs(slope) < 1e-6) return null;
+  return step(a, along, dot(minus(c, a), normal) / slope);
+}
+
+/** The first of the items with the lowest score. */
+export function least<Item>(
+  items: Item[],
+  score: (item: Item) => number,
+): Item | undefined {
+  let best: Item | undefined;
+  let lowest = Infinity;
+  for (const item of items) {
+    const value = score(item);
+    if (value < lowest) [best, lowest] = [item, value];
+  }
+  return best;
+}
