@@ -1,0 +1,40 @@
+import {createIntl} from '@formatjs/intl';
+import {Geodesic} from 'geographiclib-geodesic';
+
+import {frameAt} from '../../geometry/frame';
+import {newPlan} from '../../plan/create';
+import {DEFAULT_STANDARD} from '../../plan/standards';
+
+export const intl = createIntl({locale: 'en', defaultLocale: 'en'});
+export const context = {intl, metresPerPixel: 0.1};
+
+/** Draws with the real tools, at metres east and north of an origin. */
+export function site(origin = [-0.1657, 51.5073]) {
+  const frame = frameAt(origin);
+  const at = (x, y) => frame.toPosition({x, y});
+  const self = {
+    plan: newPlan('Site', DEFAULT_STANDARD, 'Baseline'),
+    at,
+    /** Rounded to the millimetre. */
+    xy(position) {
+      const {x, y} = frame.toPoint(position);
+      return [x, y].map(value => Math.round(value * 1000) / 1000 + 0);
+    },
+    use: (tool, ...points) =>
+      tool.finish(
+        self.plan,
+        points.map(([x, y]) => at(x, y)),
+        context,
+      ),
+    apply({plan, select}) {
+      self.plan = plan;
+      return select && plan[select.list].find(({id}) => id === select.id);
+    },
+    draw: (tool, ...points) => self.apply(self.use(tool, ...points)),
+  };
+  return self;
+}
+
+/** By GeographicLib, which shares nothing with the metre frame. */
+export const trueMetres = (a, b) =>
+  Geodesic.WGS84.Inverse(a[1], a[0], b[1], b[0]).s12;
