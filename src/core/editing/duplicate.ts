@@ -1,10 +1,11 @@
-import {defineMessages, type IntlShape} from '@formatjs/intl';
+import {defineMessages} from '@formatjs/intl';
 
 import {frameAt} from '../geometry/frame';
 import {boxOf} from '../geometry/planar';
 import {newId} from '../plan/create';
 import {checkField} from '../plan/fieldRules';
 import type {ObjectList, Plan} from '../plan/records';
+import type {TextIntl} from '../text/formatter';
 import {centreOf, cornersOf, isZone, type MapObject} from './objects';
 import {added, type Change} from './outcome';
 import {moveObject} from './transform';
@@ -22,7 +23,7 @@ export function duplicateObject(
   list: ObjectList,
   object: MapObject,
   offsetM: number,
-  intl: IntlShape,
+  intl: TextIntl,
 ): Change {
   const frame = frameAt(centreOf(object));
   const box = boxOf(cornersOf(object).map(frame.toPoint));

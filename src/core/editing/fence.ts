@@ -1,11 +1,11 @@
 import {defineMessages} from '@formatjs/intl';
 
+import {samePosition} from '../geometry/tidy';
 import {zonePositions} from '../geometry/zoneRings';
 import {newBarrier} from '../plan/create';
 import {PlanProblem} from '../plan/problem';
 import type {Plan, Zone} from '../plan/records';
 import {added, type Change} from './outcome';
-import {samePosition} from './paths';
 
 const m = defineMessages({
   fenced: {

@@ -4,11 +4,13 @@ import {frameAt, type Point} from '../geometry/frame';
 import {distance, turn} from '../geometry/planar';
 import type {Position} from '../plan/records';
 import {edgesOf} from './paths';
-import {least, linesMeet} from './vectors';
+import {linesMeet, stationsOf} from './vectors';
 
 const MOST_CORNERS = 40;
 /** The share of the stroke, at each end, that may be an overshoot. */
 const OVERSHOOT = 0.25;
+/** Against the gap left to close, so that a narrow neck is not taken for one. */
+const DROP_COST = 0.2;
 
 function simplified(points: Point[], toleranceM: number): Point[] {
   const {coordinates} = simplify(
@@ -20,25 +22,28 @@ function simplified(points: Point[], toleranceM: number): Point[] {
     : coordinates.map(([x, y]) => ({x: x!, y: y!}));
 }
 
-/** How far along the line each point is, from 0 to 1. */
-function shares(points: Point[]): number[] {
-  let length = 0;
-  return points
-    .map((point, i) => (length += distance(points[i - 1] ?? point, point)))
-    .map(along => along / length);
-}
-
-/** Ends the stroke where it came back closest to its start. */
+/** Keeps the stroke between the places where its head and tail come closest. */
 function withoutOverrun(points: Point[]): Point[] {
-  const share = shares(points);
-  const tail = points.filter((_, i) => share[i]! >= 1 - OVERSHOOT);
-  const closest = least(tail, point => distance(point, points[0]!));
-  return closest ? points.slice(0, points.indexOf(closest) + 1) : points;
+  const stations = stationsOf(points);
+  const length = stations.at(-1)!;
+  let best = {cost: Infinity, from: 0, to: points.length - 1};
+  for (let from = 0; stations[from]! < length * OVERSHOOT; from++) {
+    for (
+      let to = points.length - 1;
+      stations[to]! > length * (1 - OVERSHOOT);
+      to--
+    ) {
+      const dropped = length - (stations[to]! - stations[from]!);
+      const cost = distance(points[from]!, points[to]!) + DROP_COST * dropped;
+      if (cost < best.cost) best = {cost, from, to};
+    }
+  }
+  return points.slice(best.from, best.to + 1);
 }
 
 /** Where the tail crosses the head, keeps only the loop between them. */
 function withoutLooseEnds(points: Point[]): Point[] {
-  const share = shares(points);
+  const share = stationsOf(points).map((along, _, all) => along / all.at(-1)!);
   const edges = edgesOf({corners: points, closed: true});
   for (let i = edges.length - 1; i >= 0; i--) {
     if (share[i]! > OVERSHOOT) continue;

@@ -10,6 +10,7 @@ import {cutPath} from './gapCut';
 import {nearestPlace, outlinesNear} from './nearby';
 import type {LengthQuestion} from './outcome';
 import {toPath} from './paths';
+import {dot, heading} from './vectors';
 
 const m = defineMessages({
   title: {id: 'editing.gap.title', defaultMessage: 'Cut a gap'},
@@ -57,18 +58,14 @@ export function cutGap(
 ): Plan {
   const frame = frameAt(near);
   const first = cutBarrier(plan, barrier, frame, widthM);
-  const middle = between(...first.ends, 0.5);
-  const there = frameAt(frame.toPosition(middle));
-  const ends = first.ends.map(end => there.toPoint(frame.toPosition(end)));
-  return outlinesNear(plan, ['barriers'], there, widthM)
-    .filter(
-      other =>
-        other.object !== barrier &&
-        ends.every(
-          end => nearestPlace(other, end).awayM < barrier.thicknessM,
-        ) &&
-        nearestPlace(other).awayM < barrier.thicknessM,
-    )
+  const there = frameAt(frame.toPosition(between(...first.ends, 0.5)));
+  const along = heading(...first.ends);
+  return outlinesNear(plan, ['barriers'], there, barrier.thicknessM)
+    .filter(other => {
+      const {awayM, edge} = nearestPlace(other);
+      const parallel = Math.abs(dot(along, heading(...edge))) > 0.99;
+      return other.object !== barrier && parallel && awayM < barrier.thicknessM;
+    })
     .reduce(
       (next, {object}) =>
         cutBarrier(next, object as Barrier, there, widthM).plan,

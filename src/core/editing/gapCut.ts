@@ -1,7 +1,7 @@
 import type {Point} from '../geometry/frame';
 import {between, distance, nearestOnSegment} from '../geometry/planar';
 import {edgesOf, toCoordinates, type Path} from './paths';
-import {heading, leftOf, ORIGIN, step} from './vectors';
+import {heading, leftOf, ORIGIN, stationsOf, step} from './vectors';
 
 /** The lines that are left, and the two ends that face each other. */
 export type GapCut = {pieces: Point[][]; ends: [Point, Point]};
@@ -10,13 +10,7 @@ type Ruled = {line: Point[]; stations: number[]};
 
 const TINY_M = 1e-6;
 
-function ruled(line: Point[]): Ruled {
-  let length = 0;
-  const stations = line.map(
-    (point, i) => (length += distance(line[i - 1] ?? point, point)),
-  );
-  return {line, stations};
-}
+const ruled = (line: Point[]): Ruled => ({line, stations: stationsOf(line)});
 
 function slice({line, stations}: Ruled, from: number, to: number): Point[] {
   function pointAt(station: number): Point {

@@ -1,13 +1,11 @@
 import {frameAt} from '../geometry/frame';
 import {distance, signedArea} from '../geometry/planar';
+import {samePosition} from '../geometry/tidy';
 import type {Position} from '../plan/records';
 import {heading, ORIGIN, step} from './vectors';
 
 /** A closed path does not repeat its first corner. */
 export type Path<Corner = Position> = {corners: Corner[]; closed: boolean};
-
-export const samePosition = (a: Position, b: Position): boolean =>
-  a[0] === b[0] && a[1] === b[1];
 
 export function toPath(coordinates: Position[]): Path {
   const closed =

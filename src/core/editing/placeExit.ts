@@ -102,7 +102,7 @@ export function placeExit(plan: Plan, at: Position): Outcome {
         choose: () => askGapWidth(lendExits(plan, sides), barrier, at),
       },
       {
-        icon: 'logout',
+        icon: 'directions-run',
         label: m.wayOut,
         detail: {descriptor: m.wayOutDetail},
         choose: () => exit,

@@ -39,6 +39,14 @@ export function linesMeet(
   return step(a, along, dot(minus(c, a), normal) / slope);
 }
 
+/** How far along the line each of its points is. */
+export function stationsOf(line: Point[]): number[] {
+  let length = 0;
+  return line.map(
+    (point, i) => (length += distance(line[i - 1] ?? point, point)),
+  );
+}
+
 /** The first of the items with the lowest score. */
 export function least<Item>(
   items: Item[],

@@ -1,6 +1,6 @@
 import type {Position, ZoneShape} from '../plan/records';
 
-const samePosition = (a: Position, b: Position): boolean =>
+export const samePosition = (a: Position, b: Position): boolean =>
   a[0] === b[0] && a[1] === b[1];
 
 /** Without any point that repeats the one before it. */

@@ -1,5 +1,6 @@
-import {defineMessages, type IntlShape} from '@formatjs/intl';
+import {defineMessages} from '@formatjs/intl';
 
+import {tidyRing} from '../../geometry/tidy';
 import {checkZoneShape} from '../../geometry/validity';
 import {newZone} from '../../plan/create';
 import type {
@@ -8,14 +9,14 @@ import type {
   Position,
   ZoneShape,
 } from '../../plan/records';
+import type {TextIntl} from '../../text/formatter';
 import {added, type Change} from '../outcome';
-import {toCoordinates, toPath} from '../paths';
 
 const m = defineMessages({
   name: {id: 'editing.zoneName', defaultMessage: 'Zone {number}'},
 });
 
-function freeName(plan: Plan, intl: IntlShape): string {
+function freeName(plan: Plan, intl: TextIntl): string {
   const taken = new Set(plan.zones.map(zone => zone.name));
   for (let number = plan.zones.length + 1; ; number++) {
     const name = intl.formatMessage(m.name, {number});
@@ -25,11 +26,10 @@ function freeName(plan: Plan, intl: IntlShape): string {
 
 /** The points may or may not end with the first. */
 export function polygonOf(points: Position[]): PolygonGeometry {
-  const ring = toCoordinates({...toPath(points), closed: true});
-  return {type: 'Polygon', coordinates: [ring]};
+  return {type: 'Polygon', coordinates: [tidyRing(points)]};
 }
 
-export function addZone(plan: Plan, shape: ZoneShape, intl: IntlShape): Change {
+export function addZone(plan: Plan, shape: ZoneShape, intl: TextIntl): Change {
   const problem = checkZoneShape(shape);
   if (problem) throw problem;
   return added(plan, 'zones', newZone(plan, freeName(plan, intl), shape));

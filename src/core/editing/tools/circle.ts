@@ -25,7 +25,7 @@ function shapeOf([centre, edge]: Position[]): ZoneShape {
 
 export const circle: Tool = {
   id: 'circle',
-  icon: 'vector-circle-variant',
+  icon: 'radio-button-unchecked',
   ...m,
   drag: 'span',
   minPoints: 2,

@@ -14,7 +14,7 @@ const m = defineMessages({
 
 export const congestionPoint: Tool = {
   id: 'congestionPoint',
-  icon: 'arrow-collapse-horizontal',
+  icon: 'compress',
   ...m,
   minPoints: 1,
   maxPoints: 1,

@@ -14,7 +14,7 @@ const m = defineMessages({
 
 export const corridor: Tool = {
   id: 'corridor',
-  icon: 'ambulance',
+  icon: 'add-road',
   ...m,
   minPoints: 2,
   snapsAs: 'outline',

@@ -13,7 +13,7 @@ const m = defineMessages({
 
 export const exit: Tool = {
   id: 'exit',
-  icon: 'exit-run',
+  icon: 'directions-run',
   ...m,
   minPoints: 1,
   maxPoints: 1,

@@ -12,7 +12,7 @@ const m = defineMessages({
 
 export const measure: Tool = {
   id: 'measure',
-  icon: 'ruler',
+  icon: 'straighten',
   ...m,
   minPoints: 2,
   snapsAs: 'outline',

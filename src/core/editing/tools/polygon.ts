@@ -13,7 +13,7 @@ const m = defineMessages({
 
 export const polygon: Tool = {
   id: 'polygon',
-  icon: 'vector-polygon',
+  icon: 'polyline',
   ...m,
   minPoints: 3,
   closes: true,

@@ -15,7 +15,7 @@ const m = defineMessages({
 
 export const rectangle: Tool = {
   id: 'rectangle',
-  icon: 'vector-rectangle',
+  icon: 'crop-5-4',
   ...m,
   drag: 'span',
   minPoints: 2,

@@ -1,6 +1,7 @@
-import type {IntlShape, MessageDescriptor} from '@formatjs/intl';
+import type {MessageDescriptor} from '@formatjs/intl';
 
 import type {Plan, Position} from '../../plan/records';
+import type {TextIntl} from '../../text/formatter';
 import type {Outcome} from '../outcome';
 import {edgesOf, type Path} from '../paths';
 import type {SnapTarget} from '../snapping';
@@ -8,12 +9,12 @@ import type {SnapTarget} from '../snapping';
 /** A shape as it grows. Each leg is labelled with its length. */
 export type Sketch = Path & {legs: [Position, Position][]};
 
-export type ToolContext = {intl: IntlShape; metresPerPixel: number};
+export type ToolContext = {intl: TextIntl; metresPerPixel: number};
 
 /** A tool knows no map and no screen: it turns points into an outcome. */
 export type Tool = {
   id: string;
-  /** A Material Community icon. */
+  /** A Material icon. */
   icon: string;
   name: MessageDescriptor;
   hint: MessageDescriptor;
