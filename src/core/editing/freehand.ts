@@ -7,7 +7,7 @@ import {edgesOf} from './paths';
 import {linesMeet, stationsOf} from './vectors';
 
 const MOST_CORNERS = 40;
-/** The share of the stroke, at each end, that may be an overshoot. */
+/** The share of the stroke, at its two ends together, that may be overshoot. */
 const OVERSHOOT = 0.25;
 /** Against the gap left to close, so that a narrow neck is not taken for one. */
 const DROP_COST = 0.2;
@@ -28,12 +28,9 @@ function withoutOverrun(points: Point[]): Point[] {
   const length = stations.at(-1)!;
   let best = {cost: Infinity, from: 0, to: points.length - 1};
   for (let from = 0; stations[from]! < length * OVERSHOOT; from++) {
-    for (
-      let to = points.length - 1;
-      stations[to]! > length * (1 - OVERSHOOT);
-      to--
-    ) {
+    for (let to = points.length - 1; to > from; to--) {
       const dropped = length - (stations[to]! - stations[from]!);
+      if (dropped > length * OVERSHOOT) break;
       const cost = distance(points[from]!, points[to]!) + DROP_COST * dropped;
       if (cost < best.cost) best = {cost, from, to};
     }
@@ -43,19 +40,20 @@ function withoutOverrun(points: Point[]): Point[] {
 
 /** Where the tail crosses the head, keeps only the loop between them. */
 function withoutLooseEnds(points: Point[]): Point[] {
-  const share = stationsOf(points).map((along, _, all) => along / all.at(-1)!);
+  const perimeter = (ring: Point[]): number =>
+    stationsOf([...ring, ring[0]!]).at(-1)!;
   const edges = edgesOf({corners: points, closed: true});
   for (let i = edges.length - 1; i >= 0; i--) {
-    if (share[i]! > OVERSHOOT) continue;
     const [a, b] = edges[i]!;
     for (let j = i + 2; j < edges.length; j++) {
       const [c, d] = edges[j]!;
-      const crosses =
-        (share[j + 1] ?? 1) >= 1 - OVERSHOOT &&
+      const at =
         turn(a, b, c) * turn(a, b, d) < 0 &&
-        turn(c, d, a) * turn(c, d, b) < 0;
-      const at = crosses && linesMeet([a, b], [c, d]);
-      if (at) return [at, ...points.slice(i + 1, j + 1)];
+        turn(c, d, a) * turn(c, d, b) < 0 &&
+        linesMeet([a, b], [c, d]);
+      if (!at) continue;
+      const loop = [at, ...points.slice(i + 1, j + 1)];
+      if (perimeter(loop) >= perimeter(points) * (1 - OVERSHOOT)) return loop;
     }
   }
   return points;
