@@ -33,14 +33,37 @@ async function openProject(page, name) {
   await editorIsOpen(page);
 }
 
+/** Answers the file picker that a tap on the opener brings up. */
+async function chooseFile(page, opener, name, content) {
+  const chooser = page.waitForEvent('filechooser');
+  await opener.tap();
+  const buffer = Buffer.from(content);
+  await (await chooser).setFiles({name, mimeType: 'text/plain', buffer});
+}
+
+/** From the project list, into the editor of a plan or of a fixture's name. */
+async function importPlan(page, plan) {
+  const data = typeof plan === 'string' ? fixturePlan(plan) : plan;
+  const file = JSON.stringify({
+    format: 'crowd-capacity-plan',
+    version: 1,
+    ...data,
+  });
+  await chooseFile(page, button(page, 'Import a file'), 'plan.json', file);
+  await button(page, 'Import').tap();
+  await editorIsOpen(page);
+}
+
 /** Waits until every edit so far is on disk. */
 const saved = page => expect(page.getByTestId('save.saved')).toBeAttached();
 
 module.exports = {
   button,
+  chooseFile,
   createProject,
   editorIsOpen,
   fixturePlan,
+  importPlan,
   openProject,
   saved,
   text,

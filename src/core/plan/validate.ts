@@ -111,6 +111,14 @@ export function parsePlan(data: unknown): Plan {
   return plan;
 }
 
+/** One record, tidied. @throws PlanProblem that names the cause alone. */
+export function parseRecord<L extends RecordList>(
+  name: L,
+  data: unknown,
+): RecordOf<L> {
+  return parse(recordSchemas[name], data);
+}
+
 export function checkStandard(standard: Standard): PlanProblem | null {
   return problemOf(() => parse(standardSchema, standard));
 }

@@ -3,6 +3,7 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ReactElement} from 'react';
 import {useIntl} from 'react-intl';
 
+import {ImportScreen} from '../screens/Import';
 import {ProjectListScreen} from '../screens/ProjectList';
 import {colours, fonts, typography} from '../theme';
 import type {Routes} from './routes';
@@ -42,6 +43,7 @@ export function Navigator(): ReactElement {
           },
         })}>
         <Stack.Screen name="ProjectList" component={ProjectListScreen} />
+        <Stack.Screen name="Import" component={ImportScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

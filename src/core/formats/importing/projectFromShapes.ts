@@ -1,0 +1,78 @@
+import {defineMessages} from '@formatjs/intl';
+
+import {newPlan} from '../../plan/create';
+import {LIMITS} from '../../plan/fieldRules';
+import {PlanProblem} from '../../plan/problem';
+import {OBJECT_LISTS, type Plan, type Standard} from '../../plan/records';
+import {parsePlan, parseRecord} from '../../plan/validate';
+import {isObject} from '../fileText';
+import {siteExtent} from '../gis/siteExtent';
+import {addShapes, type ShapeImport, type ShapeOptions} from './addShapes';
+import {clipText} from './featureRecords';
+import type {ShapeFile} from './readFile';
+
+const m = defineMessages({
+  baseline: {id: 'import.baseline', defaultMessage: 'Baseline'},
+  untitled: {id: 'import.untitled', defaultMessage: 'Imported site'},
+  settings: {
+    id: 'import.settings',
+    defaultMessage: 'The project settings in this file are damaged',
+  },
+});
+
+/** The metres that fit across a phone at zoom 0, on the equator. */
+const PHONE_ACROSS_M = 50_000_000;
+
+type Options = ShapeOptions & {fileName: string; standard: Standard};
+
+function fitted(plan: Plan): Plan {
+  const extent = siteExtent(plan);
+  if (!extent) return plan;
+  const {box, frame} = extent;
+  const [lng, lat] = frame.origin;
+  const acrossM = Math.max(box.maxX - box.minX, box.maxY - box.minY, 30);
+  const fitsM = PHONE_ACROSS_M * Math.cos((lat * Math.PI) / 180);
+  const zoom = Math.max(2, Math.log2(fitsM / acrossM));
+  return {...plan, project: {...plan.project, centre: {lat, lng}, zoom}};
+}
+
+/** The app's own export comes back with its standard and its scenarios. */
+function restored(file: ShapeFile, options: ShapeOptions): ShapeImport {
+  const {settings} = file;
+  if (!isObject(settings) || !Array.isArray(settings.scenarios)) {
+    throw new PlanProblem(m.settings);
+  }
+  const scenarios = settings.scenarios.map(one =>
+    parseRecord('scenarios', one),
+  );
+  const closingOnly = (exitIds: Set<string>): Plan['scenarios'] =>
+    scenarios.map(scenario => ({
+      ...scenario,
+      disabledExitIds: scenario.disabledExitIds.filter(id => exitIds.has(id)),
+    }));
+
+  const bare = parsePlan({
+    ...settings,
+    ...Object.fromEntries(OBJECT_LISTS.map(list => [list, []])),
+    scenarios: closingOnly(new Set()),
+  });
+  const result = addShapes(file, bare, options);
+  const exitIds = new Set(result.plan.exits.map(({id}) => id));
+  return {...result, plan: {...result.plan, scenarios: closingOnly(exitIds)}};
+}
+
+/** A new project from a GeoJSON, KML or KMZ file. @throws PlanProblem */
+export function projectFromShapes(
+  file: ShapeFile,
+  options: Options,
+): ShapeImport {
+  if (file.settings) return restored(file, options);
+
+  const {intl, fileName, standard} = options;
+  const stem = fileName.replace(/\.\w+$/, '').trim();
+  const name =
+    clipText(stem, LIMITS.projectNameLength) || intl.formatMessage(m.untitled);
+  const plan = newPlan(name, standard, intl.formatMessage(m.baseline));
+  const result = addShapes(file, plan, options);
+  return {...result, plan: fitted(result.plan)};
+}

@@ -1,0 +1,73 @@
+import {defineMessages} from '@formatjs/intl';
+import JSZip from 'jszip';
+
+import {PlanProblem} from '../../plan/problem';
+import {checkFileSize, decodeText} from '../fileText';
+
+const m = defineMessages({
+  damaged: {
+    id: 'kmz.damaged',
+    defaultMessage: 'The file is a damaged, incomplete or locked KMZ',
+  },
+  noKml: {
+    id: 'kmz.noKml',
+    defaultMessage:
+      'The archive has no KML file in it. Save the shapes as KMZ, KML or GeoJSON',
+  },
+});
+
+/** Documented by JSZip, but missing from its types. */
+type Entry = JSZip.JSZipObject & {
+  internalStream(type: 'uint8array'): JSZip.JSZipStreamHelper<Uint8Array>;
+};
+
+/** Counts bytes as they unpack, since the size in a header can be wrong. */
+function unpack(entry: Entry, bytesBefore: number): Promise<Uint8Array> {
+  return new Promise((resolve, reject) => {
+    const chunks: Uint8Array[] = [];
+    let size = 0;
+    const stream = entry.internalStream('uint8array');
+    stream.on('data', chunk => {
+      try {
+        checkFileSize(bytesBefore + (size += chunk.length));
+        chunks.push(chunk);
+      } catch (problem) {
+        stream.pause();
+        reject(problem);
+      }
+    });
+    stream.on('error', reject);
+    stream.on('end', () => {
+      const bytes = new Uint8Array(size);
+      let offset = 0;
+      for (const chunk of chunks) {
+        bytes.set(chunk, offset);
+        offset += chunk.length;
+      }
+      resolve(bytes);
+    });
+    stream.resume();
+  });
+}
+
+/** Every KML document in a KMZ: GDAL, for one, writes one for each layer. */
+export async function unzipKml(bytes: Uint8Array): Promise<string[]> {
+  try {
+    const zip = await JSZip.loadAsync(bytes);
+    const entries = zip
+      .file(/\.kml$/i)
+      .filter(entry => !entry.name.startsWith('__MACOSX/'));
+    if (entries.length === 0) throw new PlanProblem(m.noKml);
+
+    const texts: string[] = [];
+    let unpacked = 0;
+    for (const entry of entries) {
+      const content = await unpack(entry as Entry, unpacked);
+      unpacked += content.length;
+      texts.push(decodeText(content));
+    }
+    return texts;
+  } catch (error) {
+    throw error instanceof PlanProblem ? error : new PlanProblem(m.damaged);
+  }
+}

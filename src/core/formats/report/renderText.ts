@@ -1,0 +1,69 @@
+import {cellText, type Block, type Fact, type Report} from './model';
+
+const underlined = (title: string, rule: string): string =>
+  `${title}\n${rule.repeat([...title].length)}`;
+
+function factLines(facts: Fact[], indent: string = ''): string[] {
+  const width = Math.max(...facts.map(([label]) => label.length)) + 2;
+  return facts.map(
+    ([label, value]) => indent + `${label}:`.padEnd(width) + cellText(value),
+  );
+}
+
+/** Tables become one entry a row, which reads in any font and on a phone. */
+function paragraphs(block: Block): string[][] {
+  switch (block.kind) {
+    case 'verdict':
+      return [[block.title.toUpperCase(), block.text]];
+    case 'figures':
+      return [
+        factLines(
+          block.figures.map(one => [one.label, `${one.value} (${one.note})`]),
+        ),
+      ];
+    case 'facts':
+      return [factLines(block.facts)];
+    case 'table':
+      return block.rows.map(([name, ...cells]) => [
+        cellText(name!),
+        ...factLines(
+          cells.map((cell, i) => [block.columns[i + 1]!.title, cell]),
+          '  ',
+        ),
+      ]);
+    case 'text':
+    case 'note':
+      return [[block.text]];
+    case 'list':
+      return [
+        block.items.flatMap(({text, details = []}, i) => [
+          `${block.numbered ? `${i + 1}.` : '-'} ${text}`,
+          ...details.map(detail => `   ${detail}`),
+        ]),
+      ];
+    case 'signatures':
+      return block.parties.map(party => [
+        party,
+        ...factLines(block.lines.map(line => [line, '_'.repeat(30)])),
+      ]);
+    case 'sitePlan':
+      return [];
+  }
+}
+
+export function renderText(report: Report): string {
+  const sections = report.sections.flatMap(({title, blocks}) => {
+    const body = blocks.flatMap(paragraphs);
+    return title && body.length > 0
+      ? [[underlined(title, '-')], ...body]
+      : body;
+  });
+  const all = [
+    [underlined(`${report.title}: ${report.projectName}`, '=')],
+    ...(report.stamp ? [[report.stamp]] : []),
+    factLines(report.particulars),
+    ...sections,
+    ['-'.repeat(72), report.disclaimer],
+  ];
+  return `${all.map(lines => lines.join('\n')).join('\n\n')}\n`;
+}

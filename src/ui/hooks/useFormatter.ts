@@ -1,0 +1,12 @@
+import {useMemo} from 'react';
+import {useIntl} from 'react-intl';
+
+import {createFormatter, type Formatter} from '../../core/text/formatter';
+import {usePreferences} from '../contexts/PreferencesContext';
+
+/** Figures in the user's language and units. */
+export function useFormatter(): Formatter {
+  const intl = useIntl();
+  const units = usePreferences(preferences => preferences.units);
+  return useMemo(() => createFormatter(intl, units), [intl, units]);
+}

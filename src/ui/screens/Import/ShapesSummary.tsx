@@ -1,0 +1,132 @@
+import {StackActions, useNavigation} from '@react-navigation/native';
+import {useState, type ReactElement} from 'react';
+import {defineMessages, useIntl} from 'react-intl';
+
+import {siteExtent} from '../../../core/formats/gis/siteExtent';
+import type {ShapeImport} from '../../../core/formats/importing/addShapes';
+import type {ShapeFile} from '../../../core/formats/importing/readFile';
+import {describeProblem} from '../../../core/plan/problem';
+import {OBJECT_LISTS} from '../../../core/plan/records';
+import {Busy} from '../../components/Busy';
+import {Choice} from '../../components/Choice';
+import {Notice} from '../../components/Notice';
+import {Screen} from '../../components/Screen';
+import {Section} from '../../components/Section';
+import {SwitchRow} from '../../components/SwitchRow';
+import {Text} from '../../components/Text';
+import {useServices} from '../../contexts/ServicesContext';
+import {useFormatter} from '../../hooks/useFormatter';
+import {ImportButton} from './ImportButton';
+import {ObjectCounts} from './ObjectCounts';
+import {SkippedList} from './SkippedList';
+import {useSaveProject} from './useSaveProject';
+import {useShapeImport, type Choices} from './useShapeImport';
+
+const m = defineMessages({
+  into: {id: 'import.into', defaultMessage: 'Import into'},
+  open: {id: 'import.into.open', defaultMessage: 'This project'},
+  fresh: {id: 'import.into.new', defaultMessage: 'A new project'},
+  checking: {id: 'import.checking', defaultMessage: 'Checking the shapes…'},
+  asExits: {id: 'import.asExits', defaultMessage: 'Import points as exits'},
+  asExitsNote: {
+    id: 'import.asExitsNote',
+    defaultMessage:
+      'Each starts {width} wide, linked to its nearest zone. Check every one.',
+  },
+  mapping: {
+    id: 'import.mapping',
+    defaultMessage: 'Polygons become zones, and lines become barriers.',
+  },
+  nothing: {
+    id: 'import.nothing',
+    defaultMessage: 'Nothing in this file can come in as it is.',
+  },
+});
+
+type Props = {file: ShapeFile; fileName: string; projectIsOpen: boolean};
+
+export function ShapesSummary({
+  file,
+  fileName,
+  projectIsOpen,
+}: Props): ReactElement {
+  const intl = useIntl();
+  const format = useFormatter();
+  const navigation = useNavigation();
+  const saveProject = useSaveProject();
+  const {project} = useServices().current.getState();
+  const store = projectIsOpen ? project?.store : undefined;
+  const openPlan = store?.getState().plan ?? null;
+  const [choices, setChoices] = useState<Choices>({
+    into: openPlan,
+    pointsAsExits: false,
+  });
+  const outcome = useShapeImport(file, fileName, choices);
+  const result = outcome?.result;
+  const hasObjects = OBJECT_LISTS.some(list => result?.added[list].length);
+
+  async function save({plan, added}: ShapeImport): Promise<void> {
+    if (!store || !choices.into) return saveProject(plan);
+    const problem = store.getState().edit(() => plan);
+    if (problem) throw problem;
+    const focus = siteExtent(added)?.frame.origin;
+    navigation.dispatch(StackActions.popTo('Editor', {focus}));
+  }
+
+  const ready = result && hasObjects && outcome.choices === choices;
+  return (
+    <Screen
+      dock={<ImportButton save={ready ? () => save(result) : undefined} />}>
+      <Section>
+        <Text variant="heading">{fileName}</Text>
+        {openPlan && (
+          <Choice
+            label={intl.formatMessage(m.into)}
+            options={[
+              {value: 'open', label: intl.formatMessage(m.open)},
+              {value: 'new', label: intl.formatMessage(m.fresh)},
+            ]}
+            value={choices.into ? 'open' : 'new'}
+            onChange={value =>
+              setChoices({...choices, into: value === 'open' ? openPlan : null})
+            }
+          />
+        )}
+        {outcome && !result && (
+          <Notice
+            tone="danger"
+            message={describeProblem(intl, outcome.error)}
+          />
+        )}
+        {result && !hasObjects && (
+          <Notice tone="warning" message={intl.formatMessage(m.nothing)} />
+        )}
+      </Section>
+      {result && hasObjects && (
+        <ObjectCounts
+          lists={result.added}
+          note={file.settings ? undefined : intl.formatMessage(m.mapping)}
+        />
+      )}
+      {(choices.pointsAsExits || Boolean(result?.barePoints)) && (
+        <Section flush>
+          <SwitchRow
+            label={intl.formatMessage(m.asExits)}
+            note={intl.formatMessage(m.asExitsNote, {width: format.width(2)})}
+            value={choices.pointsAsExits}
+            onChange={pointsAsExits => setChoices({...choices, pointsAsExits})}
+          />
+        </Section>
+      )}
+      {result && (
+        <SkippedList
+          skipped={result.skipped}
+          points={outcome.choices.pointsAsExits ? 0 : result.barePoints}
+        />
+      )}
+      {outcome?.choices !== choices && (
+        <Busy message={intl.formatMessage(m.checking)} />
+      )}
+    </Screen>
+  );
+}
