@@ -39,4 +39,9 @@ const test = base.extend({
   touch: async ({page}, provide) => provide(await touchScreen(page)),
 });
 
-module.exports = {test, expect, ...require('./projects')};
+module.exports = {
+  test,
+  expect,
+  ...require('./database'),
+  ...require('./projects'),
+};

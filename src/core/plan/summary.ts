@@ -1,4 +1,5 @@
 import {holdsCrowd, safeCapacityOf} from '../analysis/occupancy';
+import type {CapacityAnalysis} from '../analysis/results';
 import {sharedStandardOf} from './copies';
 import type {Plan, Standard, ZoneType} from './records';
 
@@ -14,6 +15,13 @@ export type ProjectSummary = {
   /** Areas rather than a total, which an edit to a standard would outdate. */
   ground: ZoneGround[] | null;
 };
+
+export function zoneGrounds(
+  plan: Plan,
+  {zones}: CapacityAnalysis,
+): ZoneGround[] {
+  return plan.zones.map(({type}, i) => [type, zones[i]!.usableM2]);
+}
 
 export function summarise(
   {project, standard}: Plan,

@@ -46,7 +46,7 @@ function put<Item extends {id: string}>(items: Item[], item: Item): Item[] {
 export async function loadLibrary(
   repository: ProjectRepository,
   queue: WriteQueue,
-  groundOf: (plan: Plan) => ZoneGround[] | null,
+  measure: (plan: Plan) => ZoneGround[] | null,
 ): Promise<StoreApi<Library>> {
   const projects = await repository.listProjects();
   const stored = await repository.listStandards();
@@ -58,7 +58,7 @@ export async function loadLibrary(
 
     function write(plan: Plan): void {
       const {id} = plan.project;
-      const ground = groundOf(plan);
+      const ground = measure(plan);
       unsaved.set(id, plan);
       queue.add({
         subject: `project ${id}`,

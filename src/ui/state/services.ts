@@ -2,7 +2,7 @@ import {createStore, type StoreApi} from 'zustand';
 
 import {createAnalyser} from '../state/analyser';
 import type {Plan} from '../../core/plan/records';
-import type {ZoneGround} from '../../core/plan/summary';
+import {zoneGrounds, type ZoneGround} from '../../core/plan/summary';
 import type {PreferencesState} from '../../device/preferences/preferencesStore';
 import type {ProjectRepository} from '../../device/storage/repository';
 import {
@@ -40,15 +40,14 @@ export async function createServices(
   const current: Services['current'] = createStore(() => ({project: null}));
   let stopAnalysis = (): void => {};
 
-  function groundOf(plan: Plan): ZoneGround[] | null {
+  function measure(plan: Plan): ZoneGround[] | null {
     const open = current.getState().project;
     const isOpen = open?.store.getState().plan.project.id === plan.project.id;
     const {riskThresholds} = preferences.getState();
     try {
       // The screen needs the same figures next, and finds them cached.
       const analyser = isOpen ? open.analyser : createAnalyser();
-      const {zones} = analyser.capacity(plan, {riskThresholds});
-      return plan.zones.map(({type}, i) => [type, zones[i]!.usableM2]);
+      return zoneGrounds(plan, analyser.capacity(plan, {riskThresholds}));
     } catch {
       // A plan that cannot be measured must still be saved.
       return null;
@@ -56,7 +55,7 @@ export async function createServices(
   }
 
   const queue = createWriteQueue();
-  const library = await loadLibrary(repository, queue, groundOf);
+  const library = await loadLibrary(repository, queue, measure);
 
   async function openProject(projectId: string): Promise<void> {
     const plan = await library.getState().loadPlan(projectId);
