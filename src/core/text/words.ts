@@ -79,6 +79,8 @@ export const terms = defineMessages({
   evacuation: {id: 'term.evacuation', defaultMessage: 'Evacuation'},
   tClear: {id: 'term.tClear', defaultMessage: 'T_clear'},
   together: {id: 'term.together', defaultMessage: 'Everyone leaving'},
+  queue: {id: 'term.queue', defaultMessage: 'Queue'},
+  walk: {id: 'term.walk', defaultMessage: 'Walk'},
   travel: {id: 'term.travel', defaultMessage: 'Travel distance'},
   farthest: {id: 'term.farthest', defaultMessage: 'Farthest distance'},
   emsReach: {id: 'term.emsReach', defaultMessage: 'EMS reach'},
