@@ -3,15 +3,20 @@ import type {Point} from './frame';
 import {distance} from './planar';
 
 /** A mitre is cut square at this many half-widths from its bend, as in GEOS. */
-const MITRE_LIMIT = 5;
+export const MITRE_LIMIT = 5;
 const SAME_POINT_M = 1e-6;
 /** The sine of a turn too slight to have a side. */
 const NO_TURN = 1e-7;
 
+/** A convex, anticlockwise ring, and its edges on each side of the line. */
+type Sides = {ring: Point[]; left: Point[]; right: Point[]};
+/** `fromM` and `toM` are distances along the line. */
+export type StripPart = Sides & {fromM: number; toM: number};
+
 type Leg = {from: Point; to: Point; length: number; dx: number; dy: number};
 /** Where a leg's piece ends: points from its right edge to its left. */
 type Cut = Point[];
-type Bend = {before: Cut; after: Cut; wedge?: Point[]};
+type Bend = {before: Cut; after: Cut; wedge?: Sides};
 
 function legsOf(line: Point[]): Leg[] {
   const legs: Leg[] = [];
@@ -63,18 +68,19 @@ function bendBetween(a: Leg, b: Leg, half: number): Bend {
   const tip = pointed
     ? [offset(at, a, Math.abs(overrun), outside)]
     : [offset(at, a, run, outside), offset(at, b, -run, outside)];
+  const edge = sin > 0 ? [rightA, ...tip, rightB] : [leftA, ...tip, leftB];
   const wedge =
     sin > 0
-      ? [at, rightA, ...tip, rightB]
-      : [at, leftA, ...tip, leftB].reverse();
+      ? {ring: [at, ...edge], left: [], right: edge}
+      : {ring: [at, ...edge].reverse(), left: edge, right: []};
   return {...bend, wedge};
 }
 
 /**
- * Convex, anticlockwise rings that together cover a line's strip: flat ends and
- * mitred bends, also where a closed line meets itself. They may overlap.
+ * Parts that together cover a line's strip: flat ends and mitred bends, also
+ * where a closed line meets itself. They are in the line's order, and may overlap.
  */
-export function stripPieces(line: Point[], widthM: number): Point[][] {
+export function stripParts(line: Point[], widthM: number): StripPart[] {
   const half = widthM / 2;
   const legs = legsOf(line);
   const first = legs[0];
@@ -88,16 +94,34 @@ export function stripPieces(line: Point[], widthM: number): Point[][] {
         after: squareCut(first.from, first, half),
       };
 
-  const pieces: Point[][] = [];
+  const parts: StripPart[] = [];
   let start = closing.after;
-  for (let i = 0; i < legs.length; i++) {
+  let toM = 0;
+  legs.forEach((leg, i) => {
     const next = legs[i + 1];
-    const bend = next ? bendBetween(legs[i]!, next, half) : closing;
-    pieces.push(start.slice().reverse().concat(bend.before));
-    if (bend.wedge) pieces.push(bend.wedge);
-    start = bend.after;
-  }
-  return pieces;
+    const {
+      before: end,
+      after,
+      wedge,
+    } = next ? bendBetween(leg, next, half) : closing;
+    const fromM = toM;
+    toM += leg.length;
+    parts.push({
+      ring: start.slice().reverse().concat(end),
+      left: [start[start.length - 1]!, end[end.length - 1]!],
+      right: [start[0]!, end[0]!],
+      fromM,
+      toM,
+    });
+    if (wedge) parts.push({...wedge, fromM: toM, toM});
+    start = after;
+  });
+  return parts;
+}
+
+/** Convex, anticlockwise rings that together cover a line's strip. */
+export function stripPieces(line: Point[], widthM: number): Point[][] {
+  return stripParts(line, widthM).map(({ring}) => ring);
 }
 
 /** The edge of a line's strip. A line that loops leaves a hole. */

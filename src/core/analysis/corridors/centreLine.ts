@@ -1,0 +1,38 @@
+import type {Point} from '../../geometry/frame';
+import {between, distance} from '../../geometry/planar';
+import {MITRE_LIMIT} from '../../geometry/strips';
+
+/** The cosine of the sharpest turn that a strip has a full mitre for. */
+const HAIRPIN_COSINE = 2 / MITRE_LIMIT ** 2 - 1;
+
+function withoutStart(line: Point[], lengthM: number): Point[] {
+  let left = lengthM;
+  for (let i = 1; i < line.length; i++) {
+    const leg = distance(line[i - 1]!, line[i]!);
+    if (leg > left) {
+      return [between(line[i - 1]!, line[i]!, left / leg), ...line.slice(i)];
+    }
+    left -= leg;
+  }
+  return [];
+}
+
+/** The line less this much at each end; empty if that leaves nothing. */
+export function withoutEnds(line: Point[], lengthM: number): Point[] {
+  return withoutStart(withoutStart(line, lengthM).reverse(), lengthM).reverse();
+}
+
+/** The line, cut wherever it turns back on itself. */
+export function splitAtHairpins(line: Point[]): Point[][] {
+  const runs: Point[][] = [];
+  let start = 0;
+  for (let i = 1; i + 1 < line.length; i++) {
+    const [a, b, c] = [line[i - 1]!, line[i]!, line[i + 1]!];
+    const onward = (b.x - a.x) * (c.x - b.x) + (b.y - a.y) * (c.y - b.y);
+    if (onward < HAIRPIN_COSINE * distance(a, b) * distance(b, c)) {
+      runs.push(line.slice(start, i + 1));
+      start = i;
+    }
+  }
+  return line.length > 1 ? [...runs, line.slice(start)] : [];
+}

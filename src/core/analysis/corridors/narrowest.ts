@@ -1,0 +1,107 @@
+import FlatQueue from 'flatqueue';
+
+import {intersection} from '../../geometry/clip';
+import {boxDistance, linkRings} from '../../geometry/closest';
+import {insideConvex} from '../../geometry/coverage';
+import type {Point} from '../../geometry/frame';
+import {nearby} from '../../geometry/nearby';
+import {
+  between,
+  boxOf,
+  centreOfMass,
+  signedArea,
+  type Box,
+} from '../../geometry/planar';
+import {piecesNear, type Strip, type ZoneOutline} from '../siteShapes';
+import {laneAlong, type Lane, type Side} from './lane';
+
+export type Obstacles = {barriers: Strip[]; stages: ZoneOutline[]};
+/** No place while nothing is narrower than the corridor itself. */
+export type Opening = {widthM: number; at: Point | null};
+
+/** The part of an obstacle that lies in one cell. */
+type Block = {ring: Point[]; box: Box; cell: number};
+
+/** Less than this is an obstacle that only touches the strip. */
+const TOUCHING_M2 = 1e-6;
+const SHUT_M = 0.005;
+
+function blocksIn({cells}: Lane, {barriers, stages}: Obstacles): Block[] {
+  return cells.flatMap(({ring: cellRing, box}, cell) =>
+    [
+      ...piecesNear(barriers, box).map(({ring}) =>
+        insideConvex(ring, cellRing),
+      ),
+      ...nearby(stages, box).flatMap(i =>
+        intersection([cellRing], stages[i]!.rings),
+      ),
+    ]
+      .filter(ring => signedArea(ring) > TOUCHING_M2)
+      .map(ring => ({ring, box: boxOf(ring), cell})),
+  );
+}
+
+function openingBetween({ring}: Block, other: Point[]): Opening {
+  const {from, to, length} = linkRings(ring, other);
+  const at = length < SHUT_M ? centreOfMass([ring]) : between(from, to, 0.5);
+  return {widthM: length, at};
+}
+
+function openingToSide(
+  lane: Lane,
+  block: Block,
+  side: Side,
+  atMost: Opening,
+): Opening {
+  let least = atMost;
+  for (const wall of lane.wallsNear(block.cell, side)) {
+    if (boxDistance(block.box, wall.box) >= least.widthM) continue;
+    const opening = openingBetween(block, wall.ends);
+    if (opening.widthM < least.widthM) least = opening;
+  }
+  return least;
+}
+
+const wider = (a: Opening, b: Opening): Opening =>
+  b.widthM > a.widthM ? b : a;
+
+/**
+ * A disc must slip through every chain of obstacles that runs from the left
+ * side to the right, and does so at the chain's widest opening. This finds the
+ * chain where that opening is least, by Dijkstra's search on the widest link.
+ */
+export function narrowestOpening(
+  line: Point[],
+  widthM: number,
+  obstacles: Obstacles,
+): Opening {
+  const lane = laneAlong(line, widthM);
+  const blocks = blocksIn(lane, obstacles);
+  let narrowest: Opening = {widthM, at: null};
+  const fromLeft = blocks.map(block =>
+    openingToSide(lane, block, 'left', narrowest),
+  );
+  const done = new Set<number>();
+  const queue = new FlatQueue<number>();
+  fromLeft.forEach((opening, i) => queue.push(i, opening.widthM));
+
+  while ((queue.peekValue() ?? Infinity) < narrowest.widthM) {
+    const index = queue.pop()!;
+    if (done.has(index)) continue;
+    done.add(index);
+    const block = blocks[index]!;
+    const sofar = fromLeft[index]!;
+    narrowest = wider(sofar, openingToSide(lane, block, 'right', narrowest));
+    for (const next of nearby(blocks, boxOf(block.ring, narrowest.widthM))) {
+      const other = blocks[next]!;
+      const least = Math.max(sofar.widthM, boxDistance(block.box, other.box));
+      if (least >= fromLeft[next]!.widthM) continue;
+      if (!lane.areNeighbours(block.cell, other.cell)) continue;
+      const opening = wider(sofar, openingBetween(block, other.ring));
+      if (opening.widthM >= fromLeft[next]!.widthM) continue;
+      fromLeft[next] = opening;
+      queue.push(next, opening.widthM);
+    }
+  }
+  return narrowest;
+}

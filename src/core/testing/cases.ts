@@ -1,0 +1,24 @@
+import {readFileSync} from 'node:fs';
+import {join} from 'node:path';
+
+export const readCase = (group, file) =>
+  JSON.parse(
+    readFileSync(
+      join(__dirname, '../../../fixtures/cases', group, file),
+      'utf8',
+    ),
+  );
+
+/** [file, expected figures] for each worked plan of a group. */
+export const casesOf = group =>
+  Object.entries(readCase(group, 'expected.json'));
+
+/** Checks each expected figure that `got` has. A pair of numbers is a range. */
+export function expectFigures(got, wanted = {}) {
+  for (const [key, want] of Object.entries(wanted)) {
+    if (!(key in got)) continue;
+    const fits =
+      Array.isArray(want) && got[key] >= want[0] && got[key] <= want[1];
+    expect({[key]: fits ? want : got[key]}).toEqual({[key]: want});
+  }
+}
