@@ -3,6 +3,8 @@ import {createStore, type StoreApi} from 'zustand';
 import {createAnalyser} from '../state/analyser';
 import type {Plan} from '../../core/plan/records';
 import {zoneGrounds, type ZoneGround} from '../../core/plan/summary';
+import {createDeviceGeocoder} from '../../device/geocoder/deviceGeocoder';
+import type {Geocoder} from '../../device/geocoder/geocoder';
 import type {PreferencesState} from '../../device/preferences/preferencesStore';
 import type {ProjectRepository} from '../../device/storage/repository';
 import {
@@ -26,6 +28,7 @@ export type OpenProject = {
 export type Services = {
   repository: ProjectRepository;
   preferences: StoreApi<PreferencesState>;
+  geocoder: Geocoder;
   queue: WriteQueue;
   library: StoreApi<Library>;
   /** The project opened last. It stays, so that closing screens can still draw. */
@@ -68,5 +71,14 @@ export async function createServices(
     current.setState({project: {store, analyser, analysis}});
   }
 
-  return {repository, preferences, queue, library, current, openProject};
+  const geocoder = createDeviceGeocoder(preferences.getState);
+  return {
+    repository,
+    preferences,
+    geocoder,
+    queue,
+    library,
+    current,
+    openProject,
+  };
 }
