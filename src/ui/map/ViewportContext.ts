@@ -10,3 +10,7 @@ export function useViewport(): Viewport {
   if (!viewport) throw new Error('useViewport needs a PlanMap around it');
   return viewport;
 }
+
+export const MovingContext = createContext(false);
+
+export const useMapMoving = (): boolean => use(MovingContext);

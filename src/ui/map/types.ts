@@ -1,7 +1,12 @@
 import type {ReactNode, Ref} from 'react';
 
-import type {CapacityAnalysis, ZoneCapacity} from '../../core/analysis/results';
+import type {
+  Analysis,
+  CapacityAnalysis,
+  ZoneCapacity,
+} from '../../core/analysis/results';
 import type {ObjectRef, Plan, Position} from '../../core/plan/records';
+import type {Label} from './labels/placeLabels';
 
 /** Pixels right of and below the map's top left corner. */
 export type ScreenPoint = {x: number; y: number};
@@ -66,6 +71,12 @@ export type PlanMapProps = {
   ref?: Ref<PlanMapHandle>;
   plan: Plan;
   capacity: CapacityAnalysis;
+  /** Turns failing corridors red, and marks exits that lead nowhere. */
+  analysis?: Analysis | null;
+  /** Full-strength risk colours. */
+  heat?: boolean;
+  /** Placed before the plan's own labels, which then keep clear of them. */
+  marks?: Label[];
   /** Read once. 'fit' opens on the whole site. */
   initialCamera: Camera | 'fit';
   /** The plan in mid-drag. Only records that differ from `plan` are redrawn. */
@@ -90,6 +101,8 @@ export type PlanMapProps = {
   onViewportChange?: (viewport: Viewport) => void;
   /** Once the camera has come to rest: the moment to save it. */
   onCameraRest?: (camera: Camera) => void;
+  /** Like `children`, but between the plan and its labels. */
+  underLabels?: ReactNode;
   /** Handles and hints. They fill the map, take no touches, and may `useViewport()`. */
   children?: ReactNode;
 };

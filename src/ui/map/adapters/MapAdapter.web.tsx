@@ -1,0 +1,98 @@
+import 'leaflet/dist/leaflet.css';
+
+import {
+  Map as LeafletMap,
+  TileLayer,
+  type LeafletEventHandlerFn,
+} from 'leaflet';
+import {
+  useEffect,
+  useLayoutEffect,
+  useRef,
+  type CSSProperties,
+  type ReactElement,
+} from 'react';
+
+import {useOnline} from '../../../device/network/useOnline';
+import {MAX_ZOOM} from '../viewport';
+import {useViewport} from '../ViewportContext';
+import {LAST_TILE_ZOOM, type AdapterProps, type Basemap} from './adapter';
+import {GridAdapter} from './GridAdapter';
+
+export const canShowMap = (): boolean => true;
+
+/** Keeps its tiles through a zoom that Leaflet did not animate itself. */
+class SteadyTileLayer extends TileLayer {
+  getEvents(): Record<string, LeafletEventHandlerFn> {
+    const events = super.getEvents!();
+    delete events.viewprereset;
+    return events;
+  }
+}
+
+function LeafletTiles({tiles}: Pick<Basemap, 'tiles'>): ReactElement {
+  const {centre, zoom, width, height} = useViewport();
+  const online = useOnline();
+  const host = useRef<HTMLDivElement>(null);
+  const map = useRef<LeafletMap>(null);
+
+  useLayoutEffect(() => {
+    const leaflet = new LeafletMap(host.current!, {
+      attributionControl: false,
+      zoomControl: false,
+      keyboard: false,
+      trackResize: false,
+      zoomAnimation: false,
+      fadeAnimation: false,
+      zoomSnap: 0,
+      maxZoom: MAX_ZOOM,
+    });
+    map.current = leaflet;
+    return () => void leaflet.remove();
+  }, []);
+
+  useLayoutEffect(
+    () => void map.current!.invalidateSize({pan: false}),
+    [width, height],
+  );
+  useLayoutEffect(() => {
+    map.current!.setView([centre[1], centre[0]], zoom, {animate: false});
+  }, [centre, zoom]);
+
+  const layers = useRef<TileLayer[]>([]);
+  useEffect(() => {
+    layers.current = tiles.map(({url, opacity}) =>
+      new SteadyTileLayer(url, {
+        opacity,
+        maxZoom: MAX_ZOOM,
+        maxNativeZoom: LAST_TILE_ZOOM,
+        // The tile policy asks a web page to name itself by its Referer.
+        referrerPolicy: 'origin',
+      }).addTo(map.current!),
+    );
+    return () => layers.current.forEach(layer => layer.remove());
+  }, [tiles]);
+
+  // Tiles that failed offline are asked for once more.
+  useEffect(() => {
+    if (!online) return () => layers.current.forEach(layer => layer.redraw());
+  }, [online]);
+
+  return <div ref={host} style={hostStyle} data-testid="map.tiles" />;
+}
+
+export function MapAdapter({basemap, shapes}: AdapterProps): ReactElement {
+  return (
+    <GridAdapter shapes={shapes}>
+      <LeafletTiles tiles={basemap.tiles} />
+    </GridAdapter>
+  );
+}
+
+const hostStyle: CSSProperties = {
+  position: 'absolute',
+  inset: 0,
+  zIndex: 0,
+  background: 'none',
+  pointerEvents: 'none',
+};

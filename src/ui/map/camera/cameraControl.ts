@@ -1,0 +1,146 @@
+import {createStore, type StoreApi} from 'zustand/vanilla';
+
+import {between, distance} from '../../../core/geometry/planar';
+import type {Camera, Insets, ScreenPoint, Size, Viewport} from '../types';
+import {cameraPinning, createViewport} from '../viewport';
+
+const GLIDE_MS = 280;
+/** A flick loses this share of its speed each millisecond. */
+const FRICTION = 0.005;
+const REST_AFTER_MS = 120;
+/** Farther than this many screens, a glide would only fetch unseen tiles. */
+const LONGEST_GLIDE = 3;
+
+export type CameraState = {viewport: Viewport | null; moving: boolean};
+
+export type CameraControl = {
+  store: StoreApi<CameraState>;
+  /** Where the camera will be when its glide ends. */
+  destination: () => Viewport | null;
+  resize: (
+    size: Size,
+    insets: Insets,
+    open: (blank: Viewport) => Camera,
+  ) => void;
+  /** Carries the ground under `from` to `to`, and zooms about it. */
+  carry: (from: ScreenPoint, to: ScreenPoint, levels?: number) => void;
+  /** Goes on at this speed, in pixels a millisecond, and slows to a stop. */
+  coast: (velocity: ScreenPoint) => void;
+  glideTo: (camera: Camera) => void;
+  /** Ends a glide or a coast where it is. */
+  halt: () => void;
+  dispose: () => void;
+};
+
+/** The one owner of the camera. The adapters only follow it. */
+export function createCameraControl(): CameraControl {
+  const store = createStore<CameraState>(() => ({
+    viewport: null,
+    moving: false,
+  }));
+  const current = (): Viewport | null => store.getState().viewport;
+  let frame = 0;
+  let rest: ReturnType<typeof setTimeout> | undefined;
+  let target: Camera | null = null;
+
+  function show(camera: Camera): void {
+    const before = current();
+    if (!before) return;
+    const viewport = createViewport(camera, before, before.insets);
+    store.setState({viewport, moving: true});
+    restSoon();
+  }
+
+  function restSoon(): void {
+    clearTimeout(rest);
+    rest = setTimeout(
+      () => (frame ? restSoon() : store.setState({moving: false})),
+      REST_AFTER_MS,
+    );
+  }
+
+  function halt(): void {
+    cancelAnimationFrame(frame);
+    frame = 0;
+    target = null;
+  }
+
+  function animate(durationMs: number, at: (share: number) => Camera): void {
+    halt();
+    const start = performance.now();
+    const step = (): void => {
+      const share = Math.min(1, (performance.now() - start) / durationMs);
+      if (share < 1) frame = requestAnimationFrame(step);
+      else halt();
+      show(at(share));
+    };
+    frame = requestAnimationFrame(step);
+    // Said at once, so that nobody takes the first frame's wait for rest.
+    store.setState({moving: true});
+    restSoon();
+  }
+
+  return {
+    store,
+    halt,
+    destination() {
+      const now = current();
+      return now && target ? createViewport(target, now, now.insets) : now;
+    },
+    resize(size, insets, open) {
+      const camera =
+        current() ??
+        open(createViewport({centre: [0, 0], zoom: 0}, size, insets));
+      store.setState({viewport: createViewport(camera, size, insets)});
+    },
+    carry(from, to, levels = 0) {
+      const now = current();
+      if (!now) return;
+      halt();
+      show(cameraPinning(now.toPosition(from), to, now.zoom + levels, now));
+    },
+    coast(velocity) {
+      const from = current();
+      if (!from) return;
+      animate(4 / FRICTION, share => {
+        const travel = (1 - Math.exp(-4 * share)) / FRICTION;
+        const centre = from.toPosition({
+          x: from.width / 2 - velocity.x * travel,
+          y: from.height / 2 - velocity.y * travel,
+        });
+        return {centre, zoom: from.zoom};
+      });
+    },
+    glideTo(camera) {
+      const from = current();
+      if (!from) return;
+      const start = {x: from.width / 2, y: from.height / 2};
+      const end = from.toScreen(camera.centre);
+      const levels = camera.zoom - from.zoom;
+      const screens =
+        (distance(start, end) * 2 ** Math.min(0, levels)) / from.height;
+      if (screens > LONGEST_GLIDE || Math.abs(levels) > 2 * LONGEST_GLIDE) {
+        halt();
+        return show(camera);
+      }
+      animate(GLIDE_MS, share => {
+        if (share === 1) return camera;
+        const eased = 1 - (1 - share) ** 3;
+        // Paced by the scale, so that the point zoomed about stays still.
+        const along =
+          Math.abs(levels) < 1e-6
+            ? eased
+            : (1 - 2 ** (-levels * eased)) / (1 - 2 ** -levels);
+        return {
+          centre: from.toPosition(between(start, end, along)),
+          zoom: from.zoom + levels * eased,
+        };
+      });
+      target = camera;
+    },
+    dispose() {
+      halt();
+      clearTimeout(rest);
+    },
+  };
+}

@@ -1,0 +1,80 @@
+import {boxOf} from '../../../core/geometry/planar';
+import {zonePositions} from '../../../core/geometry/zoneRings';
+import type {Plan, Position} from '../../../core/plan/records';
+import type {Camera, Viewport} from '../types';
+import {cameraPinning, createViewport} from '../viewport';
+
+const PADDING = 32;
+/** Close enough to draw, far enough to see where a lone point stands. */
+const CLOSEST_FIT = 20;
+
+export function planPositions(plan: Plan): Position[] {
+  return [
+    ...plan.zones.flatMap(zone => zonePositions(zone)[0] ?? []),
+    ...[...plan.barriers, ...plan.corridors].flatMap(
+      line => line.geometry.coordinates,
+    ),
+    ...[...plan.exits, ...plan.congestionPoints].map(
+      spot => spot.point.coordinates,
+    ),
+  ];
+}
+
+function roomIn({width, height, insets}: Viewport): {x: number; y: number} {
+  const across = width - insets.left - insets.right;
+  const down = height - insets.top - insets.bottom;
+  return {
+    x: Math.max(across - 2 * PADDING, across / 2, 1),
+    y: Math.max(down - 2 * PADDING, down / 2, 1),
+  };
+}
+
+/** The closest camera that shows every position clear of the insets. */
+export function cameraFitting(
+  positions: Position[],
+  viewport: Viewport,
+  closest: number = CLOSEST_FIT,
+): Camera {
+  if (!positions[0]) return viewport;
+  // Measured from one of the positions, so that the 180th meridian is no edge.
+  const from = createViewport({centre: positions[0], zoom: closest}, viewport);
+  const box = boxOf(positions.map(from.toScreen));
+  const room = roomIn(viewport);
+  const scale = Math.min(
+    1,
+    room.x / (box.maxX - box.minX),
+    room.y / (box.maxY - box.minY),
+  );
+  const middle = from.toPosition({
+    x: (box.minX + box.maxX) / 2,
+    y: (box.minY + box.maxY) / 2,
+  });
+  const zoom = closest + Math.log2(scale);
+  return cameraPinning(middle, viewport.focus, zoom, viewport);
+}
+
+/** The least move that shows every position, or null if all are in view. */
+export function cameraRevealing(
+  positions: Position[],
+  viewport: Viewport,
+): Camera | null {
+  if (positions.length === 0) return null;
+  const box = boxOf(positions.map(viewport.toScreen));
+  const room = roomIn(viewport);
+  if (box.maxX - box.minX > room.x || box.maxY - box.minY > room.y) {
+    return cameraFitting(positions, viewport, viewport.zoom);
+  }
+  const overhang = (least: number, most: number, axis: 'x' | 'y'): number =>
+    Math.min(0, least - (viewport.focus[axis] - room[axis] / 2)) +
+    Math.max(0, most - (viewport.focus[axis] + room[axis] / 2));
+  const dx = overhang(box.minX, box.maxX, 'x');
+  const dy = overhang(box.minY, box.maxY, 'y');
+  if (Math.hypot(dx, dy) < 1) return null;
+  return {
+    centre: viewport.toPosition({
+      x: viewport.width / 2 + dx,
+      y: viewport.height / 2 + dy,
+    }),
+    zoom: viewport.zoom,
+  };
+}

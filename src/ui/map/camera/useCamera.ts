@@ -1,0 +1,84 @@
+import {
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useLayoutEffect,
+  useState,
+} from 'react';
+
+import type {Camera, PlanMapProps, Size, Viewport} from '../types';
+import {cameraPinning, NO_INSETS} from '../viewport';
+import {
+  createCameraControl,
+  type CameraControl,
+  type CameraState,
+} from './cameraControl';
+import {cameraFitting, cameraRevealing, planPositions} from './framing';
+
+/** Ties a camera to the map's size, its callbacks and its ref. */
+export function useCamera(
+  props: PlanMapProps,
+  size: Size | null,
+): CameraControl {
+  const {ref, plan, initialCamera, insets = NO_INSETS} = props;
+  const {top, right, bottom, left} = insets;
+  const [control] = useState(createCameraControl);
+
+  const open = useEffectEvent((blank: Viewport): Camera => {
+    if (initialCamera !== 'fit') return initialCamera;
+    const {centre, zoom} = plan.project;
+    const positions = planPositions(plan);
+    return positions.length > 0
+      ? cameraFitting(positions, blank)
+      : {centre: [centre.lng, centre.lat], zoom};
+  });
+
+  const report = useEffectEvent(
+    ({viewport, moving}: CameraState, before: CameraState): void => {
+      if (!viewport) return;
+      if (viewport !== before.viewport) props.onViewportChange?.(viewport);
+      if (before.moving && !moving) {
+        props.onCameraRest?.({centre: viewport.centre, zoom: viewport.zoom});
+      }
+    },
+  );
+
+  useLayoutEffect(
+    () => control.store.subscribe((now, before) => report(now, before)),
+    [control],
+  );
+  useLayoutEffect(() => {
+    if (size)
+      control.resize(size, {top, right, bottom, left}, blank => open(blank));
+  }, [control, size, top, right, bottom, left]);
+  useEffect(() => control.dispose, [control]);
+
+  useImperativeHandle(ref, () => {
+    const glide = (choose: (from: Viewport) => Camera | null): void => {
+      const from = control.destination();
+      const camera = from && choose(from);
+      if (camera) control.glideTo(camera);
+    };
+    return {
+      viewport: () => control.store.getState().viewport,
+      moveTo: (position, zoom) =>
+        glide(from =>
+          cameraPinning(position, from.focus, zoom ?? from.zoom, from),
+        ),
+      fit: (positions = planPositions(plan)) =>
+        glide(from => cameraFitting(positions, from)),
+      reveal: positions => glide(from => cameraRevealing(positions, from)),
+      zoomBy: levels =>
+        glide(from =>
+          cameraPinning(
+            from.toPosition(from.focus),
+            from.focus,
+            from.zoom + levels,
+            from,
+          ),
+        ),
+    };
+  }, [control, plan]);
+
+  return control;
+}

@@ -1,0 +1,67 @@
+import {Clipper} from 'clipper2-ts';
+
+import type {Point} from '../../../core/geometry/frame';
+import type {MapShape, Viewport} from '../types';
+import {overlap, screenBox, screenPaths, viewBox} from './flatten';
+
+/**
+ * Wider than any stroke, so that a clipped edge is never seen. Not whole, or
+ * Clipper would take the points for integers too.
+ */
+const MARGIN = 32.5;
+/** Longer shapes are clipped: dashing a kilometre at 1 cm a pixel is slow. */
+const LONGEST_UNCLIPPED = 4000;
+
+/** Shapes that follow one another and look alike, as one SVG path. */
+export type SvgPath = {look: MapShape; d: string};
+
+const fillOf = (shape: MapShape): string | undefined =>
+  shape.kind === 'area' ? shape.fill : undefined;
+
+const lookAlike = (a: MapShape, b: MapShape): boolean =>
+  a.stroke === b.stroke &&
+  a.strokeWidth === b.strokeWidth &&
+  a.dash === b.dash &&
+  fillOf(a) === fillOf(b);
+
+const rounded = (pixels: number): number => Math.round(pixels * 10) / 10;
+
+function pathData(paths: Point[][], close: string): string {
+  let d = '';
+  for (const path of paths) {
+    for (let i = 0; i < path.length; i++) {
+      d += `${i ? 'L' : 'M'}${rounded(path[i]!.x)} ${rounded(path[i]!.y)}`;
+    }
+    if (path.length > 0) d += close;
+  }
+  return d;
+}
+
+export function svgPaths(shapes: MapShape[], view: Viewport): SvgPath[] {
+  const seen = viewBox(view, MARGIN);
+  const edges = {
+    left: seen.minX,
+    top: seen.minY,
+    right: seen.maxX,
+    bottom: seen.maxY,
+  };
+  const result: SvgPath[] = [];
+  for (const shape of shapes) {
+    const box = screenBox(shape, view);
+    if (!overlap(box, seen)) continue;
+    let paths = screenPaths(shape, view);
+    if (
+      Math.max(box.maxX - box.minX, box.maxY - box.minY) > LONGEST_UNCLIPPED
+    ) {
+      paths =
+        shape.kind === 'area'
+          ? Clipper.rectClip(edges, paths, 2)
+          : Clipper.rectClipLines(edges, paths, 2);
+    }
+    const d = pathData(paths, shape.kind === 'area' ? 'Z' : '');
+    const last = result[result.length - 1];
+    if (last && lookAlike(last.look, shape)) last.d += d;
+    else result.push({look: shape, d});
+  }
+  return result;
+}

@@ -1,0 +1,83 @@
+import {useMemo} from 'react';
+
+import {useFormatter} from '../../hooks/useFormatter';
+import type {Label} from '../labels/placeLabels';
+import {planLabels} from '../labels/planLabels';
+import type {MapShape, PlanMapProps} from '../types';
+import {planShapes, selectionShapes} from './planShapes';
+import {changedIds, createScene, type ChangedIds} from './scene';
+
+export type PlanDrawing = {
+  /** These three keep their identity from a drag's second frame to its end. */
+  shapes: MapShape[];
+  highlights: MapShape[];
+  labels: Label[];
+  movingShapes: MapShape[];
+  movingLabels: Label[];
+};
+
+/** Splits the plan into what stands still and what a drag is moving. */
+export function usePlanDrawing(props: PlanMapProps): PlanDrawing {
+  const {
+    plan,
+    preview,
+    previewFigures,
+    capacity,
+    analysis,
+    heat,
+    marks,
+    draft,
+  } = props;
+  const format = useFormatter();
+  const {list, id} = props.selection ?? {};
+  const selection = useMemo(() => (list && id ? {list, id} : null), [list, id]);
+
+  // As text, so that each frame of one drag gives an equal value.
+  const changes = JSON.stringify(preview ? changedIds(plan, preview) : {});
+  const moving = useMemo(() => JSON.parse(changes) as ChangedIds, [changes]);
+
+  const still = useMemo(
+    () =>
+      createScene(plan, (list, id) => !moving[list]?.includes(id), {
+        zones: capacity.zones,
+        analysis,
+        emphasis: heat ? 'heat' : 'plan',
+      }),
+    [plan, moving, capacity, analysis, heat],
+  );
+  const shapes = useMemo(() => planShapes(still), [still]);
+  const highlights = useMemo(
+    () => (selection ? selectionShapes(still, selection) : []),
+    [still, selection],
+  );
+  const labels = useMemo(
+    () => planLabels(still, format, marks),
+    [still, format, marks],
+  );
+
+  const live = useMemo(() => {
+    if (!preview) return {movingShapes: draft ?? [], movingLabels: []};
+    const before = (moving.zones ?? []).flatMap(
+      id => still.figuresOf(id) ?? [],
+    );
+    const scene = createScene(
+      preview,
+      (list, id) => !!moving[list]?.includes(id),
+      {
+        zones: previewFigures ? [...before, previewFigures] : before,
+        analysis: null,
+        emphasis: 'moving',
+      },
+    );
+    return {
+      movingShapes: [
+        ...planShapes(scene),
+        ...(selection ? selectionShapes(scene, selection) : []),
+        ...(draft ?? []),
+      ],
+      movingLabels: planLabels(scene, format),
+    };
+  }, [preview, previewFigures, moving, still, selection, draft, format]);
+
+  return {shapes, highlights, labels, ...live};
+}

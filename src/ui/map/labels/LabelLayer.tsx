@@ -1,0 +1,106 @@
+import {memo, type ReactElement} from 'react';
+import {StyleSheet, Text, useWindowDimensions, View} from 'react-native';
+
+import {Icon} from '../../components/Icon';
+import {colours, fonts} from '../../theme';
+import {useViewport} from '../ViewportContext';
+import {placeLabels, TAG, type Label, type Tag} from './placeLabels';
+
+/** Larger type would leave room for no label; the object list has it in full. */
+const MOST_FONT_SCALE = 1.4;
+
+export const TagPlate = memo(function TagPlate({
+  icon,
+  title,
+  detail,
+  fill,
+  ink,
+}: Tag): ReactElement {
+  const line = (
+    text: string | undefined,
+    fontFamily: string,
+  ): ReactElement | null =>
+    text ? (
+      <Text
+        numberOfLines={1}
+        maxFontSizeMultiplier={MOST_FONT_SCALE}
+        style={[styles.line, {color: ink, fontFamily}]}>
+        {text}
+      </Text>
+    ) : null;
+  return (
+    <View style={[styles.plate, icon && styles.badge, {backgroundColor: fill}]}>
+      {icon && <Icon name={icon} size={14} colour={ink} />}
+      {title || detail ? (
+        <View style={[styles.lines, icon && styles.afterIcon]}>
+          {line(title, fonts.medium)}
+          {line(detail, fonts.regular)}
+        </View>
+      ) : null}
+    </View>
+  );
+});
+
+export const LabelLayer = memo(function LabelLayer({
+  labels,
+}: {
+  labels: Label[];
+}): ReactElement[] {
+  const view = useViewport();
+  const fontScale = Math.min(useWindowDimensions().fontScale, MOST_FONT_SCALE);
+  return placeLabels(labels, view, fontScale).map(({key, tag, box}) => (
+    <View
+      key={key}
+      testID={`map.label.${key}`}
+      style={[
+        styles.place,
+        {
+          width: box.maxX - box.minX,
+          height: box.maxY - box.minY,
+          transform: [
+            {translateX: Math.round(box.minX)},
+            {translateY: Math.round(box.minY)},
+          ],
+        },
+      ]}>
+      <TagPlate {...tag} />
+    </View>
+  ));
+});
+
+const styles = StyleSheet.create({
+  place: {
+    position: 'absolute',
+    left: 0,
+    top: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
+  plate: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 6,
+  },
+  badge: {
+    minWidth: TAG.icon,
+    minHeight: TAG.icon,
+    paddingHorizontal: 2,
+    borderRadius: 8,
+    borderWidth: 1.5,
+    borderColor: colours.ground,
+  },
+  lines: {
+    flexShrink: 1,
+    paddingHorizontal: TAG.padding - 1,
+    paddingVertical: 2,
+  },
+  afterIcon: {paddingLeft: 3, paddingRight: 2},
+  line: {
+    fontSize: TAG.fontSize,
+    lineHeight: TAG.lineHeight,
+    textAlign: 'center',
+  },
+});

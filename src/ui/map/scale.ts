@@ -1,0 +1,33 @@
+import {measureOf, type Units} from '../../core/text/quantities';
+
+const LONGEST_BAR = 110;
+const LARGE_UNITS = {
+  metric: {symbol: 'km', size: 1000},
+  imperial: {symbol: 'mi', size: 1609.344},
+};
+
+export type Scale = {
+  /** 1, 2 or 5 times a power of ten, in `symbol`. */
+  amount: number;
+  symbol: string;
+  pixels: number;
+  /** How many round parts the grid cuts it into. */
+  parts: number;
+};
+
+/** The longest round distance that fits the scale bar. */
+export function scaleFor(metresPerPixel: number, units: Units): Scale {
+  const longestM = LONGEST_BAR * metresPerPixel;
+  const {symbol, size} =
+    longestM < LARGE_UNITS[units].size
+      ? measureOf('length', units)
+      : LARGE_UNITS[units];
+  const power = 10 ** Math.floor(Math.log10(longestM / size));
+  const lead = [5, 2].find(digit => digit * power * size <= longestM) ?? 1;
+  return {
+    amount: lead * power,
+    symbol: String(symbol),
+    pixels: (lead * power * size) / metresPerPixel,
+    parts: lead === 2 ? 4 : 5,
+  };
+}
