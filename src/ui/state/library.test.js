@@ -1,0 +1,82 @@
+import {withOwnStandard, withStandard} from '../../core/plan/copies';
+import {updateRecord} from '../../core/plan/edits';
+import {DEFAULT_STANDARD} from '../../core/plan/standards';
+import {totalCapacity} from '../../core/plan/summary';
+import {fixturePlan} from '../../core/testing/fixturePlan';
+import {startServices} from './testing/startServices';
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+const rectangle = withStandard(
+  fixturePlan('capacity/rectangle'),
+  DEFAULT_STANDARD,
+);
+const stricter = {...DEFAULT_STANDARD, safeDensity: 1.5};
+const totals = ({projects, standards}) =>
+  projects.map(project => totalCapacity(project, standards));
+
+it.each([
+  'evacuation/festival-site',
+  'capacity/air-derate',
+  'capacity/rounding',
+])('lists the safe capacity that the analysis gives for %s', async name => {
+  const {library, analysis} = await startServices(fixturePlan(name));
+  expect(totals(library())).toEqual([analysis.capacity().site.safeCapacity]);
+});
+
+it('applies an edited standard to every project that uses it, and to no own copy', async () => {
+  const {services, library, analysis, saved} = await startServices(rectangle);
+  const closed = library().addProject(rectangle);
+  library().addProject(withOwnStandard(rectangle));
+  await saved();
+  const loadPlan = jest.spyOn(services.repository, 'loadPlan');
+
+  library().saveStandard(stricter);
+  expect(totals(library())).toEqual([1500, 1500, 2000]);
+  expect(loadPlan).not.toHaveBeenCalled();
+  expect(analysis.capacity().site.safeCapacity).toBe(1500);
+  expect((await library().loadPlan(closed.project.id)).standard).toBe(stricter);
+
+  await saved();
+  const restarted = await startServices(rectangle, services.repository);
+  expect(totals(restarted.library())).toEqual([1500, 1500, 2000, 2000]);
+});
+
+it('does not bring back old values of a shared standard by an undo', async () => {
+  const {library, project} = await startServices(rectangle);
+  project().edit(plan =>
+    updateRecord(plan, 'zones', plan.zones[0].id, {population: 1}),
+  );
+  library().saveStandard(stricter);
+  project().undo();
+  expect(project().plan.standard).toBe(stricter);
+});
+
+it('gives a project its own copy when it changes a value', async () => {
+  const {library, project} = await startServices(rectangle);
+  project().edit(plan => ({...plan, standard: stricter}));
+  expect(project().plan.standard).toMatchObject({
+    safeDensity: 1.5,
+    projectId: rectangle.project.id,
+  });
+  expect(library().standards[0]).toEqual(DEFAULT_STANDARD);
+});
+
+it('takes in a project and a standard whose ids are taken as copies', async () => {
+  const {library, saved, stored} = await startServices(rectangle);
+  const added = library().addProject(withStandard(rectangle, stricter));
+  await saved();
+  expect(added.project.id).not.toBe(rectangle.project.id);
+  expect(added.standard.id).not.toBe(DEFAULT_STANDARD.id);
+  expect(totals(library())).toEqual([2000, 1500]);
+  expect(await stored()).toEqual(rectangle);
+});
+
+it('does not let a late save bring back a deleted project', async () => {
+  const {services, library, project, saved} = await startServices(rectangle);
+  library().deleteProject(rectangle.project.id);
+  project().setView({lat: 0, lng: 0}, 3);
+  await saved();
+  expect(await services.repository.listProjects()).toEqual([]);
+});

@@ -1,0 +1,101 @@
+import {createStore} from 'zustand';
+
+import {editedNow, updateRecord} from '../../core/plan/edits';
+import {fixturePlan} from '../../core/testing/fixturePlan';
+import {createPlanAnalysis} from './planAnalysis';
+
+let project, preferences, analysis, stop, stepsRun;
+const population = plan => plan.zones[0].population;
+const type = population =>
+  project.setState(({plan}) => ({
+    plan: updateRecord(plan, 'zones', plan.zones[0].id, {population}),
+  }));
+
+// Ten steps of 5 ms each, and a fault on the last for 13 people.
+const slowAnalyser = {
+  capacity: plan => ({population: population(plan)}),
+  *steps(plan, {riskThresholds}) {
+    for (let step = 0; step < 10; step++) {
+      stepsRun++;
+      performance.now.mockReturnValue(stepsRun * 5);
+      yield;
+    }
+    if (population(plan) === 13) throw new Error('Fault in the analysis');
+    return {population: population(plan), riskThresholds};
+  },
+};
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  jest.spyOn(performance, 'now').mockReturnValue(0);
+  stepsRun = 0;
+  project = createStore(() => ({plan: fixturePlan('capacity/rectangle')}));
+  preferences = createStore(() => ({riskThresholds: [2, 3.5, 5]}));
+  analysis = createPlanAnalysis(slowAnalyser, project, preferences);
+  stop = analysis.follow();
+  jest.runAllTimers();
+  stepsRun = 0;
+  performance.now.mockReturnValue(0);
+});
+afterEach(() => {
+  jest.restoreAllMocks();
+  jest.useRealTimers();
+});
+
+it('marks the old figures as old at once, while capacity is already new', () => {
+  type(1);
+  expect(stepsRun).toBe(2);
+  expect(analysis.results.getState()).toMatchObject({
+    status: 'stale',
+    analysis: {population: 1500},
+  });
+  expect(analysis.capacity()).toEqual({population: 1});
+});
+
+it.each([0, 1, 2, 3, 4])(
+  'never shows a result that was overtaken after %i slices',
+  slices => {
+    const shown = [];
+    analysis.results.subscribe(({status, analysis}) => {
+      if (status === 'current') shown.push(analysis.population);
+    });
+    type(1);
+    for (let slice = 0; slice < slices; slice++) jest.runOnlyPendingTimers();
+    type(2);
+    jest.runAllTimers();
+    expect(shown).toEqual([2]);
+    expect(stepsRun).toBe(2 * (slices + 1) + 10);
+  },
+);
+
+it('drops the old figures when a run fails, and recovers on the next edit', () => {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  type(13);
+  jest.runAllTimers();
+  expect(analysis.results.getState()).toEqual({
+    status: 'failed',
+    analysis: null,
+  });
+  type(14);
+  jest.runAllTimers();
+  expect(analysis.results.getState().status).toBe('current');
+});
+
+it('runs again for new risk thresholds', () => {
+  preferences.setState({riskThresholds: [1, 2, 3]});
+  expect(analysis.results.getState().status).toBe('stale');
+  jest.runAllTimers();
+  expect(analysis.results.getState().analysis.riskThresholds).toEqual([
+    1, 2, 3,
+  ]);
+});
+
+it('does no work for a moved map, or once stopped', () => {
+  const capacity = analysis.capacity();
+  project.setState(({plan}) => ({plan: editedNow(plan, {zoom: 3})}));
+  expect(analysis.capacity()).toBe(capacity);
+  stop();
+  type(1);
+  jest.runAllTimers();
+  expect(stepsRun).toBe(0);
+});
