@@ -64,10 +64,12 @@ export function removeRecord(plan: Plan, list: RecordList, id: string): Plan {
   if (list === 'exits') {
     next.scenarios = unlink(plan.scenarios, 'disabledExitIds', id);
   }
-  if (list === 'scenarios' && plan.project.activeScenarioId === id) {
+  if (list === 'scenarios') {
     const baseline = next.scenarios.find(scenario => scenario.isBaseline);
     if (!baseline) return plan;
-    next.project = {...plan.project, activeScenarioId: baseline.id};
+    if (plan.project.activeScenarioId === id) {
+      next.project = {...plan.project, activeScenarioId: baseline.id};
+    }
   }
   return next;
 }

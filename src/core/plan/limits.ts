@@ -96,13 +96,14 @@ function positionsOf(record: RecordOf<ObjectList>): Position[] {
 }
 
 function extentOf(record: RecordOf<ObjectList>): Extent {
-  let extent = extents.get(record);
+  const isCircle = 'shape' in record && record.shape === 'circle';
+  const key = !isCircle && 'geometry' in record ? record.geometry : record;
+  let extent = extents.get(key);
   if (!extent) {
     const positions = positionsOf(record);
-    const radiusM =
-      'shape' in record && record.shape === 'circle' ? record.radiusM : 0;
+    const radiusM = isCircle ? record.radiusM : 0;
     extent = {positions, radiusM, reachM: reachOf(positions) + radiusM};
-    extents.set(record, extent);
+    extents.set(key, extent);
   }
   return extent;
 }

@@ -119,6 +119,42 @@ export function parseRecord<L extends RecordList>(
   return parse(recordSchemas[name], data);
 }
 
+type AnyRecord = RecordOf<RecordList>;
+
+const TRIANGLE = [
+  [0, 0],
+  [0.001, 0],
+  [0, 0.001],
+  [0, 0],
+];
+const SOUND_GEOMETRY = {
+  Polygon: {type: 'Polygon', coordinates: [TRIANGLE]},
+  LineString: {type: 'LineString', coordinates: TRIANGLE},
+};
+
+/** A long outline is slow to check, so one that is kept gives way to a short one. */
+function worthChecking(record: AnyRecord, old: AnyRecord | undefined): unknown {
+  return old &&
+    'geometry' in old &&
+    'geometry' in record &&
+    old.geometry === record.geometry
+    ? {...record, geometry: SOUND_GEOMETRY[record.geometry.type]}
+    : record;
+}
+
+function checkChanged(
+  name: RecordList,
+  before: AnyRecord[],
+  after: AnyRecord[],
+): void {
+  const olds = new Map(before.map(record => [record.id, record]));
+  for (const record of after) {
+    const old = olds.get(record.id);
+    if (record !== old)
+      parse<unknown>(recordSchemas[name], worthChecking(record, old));
+  }
+}
+
 export function checkStandard(standard: Standard): PlanProblem | null {
   return problemOf(() => parse(standardSchema, standard));
 }
@@ -135,10 +171,7 @@ export function checkEdit(before: Plan, after: Plan): PlanProblem | null {
     for (const name of RECORD_LISTS) {
       if (after[name] === before[name]) continue;
       refuse(checkCounts({objects: after[name].length}));
-      const unchanged = new Set<unknown>(before[name]);
-      for (const record of after[name]) {
-        if (!unchanged.has(record)) parse<unknown>(recordSchemas[name], record);
-      }
+      checkChanged(name, before[name], after[name]);
     }
     refuse(checkLinks(after) ?? checkLimits(after));
   });

@@ -52,3 +52,7 @@ export function planOf(drawn, {origin = LONDON, turn = 0} = {}) {
   }
   return plan;
 }
+
+/** "0,0 40,0" as [[0, 0], [40, 0]]. */
+export const pairs = text =>
+  text.split(' ').map(pair => pair.split(',').map(Number));

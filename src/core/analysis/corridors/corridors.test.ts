@@ -4,14 +4,13 @@ import {frameAt} from '../../geometry/frame';
 import {updateRecord} from '../../plan/edits';
 import {between, holds, placements} from '../../testing/arbitraries';
 import {casesOf, expectFigures, readCase} from '../../testing/cases';
-import {LONDON, planOf, rectangle} from '../../testing/sites';
+import {LONDON, pairs, planOf, rectangle} from '../../testing/sites';
 import {createSiteShapes} from '../siteShapes';
 import {createCorridorAnalyser} from '.';
 import {discPasses} from './testing/discPasses';
 
 const analyse = plan =>
   createCorridorAnalyser()(plan, createSiteShapes()(plan));
-const pairs = text => text.split(' ').map(pair => pair.split(',').map(Number));
 const lane = (line, barriers, placement) =>
   analyse(
     planOf(
