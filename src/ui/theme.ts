@@ -10,6 +10,8 @@ export const colours = {
   ground: '#FFFFFF',
   /** Behind figures, and under a finger. */
   wash: '#F2F4F8',
+  /** The empty part of a bar. */
+  track: '#E6E8EF',
   text: '#1F1F1F',
   quiet: '#5C5C66',
   hairline: '#CCCCD6',

@@ -48,6 +48,8 @@ export type Formatter = {
   density: Show;
   /** Give the target as the limit wherever the time has a verdict. */
   minutes: Show;
+  /** A time that was typed: "10 min", "7.25 min". */
+  target: Show;
   /** The count alone: "1,500". */
   people: Show;
   flow: Show;
@@ -144,6 +146,7 @@ export function createFormatter(intl: TextIntl, units: Units): Formatter {
     area: show('area', {digits: 1}),
     density: show('density'),
     minutes: show('minutes', {minDigits: 1}),
+    target: show('minutes', {digits: 2}),
     people: show('people'),
     flow: show('flow'),
     flowRate: show('flowRate'),

@@ -9,6 +9,15 @@ import {Icon, type IconName} from './Icon';
 import {Text} from './Text';
 
 export type BadgeVerdict = keyof typeof verdictWords;
+export type AnalysisStatus = 'current' | 'stale' | 'failed';
+
+/** The verdict to show: an analysis that is old or failed has none. */
+export function verdictToShow(
+  status: AnalysisStatus,
+  verdict: BadgeVerdict | undefined,
+): BadgeVerdict {
+  return status === 'current' ? (verdict ?? 'stale') : status;
+}
 
 type Look = {fill: string; ink: string; icon?: IconName};
 

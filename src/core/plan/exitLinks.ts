@@ -1,0 +1,24 @@
+import type {Plan} from './records';
+
+/** Links, or unlinks, each of these exits and each of these zones. */
+export function setLinks(
+  plan: Plan,
+  exitIds: string[],
+  zoneIds: string[],
+  isLinked: boolean,
+): Plan {
+  const chosen = new Set(exitIds);
+  const zones = new Set(zoneIds);
+  const exits = plan.exits.map(exit => {
+    if (!chosen.has(exit.id)) return exit;
+    const next = isLinked
+      ? [...new Set([...exit.zoneIds, ...zoneIds])]
+      : exit.zoneIds.filter(id => !zones.has(id));
+    return next.length === exit.zoneIds.length
+      ? exit
+      : {...exit, zoneIds: next};
+  });
+  return exits.some((exit, i) => exit !== plan.exits[i])
+    ? {...plan, exits}
+    : plan;
+}

@@ -1,0 +1,88 @@
+import type {ReactElement} from 'react';
+import {defineMessages} from 'react-intl';
+
+import type {ZoneFigures} from '../../core/analysis/results';
+import {objectNames} from '../../core/text/objectName';
+import {objectListWords, terms} from '../../core/text/words';
+import {clearanceWorking} from '../../core/text/working';
+import {useProject} from '../contexts/ProjectContext';
+import {useFormatter} from '../hooks/useFormatter';
+import {colours} from '../theme';
+import {FigureRow} from './FigureRow';
+import {Notice} from './Notice';
+import {Working} from './Working';
+
+const m = defineMessages({
+  noExit: {
+    id: 'clearance.noExit',
+    defaultMessage:
+      'No open exit that leads out is linked to this zone, so it fails.',
+  },
+  cutOff: {
+    id: 'clearance.cutOff',
+    defaultMessage:
+      'Some of this zone cannot reach any of its exits, so it fails.',
+  },
+  nobody: {
+    id: 'clearance.nobody',
+    defaultMessage:
+      'Nobody is in this zone, so it does not count towards the site’s verdict.',
+  },
+  together: {
+    id: 'clearance.together',
+    defaultMessage:
+      'With the whole site leaving at once. The target is {target}.',
+  },
+  pastLimit: {
+    id: 'clearance.pastLimit',
+    defaultMessage: 'Past the limit of {limit}',
+  },
+});
+
+/** How one zone's time comes about, or why it has none. */
+export function ZoneClearance({zone}: {zone: ZoneFigures}): ReactElement {
+  const format = useFormatter();
+  const {formatMessage} = format.intl;
+  const plan = useProject(state => state.plan);
+  const {targetClearMin, maxTravelM} = plan.standard;
+
+  if (zone.tClearMin === null) {
+    return zone.population === 0 ? (
+      <Notice message={formatMessage(m.nobody)} />
+    ) : (
+      <Notice
+        tone="danger"
+        message={formatMessage(
+          zone.evacuation === 'no-exit' ? m.noExit : m.cutOff,
+        )}
+      />
+    );
+  }
+  return (
+    <>
+      <Working lines={clearanceWorking(format, zone, plan.standard)} />
+      <FigureRow
+        label={formatMessage(terms.together)}
+        value={format.minutes(zone.tTogetherMin, targetClearMin)}
+        note={formatMessage(m.together, {
+          target: format.target(targetClearMin),
+        })}
+      />
+      <FigureRow
+        label={formatMessage(terms.farthest)}
+        value={format.distance(zone.farthestM, maxTravelM)}
+        colour={zone.pastTravelLimit ? colours.danger : undefined}
+        note={
+          zone.pastTravelLimit
+            ? formatMessage(m.pastLimit, {limit: format.distance(maxTravelM)})
+            : undefined
+        }
+      />
+      <FigureRow
+        label={formatMessage(objectListWords.exits)}
+        value={format.width(zone.exitWidthM)}
+        note={objectNames(format.intl, plan, 'exits', zone.exitIds, 6)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,101 @@
+import type {ReactElement} from 'react';
+import {defineMessages} from 'react-intl';
+
+import type {CongestionPoint} from '../../core/plan/records';
+import {terms} from '../../core/text/words';
+import {Badge, verdictToShow} from '../components/Badge';
+import {Dated} from '../components/Dated';
+import {FigureRow} from '../components/FigureRow';
+import {Meter} from '../components/Meter';
+import {NumberField} from '../components/NumberField';
+import {Row} from '../components/Row';
+import {Section} from '../components/Section';
+import {useFormatter} from '../hooks/useFormatter';
+import {useRecordEdit} from '../hooks/useRecordEdit';
+import {colours} from '../theme';
+import {GapNotice} from './GapNotice';
+import {OptionalName} from './OptionalName';
+import {SheetFrame, type SheetProps} from './SheetFrame';
+import {useSheetFigures} from './useSheetFigures';
+
+const m = defineMessages({
+  flagged: {id: 'congestion.flagged', defaultMessage: 'Flagged'},
+  passes: {
+    id: 'congestion.passes',
+    defaultMessage: 'It can pass {flow}, and is flagged above a ratio of 1.',
+  },
+});
+
+export function CongestionSheet({
+  record,
+  frame,
+}: SheetProps<CongestionPoint>): ReactElement {
+  const format = useFormatter();
+  const {formatMessage} = format.intl;
+  const bind = useRecordEdit('congestionPoints', record);
+  const {figures, status} = useSheetFigures('congestionPoints', frame);
+  const verdict = verdictToShow(
+    status,
+    figures && (figures.flagged ? 'fail' : 'pass'),
+  );
+
+  const lead = (
+    <>
+      <Row minWidth={150}>
+        <NumberField
+          {...bind('widthM')}
+          label={formatMessage(terms.width)}
+          quantity="length"
+          rule="widthM"
+        />
+        <NumberField
+          {...bind('expectedFlowPpm')}
+          label={formatMessage(terms.expectedFlow)}
+          quantity="flow"
+          rule="expectedFlowPpm"
+        />
+      </Row>
+      {status === 'current' && (
+        <GapNotice typedM={record.widthM} countedM={figures?.widthM} />
+      )}
+      {figures && (
+        <Dated status={status}>
+          <FigureRow
+            testID="congestion-ratio"
+            label={formatMessage(terms.ratio)}
+            value={format.ratio(figures.ratio)}
+            colour={figures.flagged ? colours.danger : undefined}
+            note={formatMessage(m.passes, {
+              flow: format.flow(figures.capacityPpm),
+            })}
+          />
+          <Meter
+            parts={[
+              {
+                value: figures.ratio,
+                colour: figures.flagged ? colours.danger : colours.blue,
+              },
+            ]}
+            limit={1}
+            scale={Math.max(1.25, figures.ratio)}
+          />
+        </Dated>
+      )}
+    </>
+  );
+  return (
+    <SheetFrame
+      frame={frame}
+      badge={
+        <Badge
+          verdict={verdict}
+          label={verdict === 'fail' ? formatMessage(m.flagged) : undefined}
+        />
+      }
+      lead={lead}>
+      <Section>
+        <OptionalName {...bind('name')} target={frame.target} />
+      </Section>
+    </SheetFrame>
+  );
+}

@@ -1,0 +1,83 @@
+import type {ReactElement} from 'react';
+import {defineMessages} from 'react-intl';
+
+import {scenarioOf} from '../../core/plan/edits';
+import type {Exit} from '../../core/plan/records';
+import {exitStateWords, terms} from '../../core/text/words';
+import {Badge} from '../components/Badge';
+import {Notice} from '../components/Notice';
+import {NumberField} from '../components/NumberField';
+import {Row} from '../components/Row';
+import {SwitchRow} from '../components/SwitchRow';
+import {useProject} from '../contexts/ProjectContext';
+import {useFormatter} from '../hooks/useFormatter';
+import {useRecordEdit} from '../hooks/useRecordEdit';
+import {GapNotice} from './GapNotice';
+import {Links} from './Links';
+import {OptionalName} from './OptionalName';
+import {SheetFrame, type SheetProps} from './SheetFrame';
+import {useSheetFigures} from './useSheetFigures';
+
+const m = defineMessages({
+  enabled: {id: 'exit.enabled', defaultMessage: 'Enabled'},
+  closedIn: {
+    id: 'exit.closedIn',
+    defaultMessage: 'Closed in the scenario “{scenario}”.',
+  },
+  fencedIn: {
+    id: 'exit.fencedIn',
+    defaultMessage: 'This exit is itself fenced in, so it does not count.',
+  },
+  unlinked: {
+    id: 'exit.unlinked',
+    defaultMessage: 'No zone uses this exit. Link one below.',
+  },
+});
+
+export function ExitSheet({record, frame}: SheetProps<Exit>): ReactElement {
+  const {formatMessage} = useFormatter().intl;
+  const bind = useRecordEdit('exits', record);
+  const scenario = useProject(({plan}) => scenarioOf(plan));
+  const {figures, status} = useSheetFigures('exits', frame);
+  const current = status === 'current' ? figures : undefined;
+
+  const lead = (
+    <>
+      <Row minWidth={130}>
+        <NumberField
+          {...bind('widthM')}
+          label={formatMessage(terms.width)}
+          quantity="length"
+          rule="widthM"
+        />
+        <OptionalName {...bind('name')} target={frame.target} />
+      </Row>
+      <GapNotice typedM={record.widthM} countedM={current?.widthM} />
+      {figures?.state === 'fenced-in' && (
+        <Notice tone="danger" message={formatMessage(m.fencedIn)} />
+      )}
+      {scenario.disabledExitIds.includes(record.id) && (
+        <Notice
+          message={formatMessage(m.closedIn, {scenario: scenario.name})}
+        />
+      )}
+      {record.zoneIds.length === 0 && (
+        <Notice tone="warning" message={formatMessage(m.unlinked)} />
+      )}
+    </>
+  );
+  const badge = current && (
+    <Badge
+      verdict={LOOKS[current.state]}
+      label={formatMessage(exitStateWords[current.state])}
+    />
+  );
+  return (
+    <SheetFrame frame={frame} badge={badge} lead={lead} restingHeight={390}>
+      <SwitchRow {...bind('enabled')} label={formatMessage(m.enabled)} />
+      <Links list="zones" ownerId={record.id} />
+    </SheetFrame>
+  );
+}
+
+const LOOKS = {open: 'pass', closed: 'empty', 'fenced-in': 'fail'} as const;

@@ -1,0 +1,26 @@
+import type {ReactElement} from 'react';
+
+import {lengthOf, toPath} from '../../core/editing/paths';
+import {findRecord} from '../../core/plan/edits';
+import type {Barrier, Corridor, Plan} from '../../core/plan/records';
+import {terms} from '../../core/text/words';
+import {FigureRow} from '../components/FigureRow';
+import {useFormatter} from '../hooks/useFormatter';
+
+type Props = {
+  list: 'barriers' | 'corridors';
+  line: Barrier | Corridor;
+  preview?: Plan | null;
+};
+
+export function LineLength({list, line, preview}: Props): ReactElement {
+  const format = useFormatter();
+  const {geometry} = (preview && findRecord(preview, list, line.id)) ?? line;
+  return (
+    <FigureRow
+      testID="line-length"
+      label={format.intl.formatMessage(terms.length)}
+      value={format.length(lengthOf(toPath(geometry.coordinates)))}
+    />
+  );
+}

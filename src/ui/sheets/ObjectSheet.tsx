@@ -1,0 +1,30 @@
+import type {ReactElement} from 'react';
+
+import {findRecord} from '../../core/plan/edits';
+import type {ObjectRef} from '../../core/plan/records';
+import {useProject} from '../contexts/ProjectContext';
+import {BarrierSheet} from './BarrierSheet';
+import {CongestionSheet} from './CongestionSheet';
+import {CorridorSheet} from './CorridorSheet';
+import {ExitSheet} from './ExitSheet';
+import type {FrameProps} from './SheetFrame';
+import {ZoneSheet} from './ZoneSheet';
+
+/** Any object's fields and live figures, with the map still in use. */
+export function ObjectSheet(frame: FrameProps): ReactElement | null {
+  const plan = useProject(state => state.plan);
+  const {list, id}: ObjectRef = frame.target;
+  const record = findRecord(plan, list, id);
+  if (!record) return null;
+  const Body = SHEETS[list];
+  // The key keeps one object's half-typed text out of the next one's fields.
+  return <Body key={id} record={record as never} frame={frame} />;
+}
+
+const SHEETS = {
+  zones: ZoneSheet,
+  barriers: BarrierSheet,
+  exits: ExitSheet,
+  congestionPoints: CongestionSheet,
+  corridors: CorridorSheet,
+};

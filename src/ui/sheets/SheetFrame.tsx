@@ -1,0 +1,69 @@
+import type {ReactElement, ReactNode} from 'react';
+import {useIntl} from 'react-intl';
+import {StyleSheet, View} from 'react-native';
+
+import type {ObjectRef, Plan} from '../../core/plan/records';
+import {objectName} from '../../core/text/objectName';
+import {Panel} from '../components/Panel';
+import {SheetHeader} from '../components/SheetHeader';
+import {useProject} from '../contexts/ProjectContext';
+import {space} from '../theme';
+
+export type FrameProps = {
+  target: ObjectRef;
+  onClose: () => void;
+  /** How much of the screen's foot is covered; 0 beside `PANEL_INSET`. */
+  onHeight?: (px: number) => void;
+  /** The plan as it would be if the drag in hand ended here. */
+  preview?: Plan | null;
+  /** The editor's shape fields and buttons, set right under the key figures. */
+  actions?: ReactNode;
+};
+
+export type SheetProps<Record> = {record: Record; frame: FrameProps};
+
+type Props = {
+  frame: FrameProps;
+  badge?: ReactNode;
+  /** The main fields and figures: in view without scrolling. */
+  lead: ReactNode;
+  children?: ReactNode;
+  restingHeight?: number;
+};
+
+export function SheetFrame({
+  frame: {target, onClose, onHeight, actions},
+  badge,
+  lead,
+  children,
+  restingHeight = 330,
+}: Props): ReactElement {
+  const intl = useIntl();
+  const title = useProject(({plan}) => objectName(intl, plan, target));
+  return (
+    <Panel
+      label={title}
+      testID="object-sheet"
+      restingHeight={restingHeight}
+      onHeight={onHeight}
+      onClose={onClose}
+      header={
+        <SheetHeader
+          title={title}
+          lines={1}
+          trailing={badge}
+          onClose={onClose}
+        />
+      }>
+      <View style={styles.lead}>
+        {lead}
+        {actions}
+      </View>
+      {children}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  lead: {paddingHorizontal: space.page, gap: space.m},
+});

@@ -1,0 +1,90 @@
+import {memo, type ReactElement} from 'react';
+import {defineMessages} from 'react-intl';
+import {StyleSheet} from 'react-native';
+
+import type {ZoneFigures} from '../../core/analysis/results';
+import {ZONE_TYPES, type Zone} from '../../core/plan/records';
+import {limitWords, terms, zoneTypeWords} from '../../core/text/words';
+import {Badge, verdictToShow, type AnalysisStatus} from '../components/Badge';
+import {Choice} from '../components/Choice';
+import {Dated} from '../components/Dated';
+import {FigureRow} from '../components/FigureRow';
+import {Section} from '../components/Section';
+import {TextField} from '../components/TextField';
+import {ZoneClearance} from '../components/ZoneClearance';
+import {useFormatter} from '../hooks/useFormatter';
+import {useRecordEdit} from '../hooks/useRecordEdit';
+import {space} from '../theme';
+import {Links} from './Links';
+
+const m = defineMessages({
+  noEms: {
+    id: 'zone.noEms',
+    defaultMessage: 'No passing EMS corridor is within reach.',
+  },
+  ems: {
+    id: 'zone.ems',
+    defaultMessage: 'The longest walk to an EMS corridor that passes.',
+  },
+});
+
+type Props = {
+  zone: Zone;
+  figures: ZoneFigures | undefined;
+  status: AnalysisStatus;
+};
+
+/** What does not follow a drag, and so is not redrawn during one. */
+export const ZoneDetails = memo(function ZoneDetails({
+  zone,
+  figures,
+  status,
+}: Props): ReactElement {
+  const format = useFormatter();
+  const {formatMessage} = format.intl;
+  const bind = useRecordEdit('zones', zone);
+  return (
+    <>
+      <Section>
+        <TextField
+          {...bind('name')}
+          label={formatMessage(terms.name)}
+          rule="name"
+          selectTextOnFocus
+        />
+        <Choice
+          {...bind('type')}
+          label={formatMessage(terms.type)}
+          options={ZONE_TYPES.map(value => ({
+            value,
+            label: formatMessage(zoneTypeWords[value]),
+          }))}
+        />
+      </Section>
+      <Section
+        title={formatMessage(terms.evacuation)}
+        trailing={
+          <Badge verdict={verdictToShow(status, figures?.evacuation)} />
+        }>
+        {figures && (
+          <Dated status={status} style={styles.figures}>
+            <ZoneClearance zone={figures} />
+            <FigureRow
+              label={formatMessage(terms.permitted)}
+              value={format.people(figures.permitted)}
+              note={formatMessage(limitWords[figures.permittedLimit])}
+            />
+            <FigureRow
+              label={formatMessage(terms.emsReach)}
+              value={format.distance(figures.emsReachM)}
+              note={formatMessage(figures.emsReachM === null ? m.noEms : m.ems)}
+            />
+          </Dated>
+        )}
+      </Section>
+      <Links list="exits" ownerId={zone.id} />
+    </>
+  );
+});
+
+const styles = StyleSheet.create({figures: {gap: space.m}});

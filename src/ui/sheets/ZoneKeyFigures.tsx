@@ -1,0 +1,146 @@
+import {useState, type ReactElement} from 'react';
+import {defineMessages} from 'react-intl';
+import {Pressable, StyleSheet, View} from 'react-native';
+
+import type {ZoneCapacity} from '../../core/analysis/results';
+import {scenarioOf} from '../../core/plan/edits';
+import {terms} from '../../core/text/words';
+import {capacityWorking} from '../../core/text/working';
+import type {AnalysisStatus} from '../components/Badge';
+import {Figure} from '../components/Figure';
+import {Icon} from '../components/Icon';
+import {Meter} from '../components/Meter';
+import {Row} from '../components/Row';
+import {Text} from '../components/Text';
+import {Working} from '../components/Working';
+import {usePreferences} from '../contexts/PreferencesContext';
+import {useProject} from '../contexts/ProjectContext';
+import {useFormatter} from '../hooks/useFormatter';
+import {colours, sizes, space} from '../theme';
+
+const m = defineMessages({
+  fullness: {id: 'zone.fullness', defaultMessage: '{percent} of safe capacity'},
+  noRoom: {id: 'zone.noRoom', defaultMessage: 'No safe capacity'},
+  working: {id: 'zone.working', defaultMessage: 'Working'},
+  old: {id: 'zone.oldFigure', defaultMessage: '(old)'},
+});
+
+type Props = {
+  zone: ZoneCapacity;
+  permitted: number | undefined;
+  status: AnalysisStatus;
+};
+
+export function ZoneKeyFigures({zone, permitted, status}: Props): ReactElement {
+  const format = useFormatter();
+  const {formatMessage} = format.intl;
+  const scenario = useProject(({plan}) => scenarioOf(plan));
+  const thresholds = usePreferences(state => state.riskThresholds);
+  const [showsWorking, setShowsWorking] = useState(false);
+  const isOver = zone.population > zone.safeCapacity;
+  const isOld = status !== 'current' && permitted !== undefined;
+  const isPastPermitted = zone.population > (permitted ?? Infinity);
+  const unitOf = (
+    quantity: 'density' | 'area',
+    value: number | null,
+  ): {value: string; unit?: string} => ({
+    value: format.figure(quantity, value),
+    unit: value === null ? undefined : format.unit(quantity),
+  });
+
+  return (
+    <View style={styles.figures}>
+      <Row>
+        <Figure
+          testID="zone-density"
+          label={formatMessage(terms.density)}
+          {...unitOf('density', zone.density)}
+          value={format.figure('density', zone.density, {
+            limit: nearest(zone.density, [...thresholds, zone.maxDensity]),
+          })}
+        />
+        <Figure
+          testID="zone-usable-area"
+          label={formatMessage(terms.usableArea)}
+          {...unitOf('area', zone.usableM2)}
+          value={format.figure('area', zone.usableM2, {digits: 1})}
+        />
+        <Figure
+          testID="zone-area-per-person"
+          label={formatMessage(terms.areaPerPerson)}
+          {...unitOf('area', zone.areaPerPerson)}
+        />
+      </Row>
+      <Row>
+        <Figure
+          testID="zone-safe-capacity"
+          label={formatMessage(terms.safeCapacity)}
+          value={format.people(zone.safeCapacity)}
+        />
+        <Figure
+          testID="zone-permitted"
+          label={formatMessage(terms.permitted)}
+          value={format.people(permitted)}
+          unit={isOld ? formatMessage(m.old) : undefined}
+          colour={
+            isOld ? colours.quiet : isPastPermitted ? colours.danger : undefined
+          }
+        />
+        <Figure
+          testID="zone-max-capacity"
+          label={formatMessage(terms.maxCapacity)}
+          value={format.people(zone.maxCapacity)}
+        />
+      </Row>
+      <Pressable
+        role="button"
+        aria-expanded={showsWorking}
+        onPress={() => setShowsWorking(!showsWorking)}
+        style={({pressed}) => [styles.fullness, pressed && styles.pressed]}>
+        <Meter
+          parts={[{value: zone.population, colour: colours.risk[zone.risk]}]}
+          limit={zone.safeCapacity}
+          scale={Math.max(zone.safeCapacity * 1.25, zone.population)}
+        />
+        <View style={styles.caption}>
+          <Text
+            variant="label"
+            colour={isOver ? colours.danger : colours.text}
+            style={styles.share}>
+            {zone.fullness === null
+              ? formatMessage(m.noRoom)
+              : formatMessage(m.fullness, {
+                  percent: format.percent(zone.fullness),
+                })}
+          </Text>
+          <Text variant="label" colour={colours.blue}>
+            {formatMessage(m.working)}
+          </Text>
+          <Icon
+            name={showsWorking ? 'expand-less' : 'expand-more'}
+            size={20}
+            colour={colours.blue}
+          />
+        </View>
+      </Pressable>
+      {showsWorking && (
+        <Working lines={capacityWorking(format, zone, scenario)} />
+      )}
+    </View>
+  );
+}
+
+/** The threshold that rounding could carry this density across. */
+function nearest(density: number | null, thresholds: number[]): number {
+  const gap = (threshold: number): number =>
+    Math.abs(threshold - (density ?? 0));
+  return thresholds.reduce((a, b) => (gap(b) < gap(a) ? b : a));
+}
+
+const styles = StyleSheet.create({
+  figures: {gap: space.s},
+  fullness: {minHeight: sizes.touch, justifyContent: 'center', gap: 2},
+  caption: {flexDirection: 'row', alignItems: 'center', gap: 2},
+  share: {flex: 1},
+  pressed: {opacity: 0.6},
+});

@@ -1,0 +1,81 @@
+import {useState, type ReactElement} from 'react';
+import {defineMessages} from 'react-intl';
+
+import {createCapacityAnalyser} from '../../core/analysis/capacity';
+import type {ZoneCapacity} from '../../core/analysis/results';
+import {findRecord, scenarioOf} from '../../core/plan/edits';
+import type {Plan, Zone} from '../../core/plan/records';
+import {terms} from '../../core/text/words';
+import {Badge} from '../components/Badge';
+import {NumberField} from '../components/NumberField';
+import {Row} from '../components/Row';
+import {usePreferences} from '../contexts/PreferencesContext';
+import {useProject} from '../contexts/ProjectContext';
+import {useAnalysis} from '../hooks/useAnalysis';
+import {useFormatter} from '../hooks/useFormatter';
+import {useRecordEdit} from '../hooks/useRecordEdit';
+import {SheetFrame, type SheetProps} from './SheetFrame';
+import {useSheetFigures} from './useSheetFigures';
+import {ZoneDetails} from './ZoneDetails';
+import {ZoneKeyFigures} from './ZoneKeyFigures';
+
+const m = defineMessages({
+  inScenario: {id: 'zone.inScenario', defaultMessage: '{people} in {scenario}'},
+});
+
+/** The zone's capacity, following a drag frame by frame. */
+function useCapacity(id: string, preview?: Plan | null): ZoneCapacity {
+  const [analyser] = useState(() => createCapacityAnalyser());
+  const riskThresholds = usePreferences(state => state.riskThresholds);
+  const {capacity} = useAnalysis();
+  return preview && findRecord(preview, 'zones', id)
+    ? analyser.zone(preview, id, {riskThresholds})
+    : capacity.zones.find(zone => zone.id === id)!;
+}
+
+export function ZoneSheet({record, frame}: SheetProps<Zone>): ReactElement {
+  const format = useFormatter();
+  const {formatMessage} = format.intl;
+  const bind = useRecordEdit('zones', record);
+  const scenario = useProject(({plan}) => scenarioOf(plan));
+  const capacity = useCapacity(record.id, frame.preview);
+  const {figures, status} = useSheetFigures('zones', frame);
+
+  const inScenario = formatMessage(m.inScenario, {
+    people: format.people(capacity.population),
+    scenario: scenario.name,
+  });
+  const lead = (
+    <>
+      <Row minWidth={130}>
+        <NumberField
+          {...bind('population')}
+          label={formatMessage(terms.population)}
+          quantity="people"
+          rule="population"
+          hint={scenario.popMultiplier === 1 ? undefined : inScenario}
+        />
+        <NumberField
+          {...bind('exclusionM2')}
+          label={formatMessage(terms.exclusion)}
+          quantity="area"
+          rule="exclusionM2"
+        />
+      </Row>
+      <ZoneKeyFigures
+        zone={capacity}
+        permitted={figures?.permitted}
+        status={status}
+      />
+    </>
+  );
+  return (
+    <SheetFrame
+      frame={frame}
+      restingHeight={440}
+      badge={<Badge risk={capacity.risk} testID="zone-risk" />}
+      lead={lead}>
+      <ZoneDetails zone={record} figures={figures} status={status} />
+    </SheetFrame>
+  );
+}
