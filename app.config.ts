@@ -10,10 +10,18 @@ const config: ExpoConfig = {
   slug: 'crowd-capacity',
   version,
   platforms: ['ios', 'android', 'web'],
-  userInterfaceStyle: 'light',
-  ios: {bundleIdentifier: APP_ID, supportsTablet: true},
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    userInterfaceStyle: 'light',
+  },
   android: {
     package: APP_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      backgroundColor: '#050F77',
+    },
     allowBackup: false,
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
@@ -22,8 +30,9 @@ const config: ExpoConfig = {
       'android.permission.VIBRATE',
     ],
   },
-  web: {output: 'single'},
+  web: {output: 'single', favicon: './assets/favicon.png'},
   plugins: [
+    './plugins/withLightTheme',
     ['expo-localization', {supportedLocales: ['en', 'es']}],
     [
       'expo-location',

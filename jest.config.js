@@ -27,11 +27,16 @@ const phone = platform => ({
 });
 
 module.exports = {
+  // Only to stop a hang: no test is about time.
+  testTimeout: 120_000,
   projects: [
     {
       displayName: 'core',
       testEnvironment: 'node',
-      testMatch: ['<rootDir>/src/{core,cli}/**/*.test.{js,ts}'],
+      testMatch: [
+        '<rootDir>/src/{core,cli}/**/*.test.{js,ts}',
+        '<rootDir>/{bin,plugins}/*.test.js',
+      ],
       transformIgnorePatterns,
     },
     phone('ios'),

@@ -11,7 +11,6 @@ const INPUTS = [
   'messages',
   'metro.config.js',
   'package-lock.json',
-  'public',
   'src',
 ];
 const page = path.join(root, 'dist/index.html');

@@ -131,41 +131,37 @@ const anyStep = fc.oneof(
 );
 const content = plan => ({...plan, project: {...plan.project, updatedAt: ''}});
 
-it(
-  'is always valid, and equal to storage, through random edits, undos and redos',
-  () =>
-    fc.assert(
-      fc.asyncProperty(
-        fc.array(fc.tuple(anyStep, fc.boolean()), {maxLength: 40, size: 'max'}),
-        async steps => {
-          const db = openSqlite();
-          const {project, saved} = await startServices(
-            rectangle,
-            await createSqliteRepository(db),
-          );
-          const reader = await createSqliteRepository(db);
-          const history = [project().plan];
-          let at = 0;
-          for (const [step, waits] of [...steps, ['redo', true]]) {
-            const before = project().plan;
-            if (step === 'undo') at = Math.max(at - 1, 0);
-            if (step === 'redo') at = Math.min(at + 1, history.length - 1);
-            if (typeof step === 'string') project()[step]();
-            else {
-              project().edit(step);
-              if (project().plan !== before)
-                history.splice(++at, Infinity, project().plan);
-            }
-            const {plan} = project();
-            expect(content(plan)).toEqual(content(history[at]));
-            expect(() => parsePlan(plan)).not.toThrow();
-            if (!waits) continue;
-            await saved();
-            expect(await reader.loadPlan(plan.project.id)).toEqual(plan);
+it('is always valid, and equal to storage, through random edits, undos and redos', () =>
+  fc.assert(
+    fc.asyncProperty(
+      fc.array(fc.tuple(anyStep, fc.boolean()), {maxLength: 40, size: 'max'}),
+      async steps => {
+        const db = openSqlite();
+        const {project, saved} = await startServices(
+          rectangle,
+          await createSqliteRepository(db),
+        );
+        const reader = await createSqliteRepository(db);
+        const history = [project().plan];
+        let at = 0;
+        for (const [step, waits] of [...steps, ['redo', true]]) {
+          const before = project().plan;
+          if (step === 'undo') at = Math.max(at - 1, 0);
+          if (step === 'redo') at = Math.min(at + 1, history.length - 1);
+          if (typeof step === 'string') project()[step]();
+          else {
+            project().edit(step);
+            if (project().plan !== before)
+              history.splice(++at, Infinity, project().plan);
           }
-        },
-      ),
-      {seed: 3, numRuns: 40},
+          const {plan} = project();
+          expect(content(plan)).toEqual(content(history[at]));
+          expect(() => parsePlan(plan)).not.toThrow();
+          if (!waits) continue;
+          await saved();
+          expect(await reader.loadPlan(plan.project.id)).toEqual(plan);
+        }
+      },
     ),
-  120_000,
-);
+    {seed: 3, numRuns: 40},
+  ));
