@@ -19,6 +19,7 @@ export const colours = {
   outline: '#8A8A96',
   blue: '#0066FF',
   darkBlue: '#050F77',
+  midBlue: '#4D94FF',
   paleBlue: '#CCE0FF',
   danger: VERDICT_COLOURS.fail,
   paleDanger: '#FBEAE8',

@@ -1,5 +1,11 @@
 import type {IntlShape} from '@formatjs/intl';
 
+import {
+  ceilDecimal,
+  decimal,
+  floorDecimal,
+  roundDecimal,
+} from '../analysis/rounding';
 import {measureOf, type Quantity, type Units} from './quantities';
 
 export const NO_FIGURE = '—';
@@ -62,30 +68,19 @@ export type Formatter = {
   number: Show;
 };
 
-/** Drops floating-point noise, so that 1.005 × 100 is 100.5. */
-const decimal = (value: number): number => Number(value.toPrecision(12));
-
-function round(
-  value: number,
-  digits: number,
-  toWhole: (value: number) => number = Math.round,
-): number {
-  // Adding 0 turns -0 into 0.
-  return toWhole(decimal(value * 10 ** digits)) / 10 ** digits + 0;
-}
-
 const side = (value: number, limit: number): number =>
   Math.sign(decimal(value) - decimal(limit));
 
 /** Rounds, with one more decimal where the value would seem to change sides. */
 function roundBeside(value: number, limit: number, digits: number): number {
-  const rounded = round(value, digits);
+  const rounded = roundDecimal(value, digits);
   const trueSide = side(value, limit);
-  const keepsSide = [limit, round(limit, digits)].every(
+  const keepsSide = [limit, roundDecimal(limit, digits)].every(
     mark => side(rounded, mark) === trueSide,
   );
-  if (keepsSide || trueSide === 0) return rounded;
-  return round(value, digits + 1, trueSide > 0 ? Math.ceil : Math.floor);
+  if (keepsSide) return rounded;
+  if (trueSide === 0) return roundDecimal(value, digits + 1);
+  return (trueSide > 0 ? ceilDecimal : floorDecimal)(value, digits + 1);
 }
 
 export function createFormatter(intl: TextIntl, units: Units): Formatter {
@@ -100,7 +95,7 @@ export function createFormatter(intl: TextIntl, units: Units): Formatter {
     const {limit, digits = usualDigits, minDigits = 0, roundUp} = how;
     const rounded =
       limit == null
-        ? round(value / size, digits, roundUp ? Math.ceil : Math.round)
+        ? (roundUp ? ceilDecimal : roundDecimal)(value / size, digits)
         : roundBeside(value / size, limit / size, digits);
     return intl.formatNumber(rounded, {
       minimumFractionDigits: minDigits,
@@ -134,7 +129,7 @@ export function createFormatter(intl: TextIntl, units: Units): Formatter {
     editable: (quantity, value) => {
       const {size, digits} = measureOf(quantity, units);
       const most = Math.max(digits, 2);
-      return intl.formatNumber(round(value / size, most), {
+      return intl.formatNumber(roundDecimal(value / size, most), {
         maximumFractionDigits: most,
         useGrouping: false,
       });

@@ -18,6 +18,24 @@ export const verdictWords = defineMessages({
   failed: {id: 'verdict.notChecked', defaultMessage: 'Not checked'},
 });
 
+/** Why there is no pass or fail to show. */
+export const statusWords = defineMessages({
+  empty: {
+    id: 'status.empty',
+    defaultMessage:
+      'Nobody is on the site yet. Tap a zone and enter its population.',
+  },
+  stale: {
+    id: 'status.stale',
+    defaultMessage: 'Working out the latest edit. Faded figures are old.',
+  },
+  failed: {
+    id: 'status.failed',
+    defaultMessage:
+      'This plan could not be analysed, so treat it as not passing. Undo or change the last edit to try again.',
+  },
+});
+
 export const zoneTypeWords = defineMessages({
   ga: {id: 'zoneType.ga', defaultMessage: 'General admission'},
   vip: {id: 'zoneType.vip', defaultMessage: 'VIP'},
@@ -109,5 +127,6 @@ export const actionWords = defineMessages({
   rename: {id: 'action.rename', defaultMessage: 'Rename'},
   duplicate: {id: 'action.duplicate', defaultMessage: 'Duplicate'},
   delete: {id: 'action.delete', defaultMessage: 'Delete'},
+  showOnMap: {id: 'action.showOnMap', defaultMessage: 'Show on the map'},
   undo: {id: 'action.undo', defaultMessage: 'Undo'},
 });

@@ -108,3 +108,14 @@ export function clearanceWorking(
     },
   ];
 }
+
+/** The same in one line: "T_clear 5.8 min = 820 ÷ (…) + 60 m ÷ (…)". */
+export function clearanceSum(
+  format: Formatter,
+  zone: ZoneFigures,
+  standard: Standard,
+): string {
+  const [queue, walk, total] = clearanceWorking(format, zone, standard);
+  if (!queue || !walk || !total) return '';
+  return `${total.label} ${total.value} = ${queue.sum} + ${walk.sum}`;
+}

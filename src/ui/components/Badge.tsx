@@ -12,10 +12,10 @@ export type BadgeVerdict = keyof typeof verdictWords;
 export type AnalysisStatus = 'current' | 'stale' | 'failed';
 
 /** The verdict to show: an analysis that is old or failed has none. */
-export function verdictToShow(
+export function verdictToShow<Known extends BadgeVerdict>(
   status: AnalysisStatus,
-  verdict: BadgeVerdict | undefined,
-): BadgeVerdict {
+  verdict: Known | undefined,
+): Known | 'stale' | 'failed' {
   return status === 'current' ? (verdict ?? 'stale') : status;
 }
 

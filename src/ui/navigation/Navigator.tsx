@@ -3,8 +3,11 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ReactElement} from 'react';
 import {useIntl} from 'react-intl';
 
+import {CompareScreen} from '../screens/Compare';
+import {EvacuationScreen} from '../screens/Evacuation';
 import {ImportScreen} from '../screens/Import';
 import {ProjectListScreen} from '../screens/ProjectList';
+import {ScenariosScreen} from '../screens/Scenarios';
 import {colours, fonts, typography} from '../theme';
 import type {Routes} from './routes';
 import {ScreenFrame} from './ScreenFrame';
@@ -44,6 +47,9 @@ export function Navigator(): ReactElement {
         })}>
         <Stack.Screen name="ProjectList" component={ProjectListScreen} />
         <Stack.Screen name="Import" component={ImportScreen} />
+        <Stack.Screen name="Evacuation" component={EvacuationScreen} />
+        <Stack.Screen name="Scenarios" component={ScenariosScreen} />
+        <Stack.Screen name="Compare" component={CompareScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -1,0 +1,70 @@
+import type {ReactElement} from 'react';
+import {defineMessages} from 'react-intl';
+import {StyleSheet} from 'react-native';
+
+import type {SiteFigures} from '../../core/analysis/results';
+import {objectName} from '../../core/text/objectName';
+import {limitWords, terms} from '../../core/text/words';
+import {useProject} from '../contexts/ProjectContext';
+import {useFormatter} from '../hooks/useFormatter';
+import {space} from '../theme';
+import {Badge, verdictToShow, type AnalysisStatus} from './Badge';
+import {Dated} from './Dated';
+import {FigureRow} from './FigureRow';
+
+const m = defineMessages({
+  without: {
+    id: 'evacuation.without',
+    defaultMessage: 'With {exit} closed. No part of the plan’s verdict.',
+  },
+  strands: {
+    id: 'evacuation.strands',
+    defaultMessage:
+      'Closing {exit} strands people. No part of the plan’s verdict.',
+  },
+});
+
+type Props = {site: SiteFigures; status: AnalysisStatus};
+
+/** What goes beside a verdict: people, permitted occupancy, worst exit lost. */
+export function SiteFigureRows({site, status}: Props): ReactElement {
+  const format = useFormatter();
+  const {formatMessage} = format.intl;
+  const plan = useProject(state => state.plan);
+  const {targetClearMin} = plan.standard;
+  const lost = site.worstExitLost;
+  return (
+    <Dated status={status} style={styles.figures}>
+      <FigureRow
+        label={formatMessage(terms.population)}
+        value={format.people(site.population)}
+      />
+      <FigureRow
+        testID="site-permitted"
+        label={formatMessage(terms.permitted)}
+        value={format.people(site.permitted)}
+        note={formatMessage(limitWords[site.permittedLimit])}
+      />
+      {lost && (
+        <FigureRow
+          testID="worst-exit-lost"
+          label={formatMessage(terms.worstExitLost)}
+          value={
+            lost.tClearMin === null
+              ? undefined
+              : format.minutes(lost.tClearMin, targetClearMin)
+          }
+          note={formatMessage(lost.tClearMin === null ? m.strands : m.without, {
+            exit: objectName(format.intl, plan, {
+              list: 'exits',
+              id: lost.exitId,
+            }),
+          })}>
+          <Badge verdict={verdictToShow(status, lost.evacuation)} />
+        </FigureRow>
+      )}
+    </Dated>
+  );
+}
+
+const styles = StyleSheet.create({figures: {gap: space.m}});

@@ -1,0 +1,101 @@
+import {useRef, useState, type ReactElement} from 'react';
+import {defineMessages, useIntl} from 'react-intl';
+
+import {withStandard} from '../../../core/plan/copies';
+import type {Standard} from '../../../core/plan/records';
+import {terms} from '../../../core/text/words';
+import {Button} from '../../components/Button';
+import {NumberField} from '../../components/NumberField';
+import {Row} from '../../components/Row';
+import {Section} from '../../components/Section';
+import {Text} from '../../components/Text';
+import {useProject} from '../../contexts/ProjectContext';
+import type {LiveFieldProps} from '../../hooks/useLiveField';
+import {StandardPicker} from './StandardPicker';
+
+const m = defineMessages({
+  change: {id: 'evacuation.changeStandard', defaultMessage: 'Change standard'},
+  shared: {
+    id: 'evacuation.sharedStandard',
+    defaultMessage: 'Changing a value here gives this project its own copy.',
+  },
+  own: {
+    id: 'evacuation.ownStandard',
+    defaultMessage: 'This project’s own copy. Settings no longer changes it.',
+  },
+  noLimit: {id: 'evacuation.noLimit', defaultMessage: 'No limit'},
+});
+
+export function StandardFields(): ReactElement {
+  const {formatMessage} = useIntl();
+  const standard = useProject(({plan}) => plan.standard);
+  const edit = useProject(state => state.edit);
+  const [isPicking, setIsPicking] = useState(false);
+  const typing = useRef<{mergeKey: string; from: Standard}>(null);
+
+  const bind = <Key extends keyof Standard>(
+    key: Key,
+  ): LiveFieldProps<Standard[Key]> => ({
+    value: standard[key],
+    onChange: (value, {mergeKey}) => {
+      // Each keystroke starts from the standard before the typing, so that a
+      // value that is put back leaves the project on the shared one.
+      if (typing.current?.mergeKey !== mergeKey)
+        typing.current = {mergeKey, from: standard};
+      const changed = {...typing.current.from, [key]: value};
+      return edit(plan => withStandard(plan, changed), {mergeKey});
+    },
+  });
+
+  return (
+    <Section
+      testID="standard"
+      title={formatMessage(terms.standard)}
+      trailing={
+        <Button
+          variant="text"
+          label={formatMessage(m.change)}
+          onPress={() => setIsPicking(true)}
+        />
+      }>
+      <Text variant="strong">
+        {standard.name}
+        {'\n'}
+        <Text variant="note">
+          {formatMessage(standard.projectId ? m.own : m.shared)}
+        </Text>
+      </Text>
+      <Row minWidth={160}>
+        <NumberField
+          {...bind('flowRatePpmPerM')}
+          label={formatMessage(terms.flowRate)}
+          quantity="flowRate"
+          rule="flowRatePpmPerM"
+        />
+        <NumberField
+          {...bind('walkSpeedMps')}
+          label={formatMessage(terms.walkSpeed)}
+          quantity="speed"
+          rule="walkSpeedMps"
+        />
+      </Row>
+      <Row minWidth={160}>
+        <NumberField
+          {...bind('targetClearMin')}
+          label={formatMessage(terms.target)}
+          quantity="minutes"
+          rule="targetClearMin"
+        />
+        <NumberField
+          {...bind('maxTravelM')}
+          optional
+          label={formatMessage(terms.maxTravel)}
+          placeholder={formatMessage(m.noLimit)}
+          quantity="distance"
+          rule="maxTravelM"
+        />
+      </Row>
+      {isPicking && <StandardPicker onClose={() => setIsPicking(false)} />}
+    </Section>
+  );
+}

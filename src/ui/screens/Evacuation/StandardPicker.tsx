@@ -1,0 +1,50 @@
+import type {ReactElement} from 'react';
+import {defineMessages} from 'react-intl';
+
+import {withStandard} from '../../../core/plan/copies';
+import {terms} from '../../../core/text/words';
+import {ListRow} from '../../components/ListRow';
+import {Sheet} from '../../components/Sheet';
+import {useProject} from '../../contexts/ProjectContext';
+import {useFormatter} from '../../hooks/useFormatter';
+import {useLibrary} from '../../hooks/useLibrary';
+
+const m = defineMessages({
+  own: {
+    id: 'evacuation.ownOption',
+    defaultMessage: '{name} (this project’s copy)',
+  },
+});
+
+export function StandardPicker({onClose}: {onClose: () => void}): ReactElement {
+  const format = useFormatter();
+  const {formatMessage} = format.intl;
+  const current = useProject(({plan}) => plan.standard);
+  const edit = useProject(state => state.edit);
+  const shared = useLibrary(library => library.standards);
+  return (
+    <Sheet flush title={formatMessage(terms.standard)} onClose={onClose}>
+      {(current.projectId ? [current, ...shared] : shared).map(standard => (
+        <ListRow
+          key={standard.id}
+          compact
+          title={
+            standard.projectId
+              ? formatMessage(m.own, {name: standard.name})
+              : standard.name
+          }
+          subtitle={[
+            format.density(standard.safeDensity),
+            format.flowRate(standard.flowRatePpmPerM),
+            format.target(standard.targetClearMin),
+          ].join(' · ')}
+          selected={standard.id === current.id}
+          onPress={() => {
+            edit(plan => withStandard(plan, standard));
+            onClose();
+          }}
+        />
+      ))}
+    </Sheet>
+  );
+}
