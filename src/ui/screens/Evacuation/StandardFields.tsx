@@ -1,4 +1,4 @@
-import {useRef, useState, type ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 
 import {withStandard} from '../../../core/plan/copies';
@@ -31,7 +31,7 @@ export function StandardFields(): ReactElement {
   const standard = useProject(({plan}) => plan.standard);
   const edit = useProject(state => state.edit);
   const [isPicking, setIsPicking] = useState(false);
-  const typing = useRef<{mergeKey: string; from: Standard}>(null);
+  const [typing, setTyping] = useState<{mergeKey: string; from: Standard}>();
 
   const bind = <Key extends keyof Standard>(
     key: Key,
@@ -40,9 +40,9 @@ export function StandardFields(): ReactElement {
     onChange: (value, {mergeKey}) => {
       // Each keystroke starts from the standard before the typing, so that a
       // value that is put back leaves the project on the shared one.
-      if (typing.current?.mergeKey !== mergeKey)
-        typing.current = {mergeKey, from: standard};
-      const changed = {...typing.current.from, [key]: value};
+      const from = typing?.mergeKey === mergeKey ? typing.from : standard;
+      setTyping({mergeKey, from});
+      const changed = {...from, [key]: value};
       return edit(plan => withStandard(plan, changed), {mergeKey});
     },
   });
@@ -55,7 +55,10 @@ export function StandardFields(): ReactElement {
         <Button
           variant="text"
           label={formatMessage(m.change)}
-          onPress={() => setIsPicking(true)}
+          onPress={() => {
+            setTyping(undefined);
+            setIsPicking(true);
+          }}
         />
       }>
       <Text variant="strong">
