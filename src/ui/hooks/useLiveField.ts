@@ -42,6 +42,8 @@ export function useLiveField<Value>(
 ): InputProps {
   const intl = useIntl();
   const shown = show(value);
+  const lastShown = useRef(shown);
+  const hasJustSaved = useRef(false);
   const refusal = useRef<string | null>(null);
   const typing = useRef<{before: Value; saved: Value; mergeKey: string}>(null);
   const {control, reset} = useForm({
@@ -55,14 +57,18 @@ export function useLiveField<Value>(
     rules: {validate: () => refusal.current ?? true},
   });
 
-  // An undo, a drag or other units changed what the field should show.
+  // An undo, a drag or other units replace the text. The field's own save does
+  // not, even if the value comes back changed, as an angle of -4 does as 356.
   useEffect(() => {
-    if (typing.current && show(typing.current.saved) === shown) return;
+    const isOwn = hasJustSaved.current;
+    hasJustSaved.current = false;
+    if (shown === lastShown.current) return;
+    lastShown.current = shown;
+    if (isOwn) return;
     typing.current = null;
     refusal.current = null;
     reset({text: shown});
-    // eslint-disable-next-line react-hooks/exhaustive-deps -- `shown` stands for `show`
-  }, [shown, reset]);
+  });
 
   function save(next: Value): string | null {
     const step = typing.current!;
@@ -70,6 +76,7 @@ export function useLiveField<Value>(
     const problem = onChange(next, {mergeKey: step.mergeKey});
     if (problem) return describeProblem(intl, problem);
     step.saved = next;
+    hasJustSaved.current = true;
     return null;
   }
 

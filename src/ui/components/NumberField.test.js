@@ -1,0 +1,109 @@
+import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {IntlProvider} from 'react-intl';
+import {createStore, useStore} from 'zustand';
+
+import {PreferencesContext} from '../contexts/PreferencesContext';
+import {NumberField} from './NumberField';
+
+beforeEach(() => jest.useFakeTimers());
+
+function start(value, props, settle = typed => typed) {
+  const store = createStore(() => ({value}));
+  const preferences = createStore(() => ({units: 'metric'}));
+  const keys = new Set();
+  function Field() {
+    return (
+      <NumberField
+        label="Field"
+        value={useStore(store).value}
+        onChange={(next, {mergeKey}) => {
+          keys.add(mergeKey);
+          store.setState({value: settle(next)});
+        }}
+        {...props}
+      />
+    );
+  }
+  render(
+    <IntlProvider locale="en">
+      <PreferencesContext value={preferences}>
+        <Field />
+      </PreferencesContext>
+    </IntlProvider>,
+  );
+  const input = () => screen.getByLabelText('Field');
+  return {
+    store,
+    preferences,
+    keys,
+    saved: () => store.getState().value,
+    text: () => input().props.value,
+    blur: () => act(async () => fireEvent(input(), 'blur')),
+    pause: () => act(async () => jest.runOnlyPendingTimers()),
+    async type(text) {
+      for (let end = 0; end <= text.length; end++) {
+        await act(async () =>
+          fireEvent.changeText(input(), text.slice(0, end)),
+        );
+      }
+    },
+  };
+}
+
+const population = {quantity: 'people', rule: 'population'};
+
+test('a typed number is saved as one step, with no message on the way', async () => {
+  const field = start(40, population);
+  await field.type('1,500');
+  await field.pause();
+  expect(field.saved()).toBe(1500);
+  expect(field.text()).toBe('1,500');
+  expect(field.keys.size).toBe(1);
+  expect(screen.queryByRole('alert')).toBeNull();
+
+  await field.blur();
+  await field.type('7');
+  expect(field.keys.size).toBe(2);
+});
+
+test.each(['1,5', '1.500', '12x', '20000000', ''])(
+  'refusing "%s" leaves the old value, and the text with its message',
+  async text => {
+    const field = start(40, population);
+    await field.type(text);
+    expect(field.saved()).toBe(40);
+    await field.blur();
+    await field.pause();
+    expect(field.saved()).toBe(40);
+    expect(field.text()).toBe(text);
+    expect(screen.getByRole('alert')).toBeTruthy();
+  },
+);
+
+test('an undo replaces the text and its message', async () => {
+  const field = start(40, population);
+  await field.type('x');
+  await field.pause();
+  act(() => field.store.setState({value: 25}));
+  expect(field.text()).toBe('25');
+  expect(screen.queryByRole('alert')).toBeNull();
+});
+
+test('a value that comes back changed does not disturb the typing', async () => {
+  const field = start(0, {quantity: 'angle'}, angle => (angle + 360) % 360);
+  await field.type('-45');
+  expect(field.text()).toBe('-45');
+  await field.blur();
+  expect(field.text()).toBe('315');
+});
+
+test('other units, or retyping what is shown, change no stored value', async () => {
+  const field = start(2, {quantity: 'length', rule: 'widthM'});
+  act(() => field.preferences.setState({units: 'imperial'}));
+  expect(field.text()).toBe('6.56');
+  await field.type('6.56');
+  await field.blur();
+  expect(field.saved()).toBe(2);
+  await field.type('10');
+  expect(field.saved()).toBe(3.048);
+});
