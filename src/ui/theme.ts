@@ -4,21 +4,14 @@ import {Rubik_700Bold} from '@expo-google-fonts/rubik/700Bold';
 import MaterialIcons from '@expo/vector-icons/MaterialIcons';
 import type {TextStyle, ViewStyle} from 'react-native';
 
-import {RISK_COLOURS, VERDICT_COLOURS} from '../core/text/colours';
+import {PAPER, RISK_COLOURS, VERDICT_COLOURS} from '../core/text/colours';
 
 export const colours = {
-  ground: '#FFFFFF',
-  /** Behind figures, and under a finger. */
-  wash: '#F2F4F8',
+  ...PAPER,
   /** The empty part of a bar. */
   track: '#E6E8EF',
-  text: '#1F1F1F',
-  quiet: '#5C5C66',
-  hairline: '#CCCCD6',
   /** The edge of a control: 3:1 against the ground. */
   outline: '#8A8A96',
-  blue: '#0066FF',
-  darkBlue: '#050F77',
   midBlue: '#4D94FF',
   paleBlue: '#CCE0FF',
   danger: VERDICT_COLOURS.fail,

@@ -13,3 +13,15 @@ export const VERDICT_COLOURS: Record<Verdict, string> = {
   fail: '#BC271A',
   empty: '#5C5C66',
 };
+
+/** The part of the app's look that documents use too. */
+export const PAPER = {
+  ground: '#FFFFFF',
+  /** Behind figures, and under a finger. */
+  wash: '#F2F4F8',
+  text: '#1F1F1F',
+  quiet: '#5C5C66',
+  hairline: '#CCCCD6',
+  blue: '#0066FF',
+  darkBlue: '#050F77',
+} as const;

@@ -15,6 +15,14 @@ const m = defineMessages({
   },
 });
 
+export const deductionWords = {
+  smallerZonesM2: m.smallerZonesM2,
+  barriersM2: m.barriersM2,
+  emsCorridorsM2: m.emsCorridorsM2,
+  exclusionM2: terms.exclusion,
+  airDerateM2: terms.airDerate,
+};
+
 /** One step: what it gives, its value, and the sum behind it. */
 export type WorkingLine = {label: string; value: string; sum?: string};
 

@@ -5,8 +5,10 @@ import {useIntl} from 'react-intl';
 
 import {CompareScreen} from '../screens/Compare';
 import {EvacuationScreen} from '../screens/Evacuation';
+import {ExportScreen} from '../screens/Export';
 import {ImportScreen} from '../screens/Import';
 import {ProjectListScreen} from '../screens/ProjectList';
+import {ResultsScreen} from '../screens/Results';
 import {ScenariosScreen} from '../screens/Scenarios';
 import {colours, fonts, typography} from '../theme';
 import type {Routes} from './routes';
@@ -47,6 +49,8 @@ export function Navigator(): ReactElement {
         })}>
         <Stack.Screen name="ProjectList" component={ProjectListScreen} />
         <Stack.Screen name="Import" component={ImportScreen} />
+        <Stack.Screen name="Results" component={ResultsScreen} />
+        <Stack.Screen name="Export" component={ExportScreen} />
         <Stack.Screen name="Evacuation" component={EvacuationScreen} />
         <Stack.Screen name="Scenarios" component={ScenariosScreen} />
         <Stack.Screen name="Compare" component={CompareScreen} />

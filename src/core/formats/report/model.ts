@@ -1,23 +1,22 @@
-import type {IntlShape} from '@formatjs/intl';
-
 import type {Analysis, Risk, Verdict} from '../../analysis/results';
 import type {Plan, RiskThresholds} from '../../plan/records';
-import type {Formatter} from '../../text/formatter';
+import {NO_FIGURE, type Formatter} from '../../text/formatter';
 
 /** What a report is written from. The analysis must be of this very plan. */
 export type ReportSource = {
   plan: Plan;
   analysis: Analysis;
   riskThresholds: RiskThresholds;
-  intl: IntlShape;
   format: Formatter;
   date: Date;
 };
 
 export type Cell = string | {text: string; tone: Verdict | Risk};
 export type Fact = [label: string, value: Cell];
-/** The first column names the row. */
-export type Column = {title: string; numeric: boolean};
+/** A column of figures has a unit, which is empty for a count. */
+export type Column = {title: string; unit?: string};
+/** `key` is the object's mark on the site plan. */
+export type TableRow = {key?: string; name: string; cells: Cell[]};
 export type ListItem = {text: string; details?: string[]};
 
 /** An SVG element, with attributes in camel case. */
@@ -38,9 +37,8 @@ export type Block =
   | {kind: 'verdict'; verdict: Verdict; title: string; text: string}
   | {kind: 'figures'; figures: {label: string; value: string; note: string}[]}
   | {kind: 'facts'; facts: Fact[]}
-  | {kind: 'table'; columns: Column[]; rows: Cell[][]}
-  | {kind: 'text'; text: string}
-  | {kind: 'note'; text: string}
+  | {kind: 'table'; subject: string; columns: Column[]; rows: TableRow[]}
+  | {kind: 'text' | 'note' | 'warning'; text: string}
   | {kind: 'list'; items: ListItem[]; numbered?: boolean}
   | {kind: 'sitePlan'; drawing: Drawing; legend: Drawing[]}
   | {kind: 'signatures'; parties: string[]; lines: string[]};
@@ -53,10 +51,20 @@ export type Report = {
   title: string;
   projectName: string;
   stamp?: string;
-  particulars: Fact[];
+  particulars: [label: string, value: string][];
   sections: Section[];
   disclaimer: string;
 };
 
 export const cellText = (cell: Cell): string =>
   typeof cell === 'string' ? cell : cell.text;
+
+/** A row as labelled values, for where a wide table does not fit. */
+export function rowFacts(columns: Column[], {cells}: TableRow): Fact[] {
+  return columns.map(({title, unit}, i) => {
+    const cell = cells[i]!;
+    if (!unit || cellText(cell) === NO_FIGURE) return [title, cell];
+    const text = `${cellText(cell)} ${unit}`;
+    return [title, typeof cell === 'string' ? text : {...cell, text}];
+  });
+}

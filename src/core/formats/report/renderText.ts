@@ -1,4 +1,4 @@
-import {cellText, type Block, type Fact, type Report} from './model';
+import {cellText, rowFacts, type Block, type Fact, type Report} from './model';
 
 const underlined = (title: string, rule: string): string =>
   `${title}\n${rule.repeat([...title].length)}`;
@@ -24,15 +24,13 @@ function paragraphs(block: Block): string[][] {
     case 'facts':
       return [factLines(block.facts)];
     case 'table':
-      return block.rows.map(([name, ...cells]) => [
-        cellText(name!),
-        ...factLines(
-          cells.map((cell, i) => [block.columns[i + 1]!.title, cell]),
-          '  ',
-        ),
+      return block.rows.map(row => [
+        row.name,
+        ...factLines(rowFacts(block.columns, row), '  '),
       ]);
     case 'text':
     case 'note':
+    case 'warning':
       return [[block.text]];
     case 'list':
       return [

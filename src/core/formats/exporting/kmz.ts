@@ -1,0 +1,25 @@
+import {defineMessages} from '@formatjs/intl';
+import JSZip from 'jszip';
+
+import {writeKml} from '../gis/writeKml';
+import type {ExportFormat} from './format';
+
+const m = defineMessages({
+  title: {id: 'export.kmz.title', defaultMessage: 'KMZ'},
+  description: {
+    id: 'export.kmz.description',
+    defaultMessage: 'The same KML, zipped',
+  },
+});
+
+export const kmz: ExportFormat = {
+  id: 'kmz',
+  ...m,
+  extension: 'kmz',
+  mimeType: 'application/vnd.google-earth.kmz',
+  needsAnalysis: true,
+  write: source =>
+    new JSZip()
+      .file('doc.kml', writeKml(source))
+      .generateAsync({type: 'uint8array', compression: 'DEFLATE'}),
+};

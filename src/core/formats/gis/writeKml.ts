@@ -1,0 +1,102 @@
+import {OBJECT_LISTS, type Position} from '../../plan/records';
+import {PAPER, RISK_COLOURS, VERDICT_COLOURS} from '../../text/colours';
+import {objectListWords} from '../../text/words';
+import {markup, type Markup} from '../markup';
+import {disclaimer} from '../report/document';
+import type {ReportSource} from '../report/model';
+import {SETTINGS_KEY} from './attributes';
+import type {GisGeometry} from './gisGeometry';
+import {
+  planFeatures,
+  planSettings,
+  type Attributes,
+  type PlanFeature,
+} from './planFeatures';
+
+const COLOURS: Record<string, string> = {
+  ...RISK_COLOURS,
+  barriers: PAPER.text,
+  exits: VERDICT_COLOURS.pass,
+  congestionPoints: PAPER.darkBlue,
+  corridors: PAPER.blue,
+  failing: VERDICT_COLOURS.fail,
+};
+
+/** KML orders a colour's bytes as opacity, blue, green, red. */
+const kmlColour = (opacity: string, hex: string): string =>
+  (opacity + hex.slice(5, 7) + hex.slice(3, 5) + hex.slice(1, 3)).toLowerCase();
+
+const style = ([id, colour]: [string, string]): Markup =>
+  markup`<Style id="${id}"><IconStyle><color>${kmlColour('ff', colour)}</color></IconStyle><LineStyle><color>${kmlColour('ff', colour)}</color><width>3</width></LineStyle><PolyStyle><color>${kmlColour('66', colour)}</color></PolyStyle></Style>\n`;
+
+function styleOf({
+  list,
+  attributes: {risk, passes, flagged, state},
+}: PlanFeature): string {
+  if (typeof risk === 'string') return risk;
+  return passes === false || flagged || (state && state !== 'open')
+    ? 'failing'
+    : list;
+}
+
+/** In full, but never as "1e-7", which some readers do not take. */
+const degrees = (value: number): string =>
+  value !== 0 && Math.abs(value) < 1e-6 ? value.toFixed(20) : String(value);
+
+const coordinates = (line: number[][]): Markup =>
+  markup`<coordinates>${line.map(at => (at as Position).map(degrees).join(',')).join(' ')}</coordinates>`;
+
+const lineString = (line: number[][]): Markup =>
+  markup`<LineString><tessellate>1</tessellate>${coordinates(line)}</LineString>`;
+
+const polygon = (rings: number[][][]): Markup =>
+  markup`<Polygon>${rings.map((ring, i) => {
+    const tag = i === 0 ? 'outerBoundaryIs' : 'innerBoundaryIs';
+    return markup`<${tag}><LinearRing>${coordinates(ring)}</LinearRing></${tag}>`;
+  })}</Polygon>`;
+
+function shape(geometry: GisGeometry): Markup {
+  switch (geometry.type) {
+    case 'Point':
+      return markup`<Point>${coordinates([geometry.coordinates])}</Point>`;
+    case 'LineString':
+      return lineString(geometry.coordinates);
+    case 'Polygon':
+      return polygon(geometry.coordinates);
+    case 'MultiLineString':
+      return markup`<MultiGeometry>${geometry.coordinates.map(lineString)}</MultiGeometry>`;
+    case 'MultiPolygon':
+      return markup`<MultiGeometry>${geometry.coordinates.map(polygon)}</MultiGeometry>`;
+  }
+}
+
+function extendedData(attributes: Attributes): Markup {
+  const entries = Object.entries(attributes).filter(
+    ([, value]) => value !== null,
+  );
+  return markup`<ExtendedData>${entries.map(([name, value]) => {
+    const text = typeof value === 'string' ? value : JSON.stringify(value);
+    return markup`<Data name="${name}"><value>${text}</value></Data>`;
+  })}</ExtendedData>`;
+}
+
+const placemark = (feature: PlanFeature): Markup =>
+  markup`<Placemark><name>${feature.attributes.name}</name><styleUrl>#${styleOf(feature)}</styleUrl>${extendedData(feature.attributes)}${shape(feature.geometry)}</Placemark>\n`;
+
+/** KML 2.2, with a folder for each kind of object. */
+export function writeKml(source: ReportSource): string {
+  const {plan} = source;
+  const {formatMessage} = source.format.intl;
+  const features = planFeatures(source);
+  const folders = OBJECT_LISTS.filter(list => plan[list].length > 0).map(
+    list =>
+      markup`<Folder><name>${formatMessage(objectListWords[list])}</name>\n${features.filter(one => one.list === list).map(placemark)}</Folder>\n`,
+  );
+  return markup`<?xml version="1.0" encoding="UTF-8"?>
+<kml xmlns="http://www.opengis.net/kml/2.2"><Document>
+<name>${plan.project.name}</name>
+<description>${formatMessage(disclaimer)}</description>
+${Object.entries(COLOURS).map(style)}${extendedData({[SETTINGS_KEY]: JSON.stringify(planSettings(plan))})}
+${folders}</Document></kml>
+`.source;
+}

@@ -1,0 +1,105 @@
+import {defineMessages} from '@formatjs/intl';
+
+import {PAPER} from '../../../text/colours';
+import type {Formatter} from '../../../text/formatter';
+import {siteExtent} from '../../gis/siteExtent';
+import type {Mark, ReportSource, Section} from '../model';
+import {pathMark, rounded, textMark} from './inks';
+import {placeLabels} from './labels';
+import {legend} from './legend';
+import {objectMarks, type Sheet} from './objectMarks';
+
+const m = defineMessages({
+  title: {id: 'report.sitePlan', defaultMessage: 'Site plan'},
+  description: {
+    id: 'report.sitePlan.description',
+    defaultMessage: 'The site drawn to scale, with north up',
+  },
+  north: {
+    id: 'report.sitePlan.north',
+    description: 'The letter on a north arrow',
+    defaultMessage: 'N',
+  },
+});
+
+/** In CSS pixels on A4. */
+const WIDTH = 680;
+const TALLEST_SITE = 640;
+const MARGIN = 36;
+/** Under the site, for the scale bar and the north arrow. */
+const FOOT = 44;
+const SMALLEST_SITE_M = 10;
+
+/** The longest round length, in the user's units, that fits a quarter of it. */
+function scaleBar(format: Formatter, unitsPerMetre: number, y: number): Mark[] {
+  const unitM = format.toStored('length', 1);
+  const most = WIDTH / 4 / unitsPerMetre / unitM;
+  const power = 10 ** Math.floor(Math.log10(most));
+  const lengthM = power * [5, 2, 1].find(step => step * power <= most)! * unitM;
+  const half = rounded((lengthM * unitsPerMetre) / 2);
+  const block = (x: number, fill: string): Mark =>
+    pathMark(`M${x} ${y}h${half}v5h${-half}z`, {
+      fill,
+      stroke: PAPER.text,
+      strokeWidth: 0.8,
+    });
+  return [
+    block(MARGIN, PAPER.text),
+    block(MARGIN + half, PAPER.ground),
+    textMark(MARGIN, y - 5, '0'),
+    textMark(MARGIN + 2 * half, y - 5, format.length(lengthM)),
+  ];
+}
+
+function northArrow(letter: string, x: number, y: number): Mark[] {
+  const ink = {stroke: PAPER.text, strokeWidth: 0.8};
+  return [
+    pathMark(`M${x} ${y - 24}l-8 29l8 -7z`, {...ink, fill: PAPER.text}),
+    pathMark(`M${x} ${y - 24}l8 29l-8 -7z`, {...ink, fill: PAPER.ground}),
+    textMark(x - 18, y - 8, letter, {fontSize: 13, fontWeight: 'bold'}),
+  ];
+}
+
+/** Drawn from the plan's own shapes: map imagery may not be copied. */
+export function sitePlanSection(source: ReportSource): Section {
+  const {format} = source;
+  const {formatMessage} = format.intl;
+  const extent = siteExtent(source.plan);
+  if (!extent) return {blocks: []};
+
+  const {frame, box} = extent;
+  const tallM = Math.max(box.maxY - box.minY, SMALLEST_SITE_M);
+  const wideM = Math.max(box.maxX - box.minX, SMALLEST_SITE_M);
+  const unitsPerMetre = Math.min(
+    (WIDTH - 2 * MARGIN) / wideM,
+    TALLEST_SITE / tallM,
+  );
+  const siteHeight = Math.round(tallM * unitsPerMetre) + 2 * MARGIN;
+  const middle = {x: WIDTH / 2, y: siteHeight / 2};
+  const sheet: Sheet = {
+    unitsPerMetre,
+    middle,
+    toSheet(position) {
+      const {x, y} = frame.toPoint(position);
+      return {x: middle.x + x * unitsPerMetre, y: middle.y - y * unitsPerMetre};
+    },
+  };
+
+  const {marks, labels, used} = objectMarks(source, sheet);
+  const height = siteHeight + FOOT;
+  const drawing = {
+    width: WIDTH,
+    height,
+    description: formatMessage(m.description),
+    marks: [
+      ...marks,
+      ...placeLabels(labels, {minX: 0, minY: 0, maxX: WIDTH, maxY: siteHeight}),
+      ...scaleBar(format, unitsPerMetre, height - 20),
+      ...northArrow(formatMessage(m.north), WIDTH - MARGIN, height - 20),
+    ],
+  };
+  return {
+    title: formatMessage(m.title),
+    blocks: [{kind: 'sitePlan', drawing, legend: legend(format.intl, used)}],
+  };
+}

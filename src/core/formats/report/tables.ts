@@ -1,0 +1,96 @@
+import type {MessageDescriptor} from '@formatjs/intl';
+
+import type {Risk} from '../../analysis/results';
+import type {ObjectList} from '../../plan/records';
+import type {FigureOptions, Formatter} from '../../text/formatter';
+import {objectName} from '../../text/objectName';
+import {measureOf, type Quantity} from '../../text/quantities';
+import {objectWords, riskWords, verdictWords} from '../../text/words';
+import type {Block, Cell, Column, ReportSource} from './model';
+
+const KEY_LETTERS: Record<ObjectList, string> = {
+  zones: 'Z',
+  barriers: 'B',
+  exits: 'E',
+  congestionPoints: 'P',
+  corridors: 'C',
+};
+
+/** Ties a table's row to its place on the site plan: "Z3", "E1". */
+export const planKey = (list: ObjectList, index: number): string =>
+  KEY_LETTERS[list] + (index + 1);
+
+/** A column, with how to fill it from an item and its place in the list. */
+export type ColumnOf<Item> = Column & {cell: (item: Item, i: number) => Cell};
+
+type ColumnMakers<Item> = {
+  words(title: MessageDescriptor, cell: ColumnOf<Item>['cell']): ColumnOf<Item>;
+  figures(
+    title: MessageDescriptor,
+    quantity: Quantity,
+    value: (item: Item, i: number) => number | null,
+    how?: (item: Item, i: number) => FigureOptions,
+  ): ColumnOf<Item>;
+};
+
+export function columnMakers<Item>(format: Formatter): ColumnMakers<Item> {
+  const {formatMessage} = format.intl;
+  // Always as many decimals, so that a column's decimal marks line up.
+  const usual = (quantity: Quantity): FigureOptions => {
+    const {digits} = measureOf(quantity, format.units);
+    return {digits, minDigits: digits};
+  };
+  return {
+    words: (title, cell) => ({title: formatMessage(title), cell}),
+    figures: (title, quantity, value, how) => ({
+      title: formatMessage(title),
+      unit: format.unit(quantity),
+      cell: (item, i) =>
+        format.figure(quantity, value(item, i), {
+          ...usual(quantity),
+          ...how?.(item, i),
+        }),
+    }),
+  };
+}
+
+export function table<Item>(
+  subject: string,
+  items: Item[],
+  heading: (item: Item, i: number) => {key?: string; name: string},
+  columns: ColumnOf<Item>[],
+): Block[] {
+  if (items.length === 0) return [];
+  const rows = items.map((item, i) => ({
+    ...heading(item, i),
+    cells: columns.map(({cell}) => cell(item, i)),
+  }));
+  const heads = columns.map(({title, unit}) => ({title, unit}));
+  return [{kind: 'table', subject, columns: heads, rows}];
+}
+
+/** A row for each object of a list. `items` are in the plan's order. */
+export function objectTable<Item extends {id: string}>(
+  {plan, format: {intl}}: ReportSource,
+  list: ObjectList,
+  items: Item[],
+  columns: ColumnOf<Item>[],
+): Block[] {
+  const heading = ({id}: Item, i: number): {key: string; name: string} => ({
+    key: planKey(list, i),
+    name: objectName(intl, plan, {list, id}),
+  });
+  return table(intl.formatMessage(objectWords[list]), items, heading, columns);
+}
+
+export function riskCell({intl}: Formatter, risk: Risk): Cell {
+  return {text: intl.formatMessage(riskWords[risk]), tone: risk};
+}
+
+export function verdictCell(
+  {intl}: Formatter,
+  verdict: 'pass' | 'fail' | 'empty' | 'no-exit' | 'cut-off',
+): Cell {
+  const tone = verdict === 'pass' || verdict === 'empty' ? verdict : 'fail';
+  return {text: intl.formatMessage(verdictWords[verdict]), tone};
+}

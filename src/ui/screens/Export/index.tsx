@@ -1,0 +1,102 @@
+import {useEffect, useState, type ReactElement} from 'react';
+import {defineMessages, useIntl} from 'react-intl';
+import {ActivityIndicator, Platform} from 'react-native';
+
+import {PDF, type ExportFormat} from '../../../core/formats/exporting/format';
+import {EXPORT_FORMATS} from '../../../core/formats/exporting/registry';
+import {scenarioOf} from '../../../core/plan/edits';
+import {terms} from '../../../core/text/words';
+import type {ExportRecord} from '../../../device/storage/repository';
+import {Badge} from '../../components/Badge';
+import {FigureRow} from '../../components/FigureRow';
+import type {IconName} from '../../components/Icon';
+import {ListRow} from '../../components/ListRow';
+import {Screen} from '../../components/Screen';
+import {Section} from '../../components/Section';
+import {useProject} from '../../contexts/ProjectContext';
+import {useAnalysis} from '../../hooks/useAnalysis';
+import {useExport} from '../../hooks/useExport';
+import {useLibrary} from '../../hooks/useLibrary';
+import {colours} from '../../theme';
+import {ExportError} from './ExportError';
+import {RecentExports} from './RecentExports';
+
+const m = defineMessages({
+  documents: {id: 'export.documents', defaultMessage: 'Documents'},
+  printing: {
+    id: 'export.printing',
+    defaultMessage:
+      'These open in the print window. Choose “Save as PDF” there.',
+  },
+  files: {id: 'export.files', defaultMessage: 'Files'},
+  working: {id: 'export.working', defaultMessage: 'Preparing the export…'},
+});
+
+const isPdf = ({mimeType}: ExportFormat): boolean => mimeType === PDF.mimeType;
+const IS_WEB = Platform.OS === 'web';
+const SEND_ICON: IconName = IS_WEB ? 'download' : 'ios-share';
+
+export function ExportScreen(): ReactElement {
+  const {formatMessage} = useIntl();
+  const plan = useProject(state => state.plan);
+  const {analysis, status} = useAnalysis();
+  const {run, running, error, clearError} = useExport();
+  const listExports = useLibrary(library => library.listExports);
+  const [earlier, setEarlier] = useState<ExportRecord[]>([]);
+  const [made, setMade] = useState<ExportRecord[]>([]);
+
+  const projectId = plan.project.id;
+  useEffect(() => {
+    // Failing storage must not stand in the way of an export.
+    listExports(projectId).then(setEarlier, () => {});
+  }, [listExports, projectId]);
+
+  async function choose(format: ExportFormat): Promise<void> {
+    const record = await run(format);
+    if (record) setMade(records => [record, ...records]);
+  }
+
+  const row = (format: ExportFormat): ReactElement => (
+    <ListRow
+      key={format.id}
+      testID={`export.${format.id}`}
+      icon={isPdf(format) ? 'picture-as-pdf' : SEND_ICON}
+      title={formatMessage(format.title)}
+      subtitle={formatMessage(
+        running === format ? m.working : format.description,
+      )}
+      disabled={running !== null}
+      onPress={() => choose(format)}
+      trailing={
+        running === format && <ActivityIndicator color={colours.blue} />
+      }
+    />
+  );
+
+  return (
+    <Screen>
+      <Section>
+        <FigureRow
+          label={formatMessage(terms.scenario)}
+          value={scenarioOf(plan).name}
+        />
+        <FigureRow label={formatMessage(terms.verdict)}>
+          <Badge
+            verdict={status === 'current' ? analysis!.site.verdict : status}
+          />
+        </FigureRow>
+      </Section>
+      <Section
+        flush
+        title={formatMessage(m.documents)}
+        note={IS_WEB ? formatMessage(m.printing) : undefined}>
+        {EXPORT_FORMATS.filter(isPdf).map(row)}
+      </Section>
+      <Section flush title={formatMessage(m.files)}>
+        {EXPORT_FORMATS.filter(format => !isPdf(format)).map(row)}
+      </Section>
+      <RecentExports records={[...made, ...earlier]} />
+      <ExportError error={error} onClose={clearError} />
+    </Screen>
+  );
+}

@@ -1,0 +1,97 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+
+import {
+  rowFacts,
+  type Cell,
+  type Column,
+  type ListItem,
+  type TableRow,
+} from '../../../core/formats/report/model';
+import {Badge} from '../../components/Badge';
+import {Text} from '../../components/Text';
+import {colours, space} from '../../theme';
+
+const FACT_WIDTH = 104;
+
+export function CellBadge({cell}: {cell: Exclude<Cell, string>}): ReactElement {
+  const {tone, text} = cell;
+  return tone === 'pass' || tone === 'fail' || tone === 'empty' ? (
+    <Badge verdict={tone} label={text} />
+  ) : (
+    <Badge risk={tone} label={text} />
+  );
+}
+
+/** A table's row as a grid of labelled values, which fits any width. */
+export function TableEntry({
+  columns,
+  row,
+}: {
+  columns: Column[];
+  row: TableRow;
+}): ReactElement {
+  const minWidth = FACT_WIDTH * Math.min(useWindowDimensions().fontScale, 2);
+  const facts = rowFacts(columns, row);
+  return (
+    <View accessible style={styles.entry} testID="results.row">
+      <View style={styles.head}>
+        {row.key && <Text variant="note">{row.key}</Text>}
+        <Text variant="strong" style={styles.words}>
+          {row.name}
+        </Text>
+        {facts.map(
+          ([label, cell]) =>
+            typeof cell !== 'string' && <CellBadge key={label} cell={cell} />,
+        )}
+      </View>
+      <View style={styles.facts}>
+        {facts.map(
+          ([label, cell]) =>
+            typeof cell === 'string' && (
+              <View key={label} style={[styles.fact, {minWidth}]}>
+                <Text variant="note">{label}</Text>
+                <Text>{cell}</Text>
+              </View>
+            ),
+        )}
+      </View>
+    </View>
+  );
+}
+
+export function ListEntry({
+  marker,
+  item,
+}: {
+  marker: string;
+  item: ListItem;
+}): ReactElement {
+  return (
+    <View style={styles.item}>
+      <Text>{marker}</Text>
+      <View style={styles.words}>
+        <Text>{item.text}</Text>
+        {item.details?.map(detail => (
+          <Text key={detail} variant="note">
+            {detail}
+          </Text>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  entry: {
+    gap: space.s,
+    paddingBottom: space.m,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderColor: colours.hairline,
+  },
+  head: {flexDirection: 'row', alignItems: 'center', gap: space.s},
+  words: {flex: 1},
+  facts: {flexDirection: 'row', flexWrap: 'wrap', rowGap: space.s},
+  fact: {width: '33.3%', paddingRight: space.s},
+  item: {flexDirection: 'row', gap: space.s},
+});

@@ -1,0 +1,96 @@
+import {useState, type ReactElement} from 'react';
+import {defineMessages, useIntl} from 'react-intl';
+import {FlatList, StyleSheet, View} from 'react-native';
+
+import type {Block, Report} from '../../../core/formats/report/model';
+import {Button} from '../../components/Button';
+import {Section} from '../../components/Section';
+import {Text} from '../../components/Text';
+import {column, space} from '../../theme';
+import {ReportBlock} from './ReportBlock';
+import {ListEntry, TableEntry} from './ReportEntries';
+
+const m = defineMessages({
+  showAll: {id: 'results.showAll', defaultMessage: 'Show all {count, number}'},
+});
+
+/** Longer tables and lists start folded, so that what follows stays in reach. */
+const FOLD_FROM = 9;
+const FOLDED_ENTRIES = 4;
+
+function entriesOf(block: Block): ReactElement[] {
+  if (block.kind === 'table') {
+    return block.rows.map((row, i) => (
+      <TableEntry key={i} columns={block.columns} row={row} />
+    ));
+  }
+  if (block.kind === 'list') {
+    return block.items.map((item, i) => (
+      <ListEntry
+        key={i}
+        marker={block.numbered ? `${i + 1}.` : '•'}
+        item={item}
+      />
+    ));
+  }
+  return [<ReportBlock key="block" block={block} />];
+}
+
+type Line = {key: string; view: ReactElement};
+
+/** The report as one list, so that thousands of zones cost no more than ten. */
+export function ReportList({report}: {report: Report}): ReactElement {
+  const {formatMessage} = useIntl();
+  const [unfolded, setUnfolded] = useState<string[]>([]);
+
+  function blockLines(block: Block, key: string): Line[] {
+    const entries = entriesOf(block);
+    const count = entries.length;
+    if (count >= FOLD_FROM && !unfolded.includes(key)) {
+      entries.splice(
+        FOLDED_ENTRIES,
+        count,
+        <Button
+          variant="text"
+          icon="expand-more"
+          label={formatMessage(m.showAll, {count})}
+          onPress={() => setUnfolded([...unfolded, key])}
+        />,
+      );
+    }
+    return entries.map((entry, i) => ({
+      key: `${key} ${i}`,
+      view: <View style={styles.entry}>{entry}</View>,
+    }));
+  }
+
+  const lines = report.sections.flatMap(({title = '', blocks}): Line[] => [
+    ...(title ? [{key: title, view: <Section title={title} />}] : []),
+    ...blocks.flatMap((block, i) => blockLines(block, `${title} ${i}`)),
+  ]);
+
+  return (
+    <FlatList
+      data={lines}
+      renderItem={({item}) => item.view}
+      initialNumToRender={80}
+      contentContainerStyle={styles.list}
+      ListHeaderComponent={
+        <Section>
+          <View style={styles.head}>
+            <Text variant="heading">{report.projectName}</Text>
+            {report.particulars.map(([label, value]) => (
+              <Text key={label} variant="note">{`${label}: ${value}`}</Text>
+            ))}
+          </View>
+        </Section>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: {...column, paddingBottom: space.page},
+  head: {gap: 2},
+  entry: {paddingHorizontal: space.page, paddingTop: space.m},
+});

@@ -1,0 +1,75 @@
+import {useMemo, useState, type ReactElement} from 'react';
+import {defineMessages, useIntl} from 'react-intl';
+
+import {capacityReport} from '../../../core/formats/report/capacityReport';
+import {disclaimer} from '../../../core/formats/report/document';
+import {verdictWords} from '../../../core/text/words';
+import {Busy} from '../../components/Busy';
+import {Button} from '../../components/Button';
+import {EmptyState} from '../../components/EmptyState';
+import {Screen} from '../../components/Screen';
+import {Text} from '../../components/Text';
+import {usePreferences} from '../../contexts/PreferencesContext';
+import {useProject} from '../../contexts/ProjectContext';
+import {useAnalysis} from '../../hooks/useAnalysis';
+import {useFormatter} from '../../hooks/useFormatter';
+import type {ScreenProps} from '../../navigation/routes';
+import {screenTitles} from '../../navigation/screenTitles';
+import {ReportList} from './ReportList';
+
+const m = defineMessages({
+  failed: {
+    id: 'results.failed',
+    defaultMessage:
+      'This plan could not be analysed. Undo your last edit, or export the project to keep it.',
+  },
+});
+
+export function ResultsScreen({
+  navigation,
+}: ScreenProps<'Results'>): ReactElement {
+  const {formatMessage} = useIntl();
+  const format = useFormatter();
+  const plan = useProject(state => state.plan);
+  const riskThresholds = usePreferences(all => all.riskThresholds);
+  const {analysis, status} = useAnalysis();
+  const [date] = useState(() => new Date());
+  const report = useMemo(
+    () =>
+      status === 'current' && analysis
+        ? capacityReport({plan, analysis, riskThresholds, format, date})
+        : null,
+    [status, plan, analysis, riskThresholds, format, date],
+  );
+
+  return (
+    <Screen
+      scroll={false}
+      dock={
+        <>
+          <Text
+            variant="note"
+            maxFontSizeMultiplier={1.3}
+            testID="results.disclaimer">
+            {formatMessage(disclaimer)}
+          </Text>
+          <Button
+            label={formatMessage(screenTitles.Export)}
+            onPress={() => navigation.navigate('Export')}
+          />
+        </>
+      }>
+      {report && <ReportList report={report} />}
+      {status === 'stale' && (
+        <Busy message={formatMessage(verdictWords.stale)} />
+      )}
+      {status === 'failed' && (
+        <EmptyState
+          icon="error-outline"
+          title={formatMessage(verdictWords.failed)}
+          message={formatMessage(m.failed)}
+        />
+      )}
+    </Screen>
+  );
+}
