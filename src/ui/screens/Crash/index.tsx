@@ -6,6 +6,8 @@ import {describeProblem} from '../../../core/plan/problem';
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
 import {Screen} from '../../components/Screen';
+import {useServices} from '../../contexts/ServicesContext';
+import {ExportProjectButton} from '../Export/ExportProjectButton';
 
 const m = defineMessages({
   title: {id: 'crash.title', defaultMessage: 'This screen has stopped'},
@@ -22,6 +24,7 @@ type Props = {error: unknown; onRetry: () => void};
 export function CrashScreen({error, onRetry}: Props): ReactElement {
   const intl = useIntl();
   const navigation = useNavigation();
+  const {project} = useServices().current.getState();
   const reason = describeProblem(intl, error);
   return (
     <Screen
@@ -38,8 +41,9 @@ export function CrashScreen({error, onRetry}: Props): ReactElement {
       <EmptyState
         icon="error-outline"
         title={intl.formatMessage(m.title)}
-        message={intl.formatMessage(m.advice, {reason})}
-      />
+        message={intl.formatMessage(m.advice, {reason})}>
+        {project && <ExportProjectButton />}
+      </EmptyState>
     </Screen>
   );
 }
