@@ -19,6 +19,8 @@ export const colours = {
   pass: VERDICT_COLOURS.pass,
   palePass: '#E6F4EB',
   paleWarning: '#FDF3D3',
+  /** Snaps and their guides: like no risk, verdict or selection. */
+  snap: '#A21CAF',
   scrim: 'rgba(0, 0, 0, 0.45)',
   risk: RISK_COLOURS,
   verdict: VERDICT_COLOURS,

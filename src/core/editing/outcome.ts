@@ -1,7 +1,6 @@
 import type {MessageDescriptor} from '@formatjs/intl';
 
 import {putRecord} from '../plan/edits';
-import type {Phrase} from '../plan/problem';
 import type {ObjectList, ObjectRef, Plan, RecordOf} from '../plan/records';
 
 /** The plan after a gesture, and what to select in it. */
@@ -10,10 +9,12 @@ export type Change = {kind: 'change'; plan: Plan; select: ObjectRef | null};
 export type Question = {
   kind: 'question';
   title: MessageDescriptor;
+  /** For the answers' details. */
+  values: Record<string, string>;
   answers: {
     icon: string;
     label: MessageDescriptor;
-    detail: Phrase;
+    detail: MessageDescriptor;
     choose: () => Outcome;
   }[];
 };

@@ -91,20 +91,18 @@ export function placeExit(plan: Plan, at: Position): Outcome {
   return {
     kind: 'question',
     title: m.title,
+    values: {first: sides[0].name, second: sides[1].name},
     answers: [
       {
         icon: 'swap-horiz',
         label: m.opening,
-        detail: {
-          descriptor: m.openingDetail,
-          values: {first: sides[0].name, second: sides[1].name},
-        },
+        detail: m.openingDetail,
         choose: () => askGapWidth(lendExits(plan, sides), barrier, at),
       },
       {
         icon: 'directions-run',
         label: m.wayOut,
-        detail: {descriptor: m.wayOutDetail},
+        detail: m.wayOutDetail,
         choose: () => exit,
       },
     ],

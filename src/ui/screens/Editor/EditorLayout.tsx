@@ -1,0 +1,104 @@
+import {useMemo, useState, type ReactElement} from 'react';
+import {StyleSheet, View, type LayoutChangeEvent} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {PANEL_INSET} from '../../components/Panel';
+import {useIsWide} from '../../hooks/useIsWide';
+import type {Insets} from '../../map/types';
+import type {Routes} from '../../navigation/routes';
+import {colours, radius, shadow, sizes, space} from '../../theme';
+import {EditButtons} from './bars/EditButtons';
+import {MapButtons} from './bars/MapButtons';
+import {Toast} from './bars/Toast';
+import {Toolbar} from './bars/Toolbar';
+import {ToolPanel} from './bars/ToolPanel';
+import {TopBar} from './bars/TopBar';
+import {EditorMap} from './EditorMap';
+import {PromptSheet} from './sheets/PromptSheet';
+import {SelectionSheet} from './sheets/SelectionSheet';
+import {useEditorState, useSelectedObject} from './state/EditorContext';
+import {useKeepInView} from './useKeepInView';
+import {useKeys} from './useKeys';
+import {useArrival, useDraftGuard} from './useRouteEffects';
+
+const RAIL_WIDTH = 200;
+
+function useHeight(): [number, (event: LayoutChangeEvent) => void] {
+  const [height, setHeight] = useState(0);
+  // A screen lower in the browser's stack is laid out with no size.
+  return [height, ({nativeEvent: {layout}}) => layout.width > 0 && setHeight(layout.height)];
+}
+
+/** The map fills the screen. All else floats on it, and tells it what is covered. */
+export function EditorLayout({params}: {params: Routes['Editor']}): ReactElement {
+  const isWide = useIsWide();
+  const safe = useSafeAreaInsets();
+  const tool = useEditorState(state => state.tool);
+  const object = useSelectedObject();
+  const [barHeight, measureBar] = useHeight();
+  const [dockHeight, measureDock] = useHeight();
+  const [sheetHeight, setSheetHeight] = useState(0);
+
+  const hasDock = isWide ? tool !== null : !object;
+  const top = safe.top + space.s + barHeight;
+  const left = safe.left + (isWide ? RAIL_WIDTH + space.m : 0);
+  const right = safe.right + (isWide && object ? PANEL_INSET : 0);
+  const phoneFoot = object ? sheetHeight : dockHeight;
+  const bottom = isWide ? safe.bottom : phoneFoot;
+  const insets = useMemo((): Insets => ({top, right, bottom, left}), [top, right, bottom, left]);
+
+  useKeys();
+  useArrival(params);
+  useDraftGuard();
+  useKeepInView(insets);
+
+  return (
+    <View style={styles.screen}>
+      <EditorMap insets={insets} />
+      <View onLayout={measureBar} style={[styles.float, styles.bar, {top: safe.top + space.s, left: safe.left, right}]}>
+        <TopBar isBusy={Boolean(tool ?? object)} />
+      </View>
+      <View style={[styles.float, styles.open, insets]}>
+        <MapButtons isCramped={!isWide && Boolean(object)} />
+        <View style={styles.foot}>
+          <Toast />
+          <EditButtons />
+        </View>
+      </View>
+      {isWide && (
+        <View style={[styles.rail, {top: top + space.m, left: safe.left + space.m}]}>
+          <Toolbar rail />
+        </View>
+      )}
+      {hasDock && (
+        <View
+          onLayout={measureDock}
+          style={isWide ? [styles.card, {bottom: bottom + space.m}] : [styles.dock, {paddingBottom: safe.bottom}]}>
+          {tool ? <ToolPanel tool={tool} /> : <Toolbar rail={false} />}
+        </View>
+      )}
+      {object && <SelectionSheet object={object} onHeight={setSheetHeight} />}
+      <PromptSheet />
+    </View>
+  );
+}
+
+const surface = {position: 'absolute', backgroundColor: colours.ground, ...shadow} as const;
+
+const styles = StyleSheet.create({
+  screen: {flex: 1, overflow: 'hidden'},
+  float: {position: 'absolute', pointerEvents: 'box-none'},
+  bar: {paddingHorizontal: space.m},
+  open: {justifyContent: 'flex-end', alignItems: 'flex-end', padding: space.m},
+  foot: {width: '100%', maxWidth: sizes.panel, gap: space.s, pointerEvents: 'box-none'},
+  rail: {...surface, width: RAIL_WIDTH, borderRadius: radius.sheet - space.xs},
+  card: {...surface, alignSelf: 'center', width: sizes.panel, borderRadius: radius.sheet},
+  dock: {
+    ...surface,
+    left: 0,
+    right: 0,
+    bottom: 0,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+  },
+});

@@ -1,0 +1,81 @@
+import {useMemo, useState, type ReactElement} from 'react';
+import {Keyboard} from 'react-native';
+
+import {createCapacityAnalyser} from '../../../core/analysis/capacity';
+import {usePreferences} from '../../contexts/PreferencesContext';
+import {useProject} from '../../contexts/ProjectContext';
+import {useAnalysis} from '../../hooks/useAnalysis';
+import {PlanMap} from '../../map/PlanMap';
+import type {Insets, MapDrag, MapTouch} from '../../map/types';
+import {DraftOverlay} from './overlay/DraftOverlay';
+import {HandleOverlay} from './overlay/HandleOverlay';
+import {dragToReshape} from './state/dragging';
+import {aimAt, dragToDraw, placePoint} from './state/drawing';
+import {useEditor, useEditorState, useSelectedObject} from './state/EditorContext';
+import {tapToSelect} from './state/selecting';
+
+/** The map, with its gestures routed to the active tool or the selection. */
+export function EditorMap({insets}: {insets: Insets}): ReactElement {
+  const editor = useEditor();
+  const {store, map} = editor;
+  const plan = useProject(state => state.plan);
+  const setView = useProject(state => state.setView);
+  const riskThresholds = usePreferences(state => state.riskThresholds);
+  const {capacity} = useAnalysis();
+  const tool = useEditorState(state => state.tool);
+  const selection = useEditorState(state => state.selection);
+  const preview = useEditorState(state => state.drag?.preview);
+  const object = useSelectedObject();
+  const {centre, zoom} = plan.project;
+
+  const [analyser] = useState(() => createCapacityAnalyser());
+  const previewFigures = useMemo(
+    () =>
+      preview && selection?.list === 'zones'
+        ? analyser.zone(preview, selection.id, {riskThresholds})
+        : null,
+    [analyser, preview, selection, riskThresholds],
+  );
+
+  function onTap(touch: MapTouch): void {
+    if (!store.getState().tool) return tapToSelect(editor, touch);
+    placePoint(editor, aimAt(editor, touch.position, touch.pointer, touch.viewport));
+  }
+
+  function claimDrag(touch: MapTouch): MapDrag | null {
+    Keyboard.dismiss();
+    return dragToDraw(editor, touch) ?? dragToReshape(editor, touch);
+  }
+
+  function onHover(touch: MapTouch | null): void {
+    if (!store.getState().tool) return;
+    store.setState({
+      pointer: touch ? {at: touch.position, by: 'mouse'} : 'tap',
+    });
+  }
+
+  function onViewportChange(): void {
+    const {tool, pointer} = store.getState();
+    if (tool && pointer === 'tap') store.setState({pointer: 'crosshair'});
+  }
+
+  return (
+    <PlanMap
+      ref={map}
+      plan={plan}
+      capacity={capacity}
+      initialCamera={{centre: [centre.lng, centre.lat], zoom}}
+      preview={preview}
+      previewFigures={previewFigures}
+      selection={selection}
+      insets={insets}
+      onTap={onTap}
+      claimDrag={claimDrag}
+      onHover={onHover}
+      onViewportChange={onViewportChange}
+      onCameraRest={({centre: [lng, lat], zoom}) => setView({lng, lat}, zoom)}>
+      {tool && <DraftOverlay tool={tool} />}
+      {object && <HandleOverlay object={object} />}
+    </PlanMap>
+  );
+}

@@ -1,0 +1,55 @@
+import type {ReactElement} from 'react';
+import {defineMessages, useIntl} from 'react-intl';
+import {StyleSheet, View} from 'react-native';
+
+import {actionWords} from '../../../../core/text/words';
+import {Button} from '../../../components/Button';
+import {IconButton} from '../../../components/IconButton';
+import {useProject} from '../../../contexts/ProjectContext';
+import {colours, radius, shadow, space} from '../../../theme';
+import {redo, undo} from '../state/commands';
+import {useEditor, useEditorState} from '../state/EditorContext';
+import {removeSelectedCorner} from '../state/selecting';
+
+const m = defineMessages({
+  redo: {id: 'action.redo', defaultMessage: 'Redo'},
+  removeCorner: {id: 'editor.removeCorner', defaultMessage: 'Remove corner'},
+});
+
+/** Undo and redo, and what can be done to a tapped corner. */
+export function EditButtons(): ReactElement {
+  const {formatMessage} = useIntl();
+  const editor = useEditor();
+  const canUndo = useProject(state => state.canUndo);
+  const canRedo = useProject(state => state.canRedo);
+  const isDrawing = useEditorState(state => state.points.length > 0);
+  const hasCorner = useEditorState(state => state.corner !== null);
+  return (
+    <View style={styles.row}>
+      {hasCorner && (
+        <Button variant="outlined" danger label={formatMessage(m.removeCorner)} onPress={() => removeSelectedCorner(editor)} style={styles.remove} />
+      )}
+      <View style={styles.pair}>
+        <IconButton icon="undo" label={formatMessage(actionWords.undo)} disabled={!canUndo && !isDrawing} onPress={() => undo(editor)} />
+        <IconButton icon="redo" label={formatMessage(m.redo)} disabled={!canRedo || isDrawing} onPress={() => redo(editor)} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    pointerEvents: 'box-none',
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'flex-end',
+    gap: space.s,
+  },
+  remove: {flexShrink: 1, borderWidth: 0, ...shadow},
+  pair: {
+    flexDirection: 'row',
+    borderRadius: radius.pill,
+    backgroundColor: colours.ground,
+    ...shadow,
+  },
+});

@@ -1,0 +1,42 @@
+import type {ReactElement} from 'react';
+import {defineMessages, useIntl} from 'react-intl';
+import {StyleSheet, View} from 'react-native';
+
+import {IconButton} from '../../../components/IconButton';
+import {useIsWide} from '../../../hooks/useIsWide';
+import {LayerButton} from '../../../map/controls/LayerButton';
+import {MyLocationButton} from '../../../map/controls/MyLocationButton';
+import {space} from '../../../theme';
+import {useEditor} from '../state/EditorContext';
+
+const m = defineMessages({
+  fit: {id: 'editor.fit', defaultMessage: 'Show the whole site'},
+  zoomIn: {id: 'editor.zoomIn', defaultMessage: 'Zoom in'},
+  zoomOut: {id: 'editor.zoomOut', defaultMessage: 'Zoom out'},
+});
+
+/** Above a phone's sheet they would lie on the handles, so they step aside. */
+export function MapButtons({isCramped}: {isCramped: boolean}): ReactElement {
+  const {formatMessage} = useIntl();
+  const {map} = useEditor();
+  const isWide = useIsWide();
+  return (
+    <View style={[styles.column, isCramped && styles.hidden]}>
+      <LayerButton />
+      <MyLocationButton map={map} />
+      <IconButton floating icon="fit-screen" label={formatMessage(m.fit)} onPress={() => map.current?.fit()} />
+      {isWide && (
+        <>
+          <IconButton floating icon="add" label={formatMessage(m.zoomIn)} onPress={() => map.current?.zoomBy(1)} />
+          <IconButton floating icon="remove" label={formatMessage(m.zoomOut)} onPress={() => map.current?.zoomBy(-1)} />
+        </>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: {marginBottom: 'auto', gap: space.s, pointerEvents: 'box-none'},
+  // Not unmounted: "My location" remembers that it was refused.
+  hidden: {display: 'none'},
+});

@@ -1,0 +1,85 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {defineMessages, useIntl} from 'react-intl';
+import {Pressable, StyleSheet, View} from 'react-native';
+
+import {verdictWords} from '../../../../core/text/words';
+import {Badge} from '../../../components/Badge';
+import {Text} from '../../../components/Text';
+import {useProject} from '../../../contexts/ProjectContext';
+import {useAnalysis} from '../../../hooks/useAnalysis';
+import {useFormatter} from '../../../hooks/useFormatter';
+import {colours, shadow, sizes, space} from '../../../theme';
+
+const m = defineMessages({
+  people: {id: 'status.people', defaultMessage: '{people} of {capacity} people'},
+  clears: {id: 'status.clears', defaultMessage: 'Clears in {time}'},
+  stuck: {id: 'status.stuck', defaultMessage: 'Cannot clear'},
+  label: {
+    id: 'status.label',
+    defaultMessage: '{verdict}. {people}. {time}. Show findings',
+  },
+});
+
+/** The site at a glance. An old analysis shows no verdict and no time. */
+export function StatusPill(): ReactElement {
+  const {formatMessage} = useIntl();
+  const format = useFormatter();
+  const navigation = useNavigation();
+  const name = useProject(({plan}) => plan.project.name);
+  const targetMin = useProject(({plan}) => plan.standard.targetClearMin);
+  const {capacity, analysis, status} = useAnalysis();
+
+  const site = status === 'current' ? analysis?.site : undefined;
+  const verdict = site?.verdict ?? (status === 'failed' ? 'failed' : 'stale');
+  const people = formatMessage(m.people, {
+    people: format.people(capacity.site.population),
+    capacity: format.people(capacity.site.safeCapacity),
+  });
+  let time = formatMessage(m.clears, {
+    time: format.minutes(site?.tClearMin, targetMin),
+  });
+  if (capacity.site.population === 0) time = name;
+  else if (site?.tClearMin === null) time = formatMessage(m.stuck);
+
+  return (
+    <Pressable
+      role="button"
+      testID="editor.status"
+      aria-label={formatMessage(m.label, {
+        verdict: formatMessage(verdictWords[verdict]),
+        people,
+        time,
+      })}
+      onPress={() => navigation.navigate('Findings')}
+      style={({pressed}) => [styles.pill, pressed && styles.pressed]}>
+      <View style={styles.figures}>
+        <Text variant="label" colour={colours.ground}>
+          {people}
+        </Text>
+        <Text variant="note" colour={colours.paleBlue} numberOfLines={1}>
+          {time}
+        </Text>
+      </View>
+      <Badge verdict={verdict} testID="editor.verdict" />
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    flex: 1,
+    minHeight: sizes.touch,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingLeft: space.l,
+    paddingRight: space.s + 2,
+    paddingVertical: space.xs,
+    borderRadius: sizes.touch / 2,
+    backgroundColor: colours.text,
+    ...shadow,
+  },
+  pressed: {backgroundColor: colours.darkBlue},
+  figures: {flex: 1},
+});

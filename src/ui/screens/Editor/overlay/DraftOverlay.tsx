@@ -1,0 +1,66 @@
+import type {ReactElement} from 'react';
+import {defineMessages, useIntl} from 'react-intl';
+
+import {areaOf, lengthOf} from '../../../../core/editing/paths';
+import type {Tool} from '../../../../core/editing/tools/tool';
+import {useFormatter} from '../../../hooks/useFormatter';
+import {useViewport} from '../../../map/ViewportContext';
+import {aimAt} from '../state/drawing';
+import {useEditor, useEditorState} from '../state/EditorContext';
+import {Crosshair} from './Crosshair';
+import {Knob} from './Knob';
+import {Pin} from './Pin';
+import {SketchLayer} from './SketchLayer';
+import {SnapMark} from './SnapMark';
+import {Tag} from './Tag';
+
+const m = defineMessages({
+  area: {id: 'editor.runningArea', defaultMessage: 'Area {area}'},
+  total: {id: 'editor.runningTotal', defaultMessage: 'Total {length}'},
+});
+
+/** The shape that is being drawn, reaching out to where its next point would go. */
+export function DraftOverlay({tool}: {tool: Tool}): ReactElement {
+  const {formatMessage} = useIntl();
+  const format = useFormatter();
+  const editor = useEditor();
+  const view = useViewport();
+  const {points, pointer, lastSnap} = useEditorState(state => state);
+
+  const isTracing = tool.drag === 'trace';
+  const isHeld = typeof pointer === 'object';
+  const next =
+    isTracing || pointer === 'tap'
+      ? null
+      : isHeld
+        ? aimAt(editor, pointer.at, pointer.by, view)
+        : aimAt(editor, view.toPosition(view.focus), 'crosshair', view);
+  const snap = next ?? lastSnap;
+  const sketch = tool.sketch(next ? [...points, next.at] : points);
+  const running = sketch.closed
+    ? formatMessage(m.area, {area: format.area(areaOf(sketch.corners))})
+    : formatMessage(m.total, {length: format.length(lengthOf(sketch))});
+
+  return (
+    <>
+      <SketchLayer sketch={sketch} />
+      {!isTracing &&
+        points.map((point, i) => (
+          <Pin key={i} at={view.toScreen(point)}>
+            <Knob kind={i === 0 && tool.closes ? 'corner' : 'point'} />
+          </Pin>
+        ))}
+      {snap && <SnapMark snap={snap} />}
+      {!isTracing && !isHeld && (
+        <Pin at={view.focus}>
+          <Crosshair />
+        </Pin>
+      )}
+      {sketch.corners.length > 1 && (
+        <Pin at={{x: view.focus.x, y: view.insets.top + 20}}>
+          <Tag text={running} tone="strong" testID="editor.running" />
+        </Pin>
+      )}
+    </>
+  );
+}

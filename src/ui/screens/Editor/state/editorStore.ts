@@ -1,0 +1,75 @@
+import {createStore, type StoreApi} from 'zustand';
+
+import type {CornerRef} from '../../../../core/editing/corners';
+import type {Dragged} from '../../../../core/editing/dragHandle';
+import type {Handle} from '../../../../core/editing/handles';
+import type {LengthQuestion, Question} from '../../../../core/editing/outcome';
+import type {Snap} from '../../../../core/editing/snapping';
+import type {Tool} from '../../../../core/editing/tools/tool';
+import type {PlanProblem} from '../../../../core/plan/problem';
+import type {ObjectRef, Plan, Position} from '../../../../core/plan/records';
+import type {TextIntl} from '../../../../core/text/formatter';
+import type {PlanMapHandle} from '../../../map/types';
+import type {ProjectState} from '../../../state/projectStore';
+
+export type Prompt =
+  | Question
+  | LengthQuestion
+  | {kind: 'pick'; refs: ObjectRef[]; at: Position}
+  | {kind: 'discard'; proceed: () => void};
+
+export type Toast = {problem: PlanProblem} | {deleted: string};
+
+export type Drag = Dragged & {
+  handle: Handle;
+  /** Why letting go here would be refused. */
+  problem: PlanProblem | null;
+  /** The plan as of the last valid shape on the way. */
+  preview: Plan | null;
+};
+
+/** What is on the screen but not in the plan. None of it is saved. */
+export type EditorState = {
+  tool: Tool | null;
+  /** The half-drawn shape. */
+  points: Position[];
+  /** Where the next point would come from; `tap` until the map is moved. */
+  pointer: 'tap' | 'crosshair' | {at: Position; by: 'touch' | 'mouse'};
+  /** What the last point was held to: a tap has no way to show it sooner. */
+  lastSnap: Snap | null;
+  selection: ObjectRef | null;
+  corner: CornerRef | null;
+  /** What to keep clear of the sheet: a place, or else the whole selection. */
+  keepInView: {at?: Position} | null;
+  drag: Drag | null;
+  prompt: Prompt | null;
+  toast: Toast | null;
+};
+
+export const IDLE: Omit<EditorState, 'toast'> = {
+  tool: null,
+  points: [],
+  pointer: 'crosshair',
+  lastSnap: null,
+  selection: null,
+  corner: null,
+  keepInView: null,
+  drag: null,
+  prompt: null,
+};
+
+/** Everything that a command or a gesture works on. */
+export type Editor = {
+  store: StoreApi<EditorState>;
+  project: StoreApi<ProjectState>;
+  map: {current: PlanMapHandle | null};
+  intl: TextIntl;
+  snapping: boolean;
+};
+
+export const createEditorStore = (): StoreApi<EditorState> =>
+  createStore<EditorState>(() => ({...IDLE, toast: null}));
+
+/** A measurement is not work that could be lost. */
+export const hasDraft = ({tool, points}: EditorState): boolean =>
+  Boolean(tool?.finish) && points.length > 0;
