@@ -1,6 +1,7 @@
 const {test: base, expect} = require('@playwright/test');
 
 const {serve} = require('../../bin/serve');
+const {siteOn} = require('./drawing');
 const {standInForNetwork} = require('./network');
 const {touchScreen} = require('./touch');
 
@@ -37,6 +38,8 @@ const test = base.extend({
   },
 
   touch: async ({page}, provide) => provide(await touchScreen(page)),
+
+  site: ({page, touch}, provide) => provide(siteOn(page, touch)),
 });
 
 module.exports = {

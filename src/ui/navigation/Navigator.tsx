@@ -4,9 +4,11 @@ import type {ReactElement} from 'react';
 import {useIntl} from 'react-intl';
 
 import {CompareScreen} from '../screens/Compare';
+import {EditorScreen} from '../screens/Editor';
 import {EvacuationScreen} from '../screens/Evacuation';
 import {ExportScreen} from '../screens/Export';
 import {ImportScreen} from '../screens/Import';
+import {ObjectsScreen} from '../screens/Objects';
 import {ProjectListScreen} from '../screens/ProjectList';
 import {ResultsScreen} from '../screens/Results';
 import {ScenariosScreen} from '../screens/Scenarios';
@@ -48,6 +50,13 @@ export function Navigator(): ReactElement {
           },
         })}>
         <Stack.Screen name="ProjectList" component={ProjectListScreen} />
+        <Stack.Screen
+          name="Editor"
+          component={EditorScreen}
+          // A swipe from the edge pans the map.
+          options={{headerShown: false, gestureEnabled: false}}
+        />
+        <Stack.Screen name="Objects" component={ObjectsScreen} />
         <Stack.Screen name="Import" component={ImportScreen} />
         <Stack.Screen name="Results" component={ResultsScreen} />
         <Stack.Screen name="Export" component={ExportScreen} />

@@ -26,11 +26,18 @@ const RAIL_WIDTH = 200;
 function useHeight(): [number, (event: LayoutChangeEvent) => void] {
   const [height, setHeight] = useState(0);
   // A screen lower in the browser's stack is laid out with no size.
-  return [height, ({nativeEvent: {layout}}) => layout.width > 0 && setHeight(layout.height)];
+  return [
+    height,
+    ({nativeEvent: {layout}}) => layout.width > 0 && setHeight(layout.height),
+  ];
 }
 
 /** The map fills the screen. All else floats on it, and tells it what is covered. */
-export function EditorLayout({params}: {params: Routes['Editor']}): ReactElement {
+export function EditorLayout({
+  params,
+}: {
+  params: Routes['Editor'];
+}): ReactElement {
   const isWide = useIsWide();
   const safe = useSafeAreaInsets();
   const tool = useEditorState(state => state.tool);
@@ -45,7 +52,10 @@ export function EditorLayout({params}: {params: Routes['Editor']}): ReactElement
   const right = safe.right + (isWide && object ? PANEL_INSET : 0);
   const phoneFoot = object ? sheetHeight : dockHeight;
   const bottom = isWide ? safe.bottom : phoneFoot;
-  const insets = useMemo((): Insets => ({top, right, bottom, left}), [top, right, bottom, left]);
+  const insets = useMemo(
+    (): Insets => ({top, right, bottom, left}),
+    [top, right, bottom, left],
+  );
 
   useKeys();
   useArrival(params);
@@ -55,7 +65,13 @@ export function EditorLayout({params}: {params: Routes['Editor']}): ReactElement
   return (
     <View style={styles.screen}>
       <EditorMap insets={insets} />
-      <View onLayout={measureBar} style={[styles.float, styles.bar, {top: safe.top + space.s, left: safe.left, right}]}>
+      <View
+        onLayout={measureBar}
+        style={[
+          styles.float,
+          styles.bar,
+          {top: safe.top + space.s, left: safe.left, right},
+        ]}>
         <TopBar isBusy={Boolean(tool ?? object)} />
       </View>
       <View style={[styles.float, styles.open, insets]}>
@@ -66,14 +82,22 @@ export function EditorLayout({params}: {params: Routes['Editor']}): ReactElement
         </View>
       </View>
       {isWide && (
-        <View style={[styles.rail, {top: top + space.m, left: safe.left + space.m}]}>
+        <View
+          style={[
+            styles.rail,
+            {top: top + space.m, left: safe.left + space.m},
+          ]}>
           <Toolbar rail />
         </View>
       )}
       {hasDock && (
         <View
           onLayout={measureDock}
-          style={isWide ? [styles.card, {bottom: bottom + space.m}] : [styles.dock, {paddingBottom: safe.bottom}]}>
+          style={
+            isWide
+              ? [styles.card, {bottom: bottom + space.m}]
+              : [styles.dock, {paddingBottom: safe.bottom}]
+          }>
           {tool ? <ToolPanel tool={tool} /> : <Toolbar rail={false} />}
         </View>
       )}
@@ -83,16 +107,30 @@ export function EditorLayout({params}: {params: Routes['Editor']}): ReactElement
   );
 }
 
-const surface = {position: 'absolute', backgroundColor: colours.ground, ...shadow} as const;
+const surface = {
+  position: 'absolute',
+  backgroundColor: colours.ground,
+  ...shadow,
+} as const;
 
 const styles = StyleSheet.create({
   screen: {flex: 1, overflow: 'hidden'},
   float: {position: 'absolute', pointerEvents: 'box-none'},
   bar: {paddingHorizontal: space.m},
   open: {justifyContent: 'flex-end', alignItems: 'flex-end', padding: space.m},
-  foot: {width: '100%', maxWidth: sizes.panel, gap: space.s, pointerEvents: 'box-none'},
+  foot: {
+    width: '100%',
+    maxWidth: sizes.panel,
+    gap: space.s,
+    pointerEvents: 'box-none',
+  },
   rail: {...surface, width: RAIL_WIDTH, borderRadius: radius.sheet - space.xs},
-  card: {...surface, alignSelf: 'center', width: sizes.panel, borderRadius: radius.sheet},
+  card: {
+    ...surface,
+    alignSelf: 'center',
+    width: sizes.panel,
+    borderRadius: radius.sheet,
+  },
   dock: {
     ...surface,
     left: 0,

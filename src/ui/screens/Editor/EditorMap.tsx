@@ -1,5 +1,5 @@
 import {useMemo, useState, type ReactElement} from 'react';
-import {Keyboard} from 'react-native';
+import {Keyboard, Platform} from 'react-native';
 
 import {createCapacityAnalyser} from '../../../core/analysis/capacity';
 import {usePreferences} from '../../contexts/PreferencesContext';
@@ -7,11 +7,16 @@ import {useProject} from '../../contexts/ProjectContext';
 import {useAnalysis} from '../../hooks/useAnalysis';
 import {PlanMap} from '../../map/PlanMap';
 import type {Insets, MapDrag, MapTouch} from '../../map/types';
+import {CameraReadout} from './overlay/CameraReadout';
 import {DraftOverlay} from './overlay/DraftOverlay';
 import {HandleOverlay} from './overlay/HandleOverlay';
 import {dragToReshape} from './state/dragging';
 import {aimAt, dragToDraw, placePoint} from './state/drawing';
-import {useEditor, useEditorState, useSelectedObject} from './state/EditorContext';
+import {
+  useEditor,
+  useEditorState,
+  useSelectedObject,
+} from './state/EditorContext';
 import {tapToSelect} from './state/selecting';
 
 /** The map, with its gestures routed to the active tool or the selection. */
@@ -39,7 +44,10 @@ export function EditorMap({insets}: {insets: Insets}): ReactElement {
 
   function onTap(touch: MapTouch): void {
     if (!store.getState().tool) return tapToSelect(editor, touch);
-    placePoint(editor, aimAt(editor, touch.position, touch.pointer, touch.viewport));
+    placePoint(
+      editor,
+      aimAt(editor, touch.position, touch.pointer, touch.viewport),
+    );
   }
 
   function claimDrag(touch: MapTouch): MapDrag | null {
@@ -76,6 +84,7 @@ export function EditorMap({insets}: {insets: Insets}): ReactElement {
       onCameraRest={({centre: [lng, lat], zoom}) => setView({lng, lat}, zoom)}>
       {tool && <DraftOverlay tool={tool} />}
       {object && <HandleOverlay object={object} />}
+      {Platform.OS === 'web' && <CameraReadout />}
     </PlanMap>
   );
 }

@@ -22,7 +22,11 @@ function commandFor(event: KeyboardEvent): Command | undefined {
 }
 
 const isTyping = (): boolean =>
-  Boolean(document.activeElement?.matches('input[type="text"], input:not([type]), textarea'));
+  Boolean(
+    document.activeElement?.matches(
+      'input[type="text"], input:not([type]), textarea',
+    ),
+  );
 const isModalOpen = (): boolean =>
   Boolean(document.querySelector('[aria-modal="true"]'));
 
@@ -41,7 +45,8 @@ export function useKeys(): void {
         tabbed ||= event.key === 'Tab';
         isOurs = !isTyping() && !isModalOpen();
         if (!isOurs) return;
-        if (event.key === 'Enter' && (tabbed || !editor.store.getState().tool)) return;
+        if (event.key === 'Enter' && (tabbed || !editor.store.getState().tool))
+          return;
         const command = commandFor(event);
         if (!command) return;
         event.preventDefault();

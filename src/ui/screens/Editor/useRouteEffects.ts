@@ -10,13 +10,15 @@ import {leaveDraft, select} from './state/outcomes';
 /** Shows what another screen has sent the user here to see. */
 export function useArrival(params: Routes['Editor']): void {
   const editor = useEditor();
-  const arrive = useEffectEvent(({select: ref, focus}: NonNullable<typeof params>) => {
-    if (!ref && !focus) return;
-    leaveDraft(editor, () => {
-      select(editor, ref ?? null, focus);
-      if (focus) editor.map.current?.moveTo(focus);
-    });
-  });
+  const arrive = useEffectEvent(
+    ({select: ref, focus}: NonNullable<typeof params>) => {
+      if (!ref && !focus) return;
+      leaveDraft(editor, () => {
+        select(editor, ref ?? null, focus);
+        if (focus) editor.map.current?.moveTo(focus);
+      });
+    },
+  );
   useEffect(() => params && arrive(params), [params]);
 }
 

@@ -20,7 +20,8 @@ const m = defineMessages({
   wide: {id: 'objects.wide', defaultMessage: '{width} wide'},
   zones: {
     id: 'objects.zoneCount',
-    defaultMessage: '{count, plural, =0 {no zones} one {# zone} other {# zones}}',
+    defaultMessage:
+      '{count, plural, =0 {no zones} one {# zone} other {# zones}}',
   },
   off: {id: 'objects.off', defaultMessage: 'switched off'},
 });
@@ -39,9 +40,13 @@ function factsOf(format: Formatter, object: MapObject): (string | false)[] {
   return [
     'kind' in object && formatMessage(corridorKindWords[object.kind]),
     'geometry' in object &&
-      formatMessage(m.long, {length: format.distance(lengthOf(pathsOf(object)[0]!))}),
-    'widthM' in object && formatMessage(m.wide, {width: format.width(object.widthM)}),
-    'zoneIds' in object && formatMessage(m.zones, {count: object.zoneIds.length}),
+      formatMessage(m.long, {
+        length: format.distance(lengthOf(pathsOf(object)[0]!)),
+      }),
+    'widthM' in object &&
+      formatMessage(m.wide, {width: format.width(object.widthM)}),
+    'zoneIds' in object &&
+      formatMessage(m.zones, {count: object.zoneIds.length}),
     'enabled' in object && !object.enabled && formatMessage(m.off),
   ];
 }
@@ -49,21 +54,32 @@ function factsOf(format: Formatter, object: MapObject): (string | false)[] {
 type Props = {target: ObjectRef; compact?: boolean; onPress: () => void};
 
 /** An object's name, and enough about it to tell it from the others. */
-export function ObjectRow({target, compact, onPress}: Props): ReactElement | null {
+export function ObjectRow({
+  target,
+  compact,
+  onPress,
+}: Props): ReactElement | null {
   const intl = useIntl();
   const format = useFormatter();
   const plan = useProject(state => state.plan);
   const figures = useAnalysis().capacity.zones.find(({id}) => id === target.id);
   const object = findRecord(plan, target.list, target.id);
   if (!object) return null;
-  const facts = [...factsOf(format, object), figures && format.area(figures.grossM2)];
+  const facts = [
+    ...factsOf(format, object),
+    figures && format.area(figures.grossM2),
+  ];
   return (
     <ListRow
       compact={compact}
       icon={ICONS[target.list]}
       title={objectName(intl, plan, target)}
       subtitle={facts.filter(Boolean).join(' · ')}
-      trailing={figures && figures.population > 0 ? <Badge risk={figures.risk} /> : undefined}
+      trailing={
+        figures && figures.population > 0 ? (
+          <Badge risk={figures.risk} />
+        ) : undefined
+      }
       onPress={onPress}
       testID="objects.row"
     />

@@ -17,25 +17,33 @@ const m = defineMessages({
   empty: {id: 'objects.empty', defaultMessage: 'Nothing drawn yet'},
   advice: {
     id: 'objects.emptyAdvice',
-    defaultMessage: 'Zones, barriers and exits are listed here once you draw them.',
+    defaultMessage:
+      'Zones, barriers and exits are listed here once you draw them.',
   },
   back: {id: 'objects.backToMap', defaultMessage: 'Back to the map'},
 });
 
 /** Reaches each object's sheet without the map, as a screen reader must. */
-export function ObjectsScreen({navigation}: ScreenProps<'Objects'>): ReactElement {
+export function ObjectsScreen({
+  navigation,
+}: ScreenProps<'Objects'>): ReactElement {
   const {formatMessage} = useIntl();
   const plan = useProject(state => state.plan);
-  const sections = OBJECT_LISTS.filter(list => plan[list].length > 0).map(list => ({
-    key: list,
-    title: formatMessage(objectListWords[list]),
-    data: plan[list].map(({id}): ObjectRef => ({list, id})),
-  }));
+  const sections = OBJECT_LISTS.filter(list => plan[list].length > 0).map(
+    list => ({
+      key: list,
+      title: formatMessage(objectListWords[list]),
+      data: plan[list].map(({id}): ObjectRef => ({list, id})),
+    }),
+  );
 
   if (sections.length === 0) {
     return (
       <Screen>
-        <EmptyState icon="polyline" title={formatMessage(m.empty)} message={formatMessage(m.advice)}>
+        <EmptyState
+          icon="polyline"
+          title={formatMessage(m.empty)}
+          message={formatMessage(m.advice)}>
           <Button label={formatMessage(m.back)} onPress={navigation.goBack} />
         </EmptyState>
       </Screen>
@@ -50,7 +58,10 @@ export function ObjectsScreen({navigation}: ScreenProps<'Objects'>): ReactElemen
         contentContainerStyle={column}
         renderSectionHeader={({section}) => <Section title={section.title} />}
         renderItem={({item}) => (
-          <ObjectRow target={item} onPress={() => navigation.popTo('Editor', {select: item})} />
+          <ObjectRow
+            target={item}
+            onPress={() => navigation.popTo('Editor', {select: item})}
+          />
         )}
       />
     </Screen>

@@ -27,11 +27,27 @@ export function EditButtons(): ReactElement {
   return (
     <View style={styles.row}>
       {hasCorner && (
-        <Button variant="outlined" danger label={formatMessage(m.removeCorner)} onPress={() => removeSelectedCorner(editor)} style={styles.remove} />
+        <Button
+          variant="outlined"
+          danger
+          label={formatMessage(m.removeCorner)}
+          onPress={() => removeSelectedCorner(editor)}
+          style={styles.remove}
+        />
       )}
       <View style={styles.pair}>
-        <IconButton icon="undo" label={formatMessage(actionWords.undo)} disabled={!canUndo && !isDrawing} onPress={() => undo(editor)} />
-        <IconButton icon="redo" label={formatMessage(m.redo)} disabled={!canRedo || isDrawing} onPress={() => redo(editor)} />
+        <IconButton
+          icon="undo"
+          label={formatMessage(actionWords.undo)}
+          disabled={!canUndo && !isDrawing}
+          onPress={() => undo(editor)}
+        />
+        <IconButton
+          icon="redo"
+          label={formatMessage(m.redo)}
+          disabled={!canRedo || isDrawing}
+          onPress={() => redo(editor)}
+        />
       </View>
     </View>
   );

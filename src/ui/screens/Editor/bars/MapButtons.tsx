@@ -24,11 +24,26 @@ export function MapButtons({isCramped}: {isCramped: boolean}): ReactElement {
     <View style={[styles.column, isCramped && styles.hidden]}>
       <LayerButton />
       <MyLocationButton map={map} />
-      <IconButton floating icon="fit-screen" label={formatMessage(m.fit)} onPress={() => map.current?.fit()} />
+      <IconButton
+        floating
+        icon="fit-screen"
+        label={formatMessage(m.fit)}
+        onPress={() => map.current?.fit()}
+      />
       {isWide && (
         <>
-          <IconButton floating icon="add" label={formatMessage(m.zoomIn)} onPress={() => map.current?.zoomBy(1)} />
-          <IconButton floating icon="remove" label={formatMessage(m.zoomOut)} onPress={() => map.current?.zoomBy(-1)} />
+          <IconButton
+            floating
+            icon="add"
+            label={formatMessage(m.zoomIn)}
+            onPress={() => map.current?.zoomBy(1)}
+          />
+          <IconButton
+            floating
+            icon="remove"
+            label={formatMessage(m.zoomOut)}
+            onPress={() => map.current?.zoomBy(-1)}
+          />
         </>
       )}
     </View>

@@ -12,7 +12,10 @@ import {useFormatter} from '../../../hooks/useFormatter';
 import {colours, shadow, sizes, space} from '../../../theme';
 
 const m = defineMessages({
-  people: {id: 'status.people', defaultMessage: '{people} of {capacity} people'},
+  people: {
+    id: 'status.people',
+    defaultMessage: '{people} of {capacity} people',
+  },
   clears: {id: 'status.clears', defaultMessage: 'Clears in {time}'},
   stuck: {id: 'status.stuck', defaultMessage: 'Cannot clear'},
   label: {

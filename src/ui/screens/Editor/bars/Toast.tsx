@@ -8,7 +8,10 @@ import {radius, shadow} from '../../../theme';
 import {useEditor, useEditorState} from '../state/EditorContext';
 
 const m = defineMessages({
-  deleted: {id: 'editor.deleted', defaultMessage: 'Deleted {name}. Undo brings it back.'},
+  deleted: {
+    id: 'editor.deleted',
+    defaultMessage: 'Deleted {name}. Undo brings it back.',
+  },
 });
 
 const SHOWN_MS = 6000;

@@ -8,7 +8,13 @@ import {Icon, type IconName} from '../../../components/Icon';
 import {IconButton} from '../../../components/IconButton';
 import {Text} from '../../../components/Text';
 import {colours, space} from '../../../theme';
-import {askLastLeg, chooseTool, finishDraft, placeAtCrosshair, takeBack} from '../state/drawing';
+import {
+  askLastLeg,
+  chooseTool,
+  finishDraft,
+  placeAtCrosshair,
+  takeBack,
+} from '../state/drawing';
 import {useEditor, useEditorState} from '../state/EditorContext';
 import {SnapSwitch} from './SnapSwitch';
 
@@ -36,7 +42,11 @@ export function ToolPanel({tool}: {tool: Tool}): ReactElement {
           {formatMessage(tool.name)}
         </Text>
         {tool.snapsAs && <SnapSwitch />}
-        <IconButton icon="close" label={formatMessage(m.close)} onPress={() => chooseTool(editor, null)} />
+        <IconButton
+          icon="close"
+          label={formatMessage(m.close)}
+          onPress={() => chooseTool(editor, null)}
+        />
       </View>
       <Text variant="note" style={styles.hint}>
         {formatMessage(tool.hint)}
@@ -44,14 +54,34 @@ export function ToolPanel({tool}: {tool: Tool}): ReactElement {
       {!isTracing && (
         <View style={styles.buttons}>
           {tool.maxPoints !== 1 && (
-            <IconButton icon="backspace" label={formatMessage(m.takeBack)} disabled={count === 0} onPress={() => takeBack(editor)} />
+            <IconButton
+              icon="backspace"
+              label={formatMessage(m.takeBack)}
+              disabled={count === 0}
+              onPress={() => takeBack(editor)}
+            />
           )}
           {isOpenEnded && (
-            <IconButton icon="dialpad" label={formatMessage(m.typeLength)} disabled={count < 2} onPress={() => askLastLeg(editor)} />
+            <IconButton
+              icon="dialpad"
+              label={formatMessage(m.typeLength)}
+              disabled={count < 2}
+              onPress={() => askLastLeg(editor)}
+            />
           )}
-          <Button variant={isOpenEnded ? 'outlined' : 'filled'} label={formatMessage(m.addPoint)} onPress={() => placeAtCrosshair(editor)} style={styles.button} />
+          <Button
+            variant={isOpenEnded ? 'outlined' : 'filled'}
+            label={formatMessage(m.addPoint)}
+            onPress={() => placeAtCrosshair(editor)}
+            style={styles.button}
+          />
           {isOpenEnded && (
-            <Button label={formatMessage(m.finish)} disabled={count < tool.minPoints} onPress={() => finishDraft(editor)} style={styles.button} />
+            <Button
+              label={formatMessage(m.finish)}
+              disabled={count < tool.minPoints}
+              onPress={() => finishDraft(editor)}
+              style={styles.button}
+            />
           )}
         </View>
       )}

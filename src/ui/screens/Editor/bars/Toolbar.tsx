@@ -39,7 +39,10 @@ export function Toolbar({rail}: {rail: boolean}): ReactElement {
               (pressed || isActive) && styles.active,
             ]}>
             <Icon name={tool.icon as IconName} colour={colours.darkBlue} />
-            <Text variant="label" maxFontSizeMultiplier={1.4} style={!rail && styles.name}>
+            <Text
+              variant="label"
+              maxFontSizeMultiplier={1.4}
+              style={!rail && styles.name}>
               {formatMessage(tool.name)}
             </Text>
           </Pressable>
@@ -52,7 +55,11 @@ export function Toolbar({rail}: {rail: boolean}): ReactElement {
 const styles = StyleSheet.create({
   toolbar: {padding: space.xs + 2},
   rows: {flexDirection: 'row', flexWrap: 'wrap'},
-  tool: {minHeight: sizes.touch, alignItems: 'center', borderRadius: radius.field},
+  tool: {
+    minHeight: sizes.touch,
+    alignItems: 'center',
+    borderRadius: radius.field,
+  },
   inRow: {flexGrow: 1, minWidth: '19%', padding: space.xs},
   inRail: {flexDirection: 'row', gap: space.m, paddingHorizontal: space.m},
   active: {backgroundColor: colours.paleBlue},

@@ -24,9 +24,19 @@ export function TopBar({isBusy}: {isBusy: boolean}): ReactElement {
   return (
     <View style={styles.bar}>
       <View style={[styles.row, isWide && styles.share]}>
-        <IconButton floating icon="arrow-back" label={formatMessage(screenTitles.ProjectList)} onPress={navigation.goBack} />
+        <IconButton
+          floating
+          icon="arrow-back"
+          label={formatMessage(screenTitles.ProjectList)}
+          onPress={navigation.goBack}
+        />
         <StatusPill />
-        <IconButton floating icon="menu" label={formatMessage(m.menu)} onPress={() => setHasMenu(true)} />
+        <IconButton
+          floating
+          icon="menu"
+          label={formatMessage(m.menu)}
+          onPress={() => setHasMenu(true)}
+        />
       </View>
       {(isWide || !isBusy) && (
         <View style={[styles.row, isWide && styles.share]}>
@@ -39,8 +49,19 @@ export function TopBar({isBusy}: {isBusy: boolean}): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  bar: {flexDirection: 'row', flexWrap: 'wrap', gap: space.s, pointerEvents: 'box-none'},
-  row: {width: '100%', flexDirection: 'row', alignItems: 'flex-start', gap: space.s, pointerEvents: 'box-none'},
+  bar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: space.s,
+    pointerEvents: 'box-none',
+  },
+  row: {
+    width: '100%',
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: space.s,
+    pointerEvents: 'box-none',
+  },
   share: {maxWidth: sizes.panel + space.page},
   search: {flex: 1},
 });

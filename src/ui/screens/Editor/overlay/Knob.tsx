@@ -10,7 +10,11 @@ type Props = {
   active?: boolean;
 };
 
-const ICONS = {move: 'open-with', turn: 'rotate-right', midpoint: 'add'} as const;
+const ICONS = {
+  move: 'open-with',
+  turn: 'rotate-right',
+  midpoint: 'add',
+} as const;
 
 /** How a handle looks. The map's own gestures work out what was touched. */
 export const Knob = memo(function Knob({kind, active}: Props): ReactElement {
@@ -20,7 +24,11 @@ export const Knob = memo(function Knob({kind, active}: Props): ReactElement {
       testID={`editor.handle.${kind}`}
       style={[styles.knob, SHAPES[kind], active && styles.active]}>
       {icon && (
-        <Icon name={icon} size={kind === 'midpoint' ? 14 : 22} colour={colours.ground} />
+        <Icon
+          name={icon}
+          size={kind === 'midpoint' ? 14 : 22}
+          colour={colours.ground}
+        />
       )}
     </View>
   );

@@ -18,16 +18,30 @@ const FAINT = '2E';
 type Props = {sketch: Sketch; colour?: string};
 
 /** A shape that is not in the plan, with the length of each leg. */
-export function SketchLayer({sketch, colour = colours.blue}: Props): ReactElement {
+export function SketchLayer({
+  sketch,
+  colour = colours.blue,
+}: Props): ReactElement {
   const {toScreen} = useViewport();
   const format = useFormatter();
   const points = toCoordinates(sketch);
   const shapes: MapShape[] = [
-    {key: 'casing', kind: 'line', points, stroke: colours.ground, strokeWidth: 6},
+    {
+      key: 'casing',
+      kind: 'line',
+      points,
+      stroke: colours.ground,
+      strokeWidth: 6,
+    },
     {key: 'line', kind: 'line', points, stroke: colour, strokeWidth: 3},
   ];
   if (sketch.closed) {
-    shapes.unshift({key: 'fill', kind: 'area', rings: [points], fill: colour + FAINT});
+    shapes.unshift({
+      key: 'fill',
+      kind: 'area',
+      rings: [points],
+      fill: colour + FAINT,
+    });
   }
   return (
     <>
@@ -37,7 +51,10 @@ export function SketchLayer({sketch, colour = colours.blue}: Props): ReactElemen
         if (distance(a, b) < SHORTEST_LABELLED) return null;
         return (
           <Pin key={i} at={between(a, b, 0.5)}>
-            <Tag text={format.length(metresBetween(from, to))} testID="editor.leg" />
+            <Tag
+              text={format.length(metresBetween(from, to))}
+              testID="editor.leg"
+            />
           </Pin>
         );
       })}

@@ -40,7 +40,11 @@ export function SnapMark({snap}: {snap: Snap}): ReactElement | null {
         <View style={styles.mark} />
       </Pin>
       <Pin at={{x: at.x, y: at.y - WORD_ABOVE}}>
-        <Tag text={formatMessage(m[snap.kind])} tone="snap" testID="editor.snap" />
+        <Tag
+          text={formatMessage(m[snap.kind])}
+          tone="snap"
+          testID="editor.snap"
+        />
       </Pin>
     </>
   );

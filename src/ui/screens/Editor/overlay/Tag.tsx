@@ -14,7 +14,11 @@ const TONES = {
 type Props = {text: string; tone?: keyof typeof TONES; testID?: string};
 
 /** A figure or a word on the map. */
-export const Tag = memo(function Tag({text, tone = 'plain', testID}: Props): ReactElement {
+export const Tag = memo(function Tag({
+  text,
+  tone = 'plain',
+  testID,
+}: Props): ReactElement {
   const {ink, fill, edge} = TONES[tone];
   return (
     <Text

@@ -36,7 +36,13 @@ export function LengthSheet({question, onClose}: Props): ReactElement {
       onClose={onClose}
       holdOpen={metres !== question.metres}
       testID="editor.lengthSheet"
-      dock={<Button label={intl.formatMessage(question.action)} disabled={!isValid} onPress={submit} />}>
+      dock={
+        <Button
+          label={intl.formatMessage(question.action)}
+          disabled={!isValid}
+          onPress={submit}
+        />
+      }>
       <NumberField
         label={intl.formatMessage(question.label)}
         quantity="length"
@@ -50,7 +56,9 @@ export function LengthSheet({question, onClose}: Props): ReactElement {
         onSubmit={submit}
         autoFocus
       />
-      {problem && <Notice tone="danger" message={describeProblem(intl, problem)} />}
+      {problem && (
+        <Notice tone="danger" message={describeProblem(intl, problem)} />
+      )}
     </Sheet>
   );
 }

@@ -22,15 +22,42 @@ export function ObjectActions({object}: {object: MapObject}): ReactElement {
   return (
     <>
       {isZone(object) && (
-        <Button variant="outlined" icon="fence" label={formatMessage(m.fence)}
-          onPress={() => attempt(editor, () => carryOut(editor, fenceZone(editor.project.getState().plan, object)))} />
+        <Button
+          variant="outlined"
+          icon="fence"
+          label={formatMessage(m.fence)}
+          onPress={() =>
+            attempt(editor, () =>
+              carryOut(
+                editor,
+                fenceZone(editor.project.getState().plan, object),
+              ),
+            )
+          }
+        />
       )}
       {'thicknessM' in object && (
-        <Button variant="outlined" icon="content-cut" label={formatMessage(gap.name)} onPress={() => chooseTool(editor, gap)} />
+        <Button
+          variant="outlined"
+          icon="content-cut"
+          label={formatMessage(gap.name)}
+          onPress={() => chooseTool(editor, gap)}
+        />
       )}
       <Row minWidth={140}>
-        <Button variant="outlined" icon="content-copy" label={formatMessage(actionWords.duplicate)} onPress={() => duplicateSelected(editor)} />
-        <Button variant="outlined" danger icon="delete-outline" label={formatMessage(actionWords.delete)} onPress={() => deleteSelected(editor)} />
+        <Button
+          variant="outlined"
+          icon="content-copy"
+          label={formatMessage(actionWords.duplicate)}
+          onPress={() => duplicateSelected(editor)}
+        />
+        <Button
+          variant="outlined"
+          danger
+          icon="delete-outline"
+          label={formatMessage(actionWords.delete)}
+          onPress={() => deleteSelected(editor)}
+        />
       </Row>
     </>
   );

@@ -12,7 +12,10 @@ import {LengthSheet} from './LengthSheet';
 
 const m = defineMessages({
   pick: {id: 'editor.pick', defaultMessage: 'Which one?'},
-  discardTitle: {id: 'editor.discard.title', defaultMessage: 'Discard this shape?'},
+  discardTitle: {
+    id: 'editor.discard.title',
+    defaultMessage: 'Discard this shape?',
+  },
   discardMessage: {
     id: 'editor.discard.message',
     defaultMessage: 'It is not finished, so it has not been saved.',
@@ -53,9 +56,18 @@ export function PromptSheet(): ReactElement | null {
       );
     case 'pick':
       return (
-        <Sheet title={formatMessage(m.pick)} onClose={close} flush testID="editor.pick">
+        <Sheet
+          title={formatMessage(m.pick)}
+          onClose={close}
+          flush
+          testID="editor.pick">
           {prompt.refs.slice(0, MOST_TO_PICK).map(ref => (
-            <ObjectRow key={ref.id} compact target={ref} onPress={() => select(editor, ref, prompt.at)} />
+            <ObjectRow
+              key={ref.id}
+              compact
+              target={ref}
+              onPress={() => select(editor, ref, prompt.at)}
+            />
           ))}
         </Sheet>
       );
@@ -68,7 +80,9 @@ export function PromptSheet(): ReactElement | null {
               icon={icon as IconName}
               title={formatMessage(label)}
               subtitle={formatMessage(detail, prompt.values)}
-              onPress={() => attempt(editor, () => carryOut(editor, choose())) || close()}
+              onPress={() =>
+                attempt(editor, () => carryOut(editor, choose())) || close()
+              }
             />
           ))}
         </Sheet>

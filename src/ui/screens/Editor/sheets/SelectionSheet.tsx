@@ -25,7 +25,13 @@ export function SelectionSheet({object, onHeight}: Props): ReactElement | null {
   );
   return (
     selection && (
-      <ObjectSheet target={selection} preview={preview} actions={actions} onHeight={onHeight} onClose={() => select(editor, null)} />
+      <ObjectSheet
+        target={selection}
+        preview={preview}
+        actions={actions}
+        onHeight={onHeight}
+        onClose={() => select(editor, null)}
+      />
     )
   );
 }

@@ -1,7 +1,11 @@
 import {chooseTool, takeBack} from './drawing';
 import type {Editor} from './editorStore';
 import {select} from './outcomes';
-import {deleteSelected, removeSelectedCorner, selectedObject} from './selecting';
+import {
+  deleteSelected,
+  removeSelectedCorner,
+  selectedObject,
+} from './selecting';
 
 function travel(editor: Editor, way: 'undo' | 'redo'): void {
   editor.project.getState()[way]();

@@ -1,6 +1,11 @@
 import {defineMessages} from 'react-intl';
 
-import {addPoint, aim, setLastLeg, type Aim} from '../../../../core/editing/draft';
+import {
+  addPoint,
+  aim,
+  setLastLeg,
+  type Aim,
+} from '../../../../core/editing/draft';
 import {metresBetween} from '../../../../core/editing/paths';
 import type {Tool} from '../../../../core/editing/tools/tool';
 import type {Position} from '../../../../core/plan/records';
@@ -38,7 +43,10 @@ function complete(editor: Editor, points: Position[]): boolean {
   const {metresPerPixel} = map.current!.viewport()!;
   return attempt(editor, () => {
     const {plan} = project.getState();
-    carryOut(editor, tool?.finish?.(plan, points, {intl, metresPerPixel}) ?? null);
+    carryOut(
+      editor,
+      tool?.finish?.(plan, points, {intl, metresPerPixel}) ?? null,
+    );
   });
 }
 
@@ -53,17 +61,30 @@ export function placePoint(editor: Editor, at: Aim): void {
   if (!tool || tool.drag === 'trace') return;
   const next = addPoint(tool, points, at);
   if (next.complete) complete(editor, next.points);
-  else editor.store.setState({points: next.points, pointer: 'tap', lastSnap: at, toast: null});
+  else
+    editor.store.setState({
+      points: next.points,
+      pointer: 'tap',
+      lastSnap: at,
+      toast: null,
+    });
 }
 
 export function placeAtCrosshair(editor: Editor): void {
   const view = editor.map.current?.viewport();
   if (!view) return;
-  placePoint(editor, aimAt(editor, view.toPosition(view.focus), 'crosshair', view));
+  placePoint(
+    editor,
+    aimAt(editor, view.toPosition(view.focus), 'crosshair', view),
+  );
 }
 
 export function takeBack({store}: Editor): void {
-  store.setState(({points}) => ({points: points.slice(0, -1), lastSnap: null, toast: null}));
+  store.setState(({points}) => ({
+    points: points.slice(0, -1),
+    lastSnap: null,
+    toast: null,
+  }));
 }
 
 export function askLastLeg({store}: Editor): void {
@@ -76,7 +97,11 @@ export function askLastLeg({store}: Editor): void {
       action: actionWords.save,
       metres: metresBetween(points.at(-2)!, points.at(-1)!),
       answer(metres) {
-        store.setState({points: setLastLeg(points, metres), pointer: 'tap', lastSnap: null});
+        store.setState({
+          points: setLastLeg(points, metres),
+          pointer: 'tap',
+          lastSnap: null,
+        });
         return null;
       },
     },
@@ -99,7 +124,10 @@ export function dragToDraw(editor: Editor, down: MapTouch): MapDrag | null {
     move(touch) {
       if (!isLive()) return;
       if (tool.drag === 'trace') points = [...points, touch.position];
-      store.setState({points, pointer: {at: touch.position, by: touch.pointer}});
+      store.setState({
+        points,
+        pointer: {at: touch.position, by: touch.pointer},
+      });
     },
     end(touch) {
       if (isLive()) complete(editor, [...points, aimed(touch)]);

@@ -27,9 +27,14 @@ const m = defineMessages({
 
 const COPY_OFFSET_PIXELS = 40;
 
-export function selectedObject({store, project}: Editor): MapObject | undefined {
+export function selectedObject({
+  store,
+  project,
+}: Editor): MapObject | undefined {
   const ref = store.getState().selection;
-  return ref ? findRecord(project.getState().plan, ref.list, ref.id) : undefined;
+  return ref
+    ? findRecord(project.getState().plan, ref.list, ref.id)
+    : undefined;
 }
 
 /** Saves the selected object's new shape, and leaves the camera alone. */
@@ -62,7 +67,11 @@ function tapHandle(editor: Editor, object: MapObject, handle: Handle): boolean {
         action: actionWords.save,
         metres: handle.metres,
         answer: metres =>
-          added(project.getState().plan, list, setEdgeLength(object, handle.corner, metres)),
+          added(
+            project.getState().plan,
+            list,
+            setEdgeLength(object, handle.corner, metres),
+          ),
       },
     });
   } else if (handle.kind === 'midpoint') {
@@ -86,7 +95,11 @@ export function tapToSelect(editor: Editor, touch: MapTouch): void {
     if (handle && tapHandle(editor, object, handle)) return;
   }
   const {plan} = editor.project.getState();
-  const refs = objectsAt(plan, position, SELECT_PIXELS[pointer] * metresPerPixel);
+  const refs = objectsAt(
+    plan,
+    position,
+    SELECT_PIXELS[pointer] * metresPerPixel,
+  );
   if (refs.length < 2) select(editor, refs[0] ?? null, position);
   else editor.store.setState({prompt: {kind: 'pick', refs, at: position}});
 }
@@ -115,6 +128,8 @@ export function deleteSelected(editor: Editor): void {
   const next = removeRecord(plan, ref.list, ref.id);
   attempt(editor, () => {
     carryOut(editor, {kind: 'change', plan: next, select: null});
-    editor.store.setState({toast: {deleted: objectName(editor.intl, plan, ref)}});
+    editor.store.setState({
+      toast: {deleted: objectName(editor.intl, plan, ref)},
+    });
   });
 }

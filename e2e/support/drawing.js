@@ -1,0 +1,161 @@
+const {expect} = require('@playwright/test');
+
+const {frameAt} = require('../../src/core/geometry/frame');
+const {createViewport} = require('../../src/ui/map/viewport');
+const {button} = require('./projects');
+
+/** Where new projects open, and where most fixtures start. */
+const HYDE_PARK = [-0.1657, 51.5073];
+
+/** Runs in the page. Waits for a camera that has been still for some frames. */
+async function restingCamera() {
+  let last;
+  for (let still = 0; still < 5;) {
+    await new Promise(requestAnimationFrame);
+    const now = document.querySelector('[data-camera]')?.dataset.camera;
+    still = now && now === last ? still + 1 : 0;
+    last = now;
+  }
+  const {x, y} = document
+    .querySelector('[data-testid="map"]')
+    .getBoundingClientRect();
+  return {...JSON.parse(last), corner: {x, y}};
+}
+
+/** Runs in the page. Whether a finger there lands on the map, well clear of buttons. */
+function isOpenMap({x, y}) {
+  return [-16, 16].every(dx =>
+    [-16, 16].every(dy =>
+      document
+        .elementFromPoint(x + dx, y + dy)
+        ?.closest('[data-testid="map.surface"]'),
+    ),
+  );
+}
+
+/**
+ * Works the editor by touch. A place is [x, y]: metres east and north of the
+ * origin. `gestures` counts every tap, drag, pan and typed value.
+ */
+function siteOn(page, touch) {
+  let frame = frameAt(HYDE_PARK);
+
+  const site = {
+    gestures: 0,
+    sheet: page.getByTestId('object-sheet'),
+    setOrigin: position => (frame = frameAt(position)),
+    /** A stored position, as a place. */
+    placeOf: position => Object.values(frame.toPoint(position)),
+
+    async view() {
+      const camera = await page.evaluate(restingCamera);
+      return {
+        ...createViewport(camera, camera, camera.insets),
+        corner: camera.corner,
+      };
+    },
+    /** Where a place is in the page, once the map is still. */
+    pointOf: async place => (await site.pointsOf([place]))[0],
+    async pointsOf(places) {
+      const {toScreen, corner} = await site.view();
+      return places
+        .map(([x, y]) => toScreen(frame.toPosition({x, y})))
+        .map(({x, y}) => ({x: x + corner.x, y: y + corner.y}));
+    },
+
+    /** Pans with two fingers until the place is under the crosshair. */
+    async centreOn(place) {
+      for (;;) {
+        const {focus, corner} = await site.view();
+        const from = {x: focus.x + corner.x, y: focus.y + corner.y};
+        const to = await site.pointOf(place);
+        const [dx, dy] = [from.x - to.x, from.y - to.y];
+        if (Math.hypot(dx, dy) < 0.5) return;
+        const share = Math.min(1, 140 / Math.hypot(dx, dy));
+        const fingers = along =>
+          [-20, 20].map(side => ({
+            x: from.x + side + dx * share * along,
+            y: from.y + dy * share * along,
+          }));
+        await touch.down(...fingers(-0.5));
+        await touch.move(fingers(0.5), 3);
+        await touch.up();
+        site.gestures++;
+      }
+    },
+    /** Taps a place, after panning to it if it is covered or off the screen. */
+    async tap(place) {
+      if (!(await page.evaluate(isOpenMap, await site.pointOf(place)))) {
+        await site.centreOn(place);
+      }
+      await touch.tap(await site.pointOf(place));
+      site.gestures++;
+    },
+    async drag(...places) {
+      await touch.drag(...(await site.pointsOf(places)));
+      site.gestures++;
+    },
+    async press(name) {
+      await button(page, name).tap();
+      site.gestures++;
+    },
+    field: label =>
+      page
+        .getByRole('textbox', {name: label, exact: true})
+        .filter({visible: true}),
+    async type(label, value) {
+      await site.field(label).fill(String(value));
+      site.gestures++;
+    },
+    /** Picks from the list of things under a finger, or answers a question. */
+    async answer(words) {
+      await page.getByRole('dialog').getByText(words, {exact: true}).tap();
+      site.gestures++;
+    },
+    async closeSheet() {
+      if (!(await site.sheet.isVisible())) return;
+      await site.press('Close');
+      await expect(site.sheet).toBeHidden();
+    },
+    async tool(name) {
+      await site.closeSheet();
+      await site.press(name);
+      await expect(page.getByTestId('editor.toolPanel')).toBeVisible();
+    },
+    /** From the editor to another screen, such as 'Heat map'. */
+    async goTo(screen) {
+      await site.press('Menu');
+      await site.answer(screen);
+    },
+
+    /** Picks a tool and taps each place. */
+    async taps(tool, ...places) {
+      await site.tool(tool);
+      for (const place of places) await site.tap(place);
+    },
+    /** Draws with any tool, and ends with the new object's sheet open. */
+    async draw(tool, ...places) {
+      await site.taps(tool, ...places);
+      if (['Polygon', 'Barrier', 'Corridor'].includes(tool))
+        await site.press('Finish');
+      await expect(site.sheet).toBeVisible();
+    },
+    /** An exact rectangle, east and north from a corner. */
+    async rectangle([x, y], width, length) {
+      await site.draw('Rectangle', [x, y], [x + width, y + length]);
+      await site.type('Width', width);
+      await site.type('Length', length);
+    },
+    /** From a barrier's open sheet. */
+    async cutGap(place, width) {
+      await site.press('Cut a gap');
+      await site.tap(place);
+      await site.type('Gap width', width);
+      await site.press('Cut');
+      await expect(page.getByRole('dialog')).toBeHidden();
+    },
+  };
+  return site;
+}
+
+module.exports = {siteOn};
