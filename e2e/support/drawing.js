@@ -104,6 +104,7 @@ function siteOn(page, touch) {
         .getByRole('textbox', {name: label, exact: true})
         .filter({visible: true}),
     async type(label, value) {
+      await site.field(label).tap();
       await site.field(label).fill(String(value));
       site.gestures++;
     },

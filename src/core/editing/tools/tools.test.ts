@@ -1,3 +1,4 @@
+// eslint-disable-next-line no-restricted-imports -- only a list of names
 import glyphs from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/MaterialIcons.json';
 import fc from 'fast-check';
 

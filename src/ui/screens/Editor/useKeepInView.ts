@@ -10,6 +10,8 @@ import {openBox} from './state/visibleHandles';
 
 /** With less map than this beside a keyboard, zooming out to fit helps nobody. */
 const LEAST_ROOM_PIXELS = 120;
+/** Keeps the lowest corners off the scale bar and the undo buttons. */
+const FOOT_PIXELS = 56;
 
 /** Moves the map, if it must, so that the sheet does not hide the selection. */
 export function useKeepInView(insets: Insets): void {
@@ -33,6 +35,7 @@ export function useKeepInView(insets: Insets): void {
     const tags = handlesOf(object, view.metresPerPixel)
       .filter(({kind}) => kind === 'length')
       .map(({at}) => at);
-    map.reveal([...corners, ...tags]);
+    const foot = view.toPosition({x: box.minX, y: box.maxY + FOOT_PIXELS});
+    map.reveal([...corners, ...tags, foot]);
   }, [editor, wish, insets]);
 }

@@ -5,6 +5,7 @@ import {Pressable, StyleSheet, View} from 'react-native';
 
 import {verdictWords} from '../../../../core/text/words';
 import {Badge} from '../../../components/Badge';
+import {Icon} from '../../../components/Icon';
 import {Text} from '../../../components/Text';
 import {useProject} from '../../../contexts/ProjectContext';
 import {useAnalysis} from '../../../hooks/useAnalysis';
@@ -14,13 +15,14 @@ import {colours, shadow, sizes, space} from '../../../theme';
 const m = defineMessages({
   people: {
     id: 'status.people',
-    defaultMessage: '{people} of {capacity} people',
+    defaultMessage: '{people} of {capacity}',
   },
   clears: {id: 'status.clears', defaultMessage: 'Clears in {time}'},
   stuck: {id: 'status.stuck', defaultMessage: 'Cannot clear'},
   label: {
     id: 'status.label',
-    defaultMessage: '{verdict}. {people}. {time}. Show findings',
+    defaultMessage:
+      '{verdict}. People against safe capacity: {people}. {time}. Show findings',
   },
 });
 
@@ -57,10 +59,21 @@ export function StatusPill(): ReactElement {
       onPress={() => navigation.navigate('Findings')}
       style={({pressed}) => [styles.pill, pressed && styles.pressed]}>
       <View style={styles.figures}>
-        <Text variant="label" colour={colours.ground}>
-          {people}
-        </Text>
-        <Text variant="note" colour={colours.paleBlue} numberOfLines={1}>
+        <View style={styles.people}>
+          <Icon name="groups" size={18} colour={colours.ground} />
+          <Text
+            variant="label"
+            colour={colours.ground}
+            maxFontSizeMultiplier={1.5}
+            style={styles.count}>
+            {people}
+          </Text>
+        </View>
+        <Text
+          variant="note"
+          colour={colours.paleBlue}
+          maxFontSizeMultiplier={1.5}
+          numberOfLines={time === name ? 1 : undefined}>
           {time}
         </Text>
       </View>
@@ -74,9 +87,10 @@ const styles = StyleSheet.create({
     flex: 1,
     minHeight: sizes.touch,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: space.xs,
-    paddingLeft: space.l,
+    paddingLeft: space.m + 2,
     paddingRight: space.s + 2,
     paddingVertical: space.xs,
     borderRadius: sizes.touch / 2,
@@ -84,5 +98,7 @@ const styles = StyleSheet.create({
     ...shadow,
   },
   pressed: {backgroundColor: colours.darkBlue},
-  figures: {flex: 1},
+  figures: {flex: 1, minWidth: 110},
+  people: {flexDirection: 'row', alignItems: 'center', gap: space.xs},
+  count: {flexShrink: 1},
 });

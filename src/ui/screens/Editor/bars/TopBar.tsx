@@ -4,6 +4,7 @@ import {defineMessages, useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 
 import {IconButton} from '../../../components/IconButton';
+import {ScenarioChip} from '../../../components/ScenarioChip';
 import {useIsWide} from '../../../hooks/useIsWide';
 import {PlaceSearch} from '../../../map/controls/PlaceSearch';
 import {screenTitles} from '../../../navigation/screenTitles';
@@ -41,6 +42,7 @@ export function TopBar({isBusy}: {isBusy: boolean}): ReactElement {
       {(isWide || !isBusy) && (
         <View style={[styles.row, isWide && styles.share]}>
           <PlaceSearch map={map} style={styles.search} />
+          <ScenarioChip />
         </View>
       )}
       {hasMenu && <EditorMenu onClose={() => setHasMenu(false)} />}

@@ -43,6 +43,7 @@ export function DraftOverlay({tool}: {tool: Tool}): ReactElement {
 
   return (
     <>
+      {snap && <SnapMark snap={snap} />}
       <SketchLayer sketch={sketch} />
       {!isTracing &&
         points.map((point, i) => (
@@ -50,7 +51,6 @@ export function DraftOverlay({tool}: {tool: Tool}): ReactElement {
             <Knob kind={i === 0 && tool.closes ? 'corner' : 'point'} />
           </Pin>
         ))}
-      {snap && <SnapMark snap={snap} />}
       {!isTracing && !isHeld && (
         <Pin at={view.focus}>
           <Crosshair />

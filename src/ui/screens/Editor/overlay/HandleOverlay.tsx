@@ -52,12 +52,12 @@ export function HandleOverlay({object}: {object: MapObject}): ReactElement {
           colour={colours.danger}
         />
       )}
+      {drag && <SnapMark snap={drag.snap} />}
       {handles.map(handle => (
         <Pin key={keyOf(handle)} at={view.toScreen(handle.at)}>
           {draw(handle)}
         </Pin>
       ))}
-      {drag && <SnapMark snap={drag.snap} />}
       {drag?.problem && (
         <Pin at={{x: view.focus.x, y: view.insets.top + 20}}>
           <Tag text={describeProblem(intl, drag.problem)} tone="danger" />

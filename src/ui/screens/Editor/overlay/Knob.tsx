@@ -54,8 +54,8 @@ const styles = StyleSheet.create({
     backgroundColor: colours.ground,
   },
   ring: {
-    width: 48,
-    height: 48,
+    width: 34,
+    height: 34,
     borderWidth: 3,
     borderColor: colours.blue,
     backgroundColor: 'transparent',

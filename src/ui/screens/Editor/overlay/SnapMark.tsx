@@ -30,8 +30,8 @@ export function SnapMark({snap}: {snap: Snap}): ReactElement | null {
     key: `guide${i}`,
     kind: 'line',
     points,
-    stroke: colours.snap,
-    strokeWidth: 2,
+    stroke: `${colours.snap}66`,
+    strokeWidth: 11,
   }));
   return (
     <>
@@ -51,5 +51,5 @@ export function SnapMark({snap}: {snap: Snap}): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  mark: {width: 26, height: 26, borderWidth: 3, borderColor: colours.snap},
+  mark: {width: 32, height: 32, borderWidth: 3, borderColor: colours.snap},
 });
