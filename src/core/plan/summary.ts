@@ -42,3 +42,10 @@ export function totalCapacity(
     .filter(([type]) => holdsCrowd(type))
     .reduce((sum, zone) => sum + safeCapacityOf(inForce, ...zone), 0);
 }
+
+export function usesStandard(
+  project: ProjectSummary,
+  shared: Standard,
+): boolean {
+  return !!project.standard && !!sharedStandardOf(project.standard, [shared]);
+}

@@ -11,6 +11,8 @@ import {DEFAULT_STANDARD} from '../../core/plan/standards';
 export const LANGUAGES = ['en', 'es'] as const;
 export type Language = (typeof LANGUAGES)[number];
 
+export const LAYERS = ['street', 'satellite', 'hybrid'] as const;
+
 export const DEFAULT_TILE_URL =
   'https://tile.openstreetmap.org/{z}/{x}/{y}.png';
 export const DEFAULT_SEARCH_URL = 'https://nominatim.openstreetmap.org/search';
@@ -33,10 +35,7 @@ export function localeOf(language: Language): string {
 const PreferencesSchema = v.object({
   units: v.fallback(v.picklist(['metric', 'imperial']), 'metric'),
   language: v.fallback(v.picklist(LANGUAGES), deviceLanguage),
-  defaultLayer: v.fallback(
-    v.picklist(['street', 'satellite', 'hybrid']),
-    'street',
-  ),
+  defaultLayer: v.fallback(v.picklist(LAYERS), 'street'),
   riskThresholds: v.fallback(
     v.custom<RiskThresholds>(values => !checkRiskThresholds(values)),
     DEFAULT_RISK_THRESHOLDS,

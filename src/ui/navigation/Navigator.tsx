@@ -12,6 +12,8 @@ import {ObjectsScreen} from '../screens/Objects';
 import {ProjectListScreen} from '../screens/ProjectList';
 import {ResultsScreen} from '../screens/Results';
 import {ScenariosScreen} from '../screens/Scenarios';
+import {SettingsScreen} from '../screens/Settings';
+import {StandardScreen} from '../screens/Standard';
 import {colours, fonts, typography} from '../theme';
 import type {Routes} from './routes';
 import {ScreenFrame} from './ScreenFrame';
@@ -57,6 +59,8 @@ export function Navigator(): ReactElement {
           options={{headerShown: false, gestureEnabled: false}}
         />
         <Stack.Screen name="Objects" component={ObjectsScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="Standard" component={StandardScreen} />
         <Stack.Screen name="Import" component={ImportScreen} />
         <Stack.Screen name="Results" component={ResultsScreen} />
         <Stack.Screen name="Export" component={ExportScreen} />

@@ -1,6 +1,7 @@
 import {useState, type ReactNode} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 
+import {LAYERS} from '../../../device/preferences/preferences';
 import {IconButton} from '../../components/IconButton';
 import {ListRow} from '../../components/ListRow';
 import {Sheet} from '../../components/Sheet';
@@ -21,8 +22,6 @@ export const layerWords = defineMessages({
   satellite: {id: 'layer.satellite', defaultMessage: 'Satellite'},
   hybrid: {id: 'layer.hybrid', defaultMessage: 'Hybrid'},
 });
-
-const LAYERS: Layer[] = ['street', 'satellite', 'hybrid'];
 
 /** Picks the layer for every map. The choice is kept as the default. */
 export function LayerButton(): ReactNode {

@@ -2,15 +2,14 @@ import {useState, type ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 
 import {withStandard} from '../../../core/plan/copies';
+import type {PlanProblem} from '../../../core/plan/problem';
 import type {Standard} from '../../../core/plan/records';
 import {terms} from '../../../core/text/words';
 import {Button} from '../../components/Button';
-import {NumberField} from '../../components/NumberField';
-import {Row} from '../../components/Row';
+import {EvacuationFields} from '../../components/EvacuationFields';
 import {Section} from '../../components/Section';
 import {Text} from '../../components/Text';
 import {useProject} from '../../contexts/ProjectContext';
-import type {LiveFieldProps} from '../../hooks/useLiveField';
 import {StandardPicker} from './StandardPicker';
 
 const m = defineMessages({
@@ -23,7 +22,6 @@ const m = defineMessages({
     id: 'evacuation.ownStandard',
     defaultMessage: 'This project’s own copy. Settings no longer changes it.',
   },
-  noLimit: {id: 'evacuation.noLimit', defaultMessage: 'No limit'},
 });
 
 export function StandardFields(): ReactElement {
@@ -33,19 +31,17 @@ export function StandardFields(): ReactElement {
   const [isPicking, setIsPicking] = useState(false);
   const [typing, setTyping] = useState<{mergeKey: string; from: Standard}>();
 
-  const bind = <Key extends keyof Standard>(
-    key: Key,
-  ): LiveFieldProps<Standard[Key]> => ({
-    value: standard[key],
-    onChange: (value, {mergeKey}) => {
-      // Each keystroke starts from the standard before the typing, so that a
-      // value that is put back leaves the project on the shared one.
-      const from = typing?.mergeKey === mergeKey ? typing.from : standard;
-      setTyping({mergeKey, from});
-      const changed = {...from, [key]: value};
-      return edit(plan => withStandard(plan, changed), {mergeKey});
-    },
-  });
+  function change(
+    changes: Partial<Standard>,
+    {mergeKey}: {mergeKey: string},
+  ): PlanProblem | null {
+    // Each keystroke starts from the standard before the typing, so that a
+    // value that is put back leaves the project on the shared one.
+    const from = typing?.mergeKey === mergeKey ? typing.from : standard;
+    setTyping({mergeKey, from});
+    const changed = {...from, ...changes};
+    return edit(plan => withStandard(plan, changed), {mergeKey});
+  }
 
   return (
     <Section
@@ -68,36 +64,7 @@ export function StandardFields(): ReactElement {
           {formatMessage(standard.projectId ? m.own : m.shared)}
         </Text>
       </Text>
-      <Row minWidth={160}>
-        <NumberField
-          {...bind('flowRatePpmPerM')}
-          label={formatMessage(terms.flowRate)}
-          quantity="flowRate"
-          rule="flowRatePpmPerM"
-        />
-        <NumberField
-          {...bind('walkSpeedMps')}
-          label={formatMessage(terms.walkSpeed)}
-          quantity="speed"
-          rule="walkSpeedMps"
-        />
-      </Row>
-      <Row minWidth={160}>
-        <NumberField
-          {...bind('targetClearMin')}
-          label={formatMessage(terms.target)}
-          quantity="minutes"
-          rule="targetClearMin"
-        />
-        <NumberField
-          {...bind('maxTravelM')}
-          optional
-          label={formatMessage(terms.maxTravel)}
-          placeholder={formatMessage(m.noLimit)}
-          quantity="distance"
-          rule="maxTravelM"
-        />
-      </Row>
+      <EvacuationFields standard={standard} onChange={change} />
       {isPicking && <StandardPicker onClose={() => setIsPicking(false)} />}
     </Section>
   );

@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {defineMessages} from 'react-intl';
 
 import {withStandard} from '../../../core/plan/copies';
+import {describeStandard} from '../../../core/text/describeStandard';
 import {terms} from '../../../core/text/words';
 import {ListRow} from '../../components/ListRow';
 import {Sheet} from '../../components/Sheet';
@@ -33,11 +34,7 @@ export function StandardPicker({onClose}: {onClose: () => void}): ReactElement {
               ? formatMessage(m.own, {name: standard.name})
               : standard.name
           }
-          subtitle={[
-            format.density(standard.safeDensity),
-            format.flowRate(standard.flowRatePpmPerM),
-            format.target(standard.targetClearMin),
-          ].join(' · ')}
+          subtitle={describeStandard(format, standard)}
           selected={standard.id === current.id}
           onPress={() => {
             edit(plan => withStandard(plan, standard));

@@ -1,0 +1,76 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState, type ReactElement} from 'react';
+import {defineMessages} from 'react-intl';
+
+import {newId} from '../../../core/plan/create';
+import {DEFAULT_STANDARD} from '../../../core/plan/standards';
+import {describeStandard} from '../../../core/text/describeStandard';
+import {IconButton} from '../../components/IconButton';
+import {ListRow} from '../../components/ListRow';
+import {NameSheet} from '../../components/NameSheet';
+import {Section} from '../../components/Section';
+import {usePreferences} from '../../contexts/PreferencesContext';
+import {useDefaultStandard} from '../../hooks/useDefaultStandard';
+import {useFormatter} from '../../hooks/useFormatter';
+import {useLibrary} from '../../hooks/useLibrary';
+
+const m = defineMessages({
+  title: {id: 'settings.standards', defaultMessage: 'Occupancy standards'},
+  note: {
+    id: 'settings.standardsNote',
+    defaultMessage: 'Choose the one that new projects start with.',
+  },
+  edit: {id: 'settings.editStandard', defaultMessage: 'Edit {name}'},
+  add: {id: 'settings.addStandard', defaultMessage: 'Add a standard'},
+});
+
+export function StandardList(): ReactElement {
+  const format = useFormatter();
+  const {formatMessage} = format.intl;
+  const {navigate} = useNavigation();
+  const {standards, saveStandard} = useLibrary();
+  const set = usePreferences(preferences => preferences.set);
+  const chosen = useDefaultStandard();
+  const [isAdding, setIsAdding] = useState(false);
+
+  function add(name: string): void {
+    const id = newId();
+    saveStandard({...DEFAULT_STANDARD, id, name});
+    setIsAdding(false);
+    navigate('Standard', {standardId: id});
+  }
+
+  return (
+    <Section flush title={formatMessage(m.title)} note={formatMessage(m.note)}>
+      {standards.map(standard => (
+        <ListRow
+          key={standard.id}
+          compact
+          title={standard.name}
+          subtitle={describeStandard(format, standard)}
+          selected={standard === chosen}
+          onPress={() => set({defaultStandardId: standard.id})}
+          trailing={
+            <IconButton
+              icon="edit"
+              label={formatMessage(m.edit, {name: standard.name})}
+              onPress={() => navigate('Standard', {standardId: standard.id})}
+            />
+          }
+        />
+      ))}
+      <ListRow
+        compact
+        icon="add"
+        title={formatMessage(m.add)}
+        onPress={() => setIsAdding(true)}
+      />
+      <NameSheet
+        visible={isAdding}
+        title={formatMessage(m.add)}
+        onSubmit={add}
+        onClose={() => setIsAdding(false)}
+      />
+    </Section>
+  );
+}

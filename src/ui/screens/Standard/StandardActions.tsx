@@ -1,0 +1,88 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState, type ReactElement} from 'react';
+import {defineMessages, useIntl} from 'react-intl';
+
+import {nameOfCopy} from '../../../core/plan/copies';
+import {newId} from '../../../core/plan/create';
+import type {Standard} from '../../../core/plan/records';
+import {SHIPPED_STANDARDS} from '../../../core/plan/standards';
+import {actionWords} from '../../../core/text/words';
+import {ConfirmSheet} from '../../components/ConfirmSheet';
+import {ListRow} from '../../components/ListRow';
+import {Section} from '../../components/Section';
+import {useLibrary} from '../../hooks/useLibrary';
+
+const m = defineMessages({
+  reset: {id: 'standard.reset', defaultMessage: 'Reset'},
+  resetNote: {
+    id: 'standard.resetNote',
+    defaultMessage: 'Back to the values that came with the app',
+  },
+  askReset: {id: 'standard.askReset', defaultMessage: 'Reset “{name}”?'},
+  askDelete: {id: 'standard.askDelete', defaultMessage: 'Delete “{name}”?'},
+  final: {id: 'standard.final', defaultMessage: 'This cannot be undone.'},
+  inUse: {
+    id: 'standard.inUse',
+    defaultMessage:
+      'First choose another standard in each project that uses it',
+  },
+});
+
+type Props = {standard: Standard; isInUse: boolean};
+
+/** A standard that ships can be reset; one of the user's can be deleted. */
+export function StandardActions({standard, isInUse}: Props): ReactElement {
+  const intl = useIntl();
+  const {formatMessage} = intl;
+  const navigation = useNavigation();
+  const {standards, saveStandard, deleteStandard} = useLibrary();
+  const [isAsking, setIsAsking] = useState(false);
+  const shipped = SHIPPED_STANDARDS.find(({id}) => id === standard.id);
+  const action = formatMessage(shipped ? m.reset : actionWords.delete);
+  const note = shipped ? m.resetNote : isInUse && m.inUse;
+
+  function duplicate(): void {
+    const name = nameOfCopy(intl, standard.name, standards);
+    const copy = {...standard, id: newId(), name};
+    saveStandard(copy);
+    navigation.navigate('Standard', {standardId: copy.id});
+  }
+
+  function confirm(): void {
+    setIsAsking(false);
+    if (shipped) return saveStandard(shipped);
+    navigation.goBack();
+    deleteStandard(standard.id);
+  }
+
+  return (
+    <Section flush>
+      <ListRow
+        compact
+        icon="content-copy"
+        title={formatMessage(actionWords.duplicate)}
+        onPress={duplicate}
+      />
+      <ListRow
+        compact
+        danger
+        icon={shipped ? 'restore' : 'delete'}
+        title={action}
+        subtitle={note ? formatMessage(note) : undefined}
+        disabled={!shipped && isInUse}
+        onPress={() => setIsAsking(true)}
+      />
+      <ConfirmSheet
+        danger
+        visible={isAsking}
+        title={formatMessage(shipped ? m.askReset : m.askDelete, {
+          name: standard.name,
+        })}
+        message={formatMessage(m.final)}
+        confirmLabel={action}
+        onConfirm={confirm}
+        onClose={() => setIsAsking(false)}
+      />
+    </Section>
+  );
+}
