@@ -73,10 +73,18 @@ export function ExitSheet({record, frame}: SheetProps<Exit>): ReactElement {
     />
   );
   return (
-    <SheetFrame frame={frame} badge={badge} lead={lead} restingHeight={390}>
-      <SwitchRow {...bind('enabled')} label={formatMessage(m.enabled)} />
-      <Links list="zones" ownerId={record.id} />
-    </SheetFrame>
+    <SheetFrame
+      frame={frame}
+      badge={badge}
+      lead={lead}
+      restingHeight={390}
+      fields={
+        <>
+          <SwitchRow {...bind('enabled')} label={formatMessage(m.enabled)} />
+          <Links list="zones" ownerId={record.id} />
+        </>
+      }
+    />
   );
 }
 

@@ -13,9 +13,11 @@ type Props = {
   preview?: Plan | null;
 };
 
-export function LineLength({list, line, preview}: Props): ReactElement {
+export function LineLength({list, line, preview}: Props): ReactElement | null {
   const format = useFormatter();
   const {geometry} = (preview && findRecord(preview, list, line.id)) ?? line;
+  // A straight line's length is a field.
+  if (line.geometry.coordinates.length === 2) return null;
   return (
     <FigureRow
       testID="line-length"

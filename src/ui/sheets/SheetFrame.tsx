@@ -16,7 +16,9 @@ export type FrameProps = {
   onHeight?: (px: number) => void;
   /** The plan as it would be if the drag in hand ended here. */
   preview?: Plan | null;
-  /** The editor's shape fields and buttons, set right under the key figures. */
+  /** The sizes that can be typed, set right under the key figures. */
+  shapeFields?: ReactNode;
+  /** The editor's buttons, set after the object's own fields. */
   actions?: ReactNode;
 };
 
@@ -27,14 +29,17 @@ type Props = {
   badge?: ReactNode;
   /** The main fields and figures: in view without scrolling. */
   lead: ReactNode;
+  /** Further fields, above the editor's buttons. */
+  fields?: ReactNode;
   children?: ReactNode;
   restingHeight?: number;
 };
 
 export function SheetFrame({
-  frame: {target, onClose, onHeight, actions},
+  frame: {target, onClose, onHeight, shapeFields, actions},
   badge,
   lead,
+  fields,
   children,
   restingHeight = 330,
 }: Props): ReactElement {
@@ -57,8 +62,10 @@ export function SheetFrame({
       }>
       <View style={styles.lead}>
         {lead}
-        {actions}
+        {shapeFields}
       </View>
+      {fields}
+      <View style={[styles.lead, styles.actions]}>{actions}</View>
       {children}
     </Panel>
   );
@@ -66,4 +73,5 @@ export function SheetFrame({
 
 const styles = StyleSheet.create({
   lead: {paddingHorizontal: space.page, gap: space.m},
+  actions: {paddingTop: space.l},
 });

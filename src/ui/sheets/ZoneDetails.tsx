@@ -3,17 +3,13 @@ import {defineMessages} from 'react-intl';
 import {StyleSheet} from 'react-native';
 
 import type {ZoneFigures} from '../../core/analysis/results';
-import {ZONE_TYPES, type Zone} from '../../core/plan/records';
-import {limitWords, terms, zoneTypeWords} from '../../core/text/words';
+import {limitWords, terms} from '../../core/text/words';
 import {Badge, verdictToShow, type AnalysisStatus} from '../components/Badge';
-import {Choice} from '../components/Choice';
 import {Dated} from '../components/Dated';
 import {FigureRow} from '../components/FigureRow';
 import {Section} from '../components/Section';
-import {TextField} from '../components/TextField';
 import {ZoneClearance} from '../components/ZoneClearance';
 import {useFormatter} from '../hooks/useFormatter';
-import {useRecordEdit} from '../hooks/useRecordEdit';
 import {space} from '../theme';
 import {Links} from './Links';
 
@@ -29,38 +25,21 @@ const m = defineMessages({
 });
 
 type Props = {
-  zone: Zone;
+  zoneId: string;
   figures: ZoneFigures | undefined;
   status: AnalysisStatus;
 };
 
 /** What does not follow a drag, and so is not redrawn during one. */
 export const ZoneDetails = memo(function ZoneDetails({
-  zone,
+  zoneId,
   figures,
   status,
 }: Props): ReactElement {
   const format = useFormatter();
   const {formatMessage} = format.intl;
-  const bind = useRecordEdit('zones', zone);
   return (
     <>
-      <Section>
-        <TextField
-          {...bind('name')}
-          label={formatMessage(terms.name)}
-          rule="name"
-          selectTextOnFocus
-        />
-        <Choice
-          {...bind('type')}
-          label={formatMessage(terms.type)}
-          options={ZONE_TYPES.map(value => ({
-            value,
-            label: formatMessage(zoneTypeWords[value]),
-          }))}
-        />
-      </Section>
       <Section
         title={formatMessage(terms.evacuation)}
         trailing={
@@ -82,7 +61,7 @@ export const ZoneDetails = memo(function ZoneDetails({
           </Dated>
         )}
       </Section>
-      <Links list="exits" ownerId={zone.id} />
+      <Links list="exits" ownerId={zoneId} />
     </>
   );
 });

@@ -17,6 +17,7 @@ import {useRecordEdit} from '../hooks/useRecordEdit';
 import {SheetFrame, type SheetProps} from './SheetFrame';
 import {useSheetFigures} from './useSheetFigures';
 import {ZoneDetails} from './ZoneDetails';
+import {ZoneIdentity} from './ZoneIdentity';
 import {ZoneKeyFigures} from './ZoneKeyFigures';
 
 const m = defineMessages({
@@ -74,8 +75,9 @@ export function ZoneSheet({record, frame}: SheetProps<Zone>): ReactElement {
       frame={frame}
       restingHeight={440}
       badge={<Badge risk={capacity.risk} testID="zone-risk" />}
-      lead={lead}>
-      <ZoneDetails zone={record} figures={figures} status={status} />
+      lead={lead}
+      fields={<ZoneIdentity zone={record} />}>
+      <ZoneDetails zoneId={record.id} figures={figures} status={status} />
     </SheetFrame>
   );
 }

@@ -13,14 +13,12 @@ export function SelectionSheet({object, onHeight}: Props): ReactElement | null {
   const editor = useEditor();
   const selection = useEditorState(state => state.selection);
   const preview = useEditorState(state => state.drag?.preview);
-  // The same element on every frame of a drag, so React passes over it.
-  const actions = useMemo(
-    () => (
-      <>
-        <ShapeFields object={object} />
-        <ObjectActions object={object} />
-      </>
-    ),
+  // The same elements on every frame of a drag, so React passes over them.
+  const slots = useMemo(
+    () => ({
+      shapeFields: <ShapeFields object={object} />,
+      actions: <ObjectActions object={object} />,
+    }),
     [object],
   );
   return (
@@ -28,7 +26,7 @@ export function SelectionSheet({object, onHeight}: Props): ReactElement | null {
       <ObjectSheet
         target={selection}
         preview={preview}
-        actions={actions}
+        {...slots}
         onHeight={onHeight}
         onClose={() => select(editor, null)}
       />
