@@ -1,0 +1,86 @@
+import {memo, useMemo, type ReactElement} from 'react';
+import {Defs, Path, Pattern, Rect} from 'react-native-svg';
+
+import type {Analysis, ZoneFigures} from '../../../core/analysis/results';
+import {Anchored} from '../../map/drawing/Anchored';
+import {ShapeLayer} from '../../map/drawing/ShapeLayer';
+import type {MapShape} from '../../map/types';
+import {colours} from '../../theme';
+
+export function Hatch({id}: {id: string}): ReactElement {
+  return (
+    <Defs>
+      <Pattern id={id} width={8} height={8} patternUnits="userSpaceOnUse">
+        <Rect width={8} height={8} fill={colours.ground} fillOpacity={0.35} />
+        <Path
+          d="M-2 2L2 -2M0 8L8 0M6 10L10 6"
+          stroke={colours.text}
+          strokeWidth={1.5}
+        />
+      </Pattern>
+    </Defs>
+  );
+}
+
+function cutOffShapes({zones}: Analysis): MapShape[] {
+  return zones.flatMap(({id, cutOffGround}) =>
+    cutOffGround.map((rings, index) => ({
+      key: `${id}:${index}`,
+      kind: 'area',
+      rings,
+      fill: 'url(#cut-off)',
+    })),
+  );
+}
+
+function gapShapes({bottlenecks}: Analysis): MapShape[] {
+  return bottlenecks.flatMap(({openings, passes}, queue) =>
+    openings.flatMap((opening, index): MapShape[] =>
+      opening.kind === 'gap'
+        ? [
+            {
+              key: `${queue}:${index}`,
+              kind: 'line',
+              points: opening.line,
+              stroke: passes ? colours.darkBlue : colours.danger,
+              strokeWidth: 4,
+            },
+          ]
+        : [],
+    ),
+  );
+}
+
+const routeShapes = (points: ZoneFigures['route']): MapShape[] => [
+  {key: 'casing', kind: 'line', points, stroke: colours.ground, strokeWidth: 7},
+  {
+    key: 'route',
+    kind: 'line',
+    points,
+    stroke: colours.darkBlue,
+    strokeWidth: 3.5,
+  },
+];
+
+type Props = {analysis: Analysis; zone: ZoneFigures | undefined};
+
+/** Cut-off ground, the gaps that queues form at, and the picked zone's route. */
+export const GroundMarks = memo(function GroundMarks({
+  analysis,
+  zone,
+}: Props): ReactElement {
+  const cutOff = useMemo(() => cutOffShapes(analysis), [analysis]);
+  const gaps = useMemo(() => gapShapes(analysis), [analysis]);
+  return (
+    <Anchored stretch>
+      <ShapeLayer shapes={cutOff} testID="heatMap.cutOff">
+        <Hatch id="cut-off" />
+      </ShapeLayer>
+      <ShapeLayer shapes={gaps} testID="heatMap.gaps" />
+      <ShapeLayer
+        shapes={zone?.route.length ? routeShapes(zone.route) : []}
+        testID="heatMap.route"
+      />
+    </Anchored>
+  );
+});

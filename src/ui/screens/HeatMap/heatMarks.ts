@@ -1,0 +1,170 @@
+import {defineMessages} from 'react-intl';
+
+import type {
+  Analysis,
+  CorridorFigures,
+  ZoneFigures,
+} from '../../../core/analysis/results';
+import {findRecord} from '../../../core/plan/edits';
+import type {Corridor, Plan, Position} from '../../../core/plan/records';
+import type {Formatter} from '../../../core/text/formatter';
+import {corridorKindWords, terms, verdictWords} from '../../../core/text/words';
+import {pointLabel, type Label, type Tag} from '../../map/labels/placeLabels';
+import {
+  ALERT,
+  CONGESTION_TAG,
+  middleOf,
+  PLATE,
+} from '../../map/labels/planLabels';
+import {colours} from '../../theme';
+
+const m = defineMessages({
+  narrow: {
+    id: 'heatMap.corridorNarrow',
+    defaultMessage: 'Fails: needs {width}',
+  },
+  crossed: {id: 'heatMap.corridorCrossed', defaultMessage: 'Crossed'},
+  clear: {id: 'heatMap.corridorClear', defaultMessage: '{width} clear'},
+});
+
+export const BOTTLENECK_TAG: Tag = {
+  icon: 'hourglass-bottom',
+  fill: colours.text,
+  ink: colours.ground,
+};
+const ROUTE_INK = {fill: colours.darkBlue, ink: colours.ground};
+
+const mark = (key: string, at: Position, tag: Tag): Label =>
+  pointLabel({key, at, tag, where: 'either'});
+
+function corridorMarks(
+  corridor: Corridor,
+  figures: CorridorFigures,
+  format: Formatter,
+): Label[] {
+  const {formatMessage} = format.intl;
+  const {id, kind, widthM, minWidthM} = corridor;
+  const spots = figures.crossings.map(({at}, index) =>
+    mark(`crossing.${id}.${index}`, at, {
+      icon: 'close',
+      title: formatMessage(m.crossed),
+      ...ALERT,
+    }),
+  );
+  if (spots.length === 0 && figures.obstructed && figures.narrowestAt) {
+    const title = formatMessage(m.clear, {
+      width: format.width(figures.clearWidthM, minWidthM),
+    });
+    spots.push(
+      mark(`narrowest.${id}`, figures.narrowestAt, {
+        icon: 'priority-high',
+        title,
+        ...ALERT,
+      }),
+    );
+  }
+  const caption = pointLabel({
+    key: `corridor.${id}`,
+    at: middleOf(corridor),
+    where: 'beside',
+    tag: {
+      title: `${formatMessage(corridorKindWords[kind])} · ${format.width(widthM, minWidthM)}`,
+      detail: figures.tooNarrow
+        ? formatMessage(m.narrow, {width: format.neededWidth(minWidthM)})
+        : formatMessage(verdictWords.fail),
+      ...ALERT,
+    },
+  });
+  return [...spots, caption];
+}
+
+/** Ratios and failing corridors. What fails comes first, so it is never crowded out by what passes. */
+export function heatMarks(
+  plan: Plan,
+  analysis: Analysis,
+  format: Formatter,
+): Label[] {
+  const failing: Label[] = [];
+  const passing: Label[] = [];
+  function addRatio(
+    key: string,
+    at: Position,
+    tag: Tag,
+    ratio: number,
+    fails: boolean,
+  ): void {
+    const title = format.ratio(ratio);
+    (fails ? failing : passing).push(
+      mark(key, at, {...tag, ...(fails && ALERT), title}),
+    );
+  }
+
+  // An analysis that is being redone may still hold deleted objects.
+  for (const figures of analysis.corridors) {
+    const corridor = findRecord(plan, 'corridors', figures.id);
+    if (corridor && !figures.passes)
+      failing.push(...corridorMarks(corridor, figures, format));
+  }
+  for (const {id, ratio, flagged} of analysis.congestionPoints) {
+    const at = findRecord(plan, 'congestionPoints', id)?.point.coordinates;
+    if (at) addRatio(`congestion.${id}`, at, CONGESTION_TAG, ratio, flagged);
+  }
+  // An opening in several queues shows the longest, which comes first.
+  const marked = new Set<string>();
+  for (const {openings, ratio, passes} of analysis.bottlenecks) {
+    for (const opening of openings) {
+      const key = opening.kind === 'exit' ? opening.exitId : opening.at.join();
+      if (!marked.has(key))
+        addRatio(
+          `bottleneck.${key}`,
+          opening.at,
+          BOTTLENECK_TAG,
+          ratio,
+          !passes,
+        );
+      marked.add(key);
+    }
+  }
+  return [...failing, ...passing];
+}
+
+/** The start of a zone's route, and its farthest point. */
+export function routeMarks(zone: ZoneFigures, format: Formatter): Label[] {
+  const {formatMessage} = format.intl;
+  const [start] = zone.route;
+  const spots = [
+    {
+      key: 'route',
+      at: start,
+      icon: 'directions-walk',
+      term: terms.travel,
+      metres: zone.travelM,
+      look: ROUTE_INK,
+    },
+    {
+      key: 'farthest',
+      at: zone.farthestPoint,
+      icon: 'flag',
+      term: terms.farthest,
+      metres: zone.farthestM,
+      look: zone.pastTravelLimit ? ALERT : ROUTE_INK,
+    },
+  ] as const;
+  return spots.flatMap(({key, at, icon, term, metres, look}) =>
+    at
+      ? [
+          mark(key, at, {icon, ...look}),
+          pointLabel({
+            key: `${key}Length`,
+            at,
+            where: 'beside',
+            tag: {
+              title: format.distance(metres),
+              detail: formatMessage(term),
+              ...PLATE,
+            },
+          }),
+        ]
+      : [],
+  );
+}
