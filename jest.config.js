@@ -22,7 +22,11 @@ const phone = platform => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   setupFiles: ['<rootDir>/jest.setup.js'],
-  testMatch: ['<rootDir>/src/{device,ui}/**/*.test.{js,jsx,ts,tsx}'],
+  // The phone presets replace `fetch`, so tests that need a socket run in plain Node.
+  testMatch: [
+    '<rootDir>/src/{device,ui}/**/*.test.{js,jsx,ts,tsx}',
+    '!**/*.node.test.js',
+  ],
   transformIgnorePatterns,
 });
 
@@ -36,6 +40,7 @@ module.exports = {
       testMatch: [
         '<rootDir>/src/{core,cli}/**/*.test.{js,ts}',
         '<rootDir>/{bin,plugins}/*.test.js',
+        '<rootDir>/src/**/*.node.test.js',
       ],
       transformIgnorePatterns,
     },

@@ -29,6 +29,8 @@ export type CameraControl = {
   glideTo: (camera: Camera) => void;
   /** Ends a glide or a coast where it is. */
   halt: () => void;
+  /** With reduced motion, glides jump and flicks do not coast. */
+  setReducedMotion: (isReduced: boolean) => void;
   dispose: () => void;
 };
 
@@ -39,6 +41,7 @@ export function createCameraControl(): CameraControl {
     moving: false,
   }));
   const current = (): Viewport | null => store.getState().viewport;
+  let reducedMotion = false;
   let frame = 0;
   let rest: ReturnType<typeof setTimeout> | undefined;
   let target: Camera | null = null;
@@ -101,7 +104,7 @@ export function createCameraControl(): CameraControl {
     },
     coast(velocity) {
       const from = current();
-      if (!from) return;
+      if (!from || reducedMotion) return;
       animate(4 / FRICTION, share => {
         const travel = (1 - Math.exp(-4 * share)) / FRICTION;
         const centre = from.toPosition({
@@ -119,7 +122,9 @@ export function createCameraControl(): CameraControl {
       const levels = camera.zoom - from.zoom;
       const screens =
         (distance(start, end) * 2 ** Math.min(0, levels)) / from.height;
-      if (screens > LONGEST_GLIDE || Math.abs(levels) > 2 * LONGEST_GLIDE) {
+      const isFar =
+        screens > LONGEST_GLIDE || Math.abs(levels) > 2 * LONGEST_GLIDE;
+      if (isFar || reducedMotion) {
         halt();
         return show(camera);
       }
@@ -137,6 +142,9 @@ export function createCameraControl(): CameraControl {
         };
       });
       target = camera;
+    },
+    setReducedMotion(isReduced) {
+      reducedMotion = isReduced;
     },
     dispose() {
       halt();

@@ -5,6 +5,7 @@ import {
   useLayoutEffect,
   useState,
 } from 'react';
+import {AccessibilityInfo} from 'react-native';
 
 import type {Camera, PlanMapProps, Size, Viewport} from '../types';
 import {cameraPinning, NO_INSETS} from '../viewport';
@@ -51,7 +52,10 @@ export function useCamera(
     if (size)
       control.resize(size, {top, right, bottom, left}, blank => open(blank));
   }, [control, size, top, right, bottom, left]);
-  useEffect(() => control.dispose, [control]);
+  useEffect(() => {
+    AccessibilityInfo.isReduceMotionEnabled().then(control.setReducedMotion);
+    return control.dispose;
+  }, [control]);
 
   useImperativeHandle(ref, () => {
     const glide = (choose: (from: Viewport) => Camera | null): void => {

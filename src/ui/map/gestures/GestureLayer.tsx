@@ -48,8 +48,8 @@ export function GestureLayer({
             pointerType === PointerType.MOUSE ? 'mouse' : 'touch',
           );
         })
-        .onTouchesMove(event => tracker.move(event.changedTouches, Date.now()))
-        .onTouchesUp(event => tracker.up(event.changedTouches, Date.now()))
+        .onTouchesMove(event => tracker.move(event.changedTouches))
+        .onTouchesUp(event => tracker.up(event.changedTouches))
         .onTouchesCancelled(tracker.cancel),
     [tracker],
   );

@@ -18,8 +18,8 @@ export type TouchHandlers = Pick<
 export type TouchTracker = {
   listen: (handlers: TouchHandlers) => void;
   down: (fingers: Finger[], pointer: MapTouch['pointer']) => void;
-  move: (fingers: Finger[], timeMs: number) => void;
-  up: (fingers: Finger[], timeMs: number) => void;
+  move: (fingers: Finger[]) => void;
+  up: (fingers: Finger[]) => void;
   cancel: () => void;
   hover: (point: ScreenPoint | null) => void;
 };
@@ -93,16 +93,16 @@ export function createTouchTracker(camera: CameraControl): TouchTracker {
       const drag = handlers.claimDrag?.(touchAt(start)) ?? null;
       press = {start, moved: false, drag, trail: []};
     },
-    move(fingers, timeMs) {
+    move(fingers) {
       const [a, b = a] = held.values();
       for (const {id, x, y} of fingers) if (held.has(id)) held.set(id, {x, y});
       const [c, d = c] = held.values();
       if (!a || !b || !c || !d) return;
-      if (press) return moveOne(press, a, c, timeMs);
+      if (press) return moveOne(press, a, c, Date.now());
       const spread = Math.max(1, distance(c, d)) / Math.max(1, distance(a, b));
       camera.carry(between(a, b, 0.5), between(c, d, 0.5), Math.log2(spread));
     },
-    up(fingers, timeMs) {
+    up(fingers) {
       for (const {id} of fingers) held.delete(id);
       const one = press;
       if (!one || !fingers[0]) return;
@@ -111,7 +111,7 @@ export function createTouchTracker(camera: CameraControl): TouchTracker {
         one.drag?.cancel();
         handlers.onTap?.(touchAt(one.start));
       } else if (one.drag) one.drag.end(touchAt(fingers[0]));
-      else flick(one, timeMs);
+      else flick(one, Date.now());
     },
     cancel() {
       held.clear();

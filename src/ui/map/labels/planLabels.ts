@@ -24,6 +24,7 @@ const m = defineMessages({
 });
 
 export const PLATE = {fill: looks.plate, ink: colours.text};
+const BARE = {fill: 'transparent', ink: colours.text};
 const solid = (fill: string): Tag => ({fill, ink: colours.ground});
 export const ALERT = solid(colours.danger);
 
@@ -38,15 +39,19 @@ export const CONGESTION_TAG: Tag = {
 };
 
 /** Metres to a pixel, past which these would bury the plan. */
-const COARSEST = {icon: 1.5, caption: 0.5};
+const COARSEST = {icon: 2.5, caption: 0.75};
 /** In a plan this small there is room to name every zone in full. */
 const FEW_ZONES = 4;
 
 function zoneTags(zone: Zone, {figuresOf}: Scene, format: Formatter): Tag[] {
   const figures = figuresOf(zone.id);
   const title = zone.name;
-  if (!figures || (zone.type === 'stage' && figures.population === 0)) {
-    return [{title, ...PLATE}];
+  if (!figures) return [{title, ...PLATE}];
+  if (zone.type === 'stage' && figures.population === 0) {
+    return [
+      {title, ...PLATE},
+      {icon: 'theater-comedy', ...solid(colours.quiet)},
+    ];
   }
   const look = figures.risk === 'critical' ? ALERT : PLATE;
   const risk = format.intl.formatMessage(riskWords[figures.risk]);
@@ -60,7 +65,7 @@ function zoneTags(zone: Zone, {figuresOf}: Scene, format: Formatter): Tag[] {
     {title, detail: `${density} · ${risk}`, ...look},
     {title, detail: density, ...look},
     {detail: density, ...look},
-    {detail: figure, ...look},
+    {title: figure, ...(look === ALERT ? ALERT : BARE)},
   ];
 }
 

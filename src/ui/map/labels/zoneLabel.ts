@@ -3,7 +3,13 @@ import {ringsContain} from '../../../core/geometry/planar';
 import {flatten, overlap, screenBox, viewBox} from '../drawing/flatten';
 import type {MapShape, Viewport} from '../types';
 import {worldPixels} from '../viewport';
-import type {Label, Placement, SizeOf, Tag} from './placeLabels';
+import {
+  TAG,
+  type Label,
+  type Placement,
+  type SizeOf,
+  type Tag,
+} from './placeLabels';
 
 /** Heights at which a label is tried, as shares of the zone's own. */
 const ROWS = [0.5, 0.36, 0.64, 0.22, 0.78, 0.1, 0.9];
@@ -105,6 +111,8 @@ export function zoneLabel({key, shape, tags, above, insist}: ZoneLabel): Label {
       yield {tag: fullest, centre: {x, y: box.minY - clear}};
     }
     for (const tag of shorter) yield* inside(tag, -2);
+    // The shortest is mostly padding, which may hang over.
+    yield* inside(shorter.at(-1) ?? fullest, 2 * TAG.padding);
   }
   return {key, placements};
 }

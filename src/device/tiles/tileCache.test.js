@@ -1,0 +1,26 @@
+import {disk} from './testing/fakeFileSystem';
+import {pruneTileCache, tileCachePath} from './tileCache';
+
+jest.mock('expo-file-system', () => require('./testing/fakeFileSystem'));
+
+const street = tileCachePath('https://a.example/{z}/{x}/{y}.png');
+const imagery = tileCachePath('https://b.example/{z}/{x}/{y}.png?key=secret');
+
+test('each server has a folder of its own, whose name does not hold its key', () => {
+  expect(street).not.toBe(imagery);
+  expect(imagery).toMatch(/^file:\/\/\/cache\/tiles\/\w{1,9}$/);
+});
+
+test('pruning keeps the newest tiles of all servers, and touches nothing else', async () => {
+  const kept = [
+    `${street}/19/1/1`,
+    `${imagery}/18/7/2`,
+    'file:///cache/exports/plan.json',
+  ];
+  const dropped = [`${street}/19/1/2`, `${imagery}/3/1/1`];
+  [...kept, ...dropped].forEach((uri, age) =>
+    disk.set(uri, {size: 40, lastModified: 100 - age}),
+  );
+  await pruneTileCache(100);
+  expect([...disk.keys()]).toEqual(kept);
+});

@@ -1,0 +1,25 @@
+import {createCapacityAnalyser} from '../../../core/analysis/capacity';
+import {cameraFitting, planPositions} from '../camera/framing';
+import {createScene} from '../drawing/scene';
+import {createViewport} from '../viewport';
+
+export const PHONE = {width: 390, height: 844};
+
+export const capacityOf = plan => createCapacityAnalyser().site(plan);
+
+export const sceneOf = plan =>
+  createScene(plan, () => true, {
+    zones: capacityOf(plan).zones,
+    analysis: null,
+    emphasis: 'plan',
+  });
+
+/** The whole plan on a phone, or its middle at a given zoom. */
+export function viewOf(plan, zoom) {
+  const blank = createViewport({centre: [0, 0], zoom: 2}, PHONE);
+  const fitted = cameraFitting(planPositions(plan), blank);
+  return createViewport(
+    {centre: fitted.centre, zoom: zoom ?? fitted.zoom},
+    PHONE,
+  );
+}
