@@ -31,5 +31,5 @@ export function Figure({
 }
 
 const styles = StyleSheet.create({
-  figure: {flexGrow: 1, justifyContent: 'space-between'},
+  figure: {flexGrow: 1, justifyContent: 'flex-end'},
 });

@@ -7,7 +7,7 @@ import {useBottomInset} from '../hooks/useBottomInset';
 import {useIsWide} from '../hooks/useIsWide';
 import {colours, radius, shadow, sizes, space} from '../theme';
 import {FormScroll} from './FormScroll';
-import {SHEET_MOTION} from './Sheet';
+import {CLIP, SHEET_PROPS} from './sheetParts';
 
 /** How much of the right of a wide screen the panel covers. */
 export const PANEL_INSET = sizes.panel + space.m;
@@ -89,19 +89,13 @@ export function Panel({
         room > 0 && (
           <HeaderContext value={header}>
             <BottomSheet
-              accessible={false}
-              accessibilityRole={null}
-              accessibilityLabel={null}
+              {...SHEET_PROPS}
               snapPoints={snapPoints}
               enableDynamicSizing={false}
-              enableContentPanningGesture={false}
               enablePanDownToClose
-              animationConfigs={SHEET_MOTION}
               handleComponent={Handle}
-              backgroundComponent={null}
               onAnimate={(_from, to) => setIsRaised(to === 1)}
-              onClose={onClose}
-              style={styles.sheet}>
+              onClose={onClose}>
               {/* At rest the sheet's foot is off the screen; the list ends above it. */}
               <View
                 role="region"
@@ -121,14 +115,8 @@ export function Panel({
 const styles = StyleSheet.create({
   host: {
     ...StyleSheet.absoluteFill,
-    overflow: 'hidden',
+    ...CLIP,
     pointerEvents: 'box-none',
-  },
-  sheet: {
-    backgroundColor: colours.ground,
-    borderTopLeftRadius: radius.sheet,
-    borderTopRightRadius: radius.sheet,
-    ...shadow,
   },
   grip: {
     position: 'absolute',

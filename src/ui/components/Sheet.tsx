@@ -15,6 +15,7 @@ import {useIsWide} from '../hooks/useIsWide';
 import {colours, radius, shadow, sizes, space} from '../theme';
 import {FormScroll} from './FormScroll';
 import {SheetHeader} from './SheetHeader';
+import {CLIP, SHEET_PROPS} from './sheetParts';
 
 type Props = {
   visible?: boolean;
@@ -89,15 +90,7 @@ function OpenSheet({
           {isWide ? (
             <View style={[styles.panel, {top}]}>{content}</View>
           ) : (
-            <BottomSheet
-              accessible={false}
-              accessibilityRole={null}
-              accessibilityLabel={null}
-              handleComponent={null}
-              backgroundComponent={null}
-              enableContentPanningGesture={false}
-              animationConfigs={SHEET_MOTION}
-              style={styles.sheet}>
+            <BottomSheet {...SHEET_PROPS} handleComponent={null}>
               <BottomSheetView>{content}</BottomSheetView>
             </BottomSheet>
           )}
@@ -107,16 +100,9 @@ function OpenSheet({
   );
 }
 
-export const SHEET_MOTION = {duration: 180};
-
 const styles = StyleSheet.create({
   scrim: {flex: 1, backgroundColor: colours.scrim},
-  host: {flex: 1},
-  sheet: {
-    backgroundColor: colours.ground,
-    borderTopLeftRadius: radius.sheet,
-    borderTopRightRadius: radius.sheet,
-  },
+  host: {flex: 1, ...CLIP},
   panel: {
     position: 'absolute',
     right: space.page,

@@ -13,7 +13,6 @@ import {Meter} from '../components/Meter';
 import {Row} from '../components/Row';
 import {Text} from '../components/Text';
 import {Working} from '../components/Working';
-import {usePreferences} from '../contexts/PreferencesContext';
 import {useProject} from '../contexts/ProjectContext';
 import {useFormatter} from '../hooks/useFormatter';
 import {colours, sizes, space} from '../theme';
@@ -35,40 +34,35 @@ export function ZoneKeyFigures({zone, permitted, status}: Props): ReactElement {
   const format = useFormatter();
   const {formatMessage} = format.intl;
   const scenario = useProject(({plan}) => scenarioOf(plan));
-  const thresholds = usePreferences(state => state.riskThresholds);
   const [showsWorking, setShowsWorking] = useState(false);
   const isOver = zone.population > zone.safeCapacity;
   const isOld = status !== 'current' && permitted !== undefined;
   const isPastPermitted = zone.population > (permitted ?? Infinity);
-  const unitOf = (
-    quantity: 'density' | 'area',
-    value: number | null,
+  const area = (
+    m2: number | null,
+    digits?: number,
   ): {value: string; unit?: string} => ({
-    value: format.figure(quantity, value),
-    unit: value === null ? undefined : format.unit(quantity),
+    value: format.figure('area', m2, {digits}),
+    unit: m2 === null ? undefined : format.unit('area'),
   });
 
   return (
     <View style={styles.figures}>
       <Row>
         <Figure
-          testID="zone-density"
-          label={formatMessage(terms.density)}
-          {...unitOf('density', zone.density)}
-          value={format.figure('density', zone.density, {
-            limit: nearest(zone.density, [...thresholds, zone.maxDensity]),
-          })}
+          testID="zone-gross-area"
+          label={formatMessage(terms.grossArea)}
+          {...area(zone.grossM2, 1)}
         />
         <Figure
           testID="zone-usable-area"
           label={formatMessage(terms.usableArea)}
-          {...unitOf('area', zone.usableM2)}
-          value={format.figure('area', zone.usableM2, {digits: 1})}
+          {...area(zone.usableM2, 1)}
         />
         <Figure
           testID="zone-area-per-person"
           label={formatMessage(terms.areaPerPerson)}
-          {...unitOf('area', zone.areaPerPerson)}
+          {...area(zone.areaPerPerson)}
         />
       </Row>
       <Row>
@@ -128,13 +122,6 @@ export function ZoneKeyFigures({zone, permitted, status}: Props): ReactElement {
       )}
     </View>
   );
-}
-
-/** The threshold that rounding could carry this density across. */
-function nearest(density: number | null, thresholds: number[]): number {
-  const gap = (threshold: number): number =>
-    Math.abs(threshold - (density ?? 0));
-  return thresholds.reduce((a, b) => (gap(b) < gap(a) ? b : a));
 }
 
 const styles = StyleSheet.create({

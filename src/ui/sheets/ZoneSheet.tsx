@@ -16,11 +16,17 @@ import {useFormatter} from '../hooks/useFormatter';
 import {useRecordEdit} from '../hooks/useRecordEdit';
 import {SheetFrame, type SheetProps} from './SheetFrame';
 import {useSheetFigures} from './useSheetFigures';
+import {ZoneDensity} from './ZoneDensity';
 import {ZoneDetails} from './ZoneDetails';
-import {ZoneIdentity} from './ZoneIdentity';
+import {ZoneFields} from './ZoneFields';
 import {ZoneKeyFigures} from './ZoneKeyFigures';
 
 const m = defineMessages({
+  risk: {
+    id: 'zone.risk',
+    defaultMessage:
+      '{risk, select, low {Low} moderate {Moderate} high {High} other {Critical}} risk',
+  },
   inScenario: {id: 'zone.inScenario', defaultMessage: '{people} in {scenario}'},
 });
 
@@ -56,12 +62,7 @@ export function ZoneSheet({record, frame}: SheetProps<Zone>): ReactElement {
           rule="population"
           hint={scenario.popMultiplier === 1 ? undefined : inScenario}
         />
-        <NumberField
-          {...bind('exclusionM2')}
-          label={formatMessage(terms.exclusion)}
-          quantity="area"
-          rule="exclusionM2"
-        />
+        <ZoneDensity zone={capacity} />
       </Row>
       <ZoneKeyFigures
         zone={capacity}
@@ -74,9 +75,15 @@ export function ZoneSheet({record, frame}: SheetProps<Zone>): ReactElement {
     <SheetFrame
       frame={frame}
       restingHeight={440}
-      badge={<Badge risk={capacity.risk} testID="zone-risk" />}
+      badge={
+        <Badge
+          label={formatMessage(m.risk, {risk: capacity.risk})}
+          risk={capacity.risk}
+          testID="zone-risk"
+        />
+      }
       lead={lead}
-      fields={<ZoneIdentity zone={record} />}>
+      fields={<ZoneFields zone={record} />}>
       <ZoneDetails zoneId={record.id} figures={figures} status={status} />
     </SheetFrame>
   );

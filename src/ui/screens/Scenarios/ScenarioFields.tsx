@@ -24,7 +24,7 @@ import {colours, radius, space} from '../../theme';
 const m = defineMessages({
   multiplier: {
     id: 'scenarios.multiplierHint',
-    defaultMessage: 'Scales every zone’s crowd',
+    defaultMessage: 'Scales every crowd',
   },
   derate: {id: 'scenarios.derateHint', defaultMessage: 'Taken off usable area'},
   disabled: {

@@ -4,11 +4,13 @@ import {useIntl} from 'react-intl';
 import {ZONE_TYPES, type Zone} from '../../core/plan/records';
 import {terms, zoneTypeWords} from '../../core/text/words';
 import {Choice} from '../components/Choice';
+import {NumberField} from '../components/NumberField';
+import {Row} from '../components/Row';
 import {Section} from '../components/Section';
 import {TextField} from '../components/TextField';
 import {useRecordEdit} from '../hooks/useRecordEdit';
 
-export const ZoneIdentity = memo(function ZoneIdentity({
+export const ZoneFields = memo(function ZoneFields({
   zone,
 }: {
   zone: Zone;
@@ -17,12 +19,20 @@ export const ZoneIdentity = memo(function ZoneIdentity({
   const bind = useRecordEdit('zones', zone);
   return (
     <Section>
-      <TextField
-        {...bind('name')}
-        label={formatMessage(terms.name)}
-        rule="name"
-        selectTextOnFocus
-      />
+      <Row minWidth={130}>
+        <TextField
+          {...bind('name')}
+          label={formatMessage(terms.name)}
+          rule="name"
+          selectTextOnFocus
+        />
+        <NumberField
+          {...bind('exclusionM2')}
+          label={formatMessage(terms.exclusion)}
+          quantity="area"
+          rule="exclusionM2"
+        />
+      </Row>
       <Choice
         {...bind('type')}
         label={formatMessage(terms.type)}
