@@ -11,6 +11,8 @@ export function claimStorage(): Promise<void> {
     const signal = AbortSignal.timeout(WAIT_MS);
     navigator.locks
       .request('projects.db', {signal}, () => {
+        // Or the browser may clear the projects when the disk runs low.
+        navigator.storage.persist();
         resolve();
         return new Promise(() => {});
       })

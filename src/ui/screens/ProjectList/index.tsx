@@ -31,6 +31,11 @@ const m = defineMessages({
     id: 'projects.damaged',
     defaultMessage: 'Could not open this project',
   },
+  damagedAdvice: {
+    id: 'projects.damagedAdvice',
+    defaultMessage:
+      'Its saved data could not be read ({reason}). If you have exported it, import that file.',
+  },
 });
 
 export function ProjectListScreen({
@@ -127,7 +132,7 @@ export function ProjectListScreen({
       {failure !== null && (
         <ErrorSheet
           title={formatMessage(m.damaged)}
-          message={failure}
+          message={formatMessage(m.damagedAdvice, {reason: failure})}
           onClose={() => setFailure(null)}
         />
       )}
