@@ -1,5 +1,7 @@
-import {difference, regionArea} from '../geometry/clip';
+import {difference, regionArea, type Region} from '../geometry/clip';
 import {coveredArea, type Piece} from '../geometry/coverage';
+import {boxesMeet, nearby} from '../geometry/nearby';
+import {boxOf} from '../geometry/planar';
 import {roundDecimal} from './rounding';
 import {
   piecesNear,
@@ -21,18 +23,35 @@ export type Ground = {
 
 type Neighbours = {zones: ZoneOutline[]; barriers: Piece[]; lanes: Piece[]};
 
+/** Clipper is quadratic in outlines that overlap, so those take turns. */
+function withoutZones(rings: Region, zones: ZoneOutline[]): Region {
+  let own = rings;
+  let waiting = [...zones].sort((a, b) => b.grossM2 - a.grossM2);
+  while (waiting.length > 0 && own.length > 0) {
+    const later = new Set<number>();
+    const now = waiting.filter(({box}, i) => {
+      if (later.has(i)) return false;
+      for (const other of nearby(waiting, box)) if (other > i) later.add(other);
+      return true;
+    });
+    own = difference(
+      own,
+      now.flatMap(zone => zone.rings),
+    );
+    const box = boxOf(own.flat());
+    waiting = waiting.filter(
+      (zone, i) => later.has(i) && boxesMeet(zone.box, box),
+    );
+  }
+  return own;
+}
+
 function measure(
   zone: ZoneOutline,
   {zones, barriers, lanes}: Neighbours,
 ): Ground {
   const {grossM2, rings, areaScale} = zone;
-  const own =
-    zones.length > 0
-      ? difference(
-          rings,
-          zones.flatMap(other => other.rings),
-        )
-      : rings;
+  const own = withoutZones(rings, zones);
   const ownArea = regionArea(own);
   const underBarriers = coveredArea(own, barriers);
   const underAny =

@@ -1,11 +1,17 @@
 import {intersection, regionArea, type Region} from './clip';
 import type {Point} from './frame';
 import {boxesMeet} from './nearby';
-import type {Box} from './planar';
+import {boxOf, type Box} from './planar';
 
 /** A convex, anticlockwise ring. */
 export type Piece = {ring: Point[]; box: Box};
 
+/** `low` pieces reach left of a → b, and `high` ones right. */
+type Division = {low: Piece[]; high: Piece[]; a: Point; b: Point};
+
+const DIVIDE_ABOVE = 24;
+/** A piece across the dividing line is cut twice. */
+const MOST_SHARED = 1.25;
 const NO_AREA_M2 = 1e-9;
 /** About how many corners can be cut while Clipper deals with one. */
 const CLIPPER_COST = 100;
@@ -75,11 +81,47 @@ function addUp(
   return covered;
 }
 
+/** The pieces either side of a line across an axis, if that shares them out. */
+function divide(pieces: Piece[], axis: 'X' | 'Y'): Division | null {
+  const min = `min${axis}` as const;
+  const max = `max${axis}` as const;
+  const at =
+    pieces.reduce((sum, {box}) => sum + box[min] + box[max], 0) /
+    (2 * pieces.length);
+  const low = pieces.filter(({box}) => box[min] < at);
+  const high = pieces.filter(({box}) => box[max] > at);
+  if (low.length + high.length > MOST_SHARED * pieces.length) return null;
+  if (Math.max(low.length, high.length) === pieces.length) return null;
+  return axis === 'X'
+    ? {low, high, a: {x: at, y: 0}, b: {x: at, y: 1}}
+    : {low, high, a: {x: 1, y: at}, b: {x: 0, y: at}};
+}
+
+function sideOf(region: Region, a: Point, b: Point): Region {
+  return region
+    .map(ring => keepLeft(ring, a, b))
+    .filter(ring => ring.length > 0);
+}
+
 /**
  * The area of the region that lies under any piece. Cutting by one piece at a
- * time is far quicker than Clipper until pieces pile up or outlines grow long.
+ * time is far quicker than Clipper, which is left only pieces that pile up.
  */
 export function coveredArea(region: Region, pieces: Piece[]): number {
+  if (region.length === 0 || pieces.length === 0) return 0;
+  const {minX, minY, maxX, maxY} = boxOf(region[0]!);
+  const axes =
+    maxX - minX > maxY - minY ? (['X', 'Y'] as const) : (['Y', 'X'] as const);
+  const division =
+    pieces.length > DIVIDE_ABOVE &&
+    (divide(pieces, axes[0]) ?? divide(pieces, axes[1]));
+  if (division) {
+    const {low, high, a, b} = division;
+    return (
+      coveredArea(sideOf(region, a, b), low) +
+      coveredArea(sideOf(region, b, a), high)
+    );
+  }
   const budget = {
     left: CLIPPER_COST * (cornerCount(region) + 4 * pieces.length),
   };

@@ -1,4 +1,5 @@
 import type {Point} from '../../geometry/frame';
+import {boxesMeet} from '../../geometry/nearby';
 import {between, boxOf, distance, turn, type Box} from '../../geometry/planar';
 import {MITRE_LIMIT, stripParts, type StripPart} from '../../geometry/strips';
 
@@ -58,19 +59,24 @@ export function laneAlong(line: Point[], widthM: number): Lane {
     ...part,
     box: boxOf(part.ring),
   }));
+  const indexes = cells.map((_, i) => i);
   const known: Record<Side, Wall[][]> = {left: [], right: []};
 
   const areNeighbours = (a: number, b: number): boolean =>
     cells[Math.max(a, b)]!.fromM - cells[Math.min(a, b)]!.toM <=
     NEIGHBOUR_WIDTHS * widthM;
 
-  function neighbours(cell: number): number[] {
+  function neighboursOf(cell: number): number[] {
     let first = cell;
     let last = cell;
     while (first > 0 && areNeighbours(first - 1, cell)) first--;
     while (last + 1 < cells.length && areNeighbours(last + 1, cell)) last++;
-    return Array.from({length: last - first + 1}, (_, i) => first + i);
+    return indexes.slice(first, last + 1);
   }
+
+  const around: number[][] = [];
+  const neighbours = (cell: number): number[] =>
+    (around[cell] ??= neighboursOf(cell));
 
   /** The parts of an edge that do not run into a neighbour, inside a bend. */
   function exposed(cell: number, side: Side, a: Point, b: Point): Wall[] {
@@ -83,7 +89,11 @@ export function laneAlong(line: Point[], widthM: number): Lane {
     }));
     // Legs that overlap for longer than any mitre keep their walls.
     const bend = (MITRE_LIMIT * widthM) / 2 / length;
-    const covered = neighbours(cell).map((other): Span => {
+    const box = boxOf([outA!, outB!], SEAM_M);
+    const near = neighbours(cell).filter(
+      other => other !== cell && boxesMeet(cells[other]!.box, box),
+    );
+    const covered = near.map((other): Span => {
       const [from, to] = spanInside(outA!, outB!, cells[other]!.ring);
       return other < cell
         ? [from, Math.min(to, bend)]
