@@ -2,6 +2,7 @@ const {DEFAULT_STANDARD} = require('../../src/core/plan/standards');
 const {
   button,
   expect,
+  goBack,
   fixturePlan,
   saved,
   storePlans,
@@ -13,7 +14,6 @@ const field = (within, name) =>
   within.getByRole('textbox', {name, exact: true}).filter({visible: true});
 const option = (page, name) =>
   page.getByRole('radio', {name}).filter({visible: true});
-const back = page => page.getByLabel(/back$/i).filter({visible: true}).tap();
 
 function usingDefaultStandard() {
   const plan = fixturePlan('capacity/rectangle');
@@ -33,8 +33,8 @@ test('editing a standard, or its policy, recalculates the projects that use it',
   await field(page, 'Safe density').first().fill('6');
   await expect(text(page, 'no more than maximum density')).toBeVisible();
   await field(page, 'Safe density').first().fill('1,5');
-  await back(page);
-  await back(page);
+  await goBack(page);
+  await goBack(page);
   await expect(row).toContainText('1,500 people');
 
   await button(page, 'Settings').tap();

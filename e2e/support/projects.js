@@ -54,6 +54,9 @@ async function importPlan(page, plan) {
   await editorIsOpen(page);
 }
 
+/** The header's back arrow. */
+const goBack = page => page.getByLabel(/back$/i).filter({visible: true}).tap();
+
 /** Waits until every edit so far is on disk. */
 const saved = page => expect(page.getByTestId('save.saved')).toBeAttached();
 
@@ -63,6 +66,7 @@ module.exports = {
   createProject,
   editorIsOpen,
   fixturePlan,
+  goBack,
   importPlan,
   openProject,
   saved,
