@@ -3,7 +3,7 @@ import {defineMessages} from '@formatjs/intl';
 import {PlanProblem} from '../plan/problem';
 import type {Plan} from '../plan/records';
 import {parsePlan} from '../plan/validate';
-import {isObject, jsonByLines, parseJson} from './fileText';
+import {isObject, jsonByLines, numberIfNumeric, parseJson} from './fileText';
 
 const m = defineMessages({
   otherFormat: {
@@ -25,7 +25,7 @@ export function planFromProjectData(data: unknown): Plan {
     throw new PlanProblem(m.otherFormat, {format: FORMAT});
   }
   const {format: _, version, ...plan} = data;
-  if (version !== VERSION) {
+  if (numberIfNumeric(version) !== VERSION) {
     const found = typeof version === 'object' ? '?' : JSON.stringify(version);
     throw new PlanProblem(m.otherVersion, {
       found: found?.slice(0, 20) ?? '?',

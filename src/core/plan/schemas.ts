@@ -42,6 +42,8 @@ const links = v.pipe(
 );
 const date = v.pipe(
   v.string(),
+  // Databases and Python put a space between the day and the time.
+  v.transform(text => text.replace(' ', 'T')),
   v.regex(/^\d{4}-\d\d-\d\d(T|$)/),
   v.check(text => !Number.isNaN(Date.parse(text))),
 );

@@ -38,16 +38,21 @@ function prefixesIn(text: string): Record<string, string> {
 }
 
 function parseXml(text: string): Document {
+  let reason: string | undefined;
   try {
     return new DOMParser({
       xmlns: prefixesIn(text),
-      // Broken structure always throws. The rest is slips such as a bare "&".
-      onError: () => {},
+      onError(level, message) {
+        // A bare "&" or an "&nbsp;" in someone's text loses no shape.
+        if (level === 'warning' || /^entity/i.test(message)) return;
+        reason ??= message;
+        throw new Error(message);
+      },
       // The default also changes line separators inside people's text.
       normalizeLineEndings: source => source.replace(/\r\n?/g, '\n'),
     }).parseFromString(text.trimStart(), 'text/xml');
   } catch (error) {
-    const detail = (error as Error).message.slice(0, 120);
+    const detail = (reason ?? (error as Error).message).slice(0, 120);
     throw new PlanProblem(m.damaged, {detail});
   }
 }
@@ -88,8 +93,11 @@ export function kmlToGeoJson(texts: string[]): Record<string, unknown> {
     for (const element of Array.from(document.getElementsByTagName('*'))) {
       const name = element.localName;
       // togeojson looks tags up by their full names, so `kml:Polygon` is lost.
-      if (element.prefix && element.namespaceURI === root.namespaceURI) {
-        Object.assign(element, {tagName: name, nodeName: name});
+      if (
+        element.prefix === 'kml' ||
+        element.namespaceURI === root.namespaceURI
+      ) {
+        Object.assign(element, {prefix: null, tagName: name, nodeName: name});
       }
       if (name === 'coordinates') {
         pointsLeft -= tidyCoordinates(element, pointsLeft);

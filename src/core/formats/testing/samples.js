@@ -1,0 +1,66 @@
+import {createIntl} from '@formatjs/intl';
+import fs from 'node:fs';
+import path from 'node:path';
+
+import {DEFAULT_STANDARD} from '../../plan/standards';
+import {projectFromShapes} from '../importing/projectFromShapes';
+import {readFile} from '../importing/readFile';
+import {readProjectFile} from '../projectFile';
+
+export const AWKWARD_NAME = '<b>&"Ü"</b> ]]> 🎪';
+
+export const intl = createIntl({locale: 'en', defaultLocale: 'en'});
+
+export const fixturePath = name =>
+  path.join(__dirname, '../../../../fixtures', name);
+export const fixtureText = name => fs.readFileSync(fixturePath(name), 'utf8');
+export const casePlan = name =>
+  readProjectFile(fixtureText(`cases/${name}.json`));
+
+/** Every kind of object, shape and optional value that version 1 has. */
+export const fullPlan = () => readProjectFile(fixtureText('project-v1.json'));
+
+/** Imports text, bytes or an object as JSON into a new project. */
+export async function importAsProject(content, options) {
+  const isData = typeof content === 'object' && !ArrayBuffer.isView(content);
+  const file = await readFile(
+    Buffer.from(isData ? JSON.stringify(content) : content),
+  );
+  if (file.kind === 'project') return {plan: file.plan, skipped: []};
+  return projectFromShapes(file, {
+    intl,
+    fileName: 'Site.geojson',
+    standard: DEFAULT_STANDARD,
+    pointsAsExits: false,
+    ...options,
+  });
+}
+
+/** A closed ring of about 69 m by 111 m, `east` places along in Hyde Park. */
+export function square(east = 0) {
+  const [x, y] = [-0.166 + east * 0.002, 51.507];
+  return [
+    [x, y],
+    [x + 0.001, y],
+    [x + 0.001, y + 0.001],
+    [x, y + 0.001],
+    [x, y],
+  ];
+}
+
+export const feature = (type, coordinates, properties = {}) => ({
+  type: 'Feature',
+  properties,
+  geometry: {type, coordinates},
+});
+
+export const collection = (...features) => ({
+  type: 'FeatureCollection',
+  features,
+});
+
+export const kmlPolygon = (ring, name = 'Lawn') =>
+  `<Placemark><name>${name}</name><Polygon><outerBoundaryIs><LinearRing><coordinates>${ring.join(' ')}</coordinates></LinearRing></outerBoundaryIs></Polygon></Placemark>`;
+
+export const kmlFile = body =>
+  `<?xml version="1.0" encoding="UTF-8"?>\n<kml xmlns="http://www.opengis.net/kml/2.2"><Document>${body}</Document></kml>`;
