@@ -10,6 +10,7 @@ const untranspiled = [
   'nanoid',
   'cheap-ruler',
   'clipper2-ts',
+  'delaunator',
   'flatbush',
   'flatqueue',
   'robust-predicates',
