@@ -113,6 +113,10 @@ function siteOn(page, touch) {
       await page.getByRole('dialog').getByText(words, {exact: true}).tap();
       site.gestures++;
     },
+    async choose(option) {
+      await page.getByRole('radio', {name: option, exact: true}).tap();
+      site.gestures++;
+    },
     async closeSheet() {
       if (!(await site.sheet.isVisible())) return;
       await site.press('Close');

@@ -1,0 +1,67 @@
+const {
+  button,
+  createProject,
+  expect,
+  openPlan,
+  openProject,
+  saved,
+  test,
+  text,
+} = require('../support');
+const {lineOf, near} = require('./plans');
+
+test('leaving a tool or the screen asks before dropping a shape', async ({
+  page,
+  site,
+}) => {
+  await createProject(page);
+  await site.taps('Polygon', [-20, 0], [20, 0]);
+  await site.press('Close tool');
+  await site.press('Keep drawing');
+  await expect(page.getByTestId('editor.leg')).toHaveText('40 m');
+
+  await site.press('Projects');
+  await expect(text(page, 'Discard this shape?')).toBeVisible();
+  await site.press('Discard');
+  await expect(button(page, 'New project')).toBeVisible();
+});
+
+test('a project opens where it was left', async ({page, site, touch}) => {
+  await createProject(page, 'Fair');
+  await site.centreOn([40, -25]);
+  await touch.pinch((await site.view()).focus, 60, 180);
+  const left = await site.view();
+  await saved(page);
+  await page.reload();
+  await openProject(page, 'Fair');
+  const {centre, zoom} = await site.view();
+  expect([...centre, zoom]).toEqual(near([...left.centre, left.zoom], 7));
+});
+
+function expectInView({toScreen, insets, width, height}, positions) {
+  for (const {x, y} of positions.map(toScreen)) {
+    expect(
+      Math.min(x, width - x, y - insets.top, height - insets.bottom - y),
+    ).toBeGreaterThan(0);
+  }
+}
+
+test('one button shows the whole site', async ({page, site}) => {
+  const plan = await openPlan(page, 'evacuation/festival-site');
+  await site.press('Show the whole site');
+  expectInView(await site.view(), plan.zones.flatMap(lineOf));
+});
+
+test("the list of objects opens an object's sheet, with it in view", async ({
+  page,
+  site,
+}) => {
+  const plan = await openPlan(page, 'evacuation/festival-site');
+  const zone = plan.zones[17];
+  await site.goTo('Objects');
+  await page.getByTestId('objects.row').getByText(zone.name).tap();
+  await expect(page.getByRole('region', {name: zone.name})).toBeVisible();
+  const view = await site.view();
+  expect(view.insets.bottom).toBeGreaterThan(300);
+  expectInView(view, lineOf(zone));
+});
