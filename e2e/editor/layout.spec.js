@@ -1,10 +1,4 @@
-const {
-  button,
-  createProject,
-  expect,
-  openProject,
-  test,
-} = require('../support');
+const {button, createProject, expect, test} = require('../support');
 const {gapIn, near, sidesOf, storedPlan} = require('./plans');
 
 /** Every touch lands a metre or so off, as a thumb's does. */
@@ -74,7 +68,6 @@ test('a fenced site is laid out to the centimetre in 60 gestures', async ({
 test('undoing the whole layout gives the empty plan', async ({page, site}) => {
   await createProject(page);
   const empty = await storedPlan(page);
-  await openProject(page, empty.project.name);
   await layOutSite(site);
   while (await button(page, 'Undo').isEnabled()) await site.press('Undo');
 

@@ -1,12 +1,12 @@
 const {expect} = require('@playwright/test');
 const {Geodesic} = require('geographiclib-geodesic');
 
-const {saved, storedPlans} = require('../support');
+const {peekAtPlans, saved} = require('../support');
 
-/** What storage holds of the one project. Closes the editor. */
+/** What storage holds of the one project. */
 async function storedPlan(page) {
   await saved(page);
-  return (await storedPlans(page))[0];
+  return (await peekAtPlans(page))[0];
 }
 
 /** A zone's outline or a line, as stored: a ring ends with its first point. */

@@ -70,13 +70,17 @@ const storePlans = (page, plans) =>
     }
   });
 
+async function plansIn(db) {
+  const repository = await createSqliteRepository(db);
+  const projects = await repository.listProjects();
+  return Promise.all(projects.map(({id}) => repository.loadPlan(id)));
+}
+
 /** Every plan that storage holds. Ends on the project list. */
-const storedPlans = page =>
-  withDatabase(page, async db => {
-    const repository = await createSqliteRepository(db);
-    const projects = await repository.listProjects();
-    return Promise.all(projects.map(({id}) => repository.loadPlan(id)));
-  });
+const storedPlans = page => withDatabase(page, plansIn);
+
+/** The same, from a copy of the file, with the app left running. */
+const peekAtPlans = async page => plansIn(openSqlite(await whenFree(page)));
 
 /** Opens a plan in the editor: an object, or a name such as 'capacity/rectangle'. */
 async function openPlan(page, planOrName) {
@@ -87,4 +91,4 @@ async function openPlan(page, planOrName) {
   return plan;
 }
 
-module.exports = {openPlan, storePlans, storedPlans, withDatabase};
+module.exports = {openPlan, peekAtPlans, storePlans, storedPlans, withDatabase};

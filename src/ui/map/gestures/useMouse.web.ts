@@ -54,11 +54,15 @@ export function useMouse(
     element.addEventListener('wheel', zoom, options);
     element.addEventListener('pointermove', follow, options);
     element.addEventListener('pointerleave', leave, options);
-    element.addEventListener(
-      'contextmenu',
-      event => event.preventDefault(),
-      options,
-    );
+    // Left to itself, a browser follows a tap with a click that lands on the
+    // sheet which the tap opened, and follows a drag by ignoring the next tap.
+    for (const type of ['contextmenu', 'touchmove', 'touchend']) {
+      element.addEventListener(
+        type,
+        event => event.cancelable && event.preventDefault(),
+        options,
+      );
+    }
     return () => mounted.abort();
   }, [view, camera, tracker]);
 }
