@@ -26,6 +26,7 @@ export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<
 
 declare global {
   namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- merged into the library's own
     interface RootParamList extends Routes {}
   }
 }
