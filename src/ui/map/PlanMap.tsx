@@ -17,6 +17,9 @@ import {looks} from './palette';
 import type {PlanMapProps, Size} from './types';
 import {MovingContext, ViewportContext} from './ViewportContext';
 
+/** So few are placed afresh on each frame of a zoom; more are scaled in steps. */
+const FEW_LABELS = 30;
+
 /** Alone renders when the camera moves, along with whatever reads the viewport. */
 function FollowCamera({
   camera,
@@ -71,7 +74,7 @@ export function PlanMap(props: PlanMapProps): ReactElement {
             </Anchored>
             {props.underLabels}
             <ShapeLayer shapes={drawing.movingShapes} testID="map.moving" />
-            <Anchored>
+            <Anchored stretch={drawing.labels.length > FEW_LABELS}>
               <LabelLayer labels={drawing.labels} />
             </Anchored>
             <LabelLayer labels={drawing.movingLabels} />

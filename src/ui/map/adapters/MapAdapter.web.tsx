@@ -1,6 +1,7 @@
 import 'leaflet/dist/leaflet.css';
 
 import {
+  latLng,
   Map as LeafletMap,
   TileLayer,
   type LeafletEventHandlerFn,
@@ -14,12 +15,15 @@ import {
 } from 'react';
 
 import {useOnline} from '../../../device/network/useOnline';
-import {MAX_ZOOM} from '../viewport';
+import {MAX_ZOOM, wrapLongitude} from '../viewport';
 import {useViewport} from '../ViewportContext';
 import {LAST_TILE_ZOOM, type AdapterProps, type Basemap} from './adapter';
 import {GridAdapter} from './GridAdapter';
 
 export const canShowMap = (): boolean => true;
+
+/** After a longer jump the layers start afresh: CSS cannot hold such offsets. */
+const LONGEST_STEP_PX = 10_000;
 
 /** Keeps its tiles through a zoom that Leaflet did not animate itself. */
 class SteadyTileLayer extends TileLayer {
@@ -35,6 +39,8 @@ function LeafletTiles({tiles}: Pick<Basemap, 'tiles'>): ReactElement {
   const online = useOnline();
   const host = useRef<HTMLDivElement>(null);
   const map = useRef<LeafletMap>(null);
+  const layers = useRef<TileLayer[]>([]);
+  const shown = useRef(latLng(centre[1], centre[0]));
 
   useLayoutEffect(() => {
     const leaflet = new LeafletMap(host.current!, {
@@ -56,10 +62,23 @@ function LeafletTiles({tiles}: Pick<Basemap, 'tiles'>): ReactElement {
     [width, height],
   );
   useLayoutEffect(() => {
-    map.current!.setView([centre[1], centre[0]], zoom, {animate: false});
+    const leaflet = map.current!;
+    const from = shown.current;
+    // Leaflet's longitude runs on past the 180th meridian.
+    const to = latLng(
+      centre[1],
+      from.lng + wrapLongitude(centre[0] - from.lng),
+    );
+    const step = leaflet
+      .project(to, zoom)
+      .distanceTo(leaflet.project(from, zoom));
+    const restarted = step > LONGEST_STEP_PX ? layers.current : [];
+    restarted.forEach(layer => layer.remove());
+    leaflet.setView(to, zoom, {animate: false});
+    restarted.forEach(layer => layer.addTo(leaflet));
+    shown.current = to;
   }, [centre, zoom]);
 
-  const layers = useRef<TileLayer[]>([]);
   useEffect(() => {
     layers.current = tiles.map(({url, opacity}) =>
       new SteadyTileLayer(url, {

@@ -14,7 +14,10 @@ const LONGEST_GLIDE = 3;
 export type CameraState = {viewport: Viewport | null; moving: boolean};
 
 export type CameraControl = {
+  /** Changes once a frame, however many fingers moved. */
   store: StoreApi<CameraState>;
+  /** Up to the last move, and so at most a frame ahead of the store. */
+  current: () => Viewport | null;
   /** Where the camera will be when its glide ends. */
   destination: () => Viewport | null;
   resize: (
@@ -40,24 +43,28 @@ export function createCameraControl(): CameraControl {
     viewport: null,
     moving: false,
   }));
-  const current = (): Viewport | null => store.getState().viewport;
+  let viewport: Viewport | null = null;
+  let pending = 0;
   let reducedMotion = false;
   let frame = 0;
   let rest: ReturnType<typeof setTimeout> | undefined;
   let target: Camera | null = null;
 
-  function show(camera: Camera): void {
-    const before = current();
-    if (!before) return;
-    const viewport = createViewport(camera, before, before.insets);
+  function publish(): void {
+    cancelAnimationFrame(pending);
+    pending = 0;
     store.setState({viewport, moving: true});
     restSoon();
+  }
+
+  function place(camera: Camera): void {
+    viewport &&= createViewport(camera, viewport, viewport.insets);
   }
 
   function restSoon(): void {
     clearTimeout(rest);
     rest = setTimeout(
-      () => (frame ? restSoon() : store.setState({moving: false})),
+      () => (frame || pending ? restSoon() : store.setState({moving: false})),
       REST_AFTER_MS,
     );
   }
@@ -75,35 +82,36 @@ export function createCameraControl(): CameraControl {
       const share = Math.min(1, (performance.now() - start) / durationMs);
       if (share < 1) frame = requestAnimationFrame(step);
       else halt();
-      show(at(share));
+      place(at(share));
+      publish();
     };
     frame = requestAnimationFrame(step);
-    // Said at once, so that nobody takes the first frame's wait for rest.
-    store.setState({moving: true});
-    restSoon();
   }
 
   return {
     store,
     halt,
+    current: () => viewport,
     destination() {
-      const now = current();
+      const now = viewport;
       return now && target ? createViewport(target, now, now.insets) : now;
     },
     resize(size, insets, open) {
       const camera =
-        current() ??
+        viewport ??
         open(createViewport({centre: [0, 0], zoom: 0}, size, insets));
-      store.setState({viewport: createViewport(camera, size, insets)});
+      viewport = createViewport(camera, size, insets);
+      store.setState({viewport});
     },
     carry(from, to, levels = 0) {
-      const now = current();
+      const now = viewport;
       if (!now) return;
       halt();
-      show(cameraPinning(now.toPosition(from), to, now.zoom + levels, now));
+      place(cameraPinning(now.toPosition(from), to, now.zoom + levels, now));
+      pending ||= requestAnimationFrame(publish);
     },
     coast(velocity) {
-      const from = current();
+      const from = viewport;
       if (!from || reducedMotion) return;
       animate(4 / FRICTION, share => {
         const travel = (1 - Math.exp(-4 * share)) / FRICTION;
@@ -115,7 +123,7 @@ export function createCameraControl(): CameraControl {
       });
     },
     glideTo(camera) {
-      const from = current();
+      const from = viewport;
       if (!from) return;
       const start = {x: from.width / 2, y: from.height / 2};
       const end = from.toScreen(camera.centre);
@@ -126,7 +134,8 @@ export function createCameraControl(): CameraControl {
         screens > LONGEST_GLIDE || Math.abs(levels) > 2 * LONGEST_GLIDE;
       if (isFar || reducedMotion) {
         halt();
-        return show(camera);
+        place(camera);
+        return publish();
       }
       animate(GLIDE_MS, share => {
         if (share === 1) return camera;
@@ -148,6 +157,8 @@ export function createCameraControl(): CameraControl {
     },
     dispose() {
       halt();
+      cancelAnimationFrame(pending);
+      pending = 0;
       clearTimeout(rest);
     },
   };

@@ -64,7 +64,7 @@ export function useCamera(
       if (camera) control.glideTo(camera);
     };
     return {
-      viewport: () => control.store.getState().viewport,
+      viewport: control.current,
       moveTo: (position, zoom) =>
         glide(from =>
           cameraPinning(position, from.focus, zoom ?? from.zoom, from),

@@ -17,7 +17,7 @@ const OVERSCAN = 160;
 const MOST_STRETCH = 0.5;
 
 type Props = {
-  /** Whether a zoom may scale the drawing until it ends. Text should not. */
+  /** Whether a zoom may scale the drawing until it ends. */
   stretch?: boolean;
   children: ReactNode;
 };

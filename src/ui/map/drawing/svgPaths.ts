@@ -11,6 +11,8 @@ import {overlap, screenBox, screenPaths, viewBox} from './flatten';
 const MARGIN = 32.5;
 /** Longer shapes are clipped: dashing a kilometre at 1 cm a pixel is slow. */
 const LONGEST_UNCLIPPED = 4000;
+/** From afar, most points of a shape fall on the pixel of the one before. */
+const SHORTEST_STEP = 1;
 
 /** Shapes that follow one another and look alike, as one SVG path. */
 export type SvgPath = {look: MapShape; d: string};
@@ -24,15 +26,28 @@ const lookAlike = (a: MapShape, b: MapShape): boolean =>
   a.dash === b.dash &&
   fillOf(a) === fillOf(b);
 
-const rounded = (pixels: number): number => Math.round(pixels * 10) / 10;
+const QUARTERS = ['', '.25', '.5', '.75'];
+
+/** To a quarter of a pixel. Printing fractions would be most of a redraw. */
+function rounded(pixels: number): string {
+  const quarters = Math.round(Math.abs(pixels) * 4);
+  return `${pixels < 0 ? '-' : ''}${quarters >> 2}${QUARTERS[quarters & 3]}`;
+}
 
 function pathData(paths: Point[][], close: string): string {
   let d = '';
   for (const path of paths) {
-    for (let i = 0; i < path.length; i++) {
-      d += `${i ? 'L' : 'M'}${rounded(path[i]!.x)} ${rounded(path[i]!.y)}`;
+    let last = path[0];
+    if (!last) continue;
+    d += `M${rounded(last.x)} ${rounded(last.y)}`;
+    for (let i = 1; i < path.length; i++) {
+      const point = path[i]!;
+      const step = Math.abs(point.x - last.x) + Math.abs(point.y - last.y);
+      if (step < SHORTEST_STEP && i < path.length - 1) continue;
+      d += `L${rounded(point.x)} ${rounded(point.y)}`;
+      last = point;
     }
-    if (path.length > 0) d += close;
+    d += close;
   }
   return d;
 }

@@ -1,5 +1,7 @@
-import {useMemo} from 'react';
+import {useMemo, useState} from 'react';
 
+import {scenarioOf} from '../../../core/plan/edits';
+import {OBJECT_LISTS, type Plan} from '../../../core/plan/records';
 import {useFormatter} from '../../hooks/useFormatter';
 import type {Label} from '../labels/placeLabels';
 import {planLabels} from '../labels/planLabels';
@@ -16,18 +18,21 @@ export type PlanDrawing = {
   movingLabels: Label[];
 };
 
+/** The same plan until something drawn changes: saving the camera is no reason to redraw. */
+function useDrawnPlan(plan: Plan): Plan {
+  const [drawn, setDrawn] = useState(plan);
+  const isSame =
+    OBJECT_LISTS.every(list => plan[list] === drawn[list]) &&
+    scenarioOf(plan) === scenarioOf(drawn);
+  if (!isSame) setDrawn(plan);
+  return isSame ? drawn : plan;
+}
+
 /** Splits the plan into what stands still and what a drag is moving. */
 export function usePlanDrawing(props: PlanMapProps): PlanDrawing {
-  const {
-    plan,
-    preview,
-    previewFigures,
-    capacity,
-    analysis,
-    heat,
-    marks,
-    draft,
-  } = props;
+  const plan = useDrawnPlan(props.plan);
+  const {preview, previewFigures, capacity, analysis, heat, marks, draft} =
+    props;
   const format = useFormatter();
   const {list, id} = props.selection ?? {};
   const selection = useMemo(() => (list && id ? {list, id} : null), [list, id]);

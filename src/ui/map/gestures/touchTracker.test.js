@@ -19,7 +19,7 @@ function setUp({claims = false} = {}) {
   };
   const tracker = createTouchTracker(camera);
   tracker.listen(handlers);
-  const view = () => camera.store.getState().viewport;
+  const view = camera.current;
   return {camera, tracker, drag, view, ...handlers};
 }
 

@@ -41,7 +41,7 @@ export function createTouchTracker(camera: CameraControl): TouchTracker {
 
   function touchAt({x, y}: ScreenPoint): MapTouch {
     // The gesture layer is mounted only once there is a viewport.
-    const viewport = camera.store.getState().viewport!;
+    const viewport = camera.current()!;
     const point = {x, y};
     return {point, position: viewport.toPosition(point), pointer, viewport};
   }

@@ -30,7 +30,7 @@ export const TAG = {
   widest: 140,
 };
 const GAP = 2;
-const MOST_LABELS = 120;
+const MOST_LABELS = 250;
 
 /** In ems, near enough for Rubik. Text that outruns it ends in an ellipsis. */
 function textWidth(text: string = ''): number {
@@ -45,11 +45,14 @@ function textWidth(text: string = ''): number {
   return ems * TAG.fontSize;
 }
 
-export function tagSize({icon, title, detail}: Tag, fontScale: number): Size {
-  const text = Math.min(
-    TAG.widest,
-    Math.max(textWidth(title), textWidth(detail)),
-  );
+const textWidths = new WeakMap<Tag, number>();
+
+function tagSize(tag: Tag, fontScale: number): Size {
+  const {icon, title, detail} = tag;
+  const text =
+    textWidths.get(tag) ??
+    Math.min(TAG.widest, Math.max(textWidth(title), textWidth(detail)));
+  textWidths.set(tag, text);
   const lines = Number(!!title) + Number(!!detail);
   const side = icon ? TAG.icon : 0;
   return {

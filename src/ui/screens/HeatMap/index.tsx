@@ -25,7 +25,7 @@ import {Legend} from './Legend';
 import {ZonePanel} from './ZonePanel';
 
 const m = defineMessages({
-  fit: {id: 'heatMap.fit', defaultMessage: 'Fit the whole site'},
+  fit: {id: 'heatMap.fit', defaultMessage: 'Show the whole site'},
   scenario: {id: 'heatMap.scenario', defaultMessage: 'Scenario: {name}'},
   empty: {
     id: 'heatMap.empty',
