@@ -68,6 +68,19 @@ for (const name of ['rectangle', 'on-the-180th-meridian']) {
   });
 }
 
+test('tiles are in place after a jump across the world', async ({
+  context,
+  page,
+  site,
+}) => {
+  await context.grantPermissions(['geolocation']);
+  await context.setGeolocation({latitude: -33.8731, longitude: 151.2113});
+  await createProject(page);
+  await site.press('My location');
+  await expect.poll(async () => (await site.view()).centre[1]).toBeLessThan(0);
+  await expect.poll(() => tileDrift(page, site)).toBeLessThan(2.5);
+});
+
 test('the credit stays in view above a tool and above a sheet', async ({
   page,
   site,
