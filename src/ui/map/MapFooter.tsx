@@ -7,7 +7,6 @@ import {usePreferences} from '../contexts/PreferencesContext';
 import {colours, space} from '../theme';
 import type {Basemap} from './adapters/adapter';
 import {canShowMap} from './adapters/MapAdapter';
-import {looks} from './palette';
 import {scaleFor} from './scale';
 import {useViewport} from './ViewportContext';
 
@@ -107,7 +106,7 @@ const styles = StyleSheet.create({
     gap: 6,
     paddingHorizontal: 6,
     borderRadius: 4,
-    backgroundColor: looks.plate,
+    backgroundColor: colours.ground,
     pointerEvents: 'none',
   },
   bar: {
@@ -122,6 +121,6 @@ const styles = StyleSheet.create({
     lineHeight: 16,
     paddingHorizontal: 6,
     borderRadius: 4,
-    backgroundColor: looks.plate,
+    backgroundColor: colours.ground,
   },
 });

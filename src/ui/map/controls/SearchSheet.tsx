@@ -27,7 +27,7 @@ export const searchWords = defineMessages({
   },
   credit: {
     id: 'search.credit',
-    defaultMessage: 'Search by Nominatim. Data © OpenStreetMap contributors',
+    defaultMessage: 'Nominatim · © OpenStreetMap contributors',
   },
 });
 

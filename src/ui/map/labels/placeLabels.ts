@@ -1,5 +1,4 @@
 import type {Box} from '../../../core/geometry/planar';
-import type {Position} from '../../../core/plan/records';
 import type {IconName} from '../../components/Icon';
 import {overlap, viewBox} from '../drawing/flatten';
 import type {ScreenPoint, Size, Viewport} from '../types';
@@ -9,6 +8,8 @@ export type Tag = {
   icon?: IconName;
   title?: string;
   detail?: string;
+  /** Cuts a long title short, at about the width of a density. */
+  narrow?: boolean;
   fill: string;
   ink: string;
 };
@@ -27,9 +28,10 @@ export const TAG = {
   lineHeight: 15,
   icon: 22,
   padding: 5,
+  gap: 2,
   widest: 140,
+  narrow: 56,
 };
-const GAP = 2;
 const MOST_LABELS = 250;
 
 /** In ems, near enough for Rubik. Text that outruns it ends in an ellipsis. */
@@ -51,7 +53,10 @@ function tagSize(tag: Tag, fontScale: number): Size {
   const {icon, title, detail} = tag;
   const text =
     textWidths.get(tag) ??
-    Math.min(TAG.widest, Math.max(textWidth(title), textWidth(detail)));
+    Math.max(
+      Math.min(tag.narrow ? TAG.narrow : TAG.widest, textWidth(title)),
+      textWidth(detail),
+    );
   textWidths.set(tag, text);
   const lines = Number(!!title) + Number(!!detail);
   const side = icon ? TAG.icon : 0;
@@ -80,7 +85,7 @@ export function placeLabels(
         maxX: centre.x + width / 2 + gap,
         maxY: centre.y + height / 2 + gap,
       });
-      const room = around(GAP);
+      const room = around(TAG.gap);
       if (!overlap(room, seen) || placed.some(({box}) => overlap(box, room)))
         continue;
       placed.push({key, tag, box: around(0)});
@@ -88,52 +93,4 @@ export function placeLabels(
     }
   }
   return placed;
-}
-
-const SIDES = [
-  [0, 1],
-  [0, -1],
-  [1, 0],
-  [-1, 0],
-] as const;
-
-type PointLabel = {
-  key: string;
-  at: Position;
-  tag: Tag;
-  /** On the spot, beside it, or whichever of the two is free. */
-  where: 'on' | 'beside' | 'either';
-  /** Shown only while a pixel is no more than this many metres. */
-  coarsest?: number;
-};
-
-export function pointLabel({
-  key,
-  at,
-  tag,
-  where,
-  coarsest = Infinity,
-}: PointLabel): Label {
-  function* placements(view: Viewport, sizeOf: SizeOf): Iterable<Placement> {
-    const {x, y} = view.toScreen(at);
-    const isInView = overlap(
-      {minX: x, minY: y, maxX: x, maxY: y},
-      viewBox(view, 0),
-    );
-    if (!isInView || view.metresPerPixel > coarsest) return;
-    if (where !== 'beside') yield {tag, centre: {x, y}};
-    if (where === 'on') return;
-    const {width, height} = sizeOf(tag);
-    const clear = TAG.icon + 2 * GAP + 1;
-    for (const [across, down] of SIDES) {
-      yield {
-        tag,
-        centre: {
-          x: x + (across * (width + clear)) / 2,
-          y: y + (down * (height + clear)) / 2,
-        },
-      };
-    }
-  }
-  return {key, placements};
 }

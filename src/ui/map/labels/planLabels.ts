@@ -8,50 +8,36 @@ import {
   exitStateWords,
   riskWords,
 } from '../../../core/text/words';
-import {colours} from '../../theme';
 import {overlap, screenBox} from '../drawing/flatten';
 import {footprintOf} from '../drawing/footprints';
 import {zoneShape} from '../drawing/planShapes';
 import type {Scene} from '../drawing/scene';
-import {looks} from '../palette';
 import type {MapShape} from '../types';
 import {createViewport, wrapLongitude} from '../viewport';
-import {pointLabel, type Label, type Tag} from './placeLabels';
+import type {Label, Tag} from './placeLabels';
+import {pointLabel} from './pointLabel';
+import {ALERT, BARE, CONGESTION_TAG, EXIT_TAGS, PLATE, STAGE_TAG} from './tags';
 import {zoneLabel} from './zoneLabel';
 
 const m = defineMessages({
   density: {id: 'map.densityPerArea', defaultMessage: '{density}/{area}'},
 });
 
-export const PLATE = {fill: looks.plate, ink: colours.text};
-const BARE = {fill: 'transparent', ink: colours.text};
-const solid = (fill: string): Tag => ({fill, ink: colours.ground});
-export const ALERT = solid(colours.danger);
-
-const EXIT_TAGS: Record<ReturnType<Scene['exitState']>, Tag> = {
-  open: {icon: 'logout', ...solid(colours.pass)},
-  closed: {icon: 'block', ...solid(colours.quiet)},
-  'fenced-in': {icon: 'lock', ...ALERT},
-};
-export const CONGESTION_TAG: Tag = {
-  icon: 'compress',
-  ...solid(colours.darkBlue),
-};
-
 /** Metres to a pixel, past which these would bury the plan. */
 const COARSEST = {icon: 2.5, caption: 0.75};
 /** In a plan this small there is room to name every zone in full. */
 const FEW_ZONES = 4;
 
-function zoneTags(zone: Zone, {figuresOf}: Scene, format: Formatter): Tag[] {
+function zoneTags(
+  zone: Zone,
+  {figuresOf, emphasis}: Scene,
+  format: Formatter,
+): Tag[] {
   const figures = figuresOf(zone.id);
   const title = zone.name;
   if (!figures) return [{title, ...PLATE}];
   if (zone.type === 'stage' && figures.population === 0) {
-    return [
-      {title, ...PLATE},
-      {icon: 'theater-comedy', ...solid(colours.quiet)},
-    ];
+    return [{title, ...PLATE}, STAGE_TAG];
   }
   const look = figures.risk === 'critical' ? ALERT : PLATE;
   const risk = format.intl.formatMessage(riskWords[figures.risk]);
@@ -61,10 +47,18 @@ function zoneTags(zone: Zone, {figuresOf}: Scene, format: Formatter): Tag[] {
     density: figure,
     area: format.unit('area'),
   });
+  // Where both do not fit, a warning's word matters more than the zone's name.
+  const warns = emphasis === 'heat' || figures.risk === 'critical';
+  const middling = warns
+    ? [{title: risk, detail: density}, {title: risk}]
+    : [
+        {title, detail: density},
+        {title, detail: density, narrow: true},
+        {detail: density},
+      ];
   return [
     {title, detail: `${density} · ${risk}`, ...look},
-    {title, detail: density, ...look},
-    {detail: density, ...look},
+    ...middling.map(words => ({...words, ...look})),
     {title: figure, ...(look === ALERT ? ALERT : BARE)},
   ];
 }
@@ -86,6 +80,7 @@ function exitCaption(
   exit: Exit,
   {plan, exitState}: Scene,
   format: Formatter,
+  middleLat: number,
 ): Label {
   const state = exitState(exit);
   const title = objectName(format.intl, plan, {list: 'exits', id: exit.id});
@@ -98,6 +93,8 @@ function exitCaption(
     at: exit.point.coordinates,
     tag: {title, detail, ...PLATE},
     where: 'beside',
+    // Away from the site's middle, where a gate has free ground.
+    north: exit.point.coordinates[1] > middleLat,
     coarsest: COARSEST.caption,
   });
 }
@@ -138,6 +135,9 @@ export function planLabels(
     pointLabel({key, at, tag, where: 'on', coarsest: COARSEST.icon});
   const isCritical = (zone: Zone): boolean =>
     scene.figuresOf(zone.id)?.risk === 'critical';
+  const middleLat =
+    zones.reduce((sum, zone) => sum + footprintOf(zone).rings[0]![0]![1], 0) /
+    zones.length;
   const marked = new Set(marks.map(mark => mark.key));
   const own = [
     ...congestionPoints.map(({id, point}) =>
@@ -158,7 +158,7 @@ export function planLabels(
           insist: zones.length <= FEW_ZONES,
         }),
       ),
-    ...exits.map(exit => exitCaption(exit, scene, format)),
+    ...exits.map(exit => exitCaption(exit, scene, format, middleLat)),
     ...corridors.map(corridor => corridorCaption(corridor, scene, format)),
   ];
   return [

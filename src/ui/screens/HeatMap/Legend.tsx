@@ -9,7 +9,7 @@ import {Text} from '../../components/Text';
 import {usePreferences} from '../../contexts/PreferencesContext';
 import {useFormatter} from '../../hooks/useFormatter';
 import {TagPlate} from '../../map/labels/LabelLayer';
-import {CONGESTION_TAG} from '../../map/labels/planLabels';
+import {CONGESTION_TAG} from '../../map/labels/tags';
 import {looks} from '../../map/palette';
 import {colours, space} from '../../theme';
 import {Hatch} from './GroundMarks';

@@ -9,13 +9,10 @@ import {findRecord} from '../../../core/plan/edits';
 import type {Corridor, Plan, Position} from '../../../core/plan/records';
 import type {Formatter} from '../../../core/text/formatter';
 import {corridorKindWords, terms, verdictWords} from '../../../core/text/words';
-import {pointLabel, type Label, type Tag} from '../../map/labels/placeLabels';
-import {
-  ALERT,
-  CONGESTION_TAG,
-  middleOf,
-  PLATE,
-} from '../../map/labels/planLabels';
+import type {Label, Tag} from '../../map/labels/placeLabels';
+import {pointLabel} from '../../map/labels/pointLabel';
+import {middleOf} from '../../map/labels/planLabels';
+import {ALERT, CONGESTION_TAG, PLATE} from '../../map/labels/tags';
 import {colours} from '../../theme';
 
 const m = defineMessages({
