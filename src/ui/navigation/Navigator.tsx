@@ -1,4 +1,8 @@
-import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ReactElement} from 'react';
 import {useIntl} from 'react-intl';
@@ -16,6 +20,7 @@ import {ScenariosScreen} from '../screens/Scenarios';
 import {SettingsScreen} from '../screens/Settings';
 import {StandardScreen} from '../screens/Standard';
 import {colours, fonts, typography} from '../theme';
+import {followBrowserBack} from './followBrowserBack';
 import type {Routes} from './routes';
 import {ScreenFrame} from './ScreenFrame';
 import {screenTitles} from './screenTitles';
@@ -36,8 +41,12 @@ const theme = {
 
 export function Navigator(): ReactElement {
   const {formatMessage} = useIntl();
+  const navigation = useNavigationContainerRef<Routes>();
   return (
-    <NavigationContainer theme={theme}>
+    <NavigationContainer
+      ref={navigation}
+      theme={theme}
+      onReady={() => followBrowserBack(navigation)}>
       <Stack.Navigator
         screenLayout={({route, children}) => (
           <ScreenFrame name={route.name}>{children}</ScreenFrame>
