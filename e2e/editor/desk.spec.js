@@ -77,3 +77,12 @@ test('Escape asks before dropping a shape, and then closes the tool', async ({
   await page.keyboard.press('Escape');
   await expect(page.getByTestId('editor.toolPanel')).toBeHidden();
 });
+
+test('a double click finishes a shape, and adds one point', async ({
+  page,
+  site,
+}) => {
+  await click(page, site, [-20, 0], [20, 0], [21, 30], [21, 30]);
+  await expect(site.sheet).toBeVisible();
+  expect(lineOf((await storedPlan(page)).zones[0])).toHaveLength(4);
+});

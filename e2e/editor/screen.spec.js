@@ -65,3 +65,15 @@ test("the list of objects opens an object's sheet, with it in view", async ({
   expect(view.insets.bottom).toBeGreaterThan(300);
   expectInView(view, lineOf(zone));
 });
+
+test('zoom that a sheet takes is given back when it closes', async ({
+  page,
+  site,
+}) => {
+  await createProject(page);
+  const {zoom} = await site.view();
+  await site.draw('Rectangle', [-20, -70], [20, 70]);
+  expect((await site.view()).zoom).toBeLessThan(zoom - 0.3);
+  await site.closeSheet();
+  expect((await site.view()).zoom).toBeCloseTo(zoom, 1);
+});

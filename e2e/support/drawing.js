@@ -33,12 +33,25 @@ function isOpenMap({x, y}) {
   );
 }
 
+/** Runs in the page. Playwright scrolls to a control unasked; a thumb has to. */
+function watchForScroll() {
+  window.hasScrolled = false;
+  window.noteScroll ??= () => (window.hasScrolled = true);
+  window.addEventListener('scroll', window.noteScroll, true);
+}
+
 /**
  * Works the editor by touch. A place is [x, y]: metres east and north of the
- * origin. `gestures` counts every tap, drag, pan and typed value.
+ * origin. `gestures` counts every tap, drag, pan, scroll and typed value.
  */
 function siteOn(page, touch) {
   let frame = frameAt(HYDE_PARK);
+
+  async function tapOn(control) {
+    await page.evaluate(watchForScroll);
+    await control.tap();
+    site.gestures += (await page.evaluate(() => window.hasScrolled)) ? 2 : 1;
+  }
 
   const site = {
     gestures: 0,
@@ -95,28 +108,19 @@ function siteOn(page, touch) {
       await touch.drag(...(await site.pointsOf(places)));
       site.gestures++;
     },
-    async press(name) {
-      await button(page, name).tap();
-      site.gestures++;
-    },
+    press: name => tapOn(button(page, name)),
     field: label =>
       page
         .getByRole('textbox', {name: label, exact: true})
         .filter({visible: true}),
     async type(label, value) {
-      await site.field(label).tap();
+      await tapOn(site.field(label));
       await site.field(label).fill(String(value));
-      site.gestures++;
     },
     /** Picks from the list of things under a finger, or answers a question. */
-    async answer(words) {
-      await page.getByRole('dialog').getByText(words, {exact: true}).tap();
-      site.gestures++;
-    },
-    async choose(option) {
-      await page.getByRole('radio', {name: option, exact: true}).tap();
-      site.gestures++;
-    },
+    answer: words =>
+      tapOn(page.getByRole('dialog').getByText(words, {exact: true})),
+    choose: name => tapOn(page.getByRole('radio', {name, exact: true})),
     async closeSheet() {
       if (!(await site.sheet.isVisible())) return;
       await site.press('Close');

@@ -19,7 +19,7 @@ const MIDPOINT_EDGE = 72;
 const LENGTH_EDGE = 48;
 const LENGTH_OFFSET = {x: 44, y: 26};
 const KNOB_OFFSET = 64;
-const ROOMY = 170;
+const ROOMY = 130;
 
 /** What can be grabbed on a selected object, at this scale. */
 export function handlesOf(object: MapObject, metresPerPixel: number): Handle[] {
@@ -40,7 +40,7 @@ export function handlesOf(object: MapObject, metresPerPixel: number): Handle[] {
   const box = boxOf(paths[0]!.corners);
   const roomy =
     isZone(object) && Math.min(box.maxX - box.minX, -2 * box.minY) > ROOMY;
-  const moveY = roomy ? -48 : box.minY - KNOB_OFFSET;
+  const moveY = roomy ? -42 : box.minY - KNOB_OFFSET;
   const handles: Handle[] = [{kind: 'move', at: at({x: 0, y: moveY})}];
 
   if (isCircle(object)) {

@@ -1,5 +1,10 @@
 import {useMemo, useState, type ReactElement} from 'react';
-import {StyleSheet, View, type LayoutChangeEvent} from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  View,
+  type LayoutChangeEvent,
+} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {PANEL_INSET} from '../../components/Panel';
@@ -8,6 +13,7 @@ import type {Insets} from '../../map/types';
 import type {Routes} from '../../navigation/routes';
 import {colours, radius, shadow, sizes, space} from '../../theme';
 import {EditButtons} from './bars/EditButtons';
+import {FirstStep} from './bars/FirstStep';
 import {MapButtons} from './bars/MapButtons';
 import {Toast} from './bars/Toast';
 import {Toolbar} from './bars/Toolbar';
@@ -51,7 +57,8 @@ export function EditorLayout({
   const left = safe.left + (isWide ? RAIL_WIDTH + space.m : 0);
   const right = safe.right + (isWide && object ? PANEL_INSET : 0);
   const phoneFoot = object ? sheetHeight : dockHeight;
-  const bottom = isWide ? safe.bottom : phoneFoot;
+  const wideFoot = safe.bottom + (tool ? dockHeight + space.m : 0);
+  const bottom = isWide ? wideFoot : phoneFoot;
   const insets = useMemo(
     (): Insets => ({top, right, bottom, left}),
     [top, right, bottom, left],
@@ -77,6 +84,7 @@ export function EditorLayout({
       <View style={[styles.float, styles.open, insets]}>
         <MapButtons isCramped={!isWide && Boolean(object)} />
         <View style={styles.foot}>
+          {!tool && <FirstStep />}
           <Toast />
           <EditButtons />
         </View>
@@ -84,10 +92,13 @@ export function EditorLayout({
       {isWide && (
         <View
           style={[
-            styles.rail,
-            {top: top + space.m, left: safe.left + space.m},
+            styles.float,
+            styles.side,
+            {top, bottom: safe.bottom, left: safe.left},
           ]}>
-          <Toolbar rail />
+          <ScrollView style={styles.rail}>
+            <Toolbar rail />
+          </ScrollView>
         </View>
       )}
       {hasDock && (
@@ -95,7 +106,7 @@ export function EditorLayout({
           onLayout={measureDock}
           style={
             isWide
-              ? [styles.card, {bottom: bottom + space.m}]
+              ? [styles.card, {bottom: safe.bottom + space.m}]
               : [styles.dock, {paddingBottom: safe.bottom}]
           }>
           {tool ? <ToolPanel tool={tool} /> : <Toolbar rail={false} />}
@@ -124,7 +135,17 @@ const styles = StyleSheet.create({
     gap: space.s,
     pointerEvents: 'box-none',
   },
-  rail: {...surface, width: RAIL_WIDTH, borderRadius: radius.sheet - space.xs},
+  side: {
+    width: RAIL_WIDTH + space.m,
+    paddingLeft: space.m,
+    paddingVertical: space.m,
+  },
+  rail: {
+    ...surface,
+    position: 'relative',
+    flexGrow: 0,
+    borderRadius: radius.sheet,
+  },
   card: {
     ...surface,
     alignSelf: 'center',

@@ -11,7 +11,7 @@ import {CameraReadout} from './overlay/CameraReadout';
 import {DraftOverlay} from './overlay/DraftOverlay';
 import {HandleOverlay} from './overlay/HandleOverlay';
 import {dragToReshape} from './state/dragging';
-import {aimAt, dragToDraw, placePoint} from './state/drawing';
+import {dragToDraw, tapToDraw} from './state/drawing';
 import {
   useEditor,
   useEditorState,
@@ -43,11 +43,8 @@ export function EditorMap({insets}: {insets: Insets}): ReactElement {
   );
 
   function onTap(touch: MapTouch): void {
-    if (!store.getState().tool) return tapToSelect(editor, touch);
-    placePoint(
-      editor,
-      aimAt(editor, touch.position, touch.pointer, touch.viewport),
-    );
+    if (store.getState().tool) tapToDraw(editor, touch);
+    else tapToSelect(editor, touch);
   }
 
   function claimDrag(touch: MapTouch): MapDrag | null {

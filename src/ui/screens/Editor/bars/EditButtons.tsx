@@ -25,7 +25,7 @@ export function EditButtons(): ReactElement {
   const isDrawing = useEditorState(state => state.points.length > 0);
   const hasCorner = useEditorState(state => state.corner !== null);
   return (
-    <View style={styles.row}>
+    <View style={styles.buttons}>
       {hasCorner && (
         <Button
           variant="outlined"
@@ -54,14 +54,8 @@ export function EditButtons(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: {
-    pointerEvents: 'box-none',
-    flexDirection: 'row',
-    alignItems: 'flex-end',
-    justifyContent: 'flex-end',
-    gap: space.s,
-  },
-  remove: {flexShrink: 1, borderWidth: 0, ...shadow},
+  buttons: {pointerEvents: 'box-none', alignItems: 'flex-end', gap: space.s},
+  remove: {borderWidth: 0, ...shadow},
   pair: {
     flexDirection: 'row',
     borderRadius: radius.pill,

@@ -65,6 +65,7 @@ export function StatusPill(): ReactElement {
             variant="label"
             colour={colours.ground}
             maxFontSizeMultiplier={1.5}
+            numberOfLines={site ? undefined : 1}
             style={styles.count}>
             {people}
           </Text>
@@ -98,7 +99,7 @@ const styles = StyleSheet.create({
     ...shadow,
   },
   pressed: {backgroundColor: colours.darkBlue},
-  figures: {flex: 1, minWidth: 110},
+  figures: {flex: 1, minWidth: 90},
   people: {flexDirection: 'row', alignItems: 'center', gap: space.xs},
   count: {flexShrink: 1},
 });

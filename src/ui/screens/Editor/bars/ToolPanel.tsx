@@ -38,7 +38,11 @@ export function ToolPanel({tool}: {tool: Tool}): ReactElement {
     <View style={styles.panel} testID="editor.toolPanel">
       <View style={styles.head}>
         <Icon name={tool.icon as IconName} colour={colours.darkBlue} />
-        <Text variant="title" role="heading" style={styles.name}>
+        <Text
+          variant="title"
+          role="heading"
+          maxFontSizeMultiplier={1.4}
+          style={styles.name}>
           {formatMessage(tool.name)}
         </Text>
         {tool.snapsAs && <SnapSwitch />}
@@ -94,11 +98,10 @@ const styles = StyleSheet.create({
   head: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.s,
     paddingLeft: space.l,
     paddingRight: space.xs,
   },
-  name: {flex: 1},
+  name: {flex: 1, minWidth: 0, marginLeft: space.s},
   hint: {marginTop: -space.m, paddingHorizontal: space.l},
   buttons: {
     flexDirection: 'row',

@@ -64,6 +64,6 @@ const styles = StyleSheet.create({
     gap: space.s,
     pointerEvents: 'box-none',
   },
-  share: {maxWidth: sizes.panel + space.page},
+  share: {flexBasis: 340, flexGrow: 1, maxWidth: sizes.panel + space.page},
   search: {flex: 1},
 });

@@ -25,12 +25,12 @@ export function DraftOverlay({tool}: {tool: Tool}): ReactElement {
   const format = useFormatter();
   const editor = useEditor();
   const view = useViewport();
-  const {points, pointer, lastSnap} = useEditorState(state => state);
+  const {points, pointer, lastSnap, prompt} = useEditorState(state => state);
 
   const isTracing = tool.drag === 'trace';
   const isHeld = typeof pointer === 'object';
   const next =
-    isTracing || pointer === 'tap'
+    isTracing || prompt || pointer === 'tap'
       ? null
       : isHeld
         ? aimAt(editor, pointer.at, pointer.by, view)
@@ -51,7 +51,12 @@ export function DraftOverlay({tool}: {tool: Tool}): ReactElement {
             <Knob kind={i === 0 && tool.closes ? 'corner' : 'point'} />
           </Pin>
         ))}
-      {!isTracing && !isHeld && (
+      {prompt && lastSnap && (
+        <Pin at={view.toScreen(lastSnap.at)}>
+          <Knob kind="point" />
+        </Pin>
+      )}
+      {!isTracing && !isHeld && !prompt && (
         <Pin at={view.focus}>
           <Crosshair />
         </Pin>

@@ -56,18 +56,29 @@ export function finishDraft(editor: Editor): void {
   else if (tool && points.length >= tool.minPoints) complete(editor, points);
 }
 
-export function placePoint(editor: Editor, at: Aim): void {
+function placePoint(editor: Editor, at: Aim): void {
   const {tool, points} = editor.store.getState();
   if (!tool || tool.drag === 'trace') return;
   const next = addPoint(tool, points, at);
+  editor.store.setState({pointer: 'tap', lastSnap: at, toast: null});
   if (next.complete) complete(editor, next.points);
-  else
-    editor.store.setState({
-      points: next.points,
-      pointer: 'tap',
-      lastSnap: at,
-      toast: null,
-    });
+  else editor.store.setState({points: next.points});
+}
+
+/** A second click on the last point finishes the shape, as in any GIS. */
+export function tapToDraw(
+  editor: Editor,
+  {position, pointer, viewport}: MapTouch,
+): void {
+  const {tool, points} = editor.store.getState();
+  const isSecondClick =
+    pointer === 'mouse' &&
+    tool?.finish &&
+    points.length >= tool.minPoints &&
+    metresBetween(points.at(-1)!, position) <=
+      SNAP_PIXELS.mouse * viewport.metresPerPixel;
+  if (isSecondClick) finishDraft(editor);
+  else placePoint(editor, aimAt(editor, position, pointer, viewport));
 }
 
 export function placeAtCrosshair(editor: Editor): void {
