@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import {useNetworkState} from 'expo-network';
@@ -15,6 +16,7 @@ import {platformMap, platformPoint} from '../testing/fakeMaps';
 import {capacityOf, PHONE} from '../testing/scenes';
 
 jest.mock('react-native-maps', () => require('../testing/fakeMaps'));
+jest.mock('@react-navigation/native', () => ({useIsFocused: jest.fn()}));
 jest.mock('expo-network', () => ({useNetworkState: jest.fn()}));
 jest.mock('expo-constants', () => ({expoConfig: {extra: {}}}));
 jest.mock('expo-file-system', () =>
@@ -63,6 +65,7 @@ beforeEach(() => {
   jest.useFakeTimers();
   Constants.expoConfig.extra.hasGoogleMapsKey = true;
   useNetworkState.mockReturnValue({isConnected: true});
+  useIsFocused.mockReturnValue(true);
   platformMap.lastZoom = 21;
 });
 afterEach(() => jest.useRealTimers());
@@ -170,6 +173,16 @@ test('a drag leaves the other polygons alone, and the zone returns beneath its f
   expect(order).toHaveLength(others.length + 1);
   expect(order).toEqual([...order].sort((a, b) => a - b));
   expect(order[0]).toBeGreaterThan(others.at(-1).zIndex);
+});
+
+test('under another screen, Android’s map is put away and comes back afresh', async () => {
+  const {update} = await showMap();
+  useIsFocused.mockReturnValue(false);
+  update();
+  expect(propsOf('MapView')).toHaveLength(Platform.OS === 'android' ? 0 : 1);
+  useIsFocused.mockReturnValue(true);
+  update();
+  expect(propsOf('MapView')).toHaveLength(1);
 });
 
 test('with no Google Maps key, only Android falls back to the grid, which still pans', async () => {

@@ -11,6 +11,7 @@ import type {AdapterProps, Basemap} from './adapter';
 import {GridAdapter} from './GridAdapter';
 import {NativeShapes} from './NativeShapes';
 import {NativeTiles} from './NativeTiles';
+import {useIsInFront} from './useIsInFront';
 import {useNativeCamera} from './useNativeCamera';
 
 /** Google's map crashes without a key, even under tiles of our own. */
@@ -72,7 +73,9 @@ function NativeMap({basemap, shapes}: AdapterProps): ReactElement {
 }
 
 export function MapAdapter({basemap, shapes}: AdapterProps): ReactElement {
-  if (!canShowMap()) return <GridAdapter shapes={shapes} />;
+  // Out of sight, Android's map loses count of its shapes and would show old ones.
+  const isPutAway = !useIsInFront() && Platform.OS === 'android';
+  if (!canShowMap() || isPutAway) return <GridAdapter shapes={shapes} />;
   // The tile cache reads its folder only when it is first mounted.
   return (
     <NativeMap

@@ -13,8 +13,9 @@ export const latLngOf = ([longitude, latitude]: Position): LatLng => ({
 type Stack = {shapes: MapShape[]; serials: Map<MapShape, number>; last: number};
 
 /**
- * Apple's map puts whatever was mounted last on top. So a new shape, and all
- * that must lie over it, get a higher serial: their key, and Android's zIndex.
+ * Apple's map puts whatever was mounted last on top, and Android's loses a shape
+ * when another is inserted before it. So a new shape, and all that must lie over
+ * it, get a higher serial: their key, and Android's zIndex.
  */
 function restack(shapes: MapShape[], before?: Stack): Stack {
   const serials = new Map<MapShape, number>();
