@@ -46,5 +46,6 @@ module.exports = {
   test,
   expect,
   ...require('./database'),
+  ...require('./exports'),
   ...require('./projects'),
 };

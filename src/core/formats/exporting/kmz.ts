@@ -20,6 +20,11 @@ export const kmz: ExportFormat = {
   needsAnalysis: true,
   write: source =>
     new JSZip()
-      .file('doc.kml', writeKml(source))
-      .generateAsync({type: 'uint8array', compression: 'DEFLATE'}),
+      .file('doc.kml', new TextEncoder().encode(writeKml(source)))
+      .generateAsync({
+        type: 'uint8array',
+        compression: 'DEFLATE',
+        // Twice as quick as the usual level, for a sixth more bytes.
+        compressionOptions: {level: 3},
+      }),
 };

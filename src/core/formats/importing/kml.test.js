@@ -53,6 +53,26 @@ test.each([
   await expect(importAsProject(content)).rejects.toThrow(reason);
 });
 
+test('KML attributes are read from either kind of ExtendedData', async () => {
+  const data = `<ExtendedData>
+    <Data name="object"><displayName>Kind</displayName><value>zone</value></Data>
+    <SchemaData><SimpleData name="Population"> 1.5e3 </SimpleData></SchemaData>
+  </ExtendedData>`;
+  const {plan} = await importAsProject(
+    plain.replace('<Polygon>', `${data}<Polygon>`),
+  );
+  expect(plan.zones).toMatchObject([{name: 'Lawn', population: 1500}]);
+});
+
+test('a picture laid over the ground is not a zone', async () => {
+  const overlay = `<GroundOverlay><name>Scan</name><LatLonBox><north>51.51</north><south>51.5</south><east>-0.16</east><west>-0.17</west></LatLonBox></GroundOverlay>`;
+  const {plan, skipped} = await importAsProject(
+    kmlFile(overlay + kmlPolygon(square())),
+  );
+  expect(plan.zones).toMatchObject([{name: 'Lawn'}]);
+  expect(skipped).toMatchObject([{name: 'Scan'}]);
+});
+
 test('an entity is never fetched or expanded', async () => {
   const doctype = '<!DOCTYPE kml [<!ENTITY e SYSTEM "other.txt">]>\n<kml';
   const {plan} = await importAsProject(

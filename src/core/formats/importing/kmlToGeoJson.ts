@@ -1,17 +1,15 @@
 import {defineMessages} from '@formatjs/intl';
 import {kml} from '@tmcw/togeojson';
-import {DOMParser, type Document, type Element} from '@xmldom/xmldom';
+import type {Element} from '@xmldom/xmldom';
+import type {GeoJsonProperties} from 'geojson';
 
 import {LIMITS} from '../../plan/fieldRules';
 import {PlanProblem} from '../../plan/problem';
 import {countUpTo, numberIfNumeric} from '../fileText';
 import {SETTINGS_KEY} from '../gis/attributes';
+import {parseXml} from './parseXml';
 
 const m = defineMessages({
-  damaged: {
-    id: 'kml.damaged',
-    defaultMessage: 'The file is damaged or incomplete KML ({detail})',
-  },
   otherXml: {
     id: 'kml.otherXml',
     defaultMessage:
@@ -27,35 +25,6 @@ const m = defineMessages({
 /** Room for 25 attributes on every object; a parsed element takes about 1 kB. */
 const MAX_ELEMENTS = 60 * LIMITS.objects;
 const KML_ROOTS = ['kml', 'Document', 'Folder', 'Placemark'];
-
-/** Google Earth reads files that use a prefix without declaring it. */
-function prefixesIn(text: string): Record<string, string> {
-  const namespaces: Record<string, string> = {};
-  for (const [, prefix] of text.matchAll(/[<\s]([a-z]\w{0,15}):[a-z]/gi)) {
-    if (!/^xml(ns)?$/.test(prefix!)) namespaces[prefix!] = `urn:${prefix}`;
-  }
-  return namespaces;
-}
-
-function parseXml(text: string): Document {
-  let reason: string | undefined;
-  try {
-    return new DOMParser({
-      xmlns: prefixesIn(text),
-      onError(level, message) {
-        // A bare "&" or an "&nbsp;" in someone's text loses no shape.
-        if (level === 'warning' || /^entity/i.test(message)) return;
-        reason ??= message;
-        throw new Error(message);
-      },
-      // The default also changes line separators inside people's text.
-      normalizeLineEndings: source => source.replace(/\r\n?/g, '\n'),
-    }).parseFromString(text.trimStart(), 'text/xml');
-  } catch (error) {
-    const detail = (reason ?? (error as Error).message).slice(0, 120);
-    throw new PlanProblem(m.damaged, {detail});
-  }
-}
 
 /** togeojson drops what it cannot read, which would change the shape unseen. */
 function tidyCoordinates(element: Element, pointsLeft: number): number {
@@ -78,6 +47,36 @@ function tidyCoordinates(element: Element, pointsLeft: number): number {
   return count;
 }
 
+const childrenOf = (element: Element): Element[] =>
+  Array.from(element.childNodes).filter(
+    (node): node is Element => node.nodeType === node.ELEMENT_NODE,
+  );
+
+/**
+ * Takes a feature's ExtendedData out, as text. Left in, togeojson would search
+ * it again for every tag that it knows, and read an empty number as 0.
+ */
+function takeData(feature: Element): Record<string, string> {
+  const holder = childrenOf(feature).find(
+    ({localName}) => localName === 'ExtendedData',
+  );
+  if (!holder) return {};
+  feature.removeChild(holder);
+  const entries = childrenOf(holder)
+    .flatMap(one => (one.localName === 'SchemaData' ? childrenOf(one) : one))
+    .map(data => {
+      const value = childrenOf(data).find(
+        ({localName}) => localName === 'value',
+      );
+      return [data.getAttribute('name'), (value ?? data).textContent];
+    });
+  return Object.fromEntries(entries.filter(([name, text]) => name && text));
+}
+
+/** The name that a map shows, and so the one that a user has edited. */
+const nameOf = ({properties}: {properties: GeoJsonProperties}): object =>
+  properties?.name ? {name: properties.name} : {};
+
 /** The KML documents of one file, as one GeoJSON feature collection. */
 export function kmlToGeoJson(texts: string[]): Record<string, unknown> {
   countUpTo(MAX_ELEMENTS, /<[^/]|=\s*["'][^<>"']*["']\s/g, texts.join(''));
@@ -90,23 +89,25 @@ export function kmlToGeoJson(texts: string[]): Record<string, unknown> {
     if (!root || !KML_ROOTS.includes(root.localName ?? '')) {
       throw new PlanProblem(m.otherXml);
     }
+    const placemarkData: Record<string, string>[] = [];
     for (const element of Array.from(document.getElementsByTagName('*'))) {
-      const name = element.localName;
+      const {localName: name, prefix, namespaceURI} = element;
       // togeojson looks tags up by their full names, so `kml:Polygon` is lost.
-      if (
-        element.prefix === 'kml' ||
-        element.namespaceURI === root.namespaceURI
-      ) {
+      if (prefix && (prefix === 'kml' || namespaceURI === root.namespaceURI)) {
         Object.assign(element, {prefix: null, tagName: name, nodeName: name});
       }
-      if (name === 'coordinates') {
+      const tag = element.tagName;
+      if (tag === 'Document') settings ??= takeData(element)[SETTINGS_KEY];
+      if (tag === 'Placemark') placemarkData.push(takeData(element));
+      if (tag === 'coordinates')
         pointsLeft -= tidyCoordinates(element, pointsLeft);
-      }
-      if (name === 'Data' && element.getAttribute('name') === SETTINGS_KEY) {
-        settings = element.textContent ?? undefined;
-      }
     }
-    return kml(document).features;
+    // Placemarks come first, in order; then overlays and links, which have no shape.
+    return kml(document).features.map((feature, i) => ({
+      ...feature,
+      properties: {...placemarkData[i], ...nameOf(feature)},
+      geometry: placemarkData[i] ? feature.geometry : null,
+    }));
   });
   return {type: 'FeatureCollection', features, [SETTINGS_KEY]: settings};
 }

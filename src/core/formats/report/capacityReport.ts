@@ -29,8 +29,8 @@ export function capacityReport(source: ReportSource): Report {
   return reportDocument(source, m.title, [
     {blocks: [verdictBlock(source), keyFigures(source)]},
     {title: formatMessage(terms.findings), blocks: findingBlocks(source)},
-    siteSection(source),
     sitePlanSection(source),
+    siteSection(source),
     ...zoneSections(source),
     exitsSection(source),
     bottlenecksSection(source),

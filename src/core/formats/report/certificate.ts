@@ -24,7 +24,7 @@ const m = defineMessages({
   notASum: {
     id: 'certificate.notASum',
     defaultMessage:
-      'Both limits hold at once: no zone above its own figure, and no more than {people} on the site. Zones share exits, so the site’s figure can be less than their sum. Check any other spread of people as a plan of its own.',
+      'No zone may hold more than its own figure, nor the site more than {people}. Zones share exits, so not every spread of people within these limits clears in time: only the populations listed here have been checked.',
   },
   signatures: {id: 'certificate.signatures', defaultMessage: 'Signatures'},
   unsigned: {

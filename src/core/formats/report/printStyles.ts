@@ -51,7 +51,11 @@ table { width: 100%; border-collapse: collapse; font-size: 8pt; line-height: 1.2
 tr { break-inside: avoid }
 th, td { padding: 2.6pt 4pt; text-align: left; vertical-align: top; border-bottom: 0.5pt solid ${PAPER.hairline}; overflow-wrap: break-word }
 thead th { vertical-align: bottom; background: ${PAPER.wash}; border-bottom: 1pt solid ${PAPER.darkBlue}; font-size: 7.5pt }
-thead small { display: block; font-size: 7pt }
+thead small { display: block; min-height: 1.25em; font-size: 7pt }
+thead .number { width: 40pt }
+.roomy thead .number { width: 68pt }
+tbody tr:nth-child(-n + 3) { break-after: avoid }
+tbody tr:last-child { break-after: auto }
 tbody th { min-width: 78pt; font-weight: normal; overflow-wrap: anywhere }
 .long { overflow-wrap: anywhere }
 .key { display: inline-block; min-width: 20pt }

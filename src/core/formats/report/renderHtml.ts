@@ -16,6 +16,7 @@ import {printStyles} from './printStyles';
 const SHORT_ROWS = 10;
 /** Text longer than this may break inside a word, to keep a table on the page. */
 const LONG_TEXT = 24;
+const ROOMY_COLUMNS = 6;
 
 const cellHtml = (cell: Cell): Markup =>
   typeof cell === 'string'
@@ -53,7 +54,7 @@ function tableHtml(
 ): Markup {
   const head = columns.map(
     column =>
-      markup`<th${classOf(column)}>${column.title}${column.unit && markup`<small>${column.unit}</small>`}</th>`,
+      markup`<th${classOf(column)}>${column.title}<small>${column.unit}</small></th>`,
   );
   const body = rows.map(
     ({key, name, cells}) =>
@@ -62,7 +63,7 @@ function tableHtml(
           markup`<td${classOf(columns[i]!, cell)}>${cellHtml(cell)}</td>`,
       )}</tr>\n`,
   );
-  return markup`<table><thead><tr><th>${subject}</th>${head}</tr></thead><tbody>${body}</tbody></table>`;
+  return markup`<table class="${columns.length <= ROOMY_COLUMNS && 'roomy'}"><thead><tr><th>${subject}<small></small></th>${head}</tr></thead><tbody>${body}</tbody></table>`;
 }
 
 function blockHtml(block: Block, hasSitePlan: boolean): Markup {

@@ -24,10 +24,12 @@ const m = defineMessages({
 
 /** In CSS pixels on A4. */
 const WIDTH = 680;
-const TALLEST_SITE = 640;
-const MARGIN = 36;
+/** The first fits under a report's opening; a large site takes a page of its own. */
+const TALLEST_SITE = {usual: 390, large: 780};
+const LARGE_FROM_ZONES = 50;
+const MARGIN = 30;
 /** Under the site, for the scale bar and the north arrow. */
-const FOOT = 44;
+const FOOT = 40;
 const SMALLEST_SITE_M = 10;
 
 /** The longest round length, in the user's units, that fits a quarter of it. */
@@ -70,9 +72,10 @@ export function sitePlanSection(source: ReportSource): Section {
   const {frame, box} = extent;
   const tallM = Math.max(box.maxY - box.minY, SMALLEST_SITE_M);
   const wideM = Math.max(box.maxX - box.minX, SMALLEST_SITE_M);
+  const isLarge = source.plan.zones.length >= LARGE_FROM_ZONES;
   const unitsPerMetre = Math.min(
     (WIDTH - 2 * MARGIN) / wideM,
-    TALLEST_SITE / tallM,
+    TALLEST_SITE[isLarge ? 'large' : 'usual'] / tallM,
   );
   const siteHeight = Math.round(tallM * unitsPerMetre) + 2 * MARGIN;
   const middle = {x: WIDTH / 2, y: siteHeight / 2};

@@ -5,6 +5,7 @@ import {scenarioOf} from '../../../plan/edits';
 import type {ZonePolicy} from '../../../plan/records';
 import {SHIPPED_STANDARDS} from '../../../plan/standards';
 import {objectNames} from '../../../text/objectName';
+import type {Quantity} from '../../../text/quantities';
 import {terms, zoneTypeWords} from '../../../text/words';
 import type {Block, ReportSource, Section} from '../model';
 import {columnMakers, table} from '../tables';
@@ -80,7 +81,12 @@ export function assumptionsSection(source: ReportSource): Section {
   const closedIds = analysis.exits
     .filter(({state}) => state === 'closed')
     .map(({id}) => id);
-  const [low, moderate, high] = riskThresholds.map(one => format.density(one));
+  // As they were typed, so that the figures can be worked out again from them.
+  const stated = (quantity: Quantity, value: number): string =>
+    format.measure(quantity, value, {digits: 3});
+  const [low, moderate, high] = riskThresholds.map(one =>
+    stated('density', one),
+  );
   return {
     title: t(m.title),
     blocks: [
@@ -88,23 +94,20 @@ export function assumptionsSection(source: ReportSource): Section {
         kind: 'facts',
         facts: [
           [t(terms.standard), standard.name],
-          [t(m.safeDensity), format.density(standard.safeDensity)],
-          [t(m.maxDensity), format.density(standard.maxDensity)],
-          [t(terms.flowRate), format.flowRate(standard.flowRatePpmPerM)],
-          [t(terms.walkSpeed), format.speed(standard.walkSpeedMps)],
-          [t(terms.target), format.minutes(standard.targetClearMin)],
+          [t(m.safeDensity), stated('density', standard.safeDensity)],
+          [t(m.maxDensity), stated('density', standard.maxDensity)],
+          [t(terms.flowRate), stated('flowRate', standard.flowRatePpmPerM)],
+          [t(terms.walkSpeed), stated('speed', standard.walkSpeedMps)],
+          [t(terms.target), stated('minutes', standard.targetClearMin)],
           [
             t(terms.maxTravel),
             standard.maxTravelM === null
               ? t(m.none)
-              : format.distance(standard.maxTravelM),
+              : stated('distance', standard.maxTravelM),
           ],
           [t(terms.scenario), scenario.name],
-          [t(terms.multiplier), format.number(scenario.popMultiplier)],
-          [
-            t(terms.airDerate),
-            format.measure('percent', scenario.airDeratePct),
-          ],
+          [t(terms.multiplier), stated('factor', scenario.popMultiplier)],
+          [t(terms.airDerate), stated('percent', scenario.airDeratePct)],
           [
             t(terms.closedExits),
             objectNames(format.intl, plan, 'exits', closedIds) || t(m.none),

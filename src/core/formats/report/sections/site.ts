@@ -11,6 +11,7 @@ const m = defineMessages({
     id: 'report.site.inZones',
     defaultMessage: 'In {count, plural, one {# zone} other {# zones}}',
   },
+  time: {id: 'report.site.time', defaultMessage: 'T_clear, everyone leaving'},
   target: {id: 'report.site.target', defaultMessage: 'Target {time}'},
   stages: {
     id: 'report.site.stages',
@@ -38,7 +39,7 @@ export function keyFigures({plan, analysis, format}: ReportSource): Block {
         note: formatMessage(limitWords[site.permittedLimit]),
       },
       {
-        label: formatMessage(terms.together),
+        label: formatMessage(m.time),
         value: format.minutes(site.tClearMin, targetClearMin),
         note: formatMessage(m.target, {time: format.minutes(targetClearMin)}),
       },
