@@ -26,8 +26,9 @@ const COLOURS: Record<string, string> = {
 const kmlColour = (opacity: string, hex: string): string =>
   (opacity + hex.slice(5, 7) + hex.slice(3, 5) + hex.slice(1, 3)).toLowerCase();
 
+/** No IconStyle: one without an icon crashes GDAL, and an icon needs a host. */
 const style = ([id, colour]: [string, string]): Markup =>
-  markup`<Style id="${id}"><IconStyle><color>${kmlColour('ff', colour)}</color></IconStyle><LineStyle><color>${kmlColour('ff', colour)}</color><width>3</width></LineStyle><PolyStyle><color>${kmlColour('66', colour)}</color></PolyStyle></Style>\n`;
+  markup`<Style id="${id}"><LineStyle><color>${kmlColour('ff', colour)}</color><width>3</width></LineStyle><PolyStyle><color>${kmlColour('66', colour)}</color></PolyStyle></Style>\n`;
 
 function styleOf({
   list,

@@ -42,13 +42,19 @@ export function markedList(feature: SourceFeature): ObjectList | undefined {
   );
 }
 
+/** Written as JSON, as "a, b", or as GDAL's "(2:a,b)". */
+function listIn(text: string): unknown {
+  if (text.startsWith('[')) return parseJson(text);
+  const items = text.replace(/^\(\d+:(.*)\)$/, '$1').split(',');
+  return items.map(item => item.trim()).filter(Boolean);
+}
+
 /** KML holds only text, and many GIS formats have no true and false. */
 function likeDefault(value: unknown, usual: unknown): unknown {
   if (typeof usual === 'number') return numberIfNumeric(value);
   const text = textOf(value).trim().toLowerCase();
   if (typeof usual === 'string') return text;
-  if (Array.isArray(usual))
-    return text[0] === '[' ? parseJson(textOf(value)) : value;
+  if (Array.isArray(usual)) return text ? listIn(textOf(value).trim()) : value;
   if (text === 'true' || text === '1') return true;
   return text === 'false' || text === '0' ? false : value;
 }

@@ -125,6 +125,19 @@ test.each([
   await expect(importAsProject(data)).rejects.toThrow('Save the file as WGS84');
 });
 
+test.each([[['a', 'b']], ['["a","b"]'], ['a, b'], ['(2:a,b)']])(
+  'an exit is linked by %j',
+  async zoneIds => {
+    const zone = (id, i) =>
+      feature('Polygon', [square(i)], {object: 'zone', id});
+    const exit = feature('Point', square()[0], {object: 'exit', zoneIds});
+    const {plan} = await importAsProject(
+      collection(...['a', 'b', 'c'].map(zone), exit),
+    );
+    expect(plan.exits).toMatchObject([{zoneIds: ['a', 'b']}]);
+  },
+);
+
 test('adding to a project changes nothing in it, even where ids clash', async () => {
   const before = fullPlan();
   const shapes = collection(
