@@ -34,7 +34,8 @@ export function ProjectRow({
   onMenu,
 }: Props): ReactElement {
   const {formatMessage, locale} = useIntl();
-  const count = useLibrary(({standards}) => totalCapacity(project, standards));
+  const standards = useLibrary(library => library.standards);
+  const count = totalCapacity(project, standards);
   const date = DateTime.fromISO(project.updatedAt, {locale}).toLocaleString(
     DateTime.DATETIME_MED,
   );

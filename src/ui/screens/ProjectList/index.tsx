@@ -1,4 +1,4 @@
-import {useLayoutEffect, useMemo, useState, type ReactElement} from 'react';
+import {useLayoutEffect, useState, type ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 import {FlatList} from 'react-native';
 
@@ -10,13 +10,13 @@ import {ErrorSheet} from '../../components/ErrorSheet';
 import {IconButton} from '../../components/IconButton';
 import {Screen} from '../../components/Screen';
 import {useGoToProject} from '../../hooks/useGoToProject';
-import {useLibrary} from '../../hooks/useLibrary';
 import type {ScreenProps} from '../../navigation/routes';
 import {screenTitles} from '../../navigation/screenTitles';
 import {column} from '../../theme';
 import {NewProjectSheet} from './NewProjectSheet';
 import {ProjectMenu} from './ProjectMenu';
 import {ProjectRow} from './ProjectRow';
+import {useProjects} from './useProjects';
 
 const m = defineMessages({
   empty: {id: 'projects.empty', defaultMessage: 'No projects yet'},
@@ -44,7 +44,7 @@ export function ProjectListScreen({
   const intl = useIntl();
   const {formatMessage} = intl;
   const goToProject = useGoToProject();
-  const projects = useLibrary(library => library.projects);
+  const projects = useProjects();
   const [isNaming, setNaming] = useState(false);
   const [menuFor, setMenuFor] = useState<ProjectSummary | null>(null);
   const [openingId, setOpeningId] = useState<string | null>(null);
@@ -61,14 +61,6 @@ export function ProjectListScreen({
       ),
     });
   }, [navigation, formatMessage]);
-
-  const newestFirst = useMemo(
-    () =>
-      [...projects].sort(
-        (a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt),
-      ),
-    [projects],
-  );
 
   const fail = (error: unknown): void =>
     setFailure(describeProblem(intl, error));
@@ -106,7 +98,8 @@ export function ProjectListScreen({
         />
       ) : (
         <FlatList
-          data={newestFirst}
+          data={projects}
+          windowSize={5}
           extraData={openingId}
           contentContainerStyle={column}
           renderItem={({item}) => (
