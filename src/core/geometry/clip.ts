@@ -1,4 +1,4 @@
-import {Clipper, ClipType, FillRule} from 'clipper2-ts';
+import {Clipper, ClipType, EndType, FillRule, JoinType} from 'clipper2-ts';
 
 import type {Point} from './frame';
 import {signedArea} from './planar';
@@ -12,24 +12,41 @@ export type Region = Point[][];
 // At 0.1 mm, a turned 600 m² rectangle reads 599.99.
 const UNITS_PER_M = 1e6;
 
-function combine(type: ClipType, subject: Region, clip: Region): Region {
+/** Runs a Clipper operation in whole micrometres round the subject's first point. */
+function inUnits(
+  subject: Region,
+  operate: (toUnits: (region: Region) => Region) => Region,
+): Region {
   const first = subject[0]?.[0];
   if (!first) return [];
   // Small whole numbers keep Clipper off its slow, big-integer arithmetic.
   const x0 = Math.round(first.x);
   const y0 = Math.round(first.y);
-  const toUnits = (ring: Point[]): Point[] =>
+  const ringInUnits = (ring: Point[]): Point[] =>
     ring.map(({x, y}) => ({
       x: Math.round((x - x0) * UNITS_PER_M),
       y: Math.round((y - y0) * UNITS_PER_M),
     }));
-  return Clipper.booleanOp(
-    type,
-    subject.map(toUnits),
-    clip.map(toUnits),
-    FillRule.NonZero,
-  ).map(ring =>
+  return operate(region => region.map(ringInUnits)).map(ring =>
     ring.map(({x, y}) => ({x: x0 + x / UNITS_PER_M, y: y0 + y / UNITS_PER_M})),
+  );
+}
+
+function combine(type: ClipType, subject: Region, clip: Region): Region {
+  return inUnits(subject, toUnits =>
+    Clipper.booleanOp(type, toUnits(subject), toUnits(clip), FillRule.NonZero),
+  );
+}
+
+/** Moves every edge outward, or inward for a negative distance. */
+export function grown(region: Region, byM: number): Region {
+  return inUnits(region, toUnits =>
+    Clipper.inflatePaths(
+      toUnits(region),
+      byM * UNITS_PER_M,
+      JoinType.Miter,
+      EndType.Polygon,
+    ),
   );
 }
 

@@ -97,7 +97,8 @@ function divide(pieces: Piece[], axis: 'X' | 'Y'): Division | null {
     : {low, high, a: {x: 1, y: at}, b: {x: 0, y: at}};
 }
 
-function sideOf(region: Region, a: Point, b: Point): Region {
+/** The part of the region left of a → b. */
+export function sideOf(region: Region, a: Point, b: Point): Region {
   return region
     .map(ring => keepLeft(ring, a, b))
     .filter(ring => ring.length > 0);

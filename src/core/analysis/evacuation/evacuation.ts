@@ -1,0 +1,106 @@
+import {createLastMemo} from '../../memo';
+import type {Steps} from '../../steps';
+import type {
+  CorridorFigures,
+  ExitFigures,
+  SiteCapacity,
+  SiteFigures,
+  ZoneEvacuation,
+} from '../results';
+import {pinchesOf, type Pinch} from './bottlenecks';
+import {worstExitLost} from './exitLost';
+import {watchGaps} from './gapCheck';
+import {permittedOccupancy, type Permitted} from './permitted';
+import {clearanceOf} from './queues';
+import {crowdsOf, isStranded, populationsOf, type Site} from './site';
+import {zoneEvacuation} from './zoneFigures';
+
+export type Evacuation = {
+  zones: ZoneEvacuation[];
+  site: Omit<SiteFigures, keyof SiteCapacity | 'verdict'>;
+  exits: ExitFigures[];
+  pinches: Pinch[];
+};
+
+function exitFigures({plan, survey, network}: Site): ExitFigures[] {
+  return plan.exits.map(({id}, i) => {
+    const ifOpen = survey.isUsable[i] ? 'open' : 'fenced-in';
+    return {
+      id,
+      state: survey.isOpen[i] ? ifOpen : 'closed',
+      widthM: network.widthsM[i]!,
+    };
+  });
+}
+
+const limitOf = (
+  permitted: number,
+  safeCapacity: number,
+): 'ground' | 'exits' => (permitted < safeCapacity ? 'exits' : 'ground');
+
+export function createEvacuationAnalyser(): (
+  site: Site,
+  capacity: SiteCapacity,
+  corridors: CorridorFigures[],
+) => Steps<Evacuation> {
+  const lastPermitted = createLastMemo<Permitted>();
+
+  return function* (site, capacity, corridors) {
+    const {plan, shapes, survey, network, capacities} = site;
+    const watch = watchGaps(network);
+    const clearance = yield* clearanceOf(
+      watch,
+      crowdsOf(site, populationsOf(site)),
+    );
+    const permitted = yield* lastPermitted(
+      [
+        plan.standard,
+        ...site.walks,
+        ...plan.exits.map(({widthM}) => widthM),
+        ...capacities.map(({safeCapacity}) => safeCapacity),
+      ],
+      () => permittedOccupancy(site),
+    );
+    const emsLanes = shapes.corridors.filter(
+      (_, i) => plan.corridors[i]!.kind === 'ems' && corridors[i]!.passes,
+    );
+    const zones: ZoneEvacuation[] = [];
+    for (let zone = 0; zone < plan.zones.length; zone++) {
+      zones.push({
+        ...zoneEvacuation(site, zone, clearance.byZone.get(zone)),
+        permitted: permitted.zones[zone]!,
+        permittedLimit: limitOf(
+          permitted.zones[zone]!,
+          capacities[zone]!.safeCapacity,
+        ),
+        emsReachM:
+          emsLanes.length > 0 ? yield* survey.emsReachOf(zone, emsLanes) : null,
+      });
+      yield;
+    }
+
+    const occupied = zones.filter(
+      (_, zone) => capacities[zone]!.population > 0,
+    );
+    const isEmpty = occupied.length === 0;
+    const passes = occupied.every(({evacuation}) => evacuation === 'pass');
+    return {
+      zones,
+      site: {
+        tClearMin:
+          isEmpty || isStranded(site)
+            ? null
+            : occupied.reduce(
+                (longest, zone) => Math.max(longest, zone.tTogetherMin!),
+                0,
+              ),
+        evacuation: isEmpty ? 'empty' : passes ? 'pass' : 'fail',
+        permitted: permitted.site,
+        permittedLimit: limitOf(permitted.site, capacity.safeCapacity),
+        worstExitLost: yield* worstExitLost(site, watch, clearance),
+      },
+      exits: exitFigures(site),
+      pinches: pinchesOf(site, clearance.queues, zones),
+    };
+  };
+}

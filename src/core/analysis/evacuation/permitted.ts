@@ -1,0 +1,55 @@
+import type {Steps} from '../../steps';
+import {holdsCrowd} from '../occupancy';
+import {exitWidthOf, isInTime, timesAlone} from './formula';
+import {watchGaps, type Job} from './gapCheck';
+import type {Crowd, Network} from './network';
+import {most} from './share';
+import {crowdsOf, type Site} from './site';
+
+export type Permitted = {zones: number[]; site: number};
+
+const wholePeople = (people: number): number => Math.floor(people + 1e-6);
+
+/** How many of each crowd can stay, for the most in all to be out by the target. */
+export function mostInTime(network: Network, crowds: Crowd[]): Job<number[]> {
+  return function* (router) {
+    const {capacities, standard} = network;
+    const leaving = yield* most(
+      router,
+      crowds,
+      capacities,
+      standard.targetClearMin,
+    );
+    return {result: leaving.map(({people}) => wholePeople(people)), leaving};
+  };
+}
+
+/** The most people with which the zone's own formula and walks would pass. */
+export function formulaLimit({network, walks}: Site, zone: number): number {
+  const {way} = walks[zone]!;
+  if (!way) return 0;
+  const alone = timesAlone(network, way, exitWidthOf(network, walks[zone]!), 1);
+  if (alone.pastTravelLimit || !isInTime(network, alone.atLeastMin)) return 0;
+  return wholePeople(
+    (network.standard.targetClearMin - alone.walkMin) / alone.queueMin,
+  );
+}
+
+export function* permittedOccupancy(site: Site): Steps<Permitted> {
+  const {plan, network, capacities} = site;
+  const zones = capacities.map(({safeCapacity}, zone) =>
+    Math.min(safeCapacity, formulaLimit(site, zone)),
+  );
+  const each = crowdsOf(site, zones);
+  const alone = yield* watchGaps(network)(
+    each.map(crowd => mostInTime(network, [crowd])),
+  );
+  each.forEach(({zone}, i) => (zones[zone] = alone[i]![0]!));
+
+  const all = crowdsOf(site, zones).filter(({zone}) =>
+    holdsCrowd(plan.zones[zone]!.type),
+  );
+  const [together] = yield* watchGaps(network)([mostInTime(network, all)]);
+  const total = together!.reduce((sum, people) => sum + people, 0);
+  return {zones, site: zones.reduce((a, b) => Math.max(a, b), total)};
+}

@@ -1,0 +1,119 @@
+import type {Point} from '../../geometry/frame';
+import {turn} from '../../geometry/planar';
+import type {Edge} from './mesh';
+import type {Spot} from './search';
+
+/** The directions from `right` anticlockwise to `left`, under a half turn. */
+export type Cone = {right: Point; left: Point};
+/** The part of an edge that the eye looks out through. */
+export type Window = Cone & {edge: Edge};
+/** By gap index: true where a closed exit shuts it. */
+export type Shut = readonly boolean[];
+
+export const blocks = (edge: Edge, shut: Shut): boolean =>
+  edge.wall || (edge.gap >= 0 && shut[edge.gap] === true);
+
+export const towards = (from: Point, to: Point): Point => ({
+  x: to.x - from.x,
+  y: to.y - from.y,
+});
+
+export const inCone = ({right, left}: Cone, way: Point): boolean =>
+  right.x * way.y >= right.y * way.x && way.x * left.y >= way.y * left.x;
+
+export function widened({right, left}: Cone, radians: number): Cone {
+  return {
+    right: {x: right.x + right.y * radians, y: right.y - right.x * radians},
+    left: {x: left.x - left.y * radians, y: left.y + left.x * radians},
+  };
+}
+
+export function windowOn(eye: Point, edge: Edge): Window {
+  return {
+    right: towards(eye, edge.from),
+    left: towards(eye, edge.next.from),
+    edge,
+  };
+}
+
+/**
+ * Triangular expansion (Bungiu and others, 2014). Uses up `windows`, and adds
+ * to `seen` an edge out of each vertex that shows through them.
+ */
+export function look(
+  eye: Point,
+  windows: Window[],
+  shut: Shut,
+  seen: Edge[],
+  goesOn?: (window: Window) => boolean,
+): void {
+  const {x: eyeX, y: eyeY} = eye;
+  while (windows.length > 0) {
+    let {right, left, edge} = windows.pop()!;
+    for (;;) {
+      if (goesOn !== undefined && !goesOn({right, left, edge})) break;
+      if (edge.wall || (edge.gap >= 0 && shut[edge.gap] === true)) break;
+      const toApex = edge.twin!.next;
+      const fromApex = toApex.next;
+      const x = fromApex.from.x - eyeX;
+      const y = fromApex.from.y - eyeY;
+      const pastRight = right.x * y - right.y * x;
+      if (pastRight < 0) {
+        edge = fromApex;
+        continue;
+      }
+      const beforeLeft = x * left.y - y * left.x;
+      if (beforeLeft >= 0) {
+        seen.push(fromApex);
+        const way = {x, y};
+        if (beforeLeft > 0) windows.push({right: way, left, edge: fromApex});
+        if (pastRight === 0) break;
+        left = way;
+      }
+      edge = toApex;
+    }
+  }
+}
+
+/** An edge out of each vertex that can be seen from the spot. */
+export function seenFrom(spot: Spot, shut: Shut): Edge[] {
+  const {edge} = spot.face;
+  const seen = [edge, edge.next, edge.next.next];
+  const windows = seen.map(side => windowOn(spot, side));
+  look(spot, windows, shut, seen);
+  return seen;
+}
+
+/** Follows a sight line out through `first`; `passes` may veto each edge. */
+export function seesThrough(
+  eye: Point,
+  first: Edge,
+  target: Point,
+  shut: Shut,
+  passes?: (edge: Edge) => boolean,
+): boolean {
+  let edge = first;
+  while (turn(edge.from, edge.next.from, target) < 0) {
+    if (blocks(edge, shut) || (passes && !passes(edge))) return false;
+    const {next} = edge.twin!;
+    edge = turn(eye, target, next.next.from) >= 0 ? next : next.next;
+  }
+  return true;
+}
+
+export function sees(
+  spot: Spot,
+  target: Point,
+  shut: Shut,
+  passes?: (edge: Edge) => boolean,
+): boolean {
+  for (let i = 0, edge = spot.face.edge; i < 3; i++, edge = edge.next) {
+    if (
+      turn(spot, target, edge.from) < 0 &&
+      turn(spot, target, edge.next.from) >= 0
+    ) {
+      return seesThrough(spot, edge, target, shut, passes);
+    }
+  }
+  return true;
+}

@@ -1,0 +1,117 @@
+import type {Point} from '../../geometry/frame';
+import {distance, nearestOnSegment} from '../../geometry/planar';
+import type {Steps} from '../../steps';
+import {connect} from '../mesh/connect';
+import {findCorners, openCone, type Corner} from '../mesh/corners';
+import {split, type Edge, type Mesh, type Vertex} from '../mesh/mesh';
+import {
+  inCone,
+  look,
+  towards,
+  widened,
+  type Cone,
+  type Window,
+} from '../mesh/sight';
+
+export const MIN_GAP_M = 0.5;
+export const MAX_GAP_M = 30;
+/** Walls this close to parallel, in radians, have a gap at both ends. */
+const PARALLEL = 2e-3;
+const SAME_FOOT_M = 2e-3;
+
+export type Gap = {
+  index: number;
+  a: Point;
+  b: Point;
+  widthM: number;
+  edge: Edge;
+};
+
+/** A locally shortest line from a corner; `to` is on `wall` until that is split. */
+type Line = {from: Vertex; to: Point; wall: Edge | null; length: number};
+
+/** The directions in which the corner is its obstacle's nearest point. */
+function facing({first, last}: Corner): Cone {
+  return widened(
+    {right: {x: -first.y, y: first.x}, left: {x: last.y, y: -last.x}},
+    PARALLEL,
+  );
+}
+
+function* shortestLines(mesh: Mesh): Steps<Line[]> {
+  const {all, byEdge} = findCorners(mesh, []);
+  const cones = all.map(facing);
+  const lines: Line[] = [];
+  const windows: Window[] = [];
+  for (const corner of all) {
+    if (corner.index % 64 === 0) yield;
+    const from = corner.at;
+    const seen: Edge[] = [];
+    openCone(corner, cones[corner.index]!, windows, seen);
+    look(from, windows, [], seen, window => {
+      const {edge} = window;
+      const to = nearestOnSegment(from, edge.from, edge.next.from);
+      const length = distance(from, to);
+      if (length > MAX_GAP_M + SAME_FOOT_M) return false;
+      const isFoot = edge.wall && to !== edge.from && to !== edge.next.from;
+      if (isFoot && inCone(window, towards(from, to))) {
+        lines.push({from, to, wall: edge, length});
+      }
+      return true;
+    });
+    for (let i = 0; i < seen.length; i++) {
+      const other = byEdge[seen[i]!.id];
+      if (!other || other.index < corner.index) continue;
+      const length = distance(from, other.at);
+      if (
+        length <= MAX_GAP_M + SAME_FOOT_M &&
+        inCone(cones[other.index]!, towards(other.at, from))
+      ) {
+        lines.push({from, to: other.at, wall: null, length});
+      }
+    }
+  }
+  return lines;
+}
+
+/** Gives each line that ends on the side of a wall a vertex there. */
+function plantFeet(mesh: Mesh, lines: Line[]): void {
+  const feet = lines
+    .flatMap(line =>
+      line.wall
+        ? {line, wall: line.wall, along: distance(line.wall.from, line.to)}
+        : [],
+    )
+    // A split edge keeps its first part, so work from its far end.
+    .sort((a, b) => b.along - a.along);
+  for (const {line, wall} of feet) {
+    const slack = Math.min(SAME_FOOT_M, Math.max(1e-7, line.length / 100));
+    const ends = [wall.from, wall.next.from];
+    const foot = nearestOnSegment(line.to, ends[0]!, ends[1]!);
+    line.to =
+      ends.find(end => distance(end, foot) < slack) ?? split(mesh, wall, foot);
+  }
+}
+
+/** Lays every gap into the mesh, and walls up openings too narrow to use. */
+export function* layGaps(mesh: Mesh): Steps<Gap[]> {
+  const lines = yield* shortestLines(mesh);
+  plantFeet(mesh, lines);
+  // Of two that cross, the shorter counts.
+  lines.sort((a, b) => a.length - b.length);
+  const gaps: Gap[] = [];
+  for (let i = 0; i < lines.length; i++) {
+    if (i % 64 === 0) yield;
+    const {from, to, length} = lines[i]!;
+    const edge = connect(mesh, from, to as Vertex);
+    if (!edge) continue;
+    const widthM = Math.round(length * 1000) / 1000;
+    if (widthM < MIN_GAP_M) {
+      edge.wall = edge.twin!.wall = true;
+    } else {
+      edge.gap = edge.twin!.gap = gaps.length;
+      gaps.push({index: gaps.length, a: from, b: to, widthM, edge});
+    }
+  }
+  return gaps;
+}

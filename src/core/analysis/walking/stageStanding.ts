@@ -1,0 +1,107 @@
+import type {Point} from '../../geometry/frame';
+import {
+  between,
+  boxOf,
+  distance,
+  nearestOnSegment,
+} from '../../geometry/planar';
+import {edgesOf, freeFacesIn, spotIn, type Spot} from '../mesh/search';
+import type {ZoneOutline} from '../siteShapes';
+import {farthest, type Bound} from './farthest';
+import type {Field} from './field';
+import {isOnGround} from './ownGround';
+import {startAt, type Enclave, type Standing, type Start} from './standing';
+import type {WalkMap} from './walkMap';
+
+/** About how many places round a stage are tried, besides its corners. */
+const STEPS = 16;
+const LEAST_STEP_M = 1;
+
+/** Spots along the stretches of the stage's edge that no barrier covers. */
+function stepsOff(
+  {layout}: WalkMap,
+  stage: ZoneOutline,
+  centroid: Point,
+): Spot[] {
+  const edges = freeFacesIn(layout.mesh, boxOf(stage.rings[0]!, 0.01))
+    .flatMap(edgesOf)
+    .filter(
+      ({wall, from, next}) =>
+        wall && isOnGround(stage.rings, between(from, next.from, 0.5)),
+    );
+  const stepM = Math.max(
+    LEAST_STEP_M,
+    edges.reduce((sum, {from, next}) => sum + distance(from, next.from), 0) /
+      STEPS,
+  );
+  const spots: Spot[] = [];
+  for (const {face, from, next} of edges) {
+    const count = Math.ceil(distance(from, next.from) / stepM);
+    const points = Array.from({length: count + 1}, (_, i) =>
+      between(from, next.from, i / count),
+    );
+    for (const point of [
+      nearestOnSegment(centroid, from, next.from),
+      ...points,
+    ]) {
+      const isNew = spots.every(
+        spot =>
+          spot.face.room !== face.room || distance(spot, point) > stepM / 2,
+      );
+      if (isNew) spots.push(spotIn(face, point));
+    }
+  }
+  return spots;
+}
+
+/** People on a stage cross it, and step off wherever suits their walk. */
+export function stageStanding(
+  map: WalkMap,
+  stage: ZoneOutline,
+  centroid: Point,
+): Standing {
+  const spots = stepsOff(map, stage, centroid);
+  const edge = spots.map(spot => startAt(map.graph, spot));
+  const onwardFrom = (fields: Field[]) =>
+    edge.flatMap(({at, walkTo}) => {
+      const route = walkTo(fields);
+      return route ? [{at, restM: route.lengthM, route}] : [];
+    });
+  const lengthVia = (point: Point, {at, restM}: Bound): number =>
+    distance(point, at) + restM;
+  const bestVia = <Way extends Bound>(point: Point, ways: Way[]): Way =>
+    ways.reduce((a, b) => (lengthVia(point, b) < lengthVia(point, a) ? b : a));
+
+  const start: Start = {
+    at: centroid,
+    walkTo(fields) {
+      const ways = onwardFrom(fields);
+      if (ways.length === 0) return null;
+      const way = bestVia(centroid, ways);
+      return {
+        lengthM: lengthVia(centroid, way),
+        points: () => [centroid, ...way.route.points()],
+      };
+    },
+  };
+  const rooms = Array.from(new Set(spots.map(({face}) => face.room)));
+  const enclave: Enclave = {
+    regions: Array.from(new Set(rooms.map(room => map.regionOf[room]!))),
+    areaM2: stage.grossM2,
+    stands: [{rooms, areaM2: stage.grossM2}],
+    rings: stage.rings,
+    starts: [start],
+  };
+  return {
+    enclaves: [enclave],
+    farthestFrom(_, fields) {
+      const ways = onwardFrom(fields);
+      const whole = {rings: stage.rings, place: null, bounds: []};
+      return farthest(stage.rings, [whole], (__, point) => {
+        if (ways.length === 0) return null;
+        const way = bestVia(point, ways);
+        return {lengthM: lengthVia(point, way), bounds: [way]};
+      });
+    },
+  };
+}

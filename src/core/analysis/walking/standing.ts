@@ -1,0 +1,49 @@
+import type {Region} from '../../geometry/clip';
+import type {Point} from '../../geometry/frame';
+import type {Steps} from '../../steps';
+import type {Spot} from '../mesh/search';
+import type {Farthest} from './farthest';
+import {shortestWalk, type Field} from './field';
+import {viewFrom} from './view';
+import type {WalkGraph} from './walkGraph';
+
+export type Route = {lengthM: number; points: () => Point[]};
+
+/** People of one zone who can all walk to one another. */
+export type Enclave = {
+  regions: number[];
+  areaM2: number;
+  /** Each stand's people are in any one of its rooms. */
+  stands: {rooms: number[]; areaM2: number}[];
+  /** Its ground, in pieces that touch. */
+  rings: Region;
+  /** Where its walks start: one point, or several that are equally central. */
+  starts: Start[];
+};
+
+export type Start = {at: Point; walkTo: (fields: Field[]) => Route | null};
+
+/** How a zone's people stand. The first enclave holds the zone's centroid. */
+export type Standing = {
+  enclaves: Enclave[];
+  farthestFrom: (
+    enclaves: Enclave[],
+    fields: Field[],
+  ) => Steps<Farthest | null>;
+};
+
+export function startAt(graph: WalkGraph, spot: Spot): Start {
+  const view = viewFrom(graph, spot);
+  return {
+    at: spot,
+    walkTo(fields) {
+      const walk = shortestWalk(view, fields);
+      return (
+        walk && {
+          lengthM: walk.lengthM,
+          points: () => walk.field.path(spot, walk),
+        }
+      );
+    },
+  };
+}
