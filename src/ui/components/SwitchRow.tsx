@@ -19,6 +19,9 @@ type Props = {
 // The browser's switch has a colour of its own for the thumb when on.
 const webThumb = {activeThumbColor: colours.ground};
 
+// Keeps the Tab key off the switch, which only shows the row's state.
+const webInert = {inert: true};
+
 /** The whole row is the control. */
 export function SwitchRow({
   label,
@@ -54,7 +57,7 @@ export function SwitchRow({
         {note ? <Text variant="note">{note}</Text> : null}
       </View>
       {!checkbox && (
-        <View aria-hidden style={styles.inert}>
+        <View aria-hidden {...webInert} style={styles.inert}>
           <Switch
             value={value}
             thumbColor={colours.ground}

@@ -11,6 +11,7 @@ import {CompareScreen} from '../screens/Compare';
 import {EditorScreen} from '../screens/Editor';
 import {EvacuationScreen} from '../screens/Evacuation';
 import {ExportScreen} from '../screens/Export';
+import {FindingsScreen} from '../screens/Findings';
 import {HeatMapScreen} from '../screens/HeatMap';
 import {ImportScreen} from '../screens/Import';
 import {ObjectsScreen} from '../screens/Objects';
@@ -76,6 +77,7 @@ export function Navigator(): ReactElement {
         <Stack.Screen name="Export" component={ExportScreen} />
         <Stack.Screen name="Evacuation" component={EvacuationScreen} />
         <Stack.Screen name="HeatMap" component={HeatMapScreen} />
+        <Stack.Screen name="Findings" component={FindingsScreen} />
         <Stack.Screen name="Scenarios" component={ScenariosScreen} />
         <Stack.Screen name="Compare" component={CompareScreen} />
       </Stack.Navigator>

@@ -1,0 +1,103 @@
+import type {ReactElement} from 'react';
+import {Pressable, StyleSheet, View} from 'react-native';
+
+import type {Analysis, Finding, Fix} from '../../../core/analysis/results';
+import {
+  describeFinding,
+  findingTitles,
+} from '../../../core/text/describeFinding';
+import {describeFix, findingAdvice} from '../../../core/text/describeFix';
+import {actionWords} from '../../../core/text/words';
+import type {AnalysisStatus} from '../../components/Badge';
+import {Button} from '../../components/Button';
+import {Dated} from '../../components/Dated';
+import {Icon} from '../../components/Icon';
+import {Text} from '../../components/Text';
+import {useProject} from '../../contexts/ProjectContext';
+import {useFormatter} from '../../hooks/useFormatter';
+import {useShowOnMap} from '../../hooks/useShowOnMap';
+import {colours, space} from '../../theme';
+
+type Props = {
+  finding: Finding;
+  analysis: Analysis;
+  status: AnalysisStatus;
+  onFix: (fix: Fix) => void;
+};
+
+export function FindingRow({
+  finding,
+  analysis,
+  status,
+  onFix,
+}: Props): ReactElement {
+  const format = useFormatter();
+  const {formatMessage} = format.intl;
+  const plan = useProject(state => state.plan);
+  const showOnMap = useShowOnMap();
+  const {kind, fixes} = finding;
+  return (
+    <Dated status={status} style={styles.finding}>
+      <Pressable
+        role="button"
+        testID="finding"
+        accessibilityHint={formatMessage(actionWords.showOnMap)}
+        onPress={() => showOnMap({focus: finding.at})}
+        style={({pressed}) => [styles.words, pressed && styles.pressed]}>
+        <View style={styles.top}>
+          <Icon name="error" colour={colours.danger} />
+          <Text variant="title" style={styles.title}>
+            {formatMessage(findingTitles[kind])}
+          </Text>
+          <Icon name="place" colour={colours.blue} />
+        </View>
+        <Text>{describeFinding(format, plan, analysis, finding)}</Text>
+        {fixes.length === 0 && (
+          <Text colour={colours.quiet}>
+            {formatMessage(findingAdvice[kind])}
+          </Text>
+        )}
+      </Pressable>
+      {fixes.length > 0 && (
+        <View style={styles.fixes}>
+          {fixes.map((fix, index) => (
+            <Button
+              key={index}
+              testID="fix"
+              variant={index === 0 ? 'filled' : 'outlined'}
+              label={describeFix(format, plan, fix)}
+              // An old fix was worked out for another plan.
+              disabled={status !== 'current'}
+              onPress={() => onFix(fix)}
+              style={styles.fix}
+            />
+          ))}
+        </View>
+      )}
+    </Dated>
+  );
+}
+
+const styles = StyleSheet.create({
+  finding: {
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderColor: colours.hairline,
+  },
+  words: {
+    paddingHorizontal: space.page,
+    paddingTop: space.page,
+    paddingBottom: space.m,
+    gap: space.s,
+  },
+  pressed: {backgroundColor: colours.wash},
+  top: {flexDirection: 'row', alignItems: 'center', gap: space.s},
+  title: {flex: 1},
+  fixes: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: space.s,
+    paddingHorizontal: space.page,
+    paddingBottom: space.page,
+  },
+  fix: {flexGrow: 1},
+});

@@ -1,0 +1,81 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {defineMessages} from 'react-intl';
+
+import type {Analysis} from '../../../core/analysis/results';
+import {statusWords} from '../../../core/text/words';
+import {verdictToShow, type AnalysisStatus} from '../../components/Badge';
+import {Button} from '../../components/Button';
+import {Dated} from '../../components/Dated';
+import {Section} from '../../components/Section';
+import {SiteFigureRows} from '../../components/SiteFigureRows';
+import {Text} from '../../components/Text';
+import {VerdictBanner} from '../../components/VerdictBanner';
+import {useProject} from '../../contexts/ProjectContext';
+import {useFormatter} from '../../hooks/useFormatter';
+
+const m = defineMessages({
+  label: {id: 'findings.verdict', defaultMessage: 'The plan’s verdict'},
+  count: {
+    id: 'findings.count',
+    defaultMessage:
+      '{count, plural, =0 {Nothing} one {# thing} other {# things}} to put right',
+  },
+  fail: {
+    id: 'findings.fail',
+    defaultMessage: 'Worst first. Tap one to see it on the map.',
+  },
+  pass: {
+    id: 'findings.pass',
+    defaultMessage:
+      'The site clears in {time}, within the target of {target}. No zone is over its safe capacity, and no corridor or congestion point fails.',
+  },
+  evacuation: {
+    id: 'findings.seeEvacuation',
+    defaultMessage: 'See each zone’s time',
+  },
+});
+
+type Props = {analysis: Analysis | null; status: AnalysisStatus};
+
+export function PlanVerdict({analysis, status}: Props): ReactElement {
+  const format = useFormatter();
+  const {formatMessage} = format.intl;
+  const navigation = useNavigation();
+  const target = useProject(({plan}) => plan.standard.targetClearMin);
+  const verdict = verdictToShow(status, analysis?.site.verdict);
+  const count = analysis?.findings.length ?? 0;
+
+  return (
+    <>
+      <VerdictBanner
+        testID="plan-verdict"
+        label={formatMessage(m.label)}
+        verdict={verdict}>
+        {(verdict === 'pass' || count > 0) && (
+          <Dated status={status}>
+            <Text variant="heading">{formatMessage(m.count, {count})}</Text>
+          </Dated>
+        )}
+        <Text>
+          {formatMessage({...m, ...statusWords}[verdict], {
+            time: format.minutes(analysis?.site.tClearMin, target),
+            target: format.target(target),
+          })}
+        </Text>
+      </VerdictBanner>
+      {analysis && verdict === 'pass' && (
+        <Section>
+          <SiteFigureRows site={analysis.site} status={status} />
+          <Button
+            variant="outlined"
+            label={formatMessage(m.evacuation)}
+            onPress={() =>
+              navigation.navigate('Evacuation', undefined, {pop: true})
+            }
+          />
+        </Section>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,82 @@
+import {useState, type ReactElement} from 'react';
+import {defineMessages} from 'react-intl';
+import {FlatList} from 'react-native';
+
+import {applyFix} from '../../../core/analysis/findings/applyFix';
+import type {Fix} from '../../../core/analysis/results';
+import {describeProblem} from '../../../core/plan/problem';
+import type {Plan} from '../../../core/plan/records';
+import {describeFix} from '../../../core/text/describeFix';
+import {actionWords} from '../../../core/text/words';
+import {Button} from '../../components/Button';
+import {Notice} from '../../components/Notice';
+import {Screen} from '../../components/Screen';
+import {useOpenProject, useProject} from '../../contexts/ProjectContext';
+import {useAnalysis} from '../../hooks/useAnalysis';
+import {useFormatter} from '../../hooks/useFormatter';
+import {column} from '../../theme';
+import {FindingRow} from './FindingRow';
+import {PlanVerdict} from './PlanVerdict';
+
+const m = defineMessages({
+  applied: {id: 'findings.applied', defaultMessage: 'Applied: {fix}'},
+});
+
+/** `plan` is what the fix left: after any other edit, Undo would undo that. */
+type Outcome = {plan: Plan; message: string; isApplied: boolean};
+
+export function FindingsScreen(): ReactElement {
+  const format = useFormatter();
+  const {intl} = format;
+  const {store} = useOpenProject();
+  const plan = useProject(state => state.plan);
+  const {analysis, status} = useAnalysis();
+  const [outcome, setOutcome] = useState<Outcome | null>(null);
+
+  function apply(fix: Fix): void {
+    const done = intl.formatMessage(m.applied, {
+      fix: describeFix(format, plan, fix),
+    });
+    const problem = store.getState().edit(current => applyFix(current, fix));
+    setOutcome({
+      plan: store.getState().plan,
+      message: problem ? describeProblem(intl, problem) : done,
+      isApplied: !problem,
+    });
+  }
+
+  const dock = outcome?.plan === plan && (
+    <Notice
+      tone={outcome.isApplied ? 'info' : 'danger'}
+      message={outcome.message}>
+      {outcome.isApplied && (
+        <Button
+          variant="text"
+          label={intl.formatMessage(actionWords.undo)}
+          onPress={store.getState().undo}
+        />
+      )}
+    </Notice>
+  );
+  return (
+    <Screen scroll={false} dock={dock}>
+      <FlatList
+        data={analysis?.findings}
+        extraData={status}
+        keyExtractor={finding => finding.id}
+        contentContainerStyle={column}
+        ListHeaderComponent={
+          <PlanVerdict analysis={analysis} status={status} />
+        }
+        renderItem={({item}) => (
+          <FindingRow
+            finding={item}
+            analysis={analysis!}
+            status={status}
+            onFix={apply}
+          />
+        )}
+      />
+    </Screen>
+  );
+}
