@@ -3,6 +3,7 @@ const fs = require('node:fs');
 const path = require('node:path');
 
 const {expo, root} = require('./expo');
+const {lastChange} = require('./last-change');
 
 const INPUTS = [
   'app.config.ts',
@@ -14,14 +15,6 @@ const INPUTS = [
   'src',
 ];
 const page = path.join(root, 'dist/index.html');
-
-function lastChange(file) {
-  const stats = fs.statSync(file, {throwIfNoEntry: false});
-  if (!stats || /\.test\.\w+$/.test(file)) return 0;
-  if (!stats.isDirectory()) return stats.mtimeMs;
-  const names = fs.readdirSync(file);
-  return Math.max(0, ...names.map(name => lastChange(path.join(file, name))));
-}
 
 const changed = INPUTS.some(
   input => lastChange(path.join(root, input)) > lastChange(page),

@@ -1,0 +1,87 @@
+import {createIntl} from '@formatjs/intl';
+import {createReadStream} from 'node:fs';
+import {basename} from 'node:path';
+import {buffer} from 'node:stream/consumers';
+
+import {analyse} from '../core/analysis/analyser';
+import type {Analysis} from '../core/analysis/results';
+import {projectFromShapes} from '../core/formats/importing/projectFromShapes';
+import {readFile} from '../core/formats/importing/readFile';
+import {LIMITS} from '../core/plan/fieldRules';
+import {describeProblem} from '../core/plan/problem';
+import type {ObjectList, Plan} from '../core/plan/records';
+import {DEFAULT_STANDARD} from '../core/plan/standards';
+import {describeFinding} from '../core/text/describeFinding';
+import {describeRemedy} from '../core/text/describeFix';
+import {createFormatter} from '../core/text/formatter';
+import {objectName} from '../core/text/objectName';
+
+export type Options = {pointsAsExits?: boolean};
+
+const intl = createIntl({locale: 'en', defaultLocale: 'en'});
+const format = createFormatter(intl, 'metric');
+
+/** Adds names and sentences, and leaves out what is only drawn on the map. */
+function forScripts(plan: Plan, analysis: Analysis): object {
+  const named = (list: ObjectList, items: {id: string}[]): object[] =>
+    items.map(({id, ...figures}) => ({
+      id,
+      name: objectName(intl, plan, {list, id}),
+      ...figures,
+    }));
+  const zones = analysis.zones.map(
+    ({route: _route, cutOffGround: _ground, ...figures}) => figures,
+  );
+  return {
+    ...analysis,
+    zones: named('zones', zones),
+    exits: named('exits', analysis.exits),
+    congestionPoints: named('congestionPoints', analysis.congestionPoints),
+    corridors: named('corridors', analysis.corridors),
+    findings: analysis.findings.map(finding => ({
+      kind: finding.kind,
+      at: finding.at,
+      text: describeFinding(format, plan, analysis, finding),
+      remedy: describeRemedy(format, plan, finding),
+    })),
+  };
+}
+
+async function resultOf(
+  path: string,
+  {pointsAsExits = false}: Options,
+): Promise<object> {
+  // One byte past the limit is enough to refuse a file of any size.
+  const bytes = await buffer(
+    createReadStream(path, {end: LIMITS.fileBytes, highWaterMark: 2 ** 20}),
+  );
+  const file = await readFile(bytes);
+  if (file.kind === 'project') return forScripts(file.plan, analyse(file.plan));
+
+  const {plan, skipped, barePoints} = projectFromShapes(file, {
+    intl,
+    pointsAsExits,
+    fileName: basename(path),
+    standard: DEFAULT_STANDARD,
+  });
+  return {
+    ...forScripts(plan, analyse(plan)),
+    skipped: skipped.map(({name, problem}) => ({
+      name,
+      reason: problem.message,
+    })),
+    skippedPoints: pointsAsExits ? 0 : barePoints,
+  };
+}
+
+/** The file's analysis, or `{error}` with the reason why it is refused. */
+export async function analyseFile(
+  path: string,
+  options: Options = {},
+): Promise<object> {
+  try {
+    return await resultOf(path, options);
+  } catch (error) {
+    return {error: describeProblem(intl, error)};
+  }
+}
