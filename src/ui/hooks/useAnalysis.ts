@@ -1,7 +1,7 @@
 import {useEffect, useMemo} from 'react';
 import {useStore} from 'zustand';
 
-import {createAnalyser} from '../state/analyser';
+import {createAnalyser} from '../../core/analysis/analyser';
 import type {CapacityAnalysis} from '../../core/analysis/results';
 import {useOpenProject} from '../contexts/ProjectContext';
 import {useServices} from '../contexts/ServicesContext';

@@ -1,6 +1,6 @@
 import type {StoreApi} from 'zustand';
 
-import type {createAnalyser} from '../state/analyser';
+import type {createAnalyser} from '../../core/analysis/analyser';
 import type {CapacityAnalysis} from '../../core/analysis/results';
 import {
   OBJECT_LISTS,

@@ -1,6 +1,6 @@
 import {createStore, type StoreApi} from 'zustand';
 
-import {createAnalyser} from '../state/analyser';
+import {createAnalyser} from '../../core/analysis/analyser';
 import type {Plan} from '../../core/plan/records';
 import {zoneGrounds, type ZoneGround} from '../../core/plan/summary';
 import {createDeviceGeocoder} from '../../device/geocoder/deviceGeocoder';
