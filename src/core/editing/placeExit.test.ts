@@ -41,3 +41,12 @@ test('a way out between two zones is an exit, and the fence stays whole', () => 
   expect(s.apply(wayOut.choose()).zoneIds).toEqual([pen.id]);
   expect(s.plan.barriers).toBe(barriers);
 });
+
+test('an exit in a gap between two zones asks too, and cuts no second gap', () => {
+  const {s} = fieldWithPen();
+  s.apply(s.use(exit, [30, 20]).answers[0].choose().answer(3));
+  const {barriers} = s.plan;
+  s.apply(s.use(exit, [30, 20]).answers[0].choose());
+  expect(s.plan.barriers).toBe(barriers);
+  expect(s.plan.exits).toEqual([]);
+});

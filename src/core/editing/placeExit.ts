@@ -1,12 +1,21 @@
 import {defineMessages} from '@formatjs/intl';
 
-import {frameAt} from '../geometry/frame';
+import {frameAt, type Frame} from '../geometry/frame';
+import {distance, nearestOnSegment} from '../geometry/planar';
 import {newExit} from '../plan/create';
 import type {Barrier, Plan, Position, Zone} from '../plan/records';
 import {askGapWidth} from './gap';
-import {covers, nearestPlace, outlinesNear, sizeOf, zoneOver} from './nearby';
+import {
+  covers,
+  nearestPlace,
+  outlinesNear,
+  sizeOf,
+  zoneOver,
+  type EdgePlace,
+} from './nearby';
 import {added, type Outcome} from './outcome';
-import {heading, least, leftOf, step} from './vectors';
+import {gapMiddle} from './snapping';
+import {heading, least, leftOf, ORIGIN, step} from './vectors';
 
 const m = defineMessages({
   title: {id: 'editing.exit.question', defaultMessage: 'Way out or opening?'},
@@ -14,7 +23,7 @@ const m = defineMessages({
   openingDetail: {
     id: 'editing.exit.openingDetail',
     defaultMessage:
-      'People pass between {first} and {second}, and still count at the real exits. Cuts a gap.',
+      'A gap between {first} and {second}. People pass through, and still count at the real exits.',
   },
   wayOut: {id: 'editing.exit.wayOut', defaultMessage: 'Way out'},
   wayOutDetail: {
@@ -25,6 +34,8 @@ const m = defineMessages({
 
 /** An exit this near a barrier's strip is a gate in it. */
 const GATE_M = 0.5;
+/** An exit this near a gap's line stands in it. */
+const IN_GAP_M = 1;
 /** How far to each side of a barrier a zone may start and still border it. */
 const BESIDE_M = [0.25, 1, 2];
 
@@ -46,24 +57,45 @@ export function nearestZone(plan: Plan, at: Position): Zone | undefined {
   return least(nearest, ({zone}) => sizeOf(zone))?.zone.object as Zone;
 }
 
+/** The two zones, if they differ, on each side of a place on a line. */
+function sidesOf(
+  plan: Plan,
+  frame: Frame,
+  {at, edge}: Omit<EdgePlace, 'awayM'>,
+  halfWidthM: number,
+): [Zone, Zone] | null {
+  const zones = outlinesNear(plan, ['zones'], frame, 2 * halfWidthM + 3);
+  const left = leftOf(heading(...edge));
+  for (const metres of BESIDE_M) {
+    const [a, b] = [1, -1].map(
+      side =>
+        zoneOver(zones, step(at, left, side * (halfWidthM + metres)))
+          ?.object as Zone,
+    );
+    if (a && b && a !== b) return [a, b];
+  }
+  return null;
+}
+
+/** What parts two zones here. Without a barrier, it is a gap in one. */
 function dividerAt(
   plan: Plan,
-  at: Position,
-): {barrier: Barrier; sides: [Zone, Zone]} | null {
-  const frame = frameAt(at);
+  position: Position,
+): {barrier?: Barrier; sides: [Zone, Zone]} | null {
+  const frame = frameAt(position);
+  for (const edge of gapMiddle(plan, frame).flatMap(gap => gap.guides)) {
+    const at = nearestOnSegment(ORIGIN, ...edge);
+    if (edge.includes(at) || distance(ORIGIN, at) > IN_GAP_M) continue;
+    const sides = sidesOf(plan, frame, {at, edge}, 0);
+    if (sides) return {sides};
+  }
   for (const outline of outlinesNear(plan, ['barriers'], frame, GATE_M)) {
     const barrier = outline.object as Barrier;
     const half = barrier.thicknessM / 2;
     const place = nearestPlace(outline);
     if (!barrier.blocksFlow || place.awayM > half + GATE_M) continue;
-    const zones = outlinesNear(plan, ['zones'], frame, 2 * half + 3);
-    const left = leftOf(heading(...place.edge));
-    for (const metres of BESIDE_M) {
-      const [a, b] = [half + metres, -half - metres].map(
-        offset => zoneOver(zones, step(place.at, left, offset))?.object as Zone,
-      );
-      if (a && b && a !== b) return {barrier, sides: [a, b]};
-    }
+    const sides = sidesOf(plan, frame, place, half);
+    if (sides) return {barrier, sides};
   }
   return null;
 }
@@ -88,6 +120,7 @@ export function placeExit(plan: Plan, at: Position): Outcome {
   const divider = dividerAt(plan, at);
   if (!divider) return exit;
   const {barrier, sides} = divider;
+  const linked = lendExits(plan, sides);
   return {
     kind: 'question',
     title: m.title,
@@ -97,7 +130,10 @@ export function placeExit(plan: Plan, at: Position): Outcome {
         icon: 'swap-horiz',
         label: m.opening,
         detail: m.openingDetail,
-        choose: () => askGapWidth(lendExits(plan, sides), barrier, at),
+        choose: () =>
+          barrier
+            ? askGapWidth(linked, barrier, at)
+            : {kind: 'change', plan: linked, select: null},
       },
       {
         icon: 'directions-run',

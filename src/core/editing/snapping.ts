@@ -49,7 +49,7 @@ function edges(outlines: Outline[]): Candidate[] {
 }
 
 /** The middle of the opening between the two nearest barrier ends. */
-function gapMiddle(plan: Plan, frame: Frame): Candidate[] {
+export function gapMiddle(plan: Plan, frame: Frame): Candidate[] {
   const [a, b] = outlinesNear(plan, ['barriers'], frame, WIDEST_GAP_M)
     .map(({paths}) => paths[0]!)
     .filter(path => !path.closed)

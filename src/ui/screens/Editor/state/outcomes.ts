@@ -20,7 +20,9 @@ export function carryOut(editor: Editor, outcome: Outcome): void {
   // The camera may have come to rest, and been saved, since a question was put.
   const problem = editor.project
     .getState()
-    .edit(({project}) => ({...outcome.plan, project}));
+    .edit(plan =>
+      plan === outcome.plan ? plan : {...outcome.plan, project: plan.project},
+    );
   if (problem) throw problem;
   select(editor, outcome.select);
 }
