@@ -26,12 +26,18 @@ const m = defineMessages({
 const MAX_ELEMENTS = 60 * LIMITS.objects;
 const KML_ROOTS = ['kml', 'Document', 'Folder', 'Placemark'];
 
+function checkCounts(text: string): void {
+  countUpTo(LIMITS.objects, /<(\w+:)?Placemark\b/g, text);
+  countUpTo(LIMITS.objects, /<(\w+:)?(Polygon|LineString|Point)\b/g, text);
+  // An element's second and later attributes count as elements.
+  countUpTo(MAX_ELEMENTS, /<[^/]|=\s*["'][^<>"']*["']\s/g, text);
+}
+
 /** togeojson drops what it cannot read, which would change the shape unseen. */
 function tidyCoordinates(element: Element, pointsLeft: number): number {
-  const text = (element.textContent ?? '')
-    .replace(/\s+/g, ' ')
-    .replace(/ ?, ?/g, ',')
-    .trim();
+  const source = element.textContent ?? '';
+  countUpTo(3 * pointsLeft, /[^\s,]+|,\s*,/g, source);
+  const text = source.replace(/\s+/g, ' ').replace(/ ?, ?/g, ',').trim();
   const count = countUpTo(pointsLeft, /\S+/g, text);
   for (const tuple of text.match(/\S+/g) ?? []) {
     const parts = tuple.replace(/,$/, '').split(',', 4).map(numberIfNumeric);
@@ -79,7 +85,8 @@ const nameOf = ({properties}: {properties: GeoJsonProperties}): object =>
 
 /** The KML documents of one file, as one GeoJSON feature collection. */
 export function kmlToGeoJson(texts: string[]): Record<string, unknown> {
-  countUpTo(MAX_ELEMENTS, /<[^/]|=\s*["'][^<>"']*["']\s/g, texts.join(''));
+  checkCounts(texts.join(''));
+  // Each ring repeats its first point. The exact count comes with the shapes.
   let pointsLeft: number = LIMITS.points + LIMITS.objects;
   let settings: string | undefined;
 

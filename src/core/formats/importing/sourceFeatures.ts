@@ -66,7 +66,8 @@ class ShapeReader {
   pointsOffEarth = 0;
 
   position = (value: unknown): Position => {
-    if (++this.points > LIMITS.points + LIMITS.objects) throw tooDetailed();
+    // One over, for the point that closes a ring.
+    if (++this.points > LIMITS.points + 1) throw tooDetailed();
     const [x, y] = listOf(value).slice(0, 2).map(numberIfNumeric);
     if (typeof x !== 'number' || typeof y !== 'number') return [NaN, NaN];
     if (Math.abs(x) > 360 || Math.abs(y) > 90) this.pointsOffEarth++;
@@ -81,6 +82,7 @@ class ShapeReader {
     const ring = this.line(value);
     const [first, last] = [ring[0], ring[ring.length - 1]];
     const closed = first?.[0] === last?.[0] && first?.[1] === last?.[1];
+    if (closed && ring.length > 1) this.points--;
     return closed ? ring : [...ring, first!];
   };
 
@@ -133,6 +135,7 @@ export function sourceFeatures(data: unknown): SourceFeature[] {
     const geometry = isGeometry(feature) ? feature : feature.geometry;
     return {attributes, parts: reader.parts(geometry)};
   });
+  if (reader.points > LIMITS.points) throw tooDetailed();
   if (reader.pointsOffEarth > reader.points / 2) {
     throw new PlanProblem(m.projected);
   }

@@ -13,7 +13,6 @@ import type {Block, Cell, Report, ReportSource} from './model';
 import {assumptionsSection} from './sections/assumptions';
 import {leftOutSection} from './sections/method';
 import {usableWidth} from './sections/openings';
-import {verdictBlock} from './sections/verdict';
 import {zoneColumns} from './sections/zoneColumns';
 import {columnMakers, objectTable, table} from './tables';
 
@@ -28,6 +27,11 @@ const m = defineMessages({
     id: 'access.minimum',
     defaultMessage:
       'Widths are compared with a minimum of {width}, the passing width of ADA 403.5. Check the current edition of the rules that apply to the site.',
+  },
+  planFails: {
+    id: 'access.planFails',
+    defaultMessage:
+      'This plan fails its crowd safety checks. The capacity report lists the findings.',
   },
   against: {id: 'access.against', defaultMessage: 'Against the minimum'},
   wideEnough: {id: 'access.wideEnough', defaultMessage: 'At or above'},
@@ -116,7 +120,9 @@ export function accessibilityStatement(source: ReportSource): Report {
   return reportDocument(source, m.title, [
     {
       blocks: [
-        ...(analysis.site.verdict === 'fail' ? [verdictBlock(source)] : []),
+        ...(analysis.site.verdict === 'fail'
+          ? [{kind: 'warning', text: t(m.planFails)} as const]
+          : []),
         {kind: 'text', text: t(m.scope)},
         {
           kind: 'text',

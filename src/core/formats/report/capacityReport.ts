@@ -26,11 +26,15 @@ const m = defineMessages({
 /** The full report: the Results screen, the text report and the PDF. */
 export function capacityReport(source: ReportSource): Report {
   const {formatMessage} = source.format.intl;
+  const totals = siteSection(source);
+  const sitePlan = sitePlanSection(source);
   return reportDocument(source, m.title, [
     {blocks: [verdictBlock(source), keyFigures(source)]},
     {title: formatMessage(terms.findings), blocks: findingBlocks(source)},
-    sitePlanSection(source),
-    siteSection(source),
+    // Findings leave no room for the site plan on the first page.
+    ...(source.analysis.findings.length > 0
+      ? [totals, sitePlan]
+      : [sitePlan, totals]),
     ...zoneSections(source),
     exitsSection(source),
     bottlenecksSection(source),

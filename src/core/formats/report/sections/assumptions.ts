@@ -103,7 +103,7 @@ export function assumptionsSection(source: ReportSource): Section {
             t(terms.maxTravel),
             standard.maxTravelM === null
               ? t(m.none)
-              : stated('distance', standard.maxTravelM),
+              : format.length(standard.maxTravelM),
           ],
           [t(terms.scenario), scenario.name],
           [t(terms.multiplier), stated('factor', scenario.popMultiplier)],

@@ -6,6 +6,7 @@ import type {
   CorridorFigures,
   ExitFigures,
 } from '../../../analysis/results';
+import type {Exit} from '../../../plan/records';
 import {openingNames} from '../../../text/bottleneck';
 import {NO_FIGURE} from '../../../text/formatter';
 import {objectNames} from '../../../text/objectName';
@@ -22,6 +23,10 @@ const m = defineMessages({
   state: {id: 'report.exits.state', defaultMessage: 'State'},
   usableWidth: {id: 'report.exits.usableWidth', defaultMessage: 'Usable width'},
   allZones: {id: 'report.exits.allZones', defaultMessage: 'All zones'},
+  allBut: {
+    id: 'report.exits.allBut',
+    defaultMessage: 'All zones except {names}',
+  },
   noExits: {id: 'report.exits.none', defaultMessage: 'The plan has no exits.'},
   openings: {id: 'report.bottlenecks.openings', defaultMessage: 'Openings'},
   clearAt: {id: 'report.bottlenecks.clearAt', defaultMessage: 'Clear after'},
@@ -31,6 +36,23 @@ const m = defineMessages({
 
 export const {usableWidth} = m;
 const MOST_NAMES = 4;
+
+/** Names the zones, or on a large site the few that are left out. */
+function linkedZones(
+  {plan, format: {intl}}: ReportSource,
+  {zoneIds}: Exit,
+): string {
+  const names = (ids: string[]): string =>
+    objectNames(intl, plan, 'zones', ids, MOST_NAMES);
+  const unlinked = plan.zones.length - zoneIds.length;
+  if (unlinked === 0 && zoneIds.length > 1)
+    return intl.formatMessage(m.allZones);
+  if (zoneIds.length <= MOST_NAMES || unlinked > MOST_NAMES)
+    return names(zoneIds) || NO_FIGURE;
+  const linked = new Set(zoneIds);
+  const others = plan.zones.map(({id}) => id).filter(id => !linked.has(id));
+  return intl.formatMessage(m.allBut, {names: names(others)});
+}
 
 export function exitsSection(source: ReportSource): Section {
   const {plan, analysis, format} = source;
@@ -42,12 +64,7 @@ export function exitsSection(source: ReportSource): Section {
       exit.state === 'open' ? exit.widthM : null,
     ),
     words(m.state, ({state}) => intl.formatMessage(exitStateWords[state])),
-    words(objectListWords.zones, (_, i) => {
-      const {zoneIds} = plan.exits[i]!;
-      return zoneIds.length > 1 && zoneIds.length === plan.zones.length
-        ? intl.formatMessage(m.allZones)
-        : objectNames(intl, plan, 'zones', zoneIds, MOST_NAMES) || NO_FIGURE;
-    }),
+    words(objectListWords.zones, (_, i) => linkedZones(source, plan.exits[i]!)),
   ]);
   return {
     title: intl.formatMessage(objectListWords.exits),

@@ -1,0 +1,113 @@
+import {analyse} from '../../analysis/analyser';
+import {signedArea} from '../../geometry/planar';
+import {reportSource} from '../testing/reportSource';
+import {
+  AWKWARD_NAME,
+  casePlan,
+  fullPlan,
+  importAsProject,
+} from '../testing/samples';
+import {safeFileName} from './fileName';
+import {geoJson} from './geoJson';
+import {kml} from './kml';
+import {kmz} from './kmz';
+import {projectJson} from './projectJson';
+import {EXPORT_FORMATS} from './registry';
+
+const featuresOf = plan =>
+  JSON.parse(geoJson.write(reportSource(plan))).features;
+const isAnticlockwise = ring => signedArea(ring.map(([x, y]) => ({x, y}))) > 0;
+
+describe.each([projectJson, geoJson, kml, kmz])('$id', format => {
+  test.each([
+    ['every kind of object', fullPlan()],
+    [
+      'a site on the 180th meridian',
+      casePlan('capacity/on-the-180th-meridian'),
+    ],
+  ])('brings back %s as it was', async (_, plan) => {
+    const back = await importAsProject(await format.write(reportSource(plan)));
+    expect(back.skipped).toEqual([]);
+    expect(back.plan).toEqual(plan);
+  });
+
+  test('brings back the festival with the same figures', async () => {
+    const source = reportSource(casePlan('evacuation/festival-site'));
+    const {plan} = await importAsProject(await format.write(source));
+    expect(analyse(plan).site).toEqual(source.analysis.site);
+  });
+});
+
+test('a circle that was moved in a GIS comes back where it now is', async () => {
+  const circle = featuresOf(fullPlan())[2];
+  for (const at of circle.geometry.coordinates[0]) at[0] += 0.0001;
+  const {plan} = await importAsProject(circle);
+  expect(plan.zones).toMatchObject([
+    {shape: 'polygon', geometry: circle.geometry, population: 150},
+  ]);
+});
+
+test('GeoJSON outlines run anticlockwise, and holes clockwise', () => {
+  const zones = featuresOf(fullPlan()).slice(0, 4);
+  expect(
+    zones.map(zone => zone.geometry.coordinates.map(isAnticlockwise)),
+  ).toEqual([[true], [true], [true], [true, false]]);
+});
+
+test('GeoJSON cuts a shape at the 180th meridian', () => {
+  const [{geometry}] = featuresOf(casePlan('capacity/on-the-180th-meridian'));
+  const sides = geometry.coordinates.map(([ring]) => [
+    ...new Set(ring.map(([lng]) => Math.round(lng))),
+  ]);
+  expect(sides).toEqual([[180], [-180]]);
+});
+
+test('KML has names and capacity in ExtendedData, and colours as aabbggrr', () => {
+  const text = kml.write(reportSource(casePlan('capacity/rectangle')));
+  expect(text).toContain('<Data name="name"><value>Field</value></Data>');
+  expect(text).toContain(
+    '<Data name="safeCapacity"><value>2000</value></Data>',
+  );
+  expect(text).toContain('<PolyStyle><color>665b9e2e</color>');
+});
+
+test('a control character in a name leaves the KML well formed', () => {
+  const plan = fullPlan();
+  plan.zones[0].name = 'A\0B\ud83c';
+  expect(kml.write(reportSource(plan))).toContain('<name>A B </name>');
+});
+
+test.each(EXPORT_FORMATS.filter(({extension}) => extension === 'pdf'))(
+  '$id shows markup in any name as text',
+  format => {
+    const plan = fullPlan();
+    const attack = '</style></title><b>';
+    plan.project.name =
+      plan.standard.name =
+      plan.standard.policies[0].notes =
+        attack;
+    for (const record of [...plan.exits, ...plan.corridors, ...plan.scenarios])
+      record.name = attack;
+    const html = format.write(reportSource(plan));
+    expect(html).not.toContain('<b>');
+    expect(html).toContain('&lt;b&gt;&amp;&quot;Ü&quot;&lt;/b&gt; ]]&gt; 🎪');
+  },
+);
+
+test('the text report has a name exactly as typed', () => {
+  const text = EXPORT_FORMATS.find(({id}) => id === 'text');
+  expect(text.write(reportSource(fullPlan()))).toContain(`\n${AWKWARD_NAME}\n`);
+});
+
+test.each([
+  ['../a/b', 'a-b.json'],
+  ['C:\\plans\\x?.exe', 'C-plans-x-exe.json'],
+  ['Fête de la musique', 'Fête-de-la-musique.json'],
+  ['夏祭り', '夏祭り.json'],
+  ['🎪', 'plan.json'],
+  ['..', 'plan.json'],
+  ['NUL', 'plan-NUL.json'],
+  ['x'.repeat(80), `${'x'.repeat(40)}.json`],
+])('the project %j is exported as %s', (name, expected) => {
+  expect(safeFileName(name, '', 'json')).toBe(expected);
+});
