@@ -39,7 +39,11 @@ const lane = (
   colour: string,
   share: number,
 ): {strip: AreaLook; line: AreaLook} => ({
-  strip: {fill: blend(colour, share, 0.88), stroke: colour, strokeWidth: 1},
+  strip: {
+    fill: blend(colour, share, 0.88),
+    stroke: colour,
+    strokeWidth: share > 0.5 ? 3 : 1,
+  },
   line: {
     stroke: share > 0.5 ? colours.ground : colour,
     strokeWidth: 1.25,
@@ -74,12 +78,7 @@ export const looks = {
   congestionPoint: disc(colours.darkBlue),
   casing: {stroke: colours.ground, strokeWidth: 6},
   selected: {stroke: colours.blue, strokeWidth: 3},
-  linked: {
-    fill: blend(colours.blue, 1, 0.2),
-    stroke: colours.blue,
-    strokeWidth: 2.5,
-    dash: LONG_DASH,
-  },
+  linked: {stroke: colours.blue, strokeWidth: 3, dash: LONG_DASH},
   grid: {
     ground: blend(colours.hairline, 0.36),
     minor: blend(colours.hairline, 0.62),

@@ -95,3 +95,15 @@ test('revealing moves only what is covered, and only as far as it must', () => {
   expect(after.toScreen(covered).x).toBeCloseTo(100);
   expect(after.toScreen(covered).y).toBeCloseTo(844 - 300 - 32);
 });
+
+test('a map that is covered all over reveals nothing, rather than zoom far out', () => {
+  const view = createViewport({centre: [10, 50], zoom: 18}, PHONE, {
+    ...INSETS,
+    right: 412,
+  });
+  const site = [
+    {x: 0, y: 0},
+    {x: 300, y: 700},
+  ].map(view.toPosition);
+  expect(cameraRevealing(site, view)).toBeNull();
+});

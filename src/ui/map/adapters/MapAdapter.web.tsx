@@ -5,6 +5,7 @@ import {
   Map as LeafletMap,
   TileLayer,
   type LeafletEventHandlerFn,
+  type TileEvent,
 } from 'leaflet';
 import {
   useEffect,
@@ -32,6 +33,12 @@ class SteadyTileLayer extends TileLayer {
     delete events.viewprereset;
     return events;
   }
+}
+
+/** Between whole zooms, tiles that only touch leave a hairline. */
+function hideSeams({tile}: TileEvent): void {
+  tile.style.width = tile.style.height = '256.5px';
+  tile.style.mixBlendMode = 'normal';
 }
 
 function LeafletTiles({tiles}: Pick<Basemap, 'tiles'>): ReactElement {
@@ -87,7 +94,9 @@ function LeafletTiles({tiles}: Pick<Basemap, 'tiles'>): ReactElement {
         maxNativeZoom: LAST_TILE_ZOOM,
         // The tile policy asks a web page to name itself by its Referer.
         referrerPolicy: 'origin',
-      }).addTo(map.current!),
+      })
+        .on('tileloadstart', hideSeams)
+        .addTo(map.current!),
     );
     return () => layers.current.forEach(layer => layer.remove());
   }, [tiles]);

@@ -24,8 +24,8 @@ function roomIn({width, height, insets}: Viewport): {x: number; y: number} {
   const across = width - insets.left - insets.right;
   const down = height - insets.top - insets.bottom;
   return {
-    x: Math.max(across - 2 * PADDING, across / 2, 1),
-    y: Math.max(down - 2 * PADDING, down / 2, 1),
+    x: Math.max(across - 2 * PADDING, across / 2, PADDING),
+    y: Math.max(down - 2 * PADDING, down / 2, PADDING),
   };
 }
 
@@ -58,9 +58,11 @@ export function cameraRevealing(
   positions: Position[],
   viewport: Viewport,
 ): Camera | null {
-  if (positions.length === 0) return null;
-  const box = boxOf(positions.map(viewport.toScreen));
   const room = roomIn(viewport);
+  // While a window is resized, the new insets can cover all of the old size.
+  const isCovered = Math.min(room.x, room.y) === PADDING;
+  if (positions.length === 0 || isCovered) return null;
+  const box = boxOf(positions.map(viewport.toScreen));
   if (box.maxX - box.minX > room.x || box.maxY - box.minY > room.y) {
     return cameraFitting(positions, viewport, viewport.zoom);
   }

@@ -91,7 +91,7 @@ export function planShapes(scene: Scene): MapShape[] {
   ];
 }
 
-/** An outline round the selected object, and a wash over an exit's zones. */
+/** An outline round the selected object, and a dashed one round an exit's zones. */
 export function selectionShapes(
   {plan, shown}: Scene,
   selection: ObjectRef,
@@ -100,11 +100,15 @@ export function selectionShapes(
   if (!record) return [];
   const linked = new Set('zoneIds' in record ? record.zoneIds : []);
   const isShown = (shown[selection.list] as MapRecord[]).includes(record);
-  const roles = isShown ? (['casing', 'selected'] as const) : [];
+  const zones = shown.zones.filter(zone => linked.has(zone.id));
+  const outline = (
+    records: MapRecord[],
+    role: 'casing' | 'linked' | 'selected',
+  ): MapShape[] => records.map(one => area(one, role, () => looks[role]));
+  const own = isShown ? [record] : [];
   return [
-    ...shown.zones
-      .filter(zone => linked.has(zone.id))
-      .map(zone => area(zone, 'linked', () => looks.linked)),
-    ...roles.map(role => area(record, role, () => looks[role])),
+    ...outline([...zones, ...own], 'casing'),
+    ...outline(zones, 'linked'),
+    ...outline(own, 'selected'),
   ];
 }

@@ -24,7 +24,7 @@ const m = defineMessages({
 });
 
 /** Metres to a pixel, past which these would bury the plan. */
-const COARSEST = {icon: 2.5, caption: 0.75};
+const COARSEST = {exit: 2.5, congestion: 1.2, caption: 0.75};
 /** In a plan this small there is room to name every zone in full. */
 const FEW_ZONES = 4;
 
@@ -131,8 +131,8 @@ export function planLabels(
   marks: Label[] = [],
 ): Label[] {
   const {zones, exits, congestionPoints, corridors} = scene.shown;
-  const icon = (key: string, at: Position, tag: Tag): Label =>
-    pointLabel({key, at, tag, where: 'on', coarsest: COARSEST.icon});
+  const icon = (key: string, at: Position, tag: Tag, coarsest: number): Label =>
+    pointLabel({key, at, tag, where: 'on', coarsest});
   const isCritical = (zone: Zone): boolean =>
     scene.figuresOf(zone.id)?.risk === 'critical';
   const middleLat =
@@ -141,7 +141,12 @@ export function planLabels(
   const marked = new Set(marks.map(mark => mark.key));
   const own = [
     ...congestionPoints.map(({id, point}) =>
-      icon(`congestion.${id}`, point.coordinates, CONGESTION_TAG),
+      icon(
+        `congestion.${id}`,
+        point.coordinates,
+        CONGESTION_TAG,
+        COARSEST.congestion,
+      ),
     ),
     ...[...zones]
       .sort(
@@ -167,6 +172,7 @@ export function planLabels(
         `exit.${exit.id}`,
         exit.point.coordinates,
         EXIT_TAGS[scene.exitState(exit)],
+        COARSEST.exit,
       ),
     ),
     ...marks,

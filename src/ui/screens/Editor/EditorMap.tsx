@@ -26,7 +26,7 @@ export function EditorMap({insets}: {insets: Insets}): ReactElement {
   const plan = useProject(state => state.plan);
   const setView = useProject(state => state.setView);
   const riskThresholds = usePreferences(state => state.riskThresholds);
-  const {capacity} = useAnalysis();
+  const {capacity, analysis} = useAnalysis();
   const tool = useEditorState(state => state.tool);
   const selection = useEditorState(state => state.selection);
   const preview = useEditorState(state => state.drag?.preview);
@@ -69,6 +69,7 @@ export function EditorMap({insets}: {insets: Insets}): ReactElement {
       ref={map}
       plan={plan}
       capacity={capacity}
+      analysis={analysis}
       initialCamera={{centre: [centre.lng, centre.lat], zoom}}
       preview={preview}
       previewFigures={previewFigures}

@@ -8,11 +8,11 @@ import type {
 import {findRecord} from '../../../core/plan/edits';
 import type {Corridor, Plan, Position} from '../../../core/plan/records';
 import type {Formatter} from '../../../core/text/formatter';
-import {corridorKindWords, terms, verdictWords} from '../../../core/text/words';
+import {corridorKindWords, verdictWords} from '../../../core/text/words';
 import type {Label, Tag} from '../../map/labels/placeLabels';
 import {pointLabel} from '../../map/labels/pointLabel';
 import {middleOf} from '../../map/labels/planLabels';
-import {ALERT, CONGESTION_TAG, PLATE} from '../../map/labels/tags';
+import {ALERT, CONGESTION_TAG} from '../../map/labels/tags';
 import {colours} from '../../theme';
 
 const m = defineMessages({
@@ -29,6 +29,8 @@ export const BOTTLENECK_TAG: Tag = {
   fill: colours.text,
   ink: colours.ground,
 };
+/** Metres to a pixel. From farther out, only what fails is marked. */
+const COARSEST_PASSING = 1.2;
 const ROUTE_INK = {fill: colours.darkBlue, ink: colours.ground};
 
 const mark = (key: string, at: Position, tag: Tag): Label =>
@@ -91,9 +93,17 @@ export function heatMarks(
     fails: boolean,
   ): void {
     const title = format.ratio(ratio);
-    (fails ? failing : passing).push(
-      mark(key, at, {...tag, ...(fails && ALERT), title}),
-    );
+    if (fails) failing.push(mark(key, at, {...tag, ...ALERT, title}));
+    else
+      passing.push(
+        pointLabel({
+          key,
+          at,
+          tag: {...tag, title},
+          where: 'either',
+          coarsest: COARSEST_PASSING,
+        }),
+      );
   }
 
   // An analysis that is being redone may still hold deleted objects.
@@ -127,41 +137,25 @@ export function heatMarks(
 
 /** The start of a zone's route, and its farthest point. */
 export function routeMarks(zone: ZoneFigures, format: Formatter): Label[] {
-  const {formatMessage} = format.intl;
-  const [start] = zone.route;
-  const spots = [
-    {
-      key: 'route',
-      at: start,
-      icon: 'directions-walk',
-      term: terms.travel,
-      metres: zone.travelM,
-      look: ROUTE_INK,
-    },
-    {
-      key: 'farthest',
-      at: zone.farthestPoint,
-      icon: 'flag',
-      term: terms.farthest,
-      metres: zone.farthestM,
-      look: zone.pastTravelLimit ? ALERT : ROUTE_INK,
-    },
-  ] as const;
-  return spots.flatMap(({key, at, icon, term, metres, look}) =>
-    at
-      ? [
-          mark(key, at, {icon, ...look}),
-          pointLabel({
-            key: `${key}Length`,
-            at,
-            where: 'beside',
-            tag: {
-              title: format.distance(metres),
-              detail: formatMessage(term),
-              ...PLATE,
-            },
-          }),
-        ]
-      : [],
-  );
+  const {
+    route: [start],
+    travelM,
+    farthestPoint,
+    farthestM,
+    pastTravelLimit,
+  } = zone;
+  const walk: Tag = {
+    icon: 'directions-walk',
+    title: format.distance(travelM),
+    ...ROUTE_INK,
+  };
+  const farthest: Tag = {
+    icon: 'flag',
+    title: format.distance(farthestM),
+    ...(pastTravelLimit ? ALERT : ROUTE_INK),
+  };
+  return [
+    ...(start ? [mark('route', start, walk)] : []),
+    ...(farthestPoint ? [mark('farthest', farthestPoint, farthest)] : []),
+  ];
 }
