@@ -9,6 +9,8 @@ export type ReportSource = {
   riskThresholds: RiskThresholds;
   format: Formatter;
   date: Date;
+  /** Of the site plan, where it is not printed: labels keep their size. */
+  planWidth?: number;
 };
 
 export type Cell = string | {text: string; tone: Verdict | Risk};

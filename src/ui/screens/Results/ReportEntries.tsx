@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {
   rowFacts,
@@ -10,9 +10,11 @@ import {
 } from '../../../core/formats/report/model';
 import {Badge} from '../../components/Badge';
 import {Text} from '../../components/Text';
+import {useIsWide} from '../../hooks/useIsWide';
 import {colours, space} from '../../theme';
 
-const FACT_WIDTH = 104;
+/** A longer value, such as a list of names, takes a line of its own. */
+const LONG_VALUE = 24;
 
 export function CellBadge({cell}: {cell: Exclude<Cell, string>}): ReactElement {
   const {tone, text} = cell;
@@ -31,7 +33,7 @@ export function TableEntry({
   columns: Column[];
   row: TableRow;
 }): ReactElement {
-  const minWidth = FACT_WIDTH * Math.min(useWindowDimensions().fontScale, 2);
+  const share = useIsWide() ? '25%' : '50%';
   const facts = rowFacts(columns, row);
   return (
     <View accessible style={styles.entry} testID="results.row">
@@ -49,7 +51,12 @@ export function TableEntry({
         {facts.map(
           ([label, cell]) =>
             typeof cell === 'string' && (
-              <View key={label} style={[styles.fact, {minWidth}]}>
+              <View
+                key={label}
+                style={[
+                  styles.fact,
+                  {width: cell.length > LONG_VALUE ? '100%' : share},
+                ]}>
                 <Text variant="note">{label}</Text>
                 <Text>{cell}</Text>
               </View>
@@ -92,6 +99,6 @@ const styles = StyleSheet.create({
   head: {flexDirection: 'row', alignItems: 'center', gap: space.s},
   words: {flex: 1},
   facts: {flexDirection: 'row', flexWrap: 'wrap', rowGap: space.s},
-  fact: {width: '33.3%', paddingRight: space.s},
+  fact: {paddingRight: space.s},
   item: {flexDirection: 'row', gap: space.s},
 });

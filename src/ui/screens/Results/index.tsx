@@ -1,5 +1,6 @@
 import {useMemo, useState, type ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
+import {useWindowDimensions} from 'react-native';
 
 import {capacityReport} from '../../../core/formats/report/capacityReport';
 import {disclaimer} from '../../../core/formats/report/document';
@@ -15,6 +16,7 @@ import {useAnalysis} from '../../hooks/useAnalysis';
 import {useFormatter} from '../../hooks/useFormatter';
 import type {ScreenProps} from '../../navigation/routes';
 import {screenTitles} from '../../navigation/screenTitles';
+import {sizes, space} from '../../theme';
 import {ReportList} from './ReportList';
 
 const m = defineMessages({
@@ -34,12 +36,21 @@ export function ResultsScreen({
   const riskThresholds = usePreferences(all => all.riskThresholds);
   const {analysis, status} = useAnalysis();
   const [date] = useState(() => new Date());
+  const planWidth =
+    Math.min(useWindowDimensions().width, sizes.column) - 2 * space.page;
   const report = useMemo(
     () =>
       status === 'current' && analysis
-        ? capacityReport({plan, analysis, riskThresholds, format, date})
+        ? capacityReport({
+            plan,
+            analysis,
+            riskThresholds,
+            format,
+            date,
+            planWidth,
+          })
         : null,
-    [status, plan, analysis, riskThresholds, format, date],
+    [status, plan, analysis, riskThresholds, format, date, planWidth],
   );
 
   return (

@@ -23,7 +23,7 @@ const m = defineMessages({
 });
 
 /** In CSS pixels on A4. */
-const WIDTH = 680;
+const PAGE_WIDTH = 680;
 /** The first fits under a report's opening; a large site takes a page of its own. */
 const TALLEST_SITE = {usual: 390, large: 780};
 const LARGE_FROM_ZONES = 50;
@@ -32,10 +32,15 @@ const MARGIN = 30;
 const FOOT = 40;
 const SMALLEST_SITE_M = 10;
 
-/** The longest round length, in the user's units, that fits a quarter of it. */
-function scaleBar(format: Formatter, unitsPerMetre: number, y: number): Mark[] {
+/** The longest round length, in the user's units, that fits a quarter of the width. */
+function scaleBar(
+  format: Formatter,
+  unitsPerMetre: number,
+  width: number,
+  y: number,
+): Mark[] {
   const unitM = format.toStored('length', 1);
-  const most = WIDTH / 4 / unitsPerMetre / unitM;
+  const most = width / 4 / unitsPerMetre / unitM;
   const power = 10 ** Math.floor(Math.log10(most));
   const lengthM = power * [5, 2, 1].find(step => step * power <= most)! * unitM;
   const half = rounded((lengthM * unitsPerMetre) / 2);
@@ -64,7 +69,7 @@ function northArrow(letter: string, x: number, y: number): Mark[] {
 
 /** Drawn from the plan's own shapes: map imagery may not be copied. */
 export function sitePlanSection(source: ReportSource): Section {
-  const {format} = source;
+  const {format, planWidth: width = PAGE_WIDTH} = source;
   const {formatMessage} = format.intl;
   const extent = siteExtent(source.plan);
   if (!extent) return {blocks: []};
@@ -74,11 +79,11 @@ export function sitePlanSection(source: ReportSource): Section {
   const wideM = Math.max(box.maxX - box.minX, SMALLEST_SITE_M);
   const isLarge = source.plan.zones.length >= LARGE_FROM_ZONES;
   const unitsPerMetre = Math.min(
-    (WIDTH - 2 * MARGIN) / wideM,
+    (width - 2 * MARGIN) / wideM,
     TALLEST_SITE[isLarge ? 'large' : 'usual'] / tallM,
   );
   const siteHeight = Math.round(tallM * unitsPerMetre) + 2 * MARGIN;
-  const middle = {x: WIDTH / 2, y: siteHeight / 2};
+  const middle = {x: width / 2, y: siteHeight / 2};
   const sheet: Sheet = {
     unitsPerMetre,
     middle,
@@ -91,14 +96,14 @@ export function sitePlanSection(source: ReportSource): Section {
   const {marks, labels, used} = objectMarks(source, sheet);
   const height = siteHeight + FOOT;
   const drawing = {
-    width: WIDTH,
+    width,
     height,
     description: formatMessage(m.description),
     marks: [
       ...marks,
-      ...placeLabels(labels, {minX: 0, minY: 0, maxX: WIDTH, maxY: siteHeight}),
-      ...scaleBar(format, unitsPerMetre, height - 20),
-      ...northArrow(formatMessage(m.north), WIDTH - MARGIN, height - 20),
+      ...placeLabels(labels, {minX: 0, minY: 0, maxX: width, maxY: siteHeight}),
+      ...scaleBar(format, unitsPerMetre, width, height - 20),
+      ...northArrow(formatMessage(m.north), width - MARGIN, height - 20),
     ],
   };
   return {

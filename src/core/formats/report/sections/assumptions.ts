@@ -4,6 +4,7 @@ import {settleStandard} from '../../../plan/copies';
 import {scenarioOf} from '../../../plan/edits';
 import type {ZonePolicy} from '../../../plan/records';
 import {SHIPPED_STANDARDS} from '../../../plan/standards';
+import {NO_FIGURE} from '../../../text/formatter';
 import {objectNames} from '../../../text/objectName';
 import type {Quantity} from '../../../text/quantities';
 import {terms, zoneTypeWords} from '../../../text/words';
@@ -15,6 +16,7 @@ const m = defineMessages({
   safeDensity: {id: 'report.safeDensity', defaultMessage: 'Safe density'},
   maxDensity: {id: 'report.maxDensity', defaultMessage: 'Maximum density'},
   policy: {id: 'report.policy', defaultMessage: 'Zone policy'},
+  policyFor: {id: 'report.policyFor', defaultMessage: '{type} zones'},
   notes: {id: 'report.policyNotes', defaultMessage: 'Notes'},
   none: {id: 'report.none', defaultMessage: 'None'},
   risk: {
@@ -64,11 +66,17 @@ function policyTable({plan, format}: ReportSource): Block[] {
   return table(
     formatMessage(m.policy),
     policies,
-    ({type}) => ({name: formatMessage(zoneTypeWords[type])}),
+    ({type}) => ({
+      name: formatMessage(m.policyFor, {
+        type: formatMessage(zoneTypeWords[type]),
+      }),
+    }),
     [
       figures(m.safeDensity, 'density', policy => policy.safeDensity),
       figures(m.maxDensity, 'density', policy => policy.maxDensity),
-      ...(hasNotes ? [words(m.notes, policy => policy.notes)] : []),
+      ...(hasNotes
+        ? [words(m.notes, policy => policy.notes || NO_FIGURE)]
+        : []),
     ],
   );
 }
