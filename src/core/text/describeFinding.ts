@@ -42,7 +42,7 @@ const m = defineMessages({
   congestion: {
     id: 'finding.congestion',
     defaultMessage:
-      '{name} expects {flow}, but its {width} pass only {capacity}.',
+      '{name} expects {flow}, but at {width} wide it passes only {capacity}.',
   },
   'corridor-narrow': {
     id: 'finding.corridorNarrow',

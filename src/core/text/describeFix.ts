@@ -33,7 +33,7 @@ export const findingAdvice = defineMessages({
   },
   'slow-queue': {
     id: 'advice.slowQueue',
-    defaultMessage: 'Add another way out, or widen the gaps.',
+    defaultMessage: 'Widen the ways out, or add another.',
   },
   'long-walk': {
     id: 'advice.longWalk',

@@ -16,10 +16,11 @@ const m = defineMessages({
   },
 });
 
-/** How a scenario differs from the plan as drawn, in one line. */
+/** How a scenario differs from the plan as drawn. */
 export function describeScenario(
   format: Formatter,
   scenario: Scenario,
+  separator: string = ' · ',
 ): string {
   const {formatMessage} = format.intl;
   const {popMultiplier, airDeratePct, disabledExitIds} = scenario;
@@ -33,5 +34,5 @@ export function describeScenario(
     disabledExitIds.length > 0 &&
       formatMessage(m.closed, {count: disabledExitIds.length}),
   ];
-  return changes.filter(Boolean).join(' · ') || formatMessage(m.asDrawn);
+  return changes.filter(Boolean).join(separator) || formatMessage(m.asDrawn);
 }

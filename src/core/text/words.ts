@@ -27,7 +27,7 @@ export const statusWords = defineMessages({
   },
   stale: {
     id: 'status.stale',
-    defaultMessage: 'Working out the latest edit. Faded figures are old.',
+    defaultMessage: 'Faded figures are old.',
   },
   failed: {
     id: 'status.failed',

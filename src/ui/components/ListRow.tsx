@@ -1,8 +1,9 @@
-import type {ReactElement, ReactNode} from 'react';
+import {isValidElement, type ReactElement, type ReactNode} from 'react';
 import {Pressable, StyleSheet, View} from 'react-native';
 
 import {colours, space} from '../theme';
 import {Icon, type IconName} from './Icon';
+import {IconButton} from './IconButton';
 import {Text} from './Text';
 
 type Props = {
@@ -37,6 +38,8 @@ export function ListRow({
   const radio = selected ? 'radio-button-checked' : 'radio-button-unchecked';
   const leading = icon ?? (isOption ? radio : null);
   const ink = danger ? colours.danger : colours.text;
+  const hasOwnPadding =
+    isValidElement(trailing) && trailing.type === IconButton;
   const shape = [styles.main, compact && styles.compact];
   const content = (
     <>
@@ -72,7 +75,11 @@ export function ListRow({
       ) : (
         <View style={shape}>{content}</View>
       )}
-      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+      {trailing ? (
+        <View style={[styles.trailing, !hasOwnPadding && styles.inset]}>
+          {trailing}
+        </View>
+      ) : null}
     </View>
   );
 }
@@ -101,6 +108,7 @@ const styles = StyleSheet.create({
     gap: space.xs,
     paddingRight: space.m,
   },
+  inset: {paddingRight: space.page},
   pressed: {backgroundColor: colours.wash},
   disabled: {opacity: 0.4},
 });

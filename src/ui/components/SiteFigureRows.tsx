@@ -15,12 +15,11 @@ import {FigureRow} from './FigureRow';
 const m = defineMessages({
   without: {
     id: 'evacuation.without',
-    defaultMessage: 'With {exit} closed. No part of the plan’s verdict.',
+    defaultMessage: 'With {exit} closed. Not part of the verdict.',
   },
   strands: {
     id: 'evacuation.strands',
-    defaultMessage:
-      'Closing {exit} strands people. No part of the plan’s verdict.',
+    defaultMessage: 'Closing {exit} strands people. Not part of the verdict.',
   },
 });
 

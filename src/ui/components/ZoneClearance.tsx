@@ -30,8 +30,7 @@ const m = defineMessages({
   },
   together: {
     id: 'clearance.together',
-    defaultMessage:
-      'With the whole site leaving at once. The target is {target}.',
+    defaultMessage: 'The whole site at once. Target: {target}.',
   },
   pastLimit: {
     id: 'clearance.pastLimit',

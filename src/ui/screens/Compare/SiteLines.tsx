@@ -45,7 +45,7 @@ export function SiteLines({columns}: {columns: Column[]}): ReactElement {
       <Line
         columns={columns}
         cell={({scenario}) => (
-          <Text variant="note">{describeScenario(format, scenario)}</Text>
+          <Text variant="note">{describeScenario(format, scenario, '\n')}</Text>
         )}
       />
       {line('verdict', ({analysis, status}) => (

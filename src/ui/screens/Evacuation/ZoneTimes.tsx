@@ -19,6 +19,11 @@ const m = defineMessages({
     id: 'evacuation.noZones',
     defaultMessage: 'Draw a zone on the map to see how fast it clears.',
   },
+  about: {
+    id: 'evacuation.zoneTimes',
+    defaultMessage:
+      'Each bar is the time with everyone leaving at once, which decides the verdict.',
+  },
   target: {id: 'evacuation.targetKey', defaultMessage: 'Target {target}'},
 });
 
@@ -51,7 +56,7 @@ export function ZoneTimes({zones, status}: Props): ReactElement {
   if (zones.length === 0)
     return <Section title={title} note={formatMessage(m.none)} />;
   return (
-    <Section flush title={title}>
+    <Section flush title={title} note={formatMessage(m.about)}>
       <View style={styles.legend} aria-hidden>
         <Key colour={TIME_COLOURS.queue} label={formatMessage(terms.queue)} />
         <Key colour={TIME_COLOURS.walk} label={formatMessage(terms.walk)} />

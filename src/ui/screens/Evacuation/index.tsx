@@ -30,6 +30,8 @@ export function EvacuationScreen({
       dock={
         count > 0 && (
           <Button
+            variant="outlined"
+            danger
             label={formatMessage(m.findings, {count})}
             onPress={() =>
               navigation.navigate('Findings', undefined, {pop: true})

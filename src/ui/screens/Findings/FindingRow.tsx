@@ -36,6 +36,10 @@ export function FindingRow({
   const plan = useProject(state => state.plan);
   const showOnMap = useShowOnMap();
   const {kind, fixes} = finding;
+  // Turning people away is never the only way to shorten a queue.
+  const isOnlyFewer =
+    kind === 'slow-queue' && fixes.every(fix => fix.kind === 'admit-fewer');
+  const isWorst = finding === analysis.findings[0];
   return (
     <Dated status={status} style={styles.finding}>
       <Pressable
@@ -52,7 +56,7 @@ export function FindingRow({
           <Icon name="place" colour={colours.blue} />
         </View>
         <Text>{describeFinding(format, plan, analysis, finding)}</Text>
-        {fixes.length === 0 && (
+        {(fixes.length === 0 || isOnlyFewer) && (
           <Text colour={colours.quiet}>
             {formatMessage(findingAdvice[kind])}
           </Text>
@@ -64,7 +68,7 @@ export function FindingRow({
             <Button
               key={index}
               testID="fix"
-              variant={index === 0 ? 'filled' : 'outlined'}
+              variant={isWorst && index === 0 ? 'filled' : 'outlined'}
               label={describeFix(format, plan, fix)}
               // An old fix was worked out for another plan.
               disabled={status !== 'current'}

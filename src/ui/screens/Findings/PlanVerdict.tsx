@@ -23,7 +23,7 @@ const m = defineMessages({
   },
   fail: {
     id: 'findings.fail',
-    defaultMessage: 'Worst first. Tap one to see it on the map.',
+    defaultMessage: 'Tap a finding to see it on the map.',
   },
   pass: {
     id: 'findings.pass',

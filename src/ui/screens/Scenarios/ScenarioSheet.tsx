@@ -1,14 +1,16 @@
 import {useState, type ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
+import {StyleSheet, View} from 'react-native';
 
 import {removeRecord} from '../../../core/plan/edits';
 import type {Scenario} from '../../../core/plan/records';
 import {actionWords} from '../../../core/text/words';
 import {Button} from '../../components/Button';
 import {ConfirmSheet} from '../../components/ConfirmSheet';
-import {Row} from '../../components/Row';
+import {IconButton} from '../../components/IconButton';
 import {Sheet} from '../../components/Sheet';
 import {useProject} from '../../contexts/ProjectContext';
+import {colours, space} from '../../theme';
 import {ScenarioFields} from './ScenarioFields';
 
 const m = defineMessages({
@@ -47,18 +49,27 @@ export function ScenarioSheet({
     );
   }
   const dock = (
-    <Row minWidth={90}>
+    <View style={styles.dock}>
       {!scenario.isBaseline && (
-        <Button
-          variant="text"
-          danger
+        <IconButton
+          icon="delete-outline"
+          colour={colours.danger}
           label={formatMessage(actionWords.delete)}
           onPress={() => setIsDeleting(true)}
         />
       )}
-      <Button variant="text" label={formatMessage(m.clone)} onPress={onClone} />
-      <Button label={formatMessage(m.done)} onPress={onClose} />
-    </Row>
+      <IconButton
+        icon="content-copy"
+        colour={colours.blue}
+        label={formatMessage(m.clone)}
+        onPress={onClone}
+      />
+      <Button
+        label={formatMessage(m.done)}
+        onPress={onClose}
+        style={styles.done}
+      />
+    </View>
   );
   return (
     <Sheet
@@ -71,3 +82,8 @@ export function ScenarioSheet({
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  dock: {flexDirection: 'row', alignItems: 'center', gap: space.s},
+  done: {flex: 1},
+});
