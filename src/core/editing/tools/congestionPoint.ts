@@ -1,5 +1,6 @@
 import {defineMessages} from '@formatjs/intl';
 
+import {gapWidthAt} from '../../analysis/congestion';
 import {newCongestionPoint} from '../../plan/create';
 import {added} from '../outcome';
 import {lineSketch, type Tool} from './tool';
@@ -20,6 +21,14 @@ export const congestionPoint: Tool = {
   maxPoints: 1,
   snapsAs: 'pinch',
   sketch: lineSketch,
-  finish: (plan, [at]) =>
-    added(plan, 'congestionPoints', newCongestionPoint(plan, at!)),
+  finish(plan, [at]) {
+    const gapM = gapWidthAt(plan, at!);
+    // To the centimetre, as it would be typed.
+    const widthM = gapM === null ? undefined : Math.round(gapM * 100) / 100;
+    return added(
+      plan,
+      'congestionPoints',
+      newCongestionPoint(plan, at!, widthM),
+    );
+  },
 };
