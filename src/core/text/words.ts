@@ -27,7 +27,7 @@ export const statusWords = defineMessages({
   },
   stale: {
     id: 'status.stale',
-    defaultMessage: 'Faded figures are old.',
+    defaultMessage: 'Updating. Faded figures are old.',
   },
   failed: {
     id: 'status.failed',

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {useIntl} from 'react-intl';
-import {StyleSheet, View} from 'react-native';
+import {ActivityIndicator, StyleSheet, View} from 'react-native';
 
 import type {Risk} from '../../core/analysis/results';
 import {riskWords, verdictWords} from '../../core/text/words';
@@ -51,6 +51,9 @@ export function Badge(props: Props): ReactElement {
   const {fill, ink, icon} = LOOKS[kind];
   return (
     <View style={[styles.badge, {backgroundColor: fill}]} testID={props.testID}>
+      {kind === 'stale' && (
+        <ActivityIndicator aria-hidden color={ink} style={styles.spinner} />
+      )}
       {icon && <Icon name={icon} size={16} colour={ink} />}
       <Text variant="label" colour={ink} style={styles.word}>
         {props.label ?? formatMessage({...riskWords, ...verdictWords}[kind])}
@@ -69,5 +72,6 @@ const styles = StyleSheet.create({
     paddingVertical: space.xs,
     borderRadius: radius.pill,
   },
+  spinner: {width: 16, height: 16, transform: [{scale: 0.7}]},
   word: {flexShrink: 1},
 });

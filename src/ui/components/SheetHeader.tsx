@@ -51,7 +51,7 @@ const styles = StyleSheet.create({
     gap: space.xs,
     paddingLeft: space.page,
     paddingRight: space.s,
-    paddingTop: space.s,
+    paddingTop: space.m,
   },
   title: {flex: 1},
 });

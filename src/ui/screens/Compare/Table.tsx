@@ -14,7 +14,7 @@ import {Line, type Column} from './Line';
 import {SiteLines} from './SiteLines';
 import {ZoneLine} from './ZoneLine';
 
-const COLUMN_WIDTH = 104;
+const COLUMN_WIDTH = 84;
 
 export function Table({columns}: {columns: Column[]}): ReactElement {
   const zones = useProject(({plan}) => plan.zones);

@@ -23,6 +23,10 @@ import {useShowOnMap} from '../../hooks/useShowOnMap';
 import {colours, space} from '../../theme';
 
 const m = defineMessages({
+  stranded: {
+    id: 'evacuation.zoneStranded',
+    defaultMessage: '{count, plural, one {# person} other {# people}} in it',
+  },
   nobody: {
     id: 'evacuation.nobody',
     defaultMessage: 'Nobody in it, so it does not count.',
@@ -83,7 +87,8 @@ export function ZoneTime({zone, scale, status}: Props): ReactElement {
             <Text variant="note" style={styles.sum}>
               {zone.population === 0
                 ? formatMessage(m.nobody)
-                : clearanceSum(format, zone, plan.standard)}
+                : clearanceSum(format, zone, plan.standard) ||
+                  formatMessage(m.stranded, {count: zone.population})}
             </Text>
             <Icon
               name={isOpen ? 'expand-less' : 'expand-more'}

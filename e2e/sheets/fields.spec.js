@@ -1,0 +1,105 @@
+const {
+  button,
+  expect,
+  fixturePlan,
+  goBack,
+  openPlan,
+  saved,
+  storedPlans,
+  test,
+} = require('../support');
+
+const FIELD = [10, 25];
+
+async function stored(page) {
+  await saved(page);
+  return (await storedPlans(page))[0];
+}
+
+async function typeKeys(site, label, keys) {
+  await site.field(label).tap();
+  await site.field(label).selectText();
+  await site.field(label).pressSequentially(keys);
+}
+
+test('a number typed key by key is one undo step', async ({page, site}) => {
+  await openPlan(page, 'capacity/rectangle');
+  await site.tap(FIELD);
+  await typeKeys(site, 'Population', '3,400');
+  await expect(site.sheet).toContainText('170 % of safe capacity');
+
+  await site.press('Undo');
+  await expect(site.field('Population')).toHaveValue('1500');
+  await expect(button(page, 'Undo')).toBeDisabled();
+});
+
+test('an ambiguous number gets a message, and none of it is saved', async ({
+  page,
+  site,
+}) => {
+  await openPlan(page, 'capacity/rectangle');
+  await site.tap(FIELD);
+  await typeKeys(site, 'Population', '2.500');
+  await expect(site.sheet.getByRole('alert')).toHaveText(
+    'Enter a whole number, such as 2500',
+  );
+  expect((await stored(page)).zones[0].population).toBe(1500);
+});
+
+test('a value typed in feet reads back as typed, and is stored in metres', async ({
+  page,
+  site,
+}) => {
+  await openPlan(page, 'capacity/rectangle');
+  await site.goTo('Settings');
+  await page.getByRole('radio', {name: 'Imperial'}).tap();
+  await goBack(page);
+
+  await site.tap(FIELD);
+  await expect(site.field('Width')).toHaveValue('65.62');
+  await typeKeys(site, 'Width', '100');
+  await typeKeys(site, 'Length', '80.5');
+  await typeKeys(site, 'Exclusion', '1,000');
+  await site.closeSheet();
+
+  await site.tap([10, 20]);
+  await expect(site.field('Width')).toHaveValue('100');
+  await expect(site.field('Length')).toHaveValue('80.5');
+  await expect(site.field('Exclusion')).toHaveValue('1000');
+  await expect(page.getByTestId('zone-usable-area')).toContainText('7,050 ft²');
+  expect((await stored(page)).zones[0].exclusionM2).toBe(92.90304);
+});
+
+test('a zone links all exits with one tap', async ({page, site}) => {
+  const plan = fixturePlan('capacity/rectangle');
+  plan.exits = fixturePlan('capacity/two-exits')
+    .exits.slice(0, 2)
+    .map(exit => ({
+      ...exit,
+      zoneIds: [],
+    }));
+  await openPlan(page, plan);
+  await site.tap(FIELD);
+  await expect(site.sheet).toContainText('No exit');
+
+  await site.press('Link all exits');
+  await expect(site.sheet.getByRole('checkbox', {checked: true})).toHaveCount(
+    2,
+  );
+  await expect(site.sheet).toContainText('T_clear');
+});
+
+test('a congestion point is flagged once its flow is more than it can pass', async ({
+  page,
+  site,
+}) => {
+  await openPlan(page, 'capacity/rectangle');
+  await site.draw('Congestion point', FIELD);
+  await site.type('Expected flow', 164);
+  await expect(page.getByTestId('congestion-ratio')).toContainText('Ratio1.00');
+  await expect(page.getByText('Flagged', {exact: true})).toBeHidden();
+
+  await site.type('Expected flow', 165);
+  await expect(page.getByTestId('congestion-ratio')).toContainText('Ratio1.01');
+  await expect(page.getByText('Flagged', {exact: true})).toBeVisible();
+});
