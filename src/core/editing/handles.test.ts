@@ -22,9 +22,9 @@ test('midpoints show on long edges only, and never on a rectangle', () => {
 });
 
 test('crowded corners thin out until the map is zoomed in', () => {
-  const line = site().draw(barrier, [0, 0], [1, 0], [2, 1], [20, 0]);
+  const line = site().draw(barrier, [0, 0], [1, 0], [2, 1], [30, 0]);
   expect(ofKind(line, 'corner', 1)).toHaveLength(2);
-  expect(ofKind(line, 'corner', 0.05)).toHaveLength(4);
+  expect(ofKind(line, 'corner', 0.04)).toHaveLength(4);
 });
 
 test('the nearest handle within reach is the one grabbed', () => {

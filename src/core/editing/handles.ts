@@ -14,7 +14,7 @@ export type Handle = {at: Position} & (
 );
 
 // In pixels. A handle only shows where a thumb can tell it from its neighbours.
-const CORNER_SPACING = 14;
+const CORNER_SPACING = 22;
 const MIDPOINT_EDGE = 72;
 const LENGTH_EDGE = 48;
 const LENGTH_OFFSET = {x: 44, y: 26};

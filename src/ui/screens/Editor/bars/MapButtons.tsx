@@ -51,7 +51,15 @@ export function MapButtons({isCramped}: {isCramped: boolean}): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  column: {marginBottom: 'auto', gap: space.s, pointerEvents: 'box-none'},
+  // On a short screen it runs on into a second column.
+  column: {
+    flex: 1,
+    alignSelf: 'stretch',
+    flexWrap: 'wrap-reverse',
+    alignContent: 'flex-start',
+    gap: space.s,
+    pointerEvents: 'box-none',
+  },
   // Not unmounted: "My location" remembers that it was refused.
   hidden: {display: 'none'},
 });

@@ -26,6 +26,9 @@ const m = defineMessages({
   },
 });
 
+/** Characters. A longer count needs the icon's room. */
+const ROOM_BESIDE_ICON = 15;
+
 /** The site at a glance. An old analysis shows no verdict and no time. */
 export function StatusPill(): ReactElement {
   const {formatMessage} = useIntl();
@@ -60,7 +63,9 @@ export function StatusPill(): ReactElement {
       style={({pressed}) => [styles.pill, pressed && styles.pressed]}>
       <View style={styles.figures}>
         <View style={styles.people}>
-          <Icon name="groups" size={18} colour={colours.ground} />
+          {people.length <= ROOM_BESIDE_ICON && (
+            <Icon name="groups" size={18} colour={colours.ground} />
+          )}
           <Text
             variant="label"
             colour={colours.ground}
