@@ -100,3 +100,10 @@ test('an archive without KML, or cut short, is refused', async () => {
   const whole = await zipped({'doc.kml': plain});
   await expect(importAsProject(whole.slice(0, -30))).rejects.toThrow('damaged');
 });
+
+test('a KMZ with one digit damaged is refused, not misread', async () => {
+  const zip = new JSZip().file('doc.kml', plain);
+  const bytes = await zip.generateAsync({type: 'nodebuffer'});
+  bytes.write('4', bytes.indexOf('-0.165') + 5);
+  await expect(importAsProject(bytes)).rejects.toThrow('damaged');
+});

@@ -1,4 +1,5 @@
 import {defineMessages} from '@formatjs/intl';
+import {buf as crc32} from 'crc-32';
 import JSZip from 'jszip';
 
 import {PlanProblem} from '../../plan/problem';
@@ -16,9 +17,10 @@ const m = defineMessages({
   },
 });
 
-/** Documented by JSZip, but missing from its types. */
+/** What JSZip's entries have beyond their types. */
 type Entry = JSZip.JSZipObject & {
   internalStream(type: 'uint8array'): JSZip.JSZipStreamHelper<Uint8Array>;
+  _data: {crc32?: number};
 };
 
 /** Counts bytes as they unpack, since the size in a header can be wrong. */
@@ -63,6 +65,9 @@ export async function unzipKml(bytes: Uint8Array): Promise<string[]> {
     let unpacked = 0;
     for (const entry of entries) {
       const content = await unpack(entry as Entry, unpacked);
+      // JSZip's own check would unpack every entry, of whatever size.
+      if (crc32(content) !== ((entry as Entry)._data.crc32 ?? 0))
+        throw new PlanProblem(m.damaged);
       unpacked += content.length;
       texts.push(decodeText(content));
     }
