@@ -20,9 +20,9 @@ if (
 ) {
   console.error('Installing packages…');
   run(
-    'npm install --no-save --include=dev --ignore-scripts --no-audit --no-fund',
+    'npm install --no-global --no-save --include=dev --ignore-scripts --no-audit --no-fund',
   );
-  run('npm run --silent prepare');
+  run('npm exec --no-global --no -- patch-package --error-on-fail');
 }
 
 // It can take minutes and a compiler, and only the tests use it.
