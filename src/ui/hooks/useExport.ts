@@ -23,7 +23,7 @@ const m = defineMessages({
 type Exporter = {
   /** Null if it fails, and `error` then says why. */
   run(format: ExportFormat): Promise<ExportRecord | null>;
-  running: ExportFormat | null;
+  running: ExportFormat[];
   error: unknown;
   clearError(): void;
 };
@@ -33,7 +33,7 @@ export function useExport(): Exporter {
   const {store, analysis} = useOpenProject();
   const {library, preferences} = useServices();
   const format = useFormatter();
-  const [running, setRunning] = useState<ExportFormat | null>(null);
+  const [running, setRunning] = useState<ExportFormat[]>([]);
   const [error, setError] = useState<unknown>(null);
 
   /** Waits out a stale analysis, then takes it with its plan in one step. */
@@ -78,14 +78,16 @@ export function useExport(): Exporter {
   }
 
   function run(chosen: ExportFormat): Promise<ExportRecord | null> {
-    setRunning(chosen);
+    setRunning(formats => [...formats, chosen]);
     return afterPaint()
       .then(() => send(chosen))
       .catch((reason: unknown) => {
         setError(reason);
         return null;
       })
-      .finally(() => setRunning(null));
+      .finally(() =>
+        setRunning(formats => formats.filter(one => one !== chosen)),
+      );
   }
 
   return {run, running, error, clearError: () => setError(null)};

@@ -20,7 +20,7 @@ export function ExportProjectButton(): ReactElement {
         variant="outlined"
         icon="ios-share"
         label={formatMessage(m.label)}
-        busy={running !== null}
+        busy={running.length > 0}
         onPress={() => run(projectJson)}
       />
       <ExportError error={error} onClose={clearError} />

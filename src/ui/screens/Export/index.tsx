@@ -63,12 +63,15 @@ export function ExportScreen(): ReactElement {
       icon={isPdf(format) ? 'picture-as-pdf' : SEND_ICON}
       title={formatMessage(format.title)}
       subtitle={formatMessage(
-        running === format ? m.working : format.description,
+        running.includes(format) ? m.working : format.description,
       )}
-      disabled={running !== null}
+      // A long analysis must not hold up the project's own file.
+      disabled={running.some(
+        other => format.needsAnalysis || !other.needsAnalysis,
+      )}
       onPress={() => choose(format)}
       trailing={
-        running === format && <ActivityIndicator color={colours.blue} />
+        running.includes(format) && <ActivityIndicator color={colours.blue} />
       }
     />
   );
