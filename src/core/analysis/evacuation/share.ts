@@ -231,7 +231,10 @@ export function* most(
 ): Steps<Departure[]> {
   const basis = emptyBasis(capacities, minutes);
   const parties = crowds.map(crowd => partyOf(basis, crowd, []));
-  yield* improve(router, basis, parties, -1);
+  // The nearest get most out of an exit, so the rest seldom need a turn.
+  const travelOf = ({crowd}: Party): number => crowd.way.travel.lengthM;
+  const byTravel = parties.slice().sort((a, b) => travelOf(a) - travelOf(b));
+  yield* improve(router, basis, byTravel, -1);
   if (lastQueue(basis).minutes > minutes + 1e-4) {
     throw new Error('The solver overfilled an opening');
   }

@@ -33,7 +33,9 @@ export function crosses(rings, a, b) {
 /** The walk from any point to the nearest target, trying every pair of corners. */
 export function bruteWalks(rings, targets) {
   const free = targets.filter(target => !ringsContain(rings, target));
-  const nodes = [...free, ...grown(rings, 0.0005).flat()];
+  // Off the grid, so that no line slips through an obstacle from corner to corner.
+  const corners = grown(rings, 0.0005).flat().map(({x, y}, i) => ({x: x + 1e-5 * Math.sin(i), y: y + 1e-5 * Math.cos(i)}));
+  const nodes = [...free, ...corners];
   const lengths = nodes.map((_, i) => (i < free.length ? 0 : Infinity));
   const pending = new Set(nodes.keys());
   while (pending.size > 0) {

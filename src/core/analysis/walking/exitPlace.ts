@@ -17,13 +17,15 @@ import type {WalkGraph} from './walkGraph';
 
 const GATE_M = 0.5;
 
+/** A walk that gets to `spot` is measured to `end`. */
+type Approach = {spot: Spot; end: Point; onceShut?: Gap};
+
 /** Where an exit stands, and the spots from which people step into it. */
 export type ExitPlace = {
   at: Point;
   /** The gaps that it stands in, narrowest first. */
   gaps: Gap[];
-  /** A walk that gets to `spot` is measured to `end`. */
-  approaches: {spot: Spot; end: Point}[];
+  approaches: Approach[];
   rooms: number[];
 };
 
@@ -53,7 +55,7 @@ export function spotsOnWalls(
     .filter(spot => distance(spot, point) <= reachM);
 }
 
-function gateApproaches(layout: Layout, at: Point): ExitPlace['approaches'] {
+function gateApproaches(layout: Layout, at: Point): Approach[] {
   return nearby(layout.barriers, boxOf([at], GATE_M)).flatMap(index => {
     const {line, widthM, pieces} = layout.barriers[index]!;
     const end = nearestOnLine(at, line);
@@ -73,24 +75,28 @@ export function placeExit(layout: Layout, at: Point): ExitPlace {
   const gaps = gapsAt(layout, at);
   const own = spotAt(layout.mesh, at);
   const approaches = gateApproaches(layout, at);
-  const spots = gaps.flatMap(({edge}) => [
-    beside(edge, at),
-    beside(edge.twin!, at),
-  ]);
-  if (own) spots.unshift(own);
-  // On the edge of a stage.
-  else if (approaches.length === 0) {
-    spots.push(...spotsOnWalls(layout, at, GATE_M));
+  if (own) {
+    approaches.unshift({spot: own, end: at});
+  } else if (approaches.length === 0) {
+    // On the edge of a stage.
+    for (const spot of spotsOnWalls(layout, at, GATE_M)) {
+      approaches.push({spot, end: at});
+    }
   }
-  const all = spots.map(spot => ({spot, end: at})).concat(approaches);
-  const rooms = Array.from(new Set(all.map(({spot}) => spot.face.room)));
-  return {at, gaps, approaches: all, rooms};
+  // Should another exit shut the gap, this one is a gate in it.
+  for (const gap of gaps) {
+    for (const edge of [gap.edge, gap.edge.twin!]) {
+      approaches.push({spot: beside(edge, at), end: at, onceShut: own ? gap : undefined});
+    }
+  }
+  const rooms = Array.from(new Set(approaches.map(({spot}) => spot.face.room)));
+  return {at, gaps, approaches, rooms};
 }
 
-export function exitDestination(
-  graph: WalkGraph,
-  {approaches}: ExitPlace,
-): Destination {
+export function exitDestination(graph: WalkGraph, place: ExitPlace): Destination {
+  const approaches = place.approaches.filter(
+    ({onceShut}) => !onceShut || graph.shut[onceShut.index],
+  );
   const ends = Array.from(new Set(approaches.map(({end}) => end)));
   return {
     atLeastM: point => {
