@@ -34,7 +34,12 @@ export function crosses(rings, a, b) {
 export function bruteWalks(rings, targets) {
   const free = targets.filter(target => !ringsContain(rings, target));
   // Off the grid, so that no line slips through an obstacle from corner to corner.
-  const corners = grown(rings, 0.0005).flat().map(({x, y}, i) => ({x: x + 1e-5 * Math.sin(i), y: y + 1e-5 * Math.cos(i)}));
+  const corners = grown(rings, 0.0005)
+    .flat()
+    .map(({x, y}, i) => ({
+      x: x + 1e-5 * Math.sin(i),
+      y: y + 1e-5 * Math.cos(i),
+    }));
   const nodes = [...free, ...corners];
   const lengths = nodes.map((_, i) => (i < free.length ? 0 : Infinity));
   const pending = new Set(nodes.keys());

@@ -86,14 +86,21 @@ export function placeExit(layout: Layout, at: Point): ExitPlace {
   // Should another exit shut the gap, this one is a gate in it.
   for (const gap of gaps) {
     for (const edge of [gap.edge, gap.edge.twin!]) {
-      approaches.push({spot: beside(edge, at), end: at, onceShut: own ? gap : undefined});
+      approaches.push({
+        spot: beside(edge, at),
+        end: at,
+        onceShut: own ? gap : undefined,
+      });
     }
   }
   const rooms = Array.from(new Set(approaches.map(({spot}) => spot.face.room)));
   return {at, gaps, approaches, rooms};
 }
 
-export function exitDestination(graph: WalkGraph, place: ExitPlace): Destination {
+export function exitDestination(
+  graph: WalkGraph,
+  place: ExitPlace,
+): Destination {
   const approaches = place.approaches.filter(
     ({onceShut}) => !onceShut || graph.shut[onceShut.index],
   );
