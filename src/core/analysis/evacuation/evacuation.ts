@@ -84,20 +84,21 @@ export function createEvacuationAnalyser(): (
     );
     const isEmpty = occupied.length === 0;
     const passes = occupied.every(({evacuation}) => evacuation === 'pass');
+    const tClearMin =
+      isEmpty || isStranded(site)
+        ? null
+        : occupied.reduce(
+            (longest, zone) => Math.max(longest, zone.tTogetherMin!),
+            0,
+          );
     return {
       zones,
       site: {
-        tClearMin:
-          isEmpty || isStranded(site)
-            ? null
-            : occupied.reduce(
-                (longest, zone) => Math.max(longest, zone.tTogetherMin!),
-                0,
-              ),
+        tClearMin,
         evacuation: isEmpty ? 'empty' : passes ? 'pass' : 'fail',
         permitted: permitted.site,
         permittedLimit: limitOf(permitted.site, capacity.safeCapacity),
-        worstExitLost: yield* worstExitLost(site, watch, clearance),
+        worstExitLost: yield* worstExitLost(site, watch, clearance, tClearMin),
       },
       exits: exitFigures(site),
       pinches: pinchesOf(site, clearance.queues, zones),

@@ -1,107 +1,93 @@
-import FlatQueue from 'flatqueue';
-
 import type {Point} from '../../geometry/frame';
-import {createMemo} from '../../memo';
 import type {Steps} from '../../steps';
 import type {Gap} from '../walking/gaps';
 import {OUTSIDE} from '../walking/layout';
 import {districtsOf, type Crossing} from './districts';
 import type {Network} from './network';
-import {createRouter, type Router} from './router';
+import {findPath, usualPath, type Trip} from './roomPaths';
+import {createRouter, type Group, type Route, type Router} from './router';
 import type {Departure} from './share';
 
 const NO_FLOW = 1e-6;
-/** In metres of detour, times the gap's width: steers paths to wide gaps. */
-const NARROWNESS = 40;
 const OUTSIDE_ROOMS = [OUTSIDE];
 
-type Visit = {
-  room: number;
-  gap: Gap | null;
-  before: Visit | null;
-  costM: number;
-};
-type Search = {path: Gap[] | null; reached: Set<number>};
+/** A trip within one district, made by this share of a route's people. */
+type Leg = Trip & {share: number; usual: number[]};
 
-/** A way through unwatched gaps that `hasRoom` allows, heading for a point. */
-function search(
-  {network, districts}: Router,
-  from: number[],
-  to: number[],
-  {x, y}: Point,
-  hasRoom: (gap: Gap) => boolean,
-): Search {
-  const queue = new FlatQueue<Visit>();
-  const reached = new Set<number>();
-  for (const room of from)
-    queue.push({room, gap: null, before: null, costM: 0}, 0);
-  while (queue.length > 0) {
-    const visit = queue.pop()!;
-    if (to.includes(visit.room)) {
-      const path: Gap[] = [];
-      for (let at = visit; at.gap; at = at.before!) path.push(at.gap);
-      return {path, reached};
-    }
-    if (reached.has(visit.room)) continue;
-    reached.add(visit.room);
-    const doors = network.map.layout.doors[visit.room]!;
-    for (let i = 0; i < doors.length; i++) {
-      const {gap, room} = doors[i]!;
-      if (districts.parted[gap.index] || reached.has(room) || !hasRoom(gap))
-        continue;
-      const costM = visit.costM + NARROWNESS / gap.widthM;
-      const dx = gap.a.x - x;
-      const dy = gap.a.y - y;
-      queue.push(
-        {room, gap, before: visit, costM},
-        costM + Math.sqrt(dx * dx + dy * dy),
-      );
-    }
-  }
-  return {path: null, reached};
+const legs = new WeakMap<Group | Route, Leg[]>();
+
+/** Everybody in a group gathers in its largest room, and goes on from there. */
+const hubOf = ({stands}: Group): Group['stands'][number] =>
+  stands.reduce((a, b) => (b.areaM2 > a.areaM2 ? b : a));
+
+function gatheringTrips(group: Group): [Trip, number][] {
+  const {rooms: to, at: heading} = hubOf(group);
+  return group.stands.map(({rooms, areaM2}) => [
+    {from: rooms, to, heading},
+    areaM2 / group.areaM2,
+  ]);
 }
 
-const usualPaths = createMemo<Gap[]>();
+function routeTrips({
+  group,
+  walk: {place},
+  before,
+  after,
+}: Route): [Trip, number][] {
+  const trips: [Trip, number][] = [];
+  const follow = (
+    start: number[],
+    crossings: Crossing[],
+    end: number[],
+    last: Point,
+  ): void => {
+    let from = start;
+    for (const crossing of crossings) {
+      trips.push([{from, to: crossing.from, heading: crossing.gap.a}, 1]);
+      from = crossing.to;
+    }
+    trips.push([{from, to: end, heading: last}, 1]);
+  };
+  follow(hubOf(group).rooms, before, place.rooms, place.at);
+  follow(place.rooms, after, OUTSIDE_ROOMS, place.at);
+  return trips;
+}
 
 /**
  * Sends each departure through the unwatched gaps at a steady rate, which asks
- * more of them than the rules do. Returns any that are too narrow.
+ * more of them than the rules do. Returns any that are too narrow for that.
  */
-function* findTightGaps(router: Router, departures: Departure[]): Steps<Gap[]> {
+function* findTightGaps(
+  {network, districts}: Router,
+  departures: Departure[],
+  capacities: number[],
+): Steps<Gap[]> {
+  const {map, places} = network;
+  const {parted} = districts;
   const tight: Gap[] = [];
-  const {network, districts} = router;
-  const left = network.capacities.slice(network.places.length);
-  const hasRoom = (gap: Gap): boolean => left[gap.index]! > NO_FLOW;
+  const left = capacities.slice(places.length);
+  for (const {index} of districts.watched) left[index] = 0;
+  const hasRoom = ({index}: Gap): boolean => left[index]! > NO_FLOW;
 
-  function send(
-    from: number[],
-    to: number[],
-    heading: Point,
-    rate: number,
-  ): void {
-    let path = usualPaths.get(
-      [districts, to, from],
-      () => search(router, from, to, heading, () => true).path!,
-    );
+  function send(leg: Leg, rate: number): void {
+    let path = leg.usual;
     for (let unsent = rate; ;) {
       let sent = unsent;
       for (let i = 0; i < path.length; i++) {
-        if (left[path[i]!.index]! < sent) sent = left[path[i]!.index]!;
+        if (left[path[i]!]! < sent) sent = left[path[i]!]!;
       }
-      for (let i = 0; i < path.length; i++) left[path[i]!.index]! -= sent;
+      if (sent > 0)
+        for (let i = 0; i < path.length; i++) left[path[i]!]! -= sent;
       unsent -= sent;
       if (unsent <= NO_FLOW) return;
-      const found = search(router, from, to, heading, hasRoom);
-      if (found.path) {
-        path = found.path;
+      const found = findPath(map, leg, hasRoom);
+      if (Array.isArray(found)) {
+        path = found;
         continue;
       }
-      found.reached.forEach(room => {
-        for (const door of network.map.layout.doors[room]!) {
-          if (
-            !found.reached.has(door.room) &&
-            !districts.parted[door.gap.index]
-          )
+      found.forEach(room => {
+        for (const door of map.layout.doors[room]!) {
+          if (!found.has(door.room) && !parted[door.gap.index])
             tight.push(door.gap);
         }
       });
@@ -109,49 +95,43 @@ function* findTightGaps(router: Router, departures: Departure[]): Steps<Gap[]> {
     }
   }
 
-  /** Sends people on from the first crossing, and returns where they must get to first. */
-  function follow(
-    crossings: Crossing[],
-    end: number[],
-    at: Point,
+  function sendAll<Key extends Group | Route>(
+    key: Key,
+    tripsOf: (key: Key) => [Trip, number][],
     rate: number,
-  ): [number[], Point] {
-    let next: [number[], Point] = [end, at];
-    for (let i = crossings.length - 1; i >= 0; i--) {
-      const {gap, from, to} = crossings[i]!;
-      send(to, next[0], next[1], rate);
-      next = [from, gap.a];
+  ): void {
+    let own = legs.get(key);
+    if (!own) {
+      own = tripsOf(key)
+        .filter(([{from, to}]) => !from.some(room => to.includes(room)))
+        .map(([trip, share]) => ({
+          ...trip,
+          share,
+          usual: usualPath(map, trip),
+        }));
+      legs.set(key, own);
     }
-    return next;
+    for (let i = 0; i < own.length; i++) send(own[i]!, rate * own[i]!.share);
   }
 
   for (let i = 0; i < departures.length; i++) {
-    if (i % 16 === 15) yield;
+    if (i % 8 === 7) yield;
     const {people, mix, minutes} = departures[i]!;
+    const gathering = new Map<Group, number>();
     for (const {route, share} of mix) {
-      const {group, place, walkMin} = route;
-      const rate = (people * share) / (minutes - walkMin);
+      const rate = (people * share) / (minutes - route.walkMin);
       if (!(rate > NO_FLOW)) continue;
-      const last = route.after[route.after.length - 1]?.gap.a ?? place.at;
-      const [beyond, onward] = follow(route.after, OUTSIDE_ROOMS, last, rate);
-      send(place.rooms, beyond, onward, rate);
-      const [first, heading] = follow(
-        route.before,
-        place.rooms,
-        place.at,
-        rate,
-      );
-      for (const {rooms, areaM2} of group.stands) {
-        send(rooms, first, heading, (rate * areaM2) / group.areaM2);
-      }
+      gathering.set(route.group, (gathering.get(route.group) ?? 0) + rate);
+      sendAll(route, routeTrips, rate);
     }
+    gathering.forEach((rate, group) => sendAll(group, gatheringTrips, rate));
   }
   return tight;
 }
 
 export type Job<Result> = (
   router: Router,
-) => Steps<{result: Result; leaving: Departure[]}>;
+) => Steps<{result: Result; leaving: Departure[]; capacities?: number[]}>;
 
 /** Runs each job until what it sends out also fits the gaps that it was not shown. */
 export type GapWatch = <Result>(jobs: Job<Result>[]) => Steps<Result[]>;
@@ -167,8 +147,12 @@ export function watchGaps(network: Network): GapWatch {
     for (let pending = jobs.map((_, i) => i); pending.length > 0;) {
       const again: number[] = [];
       for (const i of pending) {
-        const {result, leaving} = yield* jobs[i]!(router);
-        const tight = yield* findTightGaps(router, leaving);
+        const {result, leaving, capacities} = yield* jobs[i]!(router);
+        const tight = yield* findTightGaps(
+          router,
+          leaving,
+          capacities ?? network.capacities,
+        );
         for (const gap of tight) watched.add(gap);
         if (tight.length > 0) again.push(i);
         results[i] = result;

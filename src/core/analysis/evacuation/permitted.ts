@@ -1,6 +1,6 @@
 import type {Steps} from '../../steps';
 import {holdsCrowd} from '../occupancy';
-import {exitWidthOf, isInTime, timesAlone} from './formula';
+import {exitWidthOf, isInTime, isPastLimit, timesAlone} from './formula';
 import {watchGaps, type Job} from './gapCheck';
 import type {Crowd, Network} from './network';
 import {most} from './share';
@@ -24,12 +24,12 @@ export function mostInTime(network: Network, crowds: Crowd[]): Job<number[]> {
   };
 }
 
-/** The most people with which the zone's own formula and walks would pass. */
+/** The most people with which the zone's T_clear is within the target. */
 export function formulaLimit({network, walks}: Site, zone: number): number {
   const {way} = walks[zone]!;
   if (!way) return 0;
   const alone = timesAlone(network, way, exitWidthOf(network, walks[zone]!), 1);
-  if (alone.pastTravelLimit || !isInTime(network, alone.atLeastMin)) return 0;
+  if (!isInTime(network, alone.tClearMin)) return 0;
   return wholePeople(
     (network.standard.targetClearMin - alone.walkMin) / alone.queueMin,
   );
@@ -37,9 +37,13 @@ export function formulaLimit({network, walks}: Site, zone: number): number {
 
 export function* permittedOccupancy(site: Site): Steps<Permitted> {
   const {plan, network, capacities} = site;
-  const zones = capacities.map(({safeCapacity}, zone) =>
-    Math.min(safeCapacity, formulaLimit(site, zone)),
-  );
+  const zones = capacities.map(({safeCapacity}, zone) => {
+    const farthestM = site.walks[zone]!.way?.farthest.lengthM ?? Infinity;
+    const isTooFar =
+      isPastLimit(network, farthestM) ||
+      !isInTime(network, farthestM * network.minPerM);
+    return isTooFar ? 0 : Math.min(safeCapacity, formulaLimit(site, zone));
+  });
   const each = crowdsOf(site, zones);
   const alone = yield* watchGaps(network)(
     each.map(crowd => mostInTime(network, [crowd])),

@@ -1,4 +1,3 @@
-import type {ExitPlace} from '../walking/exitPlace';
 import {OUTSIDE} from '../walking/layout';
 import type {Enclave} from '../walking/standing';
 import type {ExitWalk} from '../walking/zoneWalks';
@@ -23,7 +22,7 @@ export type Group = {
 /** A group's way to an exit, and on from there to open ground. */
 export type Route = {
   group: Group;
-  place: ExitPlace;
+  walk: ExitWalk;
   walkMin: number;
   before: Crossing[];
   after: Crossing[];
@@ -47,6 +46,7 @@ export type Router = {
     crowd: Crowd,
     toll: Toll,
     byMin: number,
+    isBarred?: (walk: ExitWalk) => boolean,
   ) => {mix: Mix; toll: number} | null;
 };
 
@@ -60,6 +60,7 @@ export function createRouter(network: Network, districts: Districts): Router {
   const outside = [districtOf[OUTSIDE]!];
   const outlets = places.map(({rooms, gaps: [gap]}) => ({
     sides: districtsOf(rooms),
+    key: districtsOf(rooms).sort().join(),
     gap:
       gap && !network.map.graph.shut[gap.index]
         ? places.length + gap.index
@@ -108,8 +109,7 @@ export function createRouter(network: Network, districts: Districts): Router {
     before: Crossing[],
     after: Crossing[],
   ): Route {
-    const {place} = walk;
-    const exit = exitOf.get(place)!;
+    const exit = exitOf.get(walk.place)!;
     const gaps = before.concat(after).map(({gap}) => places.length + gap.index);
     const key = gaps.length === 0 ? exit : `${exit} ${before.length} ${gaps}`;
     let route = group.routes.get(key);
@@ -118,7 +118,7 @@ export function createRouter(network: Network, districts: Districts): Router {
       const openings = (own < 0 ? [exit] : [exit, own]).concat(gaps);
       route = {
         group,
-        place,
+        walk,
         walkMin: walk.lengthM * minPerM,
         before,
         after,
@@ -133,12 +133,14 @@ export function createRouter(network: Network, districts: Districts): Router {
     group: Group,
     toll: Toll,
     byMin: number,
+    isBarred?: (walk: ExitWalk) => boolean,
   ): {route: Route; toll: number} | null {
     const {walks} = group;
     let best: ExitWalk | null = null;
     let bestToll = Infinity;
     let before = NO_CROSSING;
     let after = NO_CROSSING;
+    let tried = {key: '', walkMin: 0, toll: 0};
     for (let i = 0; i < walks.length; i++) {
       const walk = walks[i]!;
       if (best && bestToll < SAME_TOLL && walk.atLeastM > best.lengthM) break;
@@ -147,13 +149,20 @@ export function createRouter(network: Network, districts: Districts): Router {
       const isNearer = best !== null && walk.lengthM < best.lengthM;
       const toBeat = bestToll + (isNearer ? SAME_TOLL : -SAME_TOLL);
       const exit = exitOf.get(walk.place)!;
-      const {sides, gap} = outlets[exit]!;
+      const {sides, key, gap} = outlets[exit]!;
       let total = toll(exit, walkMin);
       if (gap >= 0) total += toll(gap, walkMin);
-      if (total >= toBeat) continue;
+      if (total >= toBeat || (!walk.measure && isBarred?.(walk))) continue;
       let there = NO_CROSSING;
       let onward = NO_CROSSING;
       if (!isDirect(group, exit)) {
+        // A longer walk through the same districts is no cheaper.
+        if (
+          key === tried.key &&
+          walkMin >= tried.walkMin &&
+          total + tried.toll >= toBeat
+        )
+          continue;
         const tollAt = ({index}: Crossing['gap']): number =>
           toll(places.length + index, walkMin);
         const first = cheapestPassage(
@@ -164,9 +173,13 @@ export function createRouter(network: Network, districts: Districts): Router {
         );
         const second =
           first && cheapestPassage(districts, sides, outside, tollAt);
-        if (!first || !second) continue;
-        total += first.toll + second.toll;
-        if (total >= toBeat) continue;
+        tried = {
+          key,
+          walkMin,
+          toll: first && second ? first.toll + second.toll : Infinity,
+        };
+        total += tried.toll;
+        if (!first || !second || total >= toBeat) continue;
         there = first;
         onward = second;
       }
@@ -179,7 +192,7 @@ export function createRouter(network: Network, districts: Districts): Router {
     // Tolls only rise with the walk, so no other walk needs measuring unless it wins.
     if (best.measure) {
       best.measure();
-      return cheapestRoute(group, toll, byMin);
+      return cheapestRoute(group, toll, byMin, isBarred);
     }
     return {
       route: routeOf(group, best, before.crossings, after.crossings),
@@ -202,13 +215,13 @@ export function createRouter(network: Network, districts: Districts): Router {
       }
       return claims;
     },
-    cheapest(crowd, toll, byMin) {
+    cheapest(crowd, toll, byMin, isBarred) {
       const groups = groupsOf(crowd);
       const mix: Mix = [];
       let total = 0;
       for (let i = 0; i < groups.length; i++) {
         const {share} = groups[i]!;
-        const found = cheapestRoute(groups[i]!, toll, byMin);
+        const found = cheapestRoute(groups[i]!, toll, byMin, isBarred);
         if (!found) return null;
         mix.push({route: found.route, share});
         total += share * found.toll;

@@ -2,8 +2,8 @@ import type {Steps} from '../../steps';
 import type {Pinch} from '../evacuation/bottlenecks';
 import {exitWidthOf, isInTime, timesAlone} from '../evacuation/formula';
 import {watchGaps} from '../evacuation/gapCheck';
-import {networkOf, type Network} from '../evacuation/network';
-import {mostInTime} from '../evacuation/permitted';
+import {networkOf, type Crowd, type Network} from '../evacuation/network';
+import {formulaLimit, mostInTime} from '../evacuation/permitted';
 import {clearanceOf, type SharedQueue} from '../evacuation/queues';
 import {crowdsOf, populationsOf, type Site} from '../evacuation/site';
 import type {Fix} from '../results';
@@ -120,29 +120,45 @@ function* thinning(site: Site, {zones}: Pinch): Steps<Fix[]> {
   const all = crowdsOf(site, populationsOf(site));
   const inQueue = new Set(zones);
   const own = all.filter(({zone}) => inQueue.has(zone));
+  const watch = watchGaps(network);
+  const mostOf = function* (crowds: Crowd[]): Steps<number[]> {
+    const capped = crowds.map(crowd => ({
+      ...crowd,
+      people: Math.min(crowd.people, formulaLimit(site, crowd.zone)),
+    }));
+    return (yield* watch([mostInTime(network, capped)]))[0]!;
+  };
   // The queue's own zones if that is enough, or else whoever must go for all to clear.
-  for (const crowds of own.length < all.length ? [own, all] : [own]) {
-    const [kept] = yield* watchGaps(network)([mostInTime(network, crowds)]);
-    const sum = (numbers: number[]): number =>
-      numbers.reduce((a, b) => a + b, 0);
-    const even = evenly(
-      crowds.map(({people}) => people),
-      sum(kept!),
-    );
-    for (const limits of crowds.length > 1 ? [even, kept!] : [kept!]) {
-      const {fix, people} = admitFewer(
-        site,
-        new Map(crowds.map(({zone}, i) => [zone, limits[i]!])),
+  for (const crowds of own.length < all.length ? [own, all] : [all]) {
+    let limits = yield* mostOf(crowds);
+    if (
+      crowds.length > 1 &&
+      crowds.every(({zone}) => formulaLimit(site, zone) > 0)
+    ) {
+      const even = evenly(
+        crowds.map(({people}) => people),
+        sum(limits),
       );
-      if ((yield* attempt(site, network, people, zones)).passes) return [fix];
+      const kept = yield* mostOf(
+        crowds.map((crowd, i) => ({...crowd, people: even[i]!})),
+      );
+      if (sum(kept) >= sum(even)) limits = even;
     }
+    const {fix, people} = admitFewer(
+      site,
+      new Map(crowds.map(({zone}, i) => [zone, limits[i]!])),
+    );
+    if (crowds === all || (yield* attempt(site, network, people, zones)).passes)
+      return [fix];
   }
   return [];
 }
 
+const sum = (numbers: number[]): number => numbers.reduce((a, b) => a + b, 0);
+
 /** Whole numbers that add up to the total, in the proportions given. */
 function evenly(sizes: number[], total: number): number[] {
-  const whole = sizes.reduce((a, b) => a + b, 0);
+  const whole = sum(sizes);
   let sofar = 0;
   return sizes.map(size => {
     const before = Math.round((sofar * total) / whole);

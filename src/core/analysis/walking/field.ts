@@ -1,7 +1,6 @@
-import FlatQueue from 'flatqueue';
-
 import type {Point} from '../../geometry/frame';
 import {distance} from '../../geometry/planar';
+import type {Corner} from '../mesh/corners';
 import type {Spot} from '../mesh/search';
 import type {View} from './view';
 import type {WalkGraph} from './walkGraph';
@@ -30,9 +29,13 @@ export type Field = {
   path: (from: Point, walk: Walk) => Point[];
 };
 
+const BAND_M = 6;
+
 export function createField(graph: WalkGraph, destination: Destination): Field {
   const {all, neighbours, lengths} = graph;
-  const queue = new FlatQueue<number>();
+  const bands: number[][] = [];
+  let isDue: boolean[] = [];
+  let band = 0;
   const ends = new Map<number, Point>();
   let toGo: number[] = [];
   let onward: number[] = [];
@@ -41,40 +44,47 @@ export function createField(graph: WalkGraph, destination: Destination): Field {
   function start(): void {
     toGo = new Array<number>(all.length).fill(Infinity);
     onward = new Array<number>(all.length).fill(-1);
+    isDue = new Array<boolean>(all.length).fill(true);
     destination.seed((corner, end) => {
       const lengthM = distance(all[corner]!.at, end);
       if (lengthM >= toGo[corner]!) return;
       ends.set(corner, end);
       toGo[corner] = lengthM;
-      queue.push(corner, lengthM);
+      (bands[Math.floor(lengthM / BAND_M)] ??= []).push(corner);
     });
   }
 
-  /** Dijkstra's search, carried on from where it last stopped. */
+  /**
+   * Dijkstra's search, carried on from where it last stopped. It takes corners
+   * in bands of distance, since a heap costs an interpreter more than it saves.
+   */
   function search(radiusM: number): void {
     if (radiusM <= searchedM) return;
     if (searchedM < 0) start();
     const best = toGo;
-    while (queue.length > 0) {
-      const lengthM = queue.peekValue()!;
-      if (lengthM > radiusM) {
-        searchedM = radiusM;
-        return;
+    for (; band < bands.length && band * BAND_M <= radiusM; band++) {
+      const due = bands[band];
+      if (!due) continue;
+      for (let next = 0; next < due.length; next++) {
+        const corner = due[next]!;
+        if (!isDue[corner]) continue;
+        isDue[corner] = false;
+        const lengthM = best[corner]!;
+        const others = neighbours[corner]!;
+        const steps = lengths[corner]!;
+        for (let i = others.length - 1; i >= 0; i--) {
+          const other = others[i]!;
+          const total = lengthM + steps[i]!;
+          if (total >= best[other]!) continue;
+          best[other] = total;
+          onward[other] = corner;
+          isDue[other] = true;
+          (bands[(total / BAND_M) | 0] ??= []).push(other);
+        }
       }
-      const corner = queue.pop()!;
-      if (lengthM > best[corner]!) continue;
-      const others = neighbours[corner]!;
-      const steps = lengths[corner]!;
-      for (let i = others.length - 1; i >= 0; i--) {
-        const total = lengthM + steps[i]!;
-        const other = others[i]!;
-        if (total >= best[other]!) continue;
-        best[other] = total;
-        onward[other] = corner;
-        queue.push(other, total);
-      }
+      due.length = 0;
     }
-    searchedM = Infinity;
+    searchedM = band < bands.length ? radiusM : Infinity;
   }
 
   function walkFrom(view: View, limitM: number): Walk | null {
@@ -124,18 +134,48 @@ export function createField(graph: WalkGraph, destination: Destination): Field {
   return field;
 }
 
-/** The shortest walk to any of the fields' destinations. Quickest nearest first. */
-export function shortestWalk(view: View, fields: Field[]): Walk | null {
+/** Fields in order of `atLeastM` from a point, so that the far ones can be skipped. */
+export type Choice = {from: Point; fields: Field[]; atLeastM: number[]};
+
+export function choiceOf(fields: Field[], from: Point): Choice {
+  const lengths = fields.map(field => field.atLeastM(from));
+  const order = fields
+    .map((_, i) => i)
+    .sort((a, b) => lengths[a]! - lengths[b]!);
+  return {
+    from,
+    fields: order.map(i => fields[i]!),
+    atLeastM: order.map(i => lengths[i]!),
+  };
+}
+
+export function shortestWalk(
+  view: View,
+  {from, fields, atLeastM}: Choice,
+): Walk | null {
+  const offM = distance(view.spot, from);
   let best: Walk | null = null;
-  for (let i = 0; i < fields.length; i++) {
-    best = fields[i]!.walkFrom(view, best ? best.lengthM : Infinity) ?? best;
+  let bestM = Infinity;
+  for (let i = 0; i < fields.length && atLeastM[i]! - offM < bestM; i++) {
+    best = fields[i]!.walkFrom(view, bestM) ?? best;
+    if (best) bestM = best.lengthM;
   }
   return best;
 }
 
-export function nearestFirst(fields: Field[], point: Point): Field[] {
-  return fields
-    .map(field => ({field, atLeastM: field.atLeastM(point)}))
-    .sort((a, b) => a.atLeastM - b.atLeastM)
-    .map(({field}) => field);
+/** The length of some walk from the corner to any of them; Infinity past the limit. */
+export function someWalkFrom(
+  {index, at}: Corner,
+  {from, fields, atLeastM}: Choice,
+  limitM: number,
+): number {
+  const offM = distance(at, from);
+  let bestM = Infinity;
+  for (let i = 0; i < fields.length; i++) {
+    const withinM = bestM < limitM ? bestM : limitM;
+    if (atLeastM[i]! - offM >= withinM) break;
+    if (i > 0 && fields[i]!.atLeastM(at) >= withinM) continue;
+    bestM = Math.min(bestM, fields[i]!.fromCorner(index, withinM));
+  }
+  return bestM;
 }

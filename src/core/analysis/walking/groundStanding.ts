@@ -10,8 +10,9 @@ import type {Edge, Face} from '../mesh/mesh';
 import {spotIn, type Spot} from '../mesh/search';
 import {sees, type Shut} from '../mesh/sight';
 import {farthest, type Bound, type Patch, type Probe} from './farthest';
-import {nearestFirst, shortestWalk, type Field} from './field';
+import {shortestWalk, someWalkFrom, type Choice} from './field';
 import {isOnGround, type Cell, type OwnGround} from './ownGround';
+import {radiusOf, type Radius} from './radius';
 import {startAt, type Enclave, type Standing, type Start} from './standing';
 import {viewFrom} from './view';
 import type {WalkMap} from './walkMap';
@@ -74,7 +75,7 @@ function allSee(
 /** First bounds for a cell, by way of its triangle's own corners. */
 function cornerBounds(
   {graph}: WalkMap,
-  fields: Field[],
+  choice: Choice,
   limitM: number,
 ): (face: Face) => Bound[] {
   const known = new Map<number, Bound>();
@@ -85,12 +86,7 @@ function cornerBounds(
       if (!corner) continue;
       let bound = known.get(corner.index);
       if (!bound) {
-        let restM = Infinity;
-        for (let j = 0; j < fields.length; j++) {
-          const withinM = Math.min(restM, limitM);
-          if (fields[j]!.atLeastM(corner.at) >= withinM) continue;
-          restM = Math.min(restM, fields[j]!.fromCorner(corner.index, withinM));
-        }
+        const restM = someWalkFrom(corner, choice, limitM);
         known.set(corner.index, (bound = {at: corner.at, restM}));
       }
       if (bound.restM < Infinity) bounds.push(bound);
@@ -100,14 +96,17 @@ function cornerBounds(
 }
 
 function enclaveOf(region: number, cells: Cell[], starts: Start[]): Enclave {
-  const areas = new Map<number, number>();
-  for (const {face, areaM2} of cells) {
-    areas.set(face.room, (areas.get(face.room) ?? 0) + areaM2);
-  }
-  const stands = Array.from(areas, ([room, areaM2]) => ({
-    rooms: [room],
+  const byRoom = new Map<number, Enclave['stands'][number]>();
+  for (const {
+    face: {room},
+    rings,
     areaM2,
-  }));
+  } of cells) {
+    const stand = byRoom.get(room);
+    if (stand) stand.areaM2 += areaM2;
+    else byRoom.set(room, {rooms: [room], areaM2, at: rings[0]![0]!});
+  }
+  const stands = Array.from(byRoom.values());
   const areaM2 = stands.reduce((sum, stand) => sum + stand.areaM2, 0);
   const rings = cells.flatMap(cell => cell.rings);
   return {regions: [region], areaM2, stands, rings, starts};
@@ -141,20 +140,15 @@ export function groundStanding(
     );
   });
 
-  const farthestFrom: Standing['farthestFrom'] = (parts, anyOrder) => {
-    const fields = nearestFirst(anyOrder, centroid);
-    const travelM = parts[0]?.starts[0]?.walkTo(fields)?.lengthM ?? 0;
-    const limitM = travelM + 2 * radiusM;
-    const near = fields.filter(
-      field => field.atLeastM(centroid) < limitM + radiusM,
-    );
-    const boundsOf = cornerBounds(map, near, limitM);
+  const farthestFrom: Standing['farthestFrom'] = (parts, choice) => {
+    const travelM = parts[0]?.starts[0]?.walkTo(choice)?.lengthM ?? 0;
+    const boundsOf = cornerBounds(map, choice, travelM + 2 * radiusM);
     const patches = parts
       .flatMap(({regions}) => byRegion.get(regions[0]!)!)
       .map(({face, rings}) => ({rings, place: face, bounds: boundsOf(face)}));
     const probe: Probe<Face> = (patch, point) => {
       const spot = spotIn(patch.place, point);
-      const walk = shortestWalk(viewFrom(graph, spot), fields);
+      const walk = shortestWalk(viewFrom(graph, spot), choice);
       if (!walk) return null;
       const bounds: Bound[] = [{at: point, restM: walk.lengthM}];
       if (allSee(patch, spot, walk.seen, graph.shut)) bounds.push(walk);
@@ -162,5 +156,16 @@ export function groundStanding(
     };
     return farthest(ground.rings, patches, probe);
   };
-  return {enclaves, farthestFrom};
+  const radii = new Map<Start, Radius>();
+  const radiusFrom: Standing['radiusFrom'] = (start, shut) => {
+    let radius = radii.get(start);
+    if (!radius)
+      radii.set(
+        start,
+        (radius = radiusOf(ground, start.at as Spot, graph.shut)),
+      );
+    const {lengthM, gaps} = radius;
+    return shut.some(({index}) => gaps.has(index)) ? Infinity : lengthM;
+  };
+  return {enclaves, centroid, radiusFrom, farthestFrom};
 }

@@ -24,7 +24,7 @@ import type {Layout} from './layout';
 /** The part of some ground that lies in one free triangle. */
 export type Cell = {face: Face; rings: Region; areaM2: number};
 /** Where a zone's people stand. `rings` holds the cells, and maybe obstacles too. */
-export type OwnGround = {rings: Region; cells: Cell[]};
+export type OwnGround = {rings: Region; cells: Cell[]; faces: Face[]};
 
 export const NO_AREA_M2 = 1e-4;
 const ON_EDGE_M = 1e-3;
@@ -89,7 +89,7 @@ export function ownGround(
   const isPlain = taken.length + shutGaps.length === 0 && rings.length === 1;
   if (isPlain && !comesToPoint(rings[0]!)) {
     const cells = cellsOf(faces, rings);
-    if (!cells.some(hugsWall)) return {rings, cells};
+    if (!cells.some(hugsWall)) return {rings, cells, faces};
   }
   const left = difference(
     rings,
@@ -101,7 +101,7 @@ export function ownGround(
   );
   const radius = MIN_GAP_M / 2 - ON_EDGE_M;
   const kept = intersection(grown(grown(left, -radius), radius), left);
-  return {rings: kept, cells: cellsOf(faces, kept)};
+  return {rings: kept, cells: cellsOf(faces, kept), faces};
 }
 
 /** Clipping can leave a cell with edges that run where the ground does not. */

@@ -8,7 +8,7 @@ import {
 import {edgesOf, freeFacesIn, spotIn, type Spot} from '../mesh/search';
 import type {ZoneOutline} from '../siteShapes';
 import {farthest, type Bound} from './farthest';
-import type {Field} from './field';
+import type {Choice} from './field';
 import {isOnGround} from './ownGround';
 import {startAt, type Enclave, type Standing, type Start} from './standing';
 import type {WalkMap} from './walkMap';
@@ -62,9 +62,9 @@ export function stageStanding(
 ): Standing {
   const spots = stepsOff(map, stage, centroid);
   const edge = spots.map(spot => startAt(map.graph, spot));
-  const onwardFrom = (fields: Field[]) =>
+  const onwardFrom = (choice: Choice) =>
     edge.flatMap(({at, walkTo}) => {
-      const route = walkTo(fields);
+      const route = walkTo(choice);
       return route ? [{at, restM: route.lengthM, route}] : [];
     });
   const lengthVia = (point: Point, {at, restM}: Bound): number =>
@@ -74,8 +74,8 @@ export function stageStanding(
 
   const start: Start = {
     at: centroid,
-    walkTo(fields) {
-      const ways = onwardFrom(fields);
+    walkTo(choice) {
+      const ways = onwardFrom(choice);
       if (ways.length === 0) return null;
       const way = bestVia(centroid, ways);
       return {
@@ -88,14 +88,20 @@ export function stageStanding(
   const enclave: Enclave = {
     regions: Array.from(new Set(rooms.map(room => map.regionOf[room]!))),
     areaM2: stage.grossM2,
-    stands: [{rooms, areaM2: stage.grossM2}],
+    stands: [{rooms, areaM2: stage.grossM2, at: centroid}],
     rings: stage.rings,
     starts: [start],
   };
   return {
     enclaves: [enclave],
-    farthestFrom(_, fields) {
-      const ways = onwardFrom(fields);
+    centroid,
+    radiusFrom: () =>
+      stage.rings[0]!.reduce(
+        (most, point) => Math.max(most, distance(point, centroid)),
+        0,
+      ),
+    farthestFrom(_, choice) {
+      const ways = onwardFrom(choice);
       const whole = {rings: stage.rings, place: null, bounds: []};
       return farthest(stage.rings, [whole], (__, point) => {
         if (ways.length === 0) return null;

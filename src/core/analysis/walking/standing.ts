@@ -3,7 +3,8 @@ import type {Point} from '../../geometry/frame';
 import type {Steps} from '../../steps';
 import type {Spot} from '../mesh/search';
 import type {Farthest} from './farthest';
-import {shortestWalk, type Field} from './field';
+import {shortestWalk, type Choice} from './field';
+import type {Gap} from './gaps';
 import {viewFrom} from './view';
 import type {WalkGraph} from './walkGraph';
 
@@ -14,30 +15,30 @@ export type Enclave = {
   regions: number[];
   areaM2: number;
   /** Each stand's people are in any one of its rooms. */
-  stands: {rooms: number[]; areaM2: number}[];
+  stands: {rooms: number[]; areaM2: number; at: Point}[];
   /** Its ground, in pieces that touch. */
   rings: Region;
   /** Where its walks start: one point, or several that are equally central. */
   starts: Start[];
 };
 
-export type Start = {at: Point; walkTo: (fields: Field[]) => Route | null};
+export type Start = {at: Point; walkTo: (choice: Choice) => Route | null};
 
 /** How a zone's people stand. The first enclave holds the zone's centroid. */
 export type Standing = {
   enclaves: Enclave[];
-  farthestFrom: (
-    enclaves: Enclave[],
-    fields: Field[],
-  ) => Steps<Farthest | null>;
+  centroid: Point;
+  /** No walk within the zone from this start is longer, even with these gaps shut. */
+  radiusFrom: (start: Start, shut: Gap[]) => number;
+  farthestFrom: (enclaves: Enclave[], choice: Choice) => Steps<Farthest | null>;
 };
 
 export function startAt(graph: WalkGraph, spot: Spot): Start {
   const view = viewFrom(graph, spot);
   return {
     at: spot,
-    walkTo(fields) {
-      const walk = shortestWalk(view, fields);
+    walkTo(choice) {
+      const walk = shortestWalk(view, choice);
       return (
         walk && {
           lengthM: walk.lengthM,

@@ -11,7 +11,7 @@ import {
 } from '../siteShapes';
 import {linesDestination} from './emsLines';
 import {placeExit, type ExitPlace} from './exitPlace';
-import {createField, type Field} from './field';
+import {choiceOf, createField, type Field} from './field';
 import {groundStanding} from './groundStanding';
 import {layOut, obstaclesOf, type Layout} from './layout';
 import {ownGround, type OwnGround} from './ownGround';
@@ -140,7 +140,10 @@ export function createSurveyor(): Surveyor {
         });
         const standing = standingOf(zone);
         return emsReaches.steps([standing, field], function* () {
-          const far = yield* standing.farthestFrom(standing.enclaves, [field]);
+          const far = yield* standing.farthestFrom(
+            standing.enclaves,
+            choiceOf([field], standing.centroid),
+          );
           return far && tidyLength(far.lengthM);
         });
       },

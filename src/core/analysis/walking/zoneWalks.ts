@@ -1,8 +1,10 @@
 import type {Region} from '../../geometry/clip';
+import type {Point} from '../../geometry/frame';
 import type {Steps} from '../../steps';
 import type {ExitPlace} from './exitPlace';
 import type {Farthest} from './farthest';
-import {nearestFirst} from './field';
+import {choiceOf, type Choice} from './field';
+import type {Gap} from './gaps';
 import type {Enclave, Route, Standing, Start} from './standing';
 import {opensOnto, type WalkMap} from './walkMap';
 
@@ -14,6 +16,8 @@ export type ExitWalk = {
   atLeastM: number;
   lengthM: number;
   measure: (() => void) | null;
+  /** Empty until it is measured. */
+  points: () => Point[];
 };
 
 export type ZoneWalks = {
@@ -24,6 +28,8 @@ export type ZoneWalks = {
   way: {
     travel: Route;
     farthest: Farthest;
+    /** No walk from the centroid to the zone's ground is longer, even with these gaps shut. */
+    radiusM: (shut: Gap[]) => number;
     /** Each enclave's walks, nearest first. */
     parts: {enclave: Enclave; share: number; walks: ExitWalk[]}[];
   } | null;
@@ -40,8 +46,11 @@ function exitWalk(map: WalkMap, start: Start, place: ExitPlace): ExitWalk {
     place,
     atLeastM,
     lengthM: atLeastM,
+    points: () => [],
     measure() {
-      walk.lengthM = tidyLength(start.walkTo([field])?.lengthM ?? Infinity);
+      const route = start.walkTo(choiceOf([field], start.at));
+      walk.lengthM = tidyLength(route?.lengthM ?? Infinity);
+      if (route) walk.points = route.points;
       walk.measure = null;
     },
   };
@@ -50,14 +59,12 @@ function exitWalk(map: WalkMap, start: Start, place: ExitPlace): ExitWalk {
 
 /** Of starts that are equally central, the one with the longest walk. */
 function slowestStart(
-  map: WalkMap,
   {starts}: Enclave,
-  places: ExitPlace[],
+  choice: Choice,
 ): {start: Start; travel: Route} {
-  const fields = places.map(map.fieldTo);
   return starts
     .map(start => {
-      const travel = start.walkTo(nearestFirst(fields, start.at));
+      const travel = start.walkTo(choice);
       if (!travel) throw new Error('Joined ground has no walk across it');
       return {start, travel};
     })
@@ -90,9 +97,8 @@ export function* zoneWalks(
     return {places, cutOff, way: null};
   }
 
-  const starts = served.map(part =>
-    slowestStart(map, part.enclave, part.places),
-  );
+  const choice = choiceOf(places.map(map.fieldTo), standing.centroid);
+  const starts = served.map(({enclave}) => slowestStart(enclave, choice));
   const central = starts[0]!;
   const fromCentroid = new Set(served[0]!.places);
   const parts = served.map(({enclave, places: own}, i) => ({
@@ -110,7 +116,7 @@ export function* zoneWalks(
   }));
   const far = yield* standing.farthestFrom(
     served.map(({enclave}) => enclave),
-    places.map(map.fieldTo),
+    choice,
   );
   if (!far) throw new Error('Joined ground has no walk across it');
   const travel = {
@@ -118,5 +124,7 @@ export function* zoneWalks(
     lengthM: tidyLength(central.travel.lengthM),
   };
   const farthest = {at: far.at, lengthM: tidyLength(far.lengthM)};
-  return {places, cutOff, way: {travel, farthest, parts}};
+  const radiusM = (shut: Gap[]): number =>
+    standing.radiusFrom(central.start, shut);
+  return {places, cutOff, way: {travel, farthest, radiusM, parts}};
 }

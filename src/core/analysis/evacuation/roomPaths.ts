@@ -1,0 +1,60 @@
+import FlatQueue from 'flatqueue';
+
+import type {Point} from '../../geometry/frame';
+import {createMemo} from '../../memo';
+import type {Gap} from '../walking/gaps';
+import type {WalkMap} from '../walking/walkMap';
+
+/** From any of some rooms to any of some others, which lie round about `heading`. */
+export type Trip = {from: number[]; to: number[]; heading: Point};
+
+/** In metres of detour, times the gap's width: steers paths to wide gaps. */
+const NARROWNESS = 30;
+
+type Visit = {room: number; gap: number; before: Visit | null; costM: number};
+
+/** The indexes of the gaps on some good way, or else the rooms that could be reached. */
+export function findPath(
+  {layout}: WalkMap,
+  {from, to, heading: {x, y}}: Trip,
+  isOpen: (gap: Gap) => boolean,
+): number[] | Set<number> {
+  const queue = new FlatQueue<Visit>();
+  const reached = new Set(from);
+  for (const room of from) {
+    if (to.includes(room)) return [];
+    queue.push({room, gap: -1, before: null, costM: 0}, 0);
+  }
+  while (queue.length > 0) {
+    const before = queue.pop()!;
+    const doors = layout.doors[before.room]!;
+    for (let i = 0; i < doors.length; i++) {
+      const {gap, room} = doors[i]!;
+      if (reached.has(room) || !isOpen(gap)) continue;
+      if (to.includes(room)) {
+        const path = [gap.index];
+        for (let at = before; at.before; at = at.before) path.push(at.gap);
+        return path;
+      }
+      reached.add(room);
+      const costM = before.costM + NARROWNESS / gap.widthM;
+      const dx = gap.a.x - x;
+      const dy = gap.a.y - y;
+      queue.push(
+        {room, gap: gap.index, before, costM},
+        costM + Math.sqrt(dx * dx + dy * dy),
+      );
+    }
+  }
+  return reached;
+}
+
+const usualPaths = createMemo<number[]>();
+
+/** The way that a trip takes while every gap has room. */
+export function usualPath(map: WalkMap, trip: Trip): number[] {
+  return usualPaths.get([map, trip.to, trip.from, trip.heading], () => {
+    const {shut} = map.graph;
+    return findPath(map, trip, ({index}) => !shut[index]) as number[];
+  });
+}
