@@ -20,11 +20,9 @@ for (const command of commands) {
 
 // For a global install from git, npm links its temporary clone into the global
 // folder by mistake, unpacks through the link, and then deletes the clone.
-const {npm_config_global, npm_config_global_prefix, _PACOTE_NO_PREPARE_} =
-  process.env;
-if (npm_config_global && _PACOTE_NO_PREPARE_) {
+if (process.env.npm_config_global && process.env._PACOTE_NO_PREPARE_) {
   const target = path.join(
-    npm_config_global_prefix,
+    process.env.npm_config_global_prefix,
     'lib/node_modules/crowd-capacity',
   );
   if (
