@@ -94,7 +94,7 @@ export const findingTitles = defineMessages({
 });
 
 /** The object that a finding is about; none for a queue at gaps alone. */
-export function findingSubject(cause: FindingCause): ObjectRef | undefined {
+function findingSubject(cause: FindingCause): ObjectRef | undefined {
   if ('zoneId' in cause) return {list: 'zones', id: cause.zoneId};
   if ('pointId' in cause) return {list: 'congestionPoints', id: cause.pointId};
   if ('corridorId' in cause) return {list: 'corridors', id: cause.corridorId};
