@@ -1,70 +1,134 @@
 import type {Steps} from '../../steps';
 import type {SiteFigures} from '../results';
-import {isInTime, tidyTime} from './formula';
-import {watchGaps, type GapWatch} from './gapCheck';
-import {queuesWithout, walksWithout, type Loss} from './loss';
+import type {ExitPlace} from '../walking/exitPlace';
+import {isInTime, isPastLimit, tidyTime} from './formula';
+import {checkGaps, type GapWatch} from './gapCheck';
+import {isBarred, isWithinWalk, walksWithout} from './lostWalks';
+import type {Crowd} from './network';
 import type {Clearance} from './queues';
-import {crowdsOf, isStranded, populationsOf, siteWith, type Site} from './site';
+import type {Router} from './router';
+import {firstMix, soonest, type Departure} from './share';
+import {crowdsOf, populationsOf, type Site} from './site';
+import {spareOf, type Spare} from './spare';
 
-/** The likeliest to be the worst first, so that the rest need only be shown to be no worse. */
-function openExits({survey, network, walks, capacities}: Site): number[] {
-  const sole = new Set(
-    walks.flatMap(({places}, zone) =>
-      places.length === 1 && capacities[zone]!.population > 0 ? places : [],
-    ),
-  );
-  const weightOf = (exit: number): number => {
-    const place = survey.places[exit]!;
-    return sole.has(place)
-      ? Number.MAX_VALUE
-      : network.capacities[exit]! - place.gaps.length / 1000;
-  };
-  return survey.isOpen
-    .flatMap((isOpen, exit) => (isOpen ? exit : []))
-    .sort((a, b) => weightOf(b) - weightOf(a));
+type Before = {
+  site: Site;
+  watch: GapWatch;
+  clearance: Clearance;
+  spare: Spare;
+  crowds: Crowd[];
+};
+
+/** The exit's own opening, and those of the gaps that are shut with it. */
+function openingsOf(
+  {network: {exitOf, places}}: Site,
+  lost: ExitPlace,
+): number[] {
+  return [
+    exitOf.get(lost)!,
+    ...lost.gaps.map(({index}) => places.length + index),
+  ];
 }
 
-/** Null when the loss strands people. */
-function* lossOf(
-  site: Site,
-  watch: GapWatch,
-  clearance: Clearance,
-  exit: number,
-  knownMin: number,
-): Steps<Loss | null> {
-  const {survey} = site;
-  const crowds = crowdsOf(site, populationsOf(site));
-  const lost = {
-    exit,
-    place: survey.places[exit]!,
-    gaps: survey.places[exit]!.gaps,
-  };
-  const walks = yield* walksWithout(site, crowds, lost, knownMin);
-  const minutes =
-    walks &&
-    (yield* queuesWithout(site, watch, crowds, lost, walks.minutes, clearance));
-  if (lost.gaps.length === 0)
-    return minutes === null ? null : {...walks!, minutes};
-  if (minutes !== null && minutes <= knownMin) return walks;
+/** The crowds whose routes or walks the loss could change. */
+function touchedBy(
+  {site, spare, crowds, clearance}: Before,
+  lost: ExitPlace,
+): Crowd[] {
+  const users = new Set(openingsOf(site, lost).flatMap(spare.zonesAt));
+  return crowds.filter(crowd => {
+    if (users.has(crowd.zone) || site.walks[crowd.zone]!.places.includes(lost))
+      return true;
+    if (lost.gaps.length === 0) return false;
+    return (
+      isWithinWalk(lost, crowd, crowd.way.farthest.lengthM) ||
+      clearance.byZone
+        .get(crowd.zone)!
+        .mix.some(
+          ({route: {walk}}) =>
+            isWithinWalk(lost, crowd, walk.lengthM) && isBarred(lost, walk),
+        )
+    );
+  });
+}
 
-  // Its gap is shut too, and the walks that stay clear of it were not enough: find new ones.
-  const after = yield* siteWith(
-    site,
-    survey.isOpen.map((isOpen, i) => isOpen && i !== exit),
-  );
-  if (isStranded(after)) return null;
-  const own = crowdsOf(after, populationsOf(after));
-  const gone = {...lost, gaps: []};
-  const alone = (yield* walksWithout(after, own, gone, knownMin))!;
-  const queued = yield* queuesWithout(
-    after,
-    watchGaps(after.network),
-    own,
-    gone,
-    alone.minutes,
-    clearance,
-  );
-  return queued === null ? null : {...alone, minutes: queued};
+/** Shares the crowds out again, stopping at the known time. Null if one has no route. */
+function* shareWithout(
+  {site, clearance}: Before,
+  whole: Router,
+  crowds: Crowd[],
+  capacities: number[],
+  lost: ExitPlace,
+  knownMin: number,
+): Steps<Departure[] | null> {
+  for (const opening of openingsOf(site, lost)) capacities[opening] = 0;
+  const router: Router = {
+    ...whole,
+    cheapest: (crowd, toll, byMin) =>
+      whole.cheapest(crowd, toll, byMin, walk => isBarred(lost, walk)),
+  };
+  const starts = crowds.flatMap(crowd => {
+    const old = clearance.byZone.get(crowd.zone)!;
+    const stillHolds =
+      clearance.router === whole &&
+      old.crowd.way === crowd.way &&
+      !old.mix.some(({route}) => isBarred(lost, route.walk));
+    const mix = firstMix(
+      router,
+      crowd,
+      capacities,
+      stillHolds ? old.mix : undefined,
+    );
+    return mix ? {crowd, mix} : [];
+  });
+  if (starts.length < crowds.length) return null;
+  const sharing = yield* soonest(router, starts, capacities, knownMin);
+  const minutes = Math.max(sharing.minutes, knownMin);
+  return sharing.departures.map(departure => ({...departure, minutes}));
+}
+
+/** The site's time without the exit, if that is above the known time. Null if stranded. */
+function* timeWithout(
+  before: Before,
+  touched: Crowd[],
+  lost: ExitPlace,
+  knownMin: number,
+): Steps<number | null> {
+  const {site, watch, spare, clearance, crowds} = before;
+  if (touched.length === 0) return knownMin;
+  // Often the zones that it touches can make do with what the others leave.
+  if (2 * touched.length < crowds.length) {
+    const left = spare.leftFor(new Set(touched.map(({zone}) => zone)));
+    const leaving = yield* shareWithout(
+      before,
+      clearance.router,
+      touched,
+      left,
+      lost,
+      knownMin,
+    );
+    if (leaving?.[0]!.minutes === knownMin) {
+      const {tight} = yield* checkGaps(clearance.router, leaving, left);
+      if (tight.length === 0) return knownMin;
+    }
+  }
+  const changed = new Map(touched.map(crowd => [crowd.zone, crowd]));
+  const all = crowds.map(crowd => changed.get(crowd.zone) ?? crowd);
+  const [minutes] = yield* watch([
+    function* (router) {
+      const capacities = site.network.capacities.slice();
+      const leaving = yield* shareWithout(
+        before,
+        router,
+        all,
+        capacities,
+        lost,
+        knownMin,
+      );
+      return {result: leaving?.[0]!.minutes, leaving: leaving ?? []};
+    },
+  ]);
+  return minutes ?? null;
 }
 
 export function* worstExitLost(
@@ -73,28 +137,53 @@ export function* worstExitLost(
   clearance: Clearance,
   siteMin: number | null,
 ): Steps<SiteFigures['worstExitLost']> {
-  const open = openExits(site);
-  if (open.length === 0 || populationsOf(site).every(people => people === 0))
-    return null;
-  const idOf = (exit: number): string => site.plan.exits[exit]!.id;
-  let worst = {exit: open[0]!, minutes: siteMin ?? 0};
-  let pastTravelLimit = false;
+  const {plan, survey, network} = site;
+  const people = populationsOf(site);
+  const open = survey.isOpen.flatMap((isOpen, exit) => (isOpen ? exit : []));
+  if (open.length === 0 || people.every(count => count === 0)) return null;
+  const stranding = (exit: number): SiteFigures['worstExitLost'] => ({
+    exitId: plan.exits[exit]!.id,
+    tClearMin: null,
+    evacuation: 'fail',
+  });
+  const crowds = crowdsOf(site, people);
+  const spare = yield* spareOf(
+    clearance,
+    siteMin ?? clearance.queues[0]?.minutes ?? 0,
+  );
+  // The busiest first, so that the rest need only be shown to be no worse.
+  const loads = plan.exits.map((_, exit) => Math.round(spare.peopleAt(exit)));
+  open.sort((a, b) => loads[b]! - loads[a]!);
+  const sole = crowds.find(({zone}) => site.walks[zone]!.places.length === 1);
+  if (sole)
+    return stranding(network.exitOf.get(site.walks[sole.zone]!.places[0]!)!);
+  if (siteMin === null) return stranding(open[0]!);
+
+  const before = {site, watch, clearance, spare, crowds};
+  let worst = {exit: open[0]!, minutes: siteMin};
+  let pastTravelLimit = crowds.some(({way}) =>
+    isPastLimit(network, way.farthest.lengthM),
+  );
   for (const exit of open) {
-    const loss =
-      siteMin === null
-        ? null
-        : yield* lossOf(site, watch, clearance, exit, worst.minutes);
-    if (!loss) return {exitId: idOf(exit), tClearMin: null, evacuation: 'fail'};
-    if (tidyTime(loss.minutes) > tidyTime(worst.minutes))
-      worst = {exit, minutes: loss.minutes};
-    pastTravelLimit ||= loss.pastTravelLimit;
+    yield;
+    const lost = survey.places[exit]!;
+    const walks = yield* walksWithout(
+      site,
+      touchedBy(before, lost),
+      exit,
+      worst.minutes,
+    );
+    const minutes =
+      walks && (yield* timeWithout(before, walks.crowds, lost, walks.minutes));
+    if (!walks || minutes === null) return stranding(exit);
+    if (tidyTime(minutes) > worst.minutes)
+      worst = {exit, minutes: tidyTime(minutes)};
+    pastTravelLimit ||= walks.pastTravelLimit;
   }
   return {
-    exitId: idOf(worst.exit),
-    tClearMin: tidyTime(worst.minutes),
+    exitId: plan.exits[worst.exit]!.id,
+    tClearMin: worst.minutes,
     evacuation:
-      isInTime(site.network, worst.minutes) && !pastTravelLimit
-        ? 'pass'
-        : 'fail',
+      isInTime(network, worst.minutes) && !pastTravelLimit ? 'pass' : 'fail',
   };
 }

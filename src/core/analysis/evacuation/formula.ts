@@ -1,3 +1,4 @@
+import type {ExitPlace} from '../walking/exitPlace';
 import type {ZoneWalks} from '../walking/zoneWalks';
 import {SAME_MIN, type Crowd, type Network} from './network';
 
@@ -25,10 +26,12 @@ export const isPastLimit = ({standard}: Network, lengthM: number): boolean =>
 export function exitWidthOf(
   {widthsM, exitOf}: Network,
   {places}: ZoneWalks,
+  without?: ExitPlace,
 ): number {
   let widthM = 0;
-  for (let i = 0; i < places.length; i++)
-    widthM += widthsM[exitOf.get(places[i]!)!]!;
+  for (let i = 0; i < places.length; i++) {
+    if (places[i] !== without) widthM += widthsM[exitOf.get(places[i]!)!]!;
+  }
   return widthM;
 }
 

@@ -2,13 +2,14 @@ import type {Point} from '../../geometry/frame';
 import type {Steps} from '../../steps';
 import type {Gap} from '../walking/gaps';
 import {OUTSIDE} from '../walking/layout';
+import type {WalkMap} from '../walking/walkMap';
 import {districtsOf, type Crossing} from './districts';
 import type {Network} from './network';
 import {findPath, usualPath, type Trip} from './roomPaths';
 import {createRouter, type Group, type Route, type Router} from './router';
 import type {Departure} from './share';
 
-const NO_FLOW = 1e-6;
+const NOBODY = 1e-6;
 const OUTSIDE_ROOMS = [OUTSIDE];
 
 /** A trip within one district, made by this share of a route's people. */
@@ -53,41 +54,67 @@ function routeTrips({
   return trips;
 }
 
+function legsOf<Key extends Group | Route>(
+  map: WalkMap,
+  key: Key,
+  tripsOf: (key: Key) => [Trip, number][],
+): Leg[] {
+  let own = legs.get(key);
+  if (!own) {
+    own = tripsOf(key)
+      .filter(([{from, to}]) => !from.some(room => to.includes(room)))
+      .map(([trip, share]) => ({...trip, share, usual: usualPath(map, trip)}));
+    legs.set(key, own);
+  }
+  return own;
+}
+
+/** `fullness` is, by gap index, the most of its capacity that is ever needed. */
+export type GapCheck = {tight: Gap[]; fullness: number[]};
+
 /**
- * Sends each departure through the unwatched gaps at a steady rate, which asks
- * more of them than the rules do. Returns any that are too narrow for that.
+ * Finds every departure a way through the unwatched gaps, those with least time
+ * first. Where it cannot, the gaps that are in the way are tight.
  */
-function* findTightGaps(
+export function* checkGaps(
   {network, districts}: Router,
   departures: Departure[],
   capacities: number[],
-): Steps<Gap[]> {
+): Steps<GapCheck> {
   const {map, places} = network;
-  const {parted} = districts;
   const tight: Gap[] = [];
-  const left = capacities.slice(places.length);
-  for (const {index} of districts.watched) left[index] = 0;
-  const hasRoom = ({index}: Gap): boolean => left[index]! > NO_FLOW;
+  const rates = capacities.slice(places.length);
+  for (const {index} of districts.watched) rates[index] = 0;
+  const loads = new Array<number>(rates.length).fill(0);
+  const fullness = loads.slice();
+  let spanMin = 0;
+  const hasRoom = ({index}: Gap): boolean =>
+    rates[index]! * spanMin - loads[index]! > NOBODY;
 
-  function send(leg: Leg, rate: number): void {
+  function send(leg: Leg, people: number): void {
     let path = leg.usual;
-    for (let unsent = rate; ;) {
+    for (let unsent = people; unsent > NOBODY;) {
       let sent = unsent;
       for (let i = 0; i < path.length; i++) {
-        if (left[path[i]!]! < sent) sent = left[path[i]!]!;
+        const room = rates[path[i]!]! * spanMin - loads[path[i]!]!;
+        if (room < sent) sent = room;
       }
-      if (sent > 0)
-        for (let i = 0; i < path.length; i++) left[path[i]!]! -= sent;
-      unsent -= sent;
-      if (unsent <= NO_FLOW) return;
+      for (let i = 0; sent > 0 && i < path.length; i++) {
+        const gap = path[i]!;
+        const share = (loads[gap]! += sent) / (rates[gap]! * spanMin);
+        if (share > fullness[gap]!) fullness[gap] = share;
+      }
+      if (sent === unsent) return;
+      if (sent > 0) unsent -= sent;
       const found = findPath(map, leg, hasRoom);
       if (Array.isArray(found)) {
         path = found;
         continue;
       }
+      if (unsent <= NOBODY) return;
       found.forEach(room => {
         for (const door of map.layout.doors[room]!) {
-          if (!found.has(door.room) && !parted[door.gap.index])
+          if (!found.has(door.room) && !districts.parted[door.gap.index])
             tight.push(door.gap);
         }
       });
@@ -95,43 +122,31 @@ function* findTightGaps(
     }
   }
 
-  function sendAll<Key extends Group | Route>(
-    key: Key,
-    tripsOf: (key: Key) => [Trip, number][],
-    rate: number,
-  ): void {
-    let own = legs.get(key);
-    if (!own) {
-      own = tripsOf(key)
-        .filter(([{from, to}]) => !from.some(room => to.includes(room)))
-        .map(([trip, share]) => ({
-          ...trip,
-          share,
-          usual: usualPath(map, trip),
-        }));
-      legs.set(key, own);
-    }
-    for (let i = 0; i < own.length; i++) send(own[i]!, rate * own[i]!.share);
-  }
-
-  for (let i = 0; i < departures.length; i++) {
+  const flows = departures
+    .flatMap(({people, mix, minutes}) =>
+      mix.map(({route, share}) => ({
+        route,
+        people: people * share,
+        spanMin: minutes - route.walkMin,
+      })),
+    )
+    .sort((a, b) => a.spanMin - b.spanMin);
+  for (let i = 0; i < flows.length; i++) {
     if (i % 8 === 7) yield;
-    const {people, mix, minutes} = departures[i]!;
-    const gathering = new Map<Group, number>();
-    for (const {route, share} of mix) {
-      const rate = (people * share) / (minutes - route.walkMin);
-      if (!(rate > NO_FLOW)) continue;
-      gathering.set(route.group, (gathering.get(route.group) ?? 0) + rate);
-      sendAll(route, routeTrips, rate);
-    }
-    gathering.forEach((rate, group) => sendAll(group, gatheringTrips, rate));
+    const {route, people} = flows[i]!;
+    ({spanMin} = flows[i]!);
+    const gathering = legsOf(map, route.group, gatheringTrips);
+    const going = legsOf(map, route, routeTrips);
+    for (let j = 0; j < going.length; j++) send(going[j]!, people);
+    for (let j = 0; j < gathering.length; j++)
+      send(gathering[j]!, people * gathering[j]!.share);
   }
-  return tight;
+  return {tight, fullness};
 }
 
 export type Job<Result> = (
   router: Router,
-) => Steps<{result: Result; leaving: Departure[]; capacities?: number[]}>;
+) => Steps<{result: Result; leaving: Departure[]}>;
 
 /** Runs each job until what it sends out also fits the gaps that it was not shown. */
 export type GapWatch = <Result>(jobs: Job<Result>[]) => Steps<Result[]>;
@@ -140,19 +155,15 @@ export type GapWatch = <Result>(jobs: Job<Result>[]) => Steps<Result[]>;
 export function watchGaps(network: Network): GapWatch {
   const routerFor = (watched: Set<Gap>): Router =>
     createRouter(network, districtsOf(network.map, Array.from(watched)));
-  const watched = new Set(network.places.flatMap(({gaps}) => gaps.slice(0, 1)));
+  const watched = new Set(network.places.flatMap(({gaps}) => gaps));
   let router = routerFor(watched);
   return function* <Result>(jobs: Job<Result>[]) {
     const results: Result[] = [];
     for (let pending = jobs.map((_, i) => i); pending.length > 0;) {
       const again: number[] = [];
       for (const i of pending) {
-        const {result, leaving, capacities} = yield* jobs[i]!(router);
-        const tight = yield* findTightGaps(
-          router,
-          leaving,
-          capacities ?? network.capacities,
-        );
+        const {result, leaving} = yield* jobs[i]!(router);
+        const {tight} = yield* checkGaps(router, leaving, network.capacities);
         for (const gap of tight) watched.add(gap);
         if (tight.length > 0) again.push(i);
         results[i] = result;

@@ -2,7 +2,7 @@ import {findRecord, updateRecord} from '../../plan/edits';
 import type {Plan} from '../../plan/records';
 import type {Fix} from '../results';
 
-function useExit(
+function linkExit(
   plan: Plan,
   {exitId, zoneId, scenarioId}: Fix & {kind: 'use-exit'},
 ): Plan {
@@ -38,6 +38,6 @@ export function applyFix(plan: Plan, fix: Fix): Plan {
         expectedFlowPpm: fix.expectedFlowPpm,
       });
     case 'use-exit':
-      return useExit(plan, fix);
+      return linkExit(plan, fix);
   }
 }

@@ -13,6 +13,8 @@ import {admitFewer} from './admitFewer';
 /** Past this, a second exit is the answer and not a wider one. */
 const WIDEST_EXIT_M = 30;
 const MOST_TRIES = 5;
+/** Showing that an even cut works costs far more than finding the least one. */
+const MOST_SHARING_EVENLY = 50;
 
 type Trial = {passes: boolean; queue: SharedQueue | undefined};
 
@@ -131,10 +133,7 @@ function* thinning(site: Site, {zones}: Pinch): Steps<Fix[]> {
   // The queue's own zones if that is enough, or else whoever must go for all to clear.
   for (const crowds of own.length < all.length ? [own, all] : [all]) {
     let limits = yield* mostOf(crowds);
-    if (
-      crowds.length > 1 &&
-      crowds.every(({zone}) => formulaLimit(site, zone) > 0)
-    ) {
+    if (crowds.length > 1 && crowds.length <= MOST_SHARING_EVENLY) {
       const even = evenly(
         crowds.map(({people}) => people),
         sum(limits),

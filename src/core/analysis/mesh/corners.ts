@@ -1,5 +1,6 @@
 import type {Point} from '../../geometry/frame';
 import {distance} from '../../geometry/planar';
+import type {Steps} from '../../steps';
 import type {Edge, Mesh, Vertex} from './mesh';
 import {
   blocks,
@@ -38,29 +39,44 @@ function unit(from: Point, to: Point): Point {
 
 export const reversed = ({x, y}: Point): Point => ({x: -x, y: -y});
 
-export function findCorners({edges}: Mesh, shut: Shut): Corners {
+/** The corner between this wall and the one before it, if there is one. Notes it in `byEdge`. */
+export function cornerAt(
+  wall: Edge,
+  shut: Shut,
+  index: number,
+  byEdge: Corners['byEdge'],
+): Corner | null {
+  let back = wall.next.next;
+  while (!blocks(back, shut)) back = back.twin!.next.next;
+  // One triangle alone spans less than half a turn.
+  if (back === wall.next.next) return null;
+  const at = wall.from;
+  const first = unit(at, wall.next.from);
+  const last = unit(at, back.from);
+  const sine = first.x * last.y - first.y * last.x;
+  const cosine = first.x * last.x + first.y * last.y;
+  if (sine > STRAIGHT || (cosine > 0 && sine >= 0)) return null;
+
+  const corner: Corner = {index, at, first, last, fan: []};
+  for (let spoke = wall; ; spoke = spoke.next.next.twin!) {
+    byEdge[spoke.id] = corner;
+    corner.fan.push(windowOn(at, spoke.next));
+    if (spoke.next.next === back) return corner;
+  }
+}
+
+export function* findCorners({edges}: Mesh): Steps<Corners> {
   const all: Corner[] = [];
   const byEdge = new Array<Corner | null>(edges.length).fill(null);
+  const noneShut: Shut = [];
   for (let i = 0; i < edges.length; i++) {
-    const wall = edges[i]!;
-    if (!wall.face.free || !blocks(wall, shut)) continue;
-    let back = wall.next.next;
-    while (!blocks(back, shut)) back = back.twin!.next.next;
-    const at = wall.from;
-    const first = unit(at, wall.next.from);
-    const last = unit(at, back.from);
-    const sine = first.x * last.y - first.y * last.x;
-    const isSpike = back === wall.next.next && sine > -STRAIGHT;
-    const cosine = first.x * last.x + first.y * last.y;
-    if (sine > STRAIGHT || (cosine > 0 && (isSpike || sine >= 0))) continue;
-
-    const corner: Corner = {index: all.length, at, first, last, fan: []};
-    all.push(corner);
-    for (let spoke = wall; ; spoke = spoke.next.next.twin!) {
-      byEdge[spoke.id] = corner;
-      corner.fan.push(windowOn(at, spoke.next));
-      if (spoke.next.next === back) break;
-    }
+    if (i % 4096 === 0) yield;
+    const edge = edges[i]!;
+    const corner =
+      edge.wall &&
+      edge.face.free &&
+      cornerAt(edge, noneShut, all.length, byEdge);
+    if (corner) all.push(corner);
   }
   return {all, byEdge};
 }

@@ -1,5 +1,5 @@
 import type {Point} from '../../geometry/frame';
-import {turn} from '../../geometry/planar';
+import {distance, nearestOnSegment, turn} from '../../geometry/planar';
 import type {Edge} from './mesh';
 import type {Spot} from './search';
 
@@ -36,6 +36,9 @@ export function windowOn(eye: Point, edge: Edge): Window {
   };
 }
 
+const isBeyond = (eye: Point, {from, next}: Edge, withinM: number): boolean =>
+  distance(eye, nearestOnSegment(eye, from, next.from)) > withinM;
+
 /**
  * Triangular expansion (Bungiu and others, 2014). Uses up `windows`, and adds
  * to `seen` an edge out of each vertex that shows through them.
@@ -45,9 +48,12 @@ export function look(
   windows: Window[],
   shut: Shut,
   seen: Edge[],
+  withinM: number = Infinity,
   goesOn?: (window: Window) => boolean,
 ): void {
   const {x: eyeX, y: eyeY} = eye;
+  const isLimited = withinM < Infinity;
+  const squared = withinM * withinM;
   while (windows.length > 0) {
     let {right, left, edge} = windows.pop()!;
     for (;;) {
@@ -57,6 +63,8 @@ export function look(
       const fromApex = toApex.next;
       const x = fromApex.from.x - eyeX;
       const y = fromApex.from.y - eyeY;
+      if (isLimited && x * x + y * y > squared && isBeyond(eye, edge, withinM))
+        break;
       const pastRight = right.x * y - right.y * x;
       if (pastRight < 0) {
         edge = fromApex;
@@ -75,12 +83,12 @@ export function look(
   }
 }
 
-/** An edge out of each vertex that can be seen from the spot. */
-export function seenFrom(spot: Spot, shut: Shut): Edge[] {
+/** An edge out of each vertex that can be seen from the spot, and maybe some beyond reach. */
+export function seenFrom(spot: Spot, shut: Shut, withinM: number): Edge[] {
   const {edge} = spot.face;
   const seen = [edge, edge.next, edge.next.next];
   const windows = seen.map(side => windowOn(spot, side));
-  look(spot, windows, shut, seen);
+  look(spot, windows, shut, seen, withinM);
   return seen;
 }
 

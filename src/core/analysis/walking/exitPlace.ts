@@ -126,7 +126,7 @@ export function exitDestination(
     },
     seed: reach => {
       for (const {spot, end} of approaches) {
-        for (const corner of viewFrom(graph, spot).bends().corners) {
+        for (const corner of viewFrom(graph, spot).bends(Infinity).others) {
           reach(corner, end);
         }
       }

@@ -3,7 +3,7 @@ import FlatQueue from 'flatqueue';
 import {regionArea, type Region} from '../../geometry/clip';
 import {sideOf} from '../../geometry/coverage';
 import type {Point} from '../../geometry/frame';
-import {boxOf, distance} from '../../geometry/planar';
+import {boxOf} from '../../geometry/planar';
 import type {Steps} from '../../steps';
 import {isOnGround, NO_AREA_M2} from './ownGround';
 
@@ -16,6 +16,7 @@ export type Patch<Place> = {rings: Region; place: Place; bounds: Bound[]};
 export type Probe<Place> = (
   patch: Patch<Place>,
   point: Point,
+  atMostM: number,
 ) => {lengthM: number; bounds: Bound[]} | null;
 
 /** Simple ground is settled exactly within this many probes. */
@@ -102,7 +103,7 @@ export function* farthest<Place>(
       continue;
     }
     if (++probes % 16 === 0) yield;
-    const found = probe(patch, at);
+    const found = probe(patch, at, patch.lengthM);
     if (!found) return null;
     if (found.lengthM > (best?.lengthM ?? -1) && isOnGround(ground, at)) {
       best = {lengthM: found.lengthM, at};

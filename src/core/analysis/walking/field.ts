@@ -32,19 +32,19 @@ export type Field = {
 const BAND_M = 6;
 
 export function createField(graph: WalkGraph, destination: Destination): Field {
-  const {all, neighbours, lengths} = graph;
+  const {all, linksOf} = graph;
   const bands: number[][] = [];
-  let isDue: boolean[] = [];
+  let isDone = new Uint8Array(0);
   let band = 0;
   const ends = new Map<number, Point>();
-  let toGo: number[] = [];
-  let onward: number[] = [];
+  let toGo = new Float64Array(0);
+  let onward = new Int32Array(0);
   let searchedM = -1;
 
   function start(): void {
-    toGo = new Array<number>(all.length).fill(Infinity);
-    onward = new Array<number>(all.length).fill(-1);
-    isDue = new Array<boolean>(all.length).fill(true);
+    toGo = new Float64Array(all.length).fill(Infinity);
+    onward = new Int32Array(all.length).fill(-1);
+    isDone = new Uint8Array(all.length);
     destination.seed((corner, end) => {
       const lengthM = distance(all[corner]!.at, end);
       if (lengthM >= toGo[corner]!) return;
@@ -67,18 +67,17 @@ export function createField(graph: WalkGraph, destination: Destination): Field {
       if (!due) continue;
       for (let next = 0; next < due.length; next++) {
         const corner = due[next]!;
-        if (!isDue[corner]) continue;
-        isDue[corner] = false;
+        if (isDone[corner]) continue;
+        isDone[corner] = 1;
         const lengthM = best[corner]!;
-        const others = neighbours[corner]!;
-        const steps = lengths[corner]!;
+        const {others, lengths: steps} = linksOf(corner);
         for (let i = others.length - 1; i >= 0; i--) {
           const other = others[i]!;
           const total = lengthM + steps[i]!;
           if (total >= best[other]!) continue;
           best[other] = total;
           onward[other] = corner;
-          isDue[other] = true;
+          isDone[other] = 0;
           (bands[(total / BAND_M) | 0] ??= []).push(other);
         }
       }
@@ -95,7 +94,7 @@ export function createField(graph: WalkGraph, destination: Destination): Field {
     let corner = -1;
     for (let radiusM = atLeastM; lengthM > atLeastM;) {
       search(radiusM);
-      const {corners, lengths: legs} = view.bends();
+      const {others: corners, lengths: legs} = view.bends(limitM);
       for (let i = 0; i < corners.length; i++) {
         const total = toGo[corners[i]!]! + legs[i]!;
         if (total >= lengthM) continue;
@@ -152,10 +151,11 @@ export function choiceOf(fields: Field[], from: Point): Choice {
 export function shortestWalk(
   view: View,
   {from, fields, atLeastM}: Choice,
+  limitM: number = Infinity,
 ): Walk | null {
   const offM = distance(view.spot, from);
   let best: Walk | null = null;
-  let bestM = Infinity;
+  let bestM = limitM;
   for (let i = 0; i < fields.length && atLeastM[i]! - offM < bestM; i++) {
     best = fields[i]!.walkFrom(view, bestM) ?? best;
     if (best) bestM = best.lengthM;

@@ -39,7 +39,7 @@ function facing({first, last}: Corner): Cone {
 }
 
 function* shortestLines(mesh: Mesh): Steps<Line[]> {
-  const {all, byEdge} = findCorners(mesh, []);
+  const {all, byEdge} = yield* findCorners(mesh);
   const cones = all.map(facing);
   const lines: Line[] = [];
   const windows: Window[] = [];
@@ -48,7 +48,7 @@ function* shortestLines(mesh: Mesh): Steps<Line[]> {
     const from = corner.at;
     const seen: Edge[] = [];
     openCone(corner, cones[corner.index]!, windows, seen);
-    look(from, windows, [], seen, window => {
+    look(from, windows, [], seen, Infinity, window => {
       const {edge} = window;
       const to = nearestOnSegment(from, edge.from, edge.next.from);
       const length = distance(from, to);

@@ -117,7 +117,7 @@ export function groundStanding(
   map: WalkMap,
   ground: OwnGround,
   centroid: Point,
-  radiusM: number,
+  extentM: number,
 ): Standing {
   const {graph, regionOf} = map;
   const central = nearestSpots(ground, ground.cells, centroid);
@@ -142,13 +142,15 @@ export function groundStanding(
 
   const farthestFrom: Standing['farthestFrom'] = (parts, choice) => {
     const travelM = parts[0]?.starts[0]?.walkTo(choice)?.lengthM ?? 0;
-    const boundsOf = cornerBounds(map, choice, travelM + 2 * radiusM);
+    const boundsOf = cornerBounds(map, choice, travelM + 2 * extentM);
     const patches = parts
       .flatMap(({regions}) => byRegion.get(regions[0]!)!)
       .map(({face, rings}) => ({rings, place: face, bounds: boundsOf(face)}));
-    const probe: Probe<Face> = (patch, point) => {
+    const probe: Probe<Face> = (patch, point, atMostM) => {
       const spot = spotIn(patch.place, point);
-      const walk = shortestWalk(viewFrom(graph, spot), choice);
+      const view = viewFrom(graph, spot);
+      const walk =
+        shortestWalk(view, choice, atMostM + 1) ?? shortestWalk(view, choice);
       if (!walk) return null;
       const bounds: Bound[] = [{at: point, restM: walk.lengthM}];
       if (allSee(patch, spot, walk.seen, graph.shut)) bounds.push(walk);
@@ -167,5 +169,5 @@ export function groundStanding(
     const {lengthM, gaps} = radius;
     return shut.some(({index}) => gaps.has(index)) ? Infinity : lengthM;
   };
-  return {enclaves, centroid, radiusFrom, farthestFrom};
+  return {enclaves, centroid, extentM, radiusFrom, farthestFrom};
 }

@@ -59,6 +59,7 @@ export function stageStanding(
   map: WalkMap,
   stage: ZoneOutline,
   centroid: Point,
+  extentM: number,
 ): Standing {
   const spots = stepsOff(map, stage, centroid);
   const edge = spots.map(spot => startAt(map.graph, spot));
@@ -95,11 +96,8 @@ export function stageStanding(
   return {
     enclaves: [enclave],
     centroid,
-    radiusFrom: () =>
-      stage.rings[0]!.reduce(
-        (most, point) => Math.max(most, distance(point, centroid)),
-        0,
-      ),
+    extentM,
+    radiusFrom: () => extentM,
     farthestFrom(_, choice) {
       const ways = onwardFrom(choice);
       const whole = {rings: stage.rings, place: null, bounds: []};

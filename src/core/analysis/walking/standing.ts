@@ -28,6 +28,8 @@ export type Start = {at: Point; walkTo: (choice: Choice) => Route | null};
 export type Standing = {
   enclaves: Enclave[];
   centroid: Point;
+  /** No point of the zone is farther from the centroid, as the crow flies. */
+  extentM: number;
   /** No walk within the zone from this start is longer, even with these gaps shut. */
   radiusFrom: (start: Start, shut: Gap[]) => number;
   farthestFrom: (enclaves: Enclave[], choice: Choice) => Steps<Farthest | null>;

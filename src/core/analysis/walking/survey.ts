@@ -1,3 +1,5 @@
+import type {Region} from '../../geometry/clip';
+import type {Point} from '../../geometry/frame';
 import {boxesMeet} from '../../geometry/nearby';
 import {boxOf, centreOfMass, distance} from '../../geometry/planar';
 import {createLastMemo, createMemo} from '../../memo';
@@ -17,6 +19,7 @@ import {layOut, obstaclesOf, type Layout} from './layout';
 import {ownGround, type OwnGround} from './ownGround';
 import {stageStanding} from './stageStanding';
 import type {Standing} from './standing';
+import {walkGraph, type WalkGraph} from './walkGraph';
 import {leadsOut, walkMap, type WalkMap} from './walkMap';
 import {tidyLength, zoneWalks, type ZoneWalks} from './zoneWalks';
 
@@ -50,9 +53,21 @@ function linkedExits({zones, exits}: Plan, isOpen: boolean[]): number[][] {
   return Array.from(byId.values());
 }
 
+function spreadOf(rings: Region): [centroid: Point, extentM: number] {
+  const centroid = centreOfMass(rings);
+  return [
+    centroid,
+    rings[0]!.reduce(
+      (most, point) => Math.max(most, distance(point, centroid)),
+      0,
+    ),
+  ];
+}
+
 /** Each result is kept under what it was worked out from, so an edit redoes only its own. */
 export function createSurveyor(): Surveyor {
   const lastLayout = createLastMemo<Layout>();
+  const graphs = createMemo<WalkGraph>();
   const maps = createMemo<WalkMap>();
   const places = createMemo<ExitPlace>();
   const grounds = createMemo<OwnGround>();
@@ -81,8 +96,9 @@ export function createSurveyor(): Surveyor {
     const shutGaps = Array.from(
       new Set(exitPlaces.flatMap(({gaps}, i) => (isOpen[i] ? [] : gaps))),
     );
-    const map = yield* maps.steps([layout, ...shutGaps], () =>
-      walkMap(layout, shutGaps),
+    const open = yield* graphs.steps([layout], () => walkGraph(layout));
+    const map = maps.get([layout, ...shutGaps], () =>
+      walkMap(layout, open, shutGaps),
     );
     const isUsable = exitPlaces.map(
       (place, i) => isOpen[i]! && leadsOut(map, place),
@@ -97,7 +113,7 @@ export function createSurveyor(): Surveyor {
       const {rings, box} = outline;
       if (plan.zones[zone]!.type === 'stage') {
         return standings.get([map, outline], () =>
-          stageStanding(map, outline, centreOfMass(rings)),
+          stageStanding(map, outline, ...spreadOf(rings)),
         );
       }
       const taken = smallerZonesNear(shapes, zone)
@@ -107,11 +123,9 @@ export function createSurveyor(): Surveyor {
       const ground = grounds.get([layout, outline, ...taken, ...shut], () =>
         ownGround(layout, outline, taken, shut),
       );
-      return standings.get([map, ground], () => {
-        const radiusM =
-          distance({x: box.minX, y: box.minY}, {x: box.maxX, y: box.maxY}) / 2;
-        return groundStanding(map, ground, centreOfMass(rings), radiusM);
-      });
+      return standings.get([map, ground], () =>
+        groundStanding(map, ground, ...spreadOf(rings)),
+      );
     }
     const known: Standing[] = [];
     const standingOf = (zone: number): Standing =>

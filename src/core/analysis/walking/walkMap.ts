@@ -1,31 +1,31 @@
 import {createMemo} from '../../memo';
-import type {Steps} from '../../steps';
 import {exitDestination, type ExitPlace} from './exitPlace';
 import {createField, type Field} from './field';
 import type {Gap} from './gaps';
 import {groupRooms, OUTSIDE, type Layout} from './layout';
-import {walkGraph, type WalkGraph} from './walkGraph';
+import {withGapsShut} from './shutGraph';
+import type {WalkGraph} from './walkGraph';
 
 /** A layout as it is with some of its gaps shut. */
 export type WalkMap = {
   layout: Layout;
-  shutGaps: Gap[];
   graph: WalkGraph;
   /** By room. One can walk between any two rooms of a region, and no others. */
   regionOf: number[];
   fieldTo: (place: ExitPlace) => Field;
 };
 
-export function* walkMap(layout: Layout, shutGaps: Gap[]): Steps<WalkMap> {
-  const shut = layout.gaps.map(() => false);
-  for (const gap of shutGaps) shut[gap.index] = true;
-  const graph = yield* walkGraph(layout.mesh, shut);
+export function walkMap(
+  layout: Layout,
+  open: WalkGraph,
+  shutGaps: Gap[],
+): WalkMap {
+  const graph = withGapsShut(open, shutGaps);
   const fields = createMemo<Field>();
   return {
     layout,
-    shutGaps,
     graph,
-    regionOf: groupRooms(layout, shut),
+    regionOf: groupRooms(layout, graph.shut),
     fieldTo: place =>
       fields.get([place], () =>
         createField(graph, exitDestination(graph, place)),

@@ -28,6 +28,8 @@ export type ZoneWalks = {
   way: {
     travel: Route;
     farthest: Farthest;
+    centroid: Point;
+    extentM: number;
     /** No walk from the centroid to the zone's ground is longer, even with these gaps shut. */
     radiusM: (shut: Gap[]) => number;
     /** Each enclave's walks, nearest first. */
@@ -124,7 +126,12 @@ export function* zoneWalks(
     lengthM: tidyLength(central.travel.lengthM),
   };
   const farthest = {at: far.at, lengthM: tidyLength(far.lengthM)};
+  const {centroid, extentM} = standing;
   const radiusM = (shut: Gap[]): number =>
     standing.radiusFrom(central.start, shut);
-  return {places, cutOff, way: {travel, farthest, radiusM, parts}};
+  return {
+    places,
+    cutOff,
+    way: {travel, farthest, centroid, extentM, radiusM, parts},
+  };
 }
