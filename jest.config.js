@@ -8,7 +8,6 @@ const untranspiled = [
   'react-intl',
   'intl-messageformat',
   'nanoid',
-  'cheap-ruler',
   'clipper2-ts',
   'delaunator',
   'flatbush',

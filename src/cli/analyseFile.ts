@@ -1,4 +1,3 @@
-import {createIntl} from '@formatjs/intl';
 import {createReadStream} from 'node:fs';
 import {basename} from 'node:path';
 import {buffer} from 'node:stream/consumers';
@@ -13,12 +12,12 @@ import type {ObjectList, Plan} from '../core/plan/records';
 import {DEFAULT_STANDARD} from '../core/plan/standards';
 import {describeFinding} from '../core/text/describeFinding';
 import {describeRemedy} from '../core/text/describeFix';
+import {english as intl} from '../core/text/english';
 import {createFormatter} from '../core/text/formatter';
 import {objectName} from '../core/text/objectName';
 
 export type Options = {pointsAsExits?: boolean};
 
-const intl = createIntl({locale: 'en', defaultLocale: 'en'});
 const format = createFormatter(intl, 'metric');
 
 /** Adds names and sentences, and leaves out what is only drawn on the map. */

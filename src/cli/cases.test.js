@@ -1,6 +1,6 @@
 import fs from 'node:fs';
 
-import {fixturePath, fixtureText} from '../core/formats/testing/samples';
+import {fixturePath, fixtureText} from '../core/testing/cases';
 import {analyseFile} from './analyseFile';
 
 /** In expected.json a pair of numbers is a range, and lists are keyed by id. */

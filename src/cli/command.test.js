@@ -7,11 +7,11 @@ import path from 'node:path';
 import {
   collection,
   feature,
-  fixturePath,
   kmlFile,
   kmlPolygon,
   square,
 } from '../core/formats/testing/samples';
+import {fixturePath} from '../core/testing/cases';
 
 const script = path.join(__dirname, '../../scripts/analyse.js');
 const folder = fs.mkdtempSync(path.join(os.tmpdir(), 'analyse-'));

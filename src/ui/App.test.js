@@ -11,7 +11,7 @@ jest.mock('expo-network', () => ({
   useNetworkState: () => ({isConnected: true}),
 }));
 jest.mock('expo-file-system', () =>
-  require('../device/tiles/testing/fakeFileSystem'),
+  require('../device/testing/memoryFileSystem'),
 );
 
 const PATIENCE = {timeout: 60_000};

@@ -48,8 +48,3 @@ export function towards(
     step(ORIGIN, heading(ORIGIN, frame.toPoint(to)), metres),
   );
 }
-
-export function midway(a: Position, b: Position): Position {
-  const frame = frameAt(a);
-  return frame.toPosition(step(ORIGIN, frame.toPoint(b), 0.5));
-}

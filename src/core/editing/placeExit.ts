@@ -1,5 +1,6 @@
 import {defineMessages} from '@formatjs/intl';
 
+import {holdsCrowd} from '../analysis/occupancy';
 import {frameAt, type Frame} from '../geometry/frame';
 import {distance, nearestOnSegment} from '../geometry/planar';
 import {newExit} from '../plan/create';
@@ -39,11 +40,9 @@ const IN_GAP_M = 1;
 /** How far to each side of a barrier a zone may start and still border it. */
 const BESIDE_M = [0.25, 1, 2];
 
-const holdsCrowd = (zone: Zone): boolean => zone.type !== 'stage';
-
 /** Of zones equally near, the smallest; a stage only if there is no other. */
 export function nearestZone(plan: Plan, at: Position): Zone | undefined {
-  const crowds = plan.zones.filter(holdsCrowd);
+  const crowds = plan.zones.filter(zone => holdsCrowd(zone.type));
   const zones = crowds.length > 0 ? crowds : plan.zones;
   const ranked = outlinesNear(
     {...plan, zones},

@@ -1,11 +1,12 @@
 import fc from 'fast-check';
 
+import {english as intl} from '../text/english';
 import {addCorner, moveCorner, removeCorner, setEdgeLength} from './corners';
 import {duplicateObject} from './duplicate';
 import {centreOf, cornersOf} from './objects';
 import {edgesOf} from './paths';
 import {rectangleSize, resizeRectangle} from './rectangle';
-import {intl, site, trueMetres} from './testing/site';
+import {site, trueMetres} from './testing/site';
 import {barrier} from './tools/barrier';
 import {circle} from './tools/circle';
 import {exit} from './tools/exit';

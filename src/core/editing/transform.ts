@@ -1,4 +1,4 @@
-import {frameAt, type Point} from '../geometry/frame';
+import {frameAt, RADIANS, type Point} from '../geometry/frame';
 import type {Position} from '../plan/records';
 import {
   centreOf,
@@ -7,7 +7,6 @@ import {
   withPaths,
   type MapObject,
 } from './objects';
-import {DEGREE} from './vectors';
 
 /** Lifts the shape off the ground in metres and lays it down again. */
 function relay(
@@ -42,8 +41,8 @@ export function moveObject(
 /** Clockwise, about the object's centre. */
 export function turnObject(object: MapObject, degrees: number): MapObject {
   const centre = centreOf(object);
-  const cos = Math.cos(degrees * DEGREE);
-  const sin = Math.sin(degrees * DEGREE);
+  const cos = Math.cos(degrees * RADIANS);
+  const sin = Math.sin(degrees * RADIANS);
   return relay(object, centre, centre, ({x, y}) => ({
     x: x * cos + y * sin,
     y: y * cos - x * sin,

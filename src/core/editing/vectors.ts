@@ -1,8 +1,7 @@
-import type {Point} from '../geometry/frame';
+import {RADIANS, type Point} from '../geometry/frame';
 import {distance} from '../geometry/planar';
 
 export const ORIGIN: Point = {x: 0, y: 0};
-export const DEGREE = Math.PI / 180;
 
 export const minus = (a: Point, b: Point): Point => ({
   x: a.x - b.x,
@@ -25,7 +24,7 @@ export function heading(a: Point, b: Point): Point {
 }
 
 /** Degrees clockwise from north. */
-export const bearing = ({x, y}: Point): number => Math.atan2(x, y) / DEGREE;
+export const bearing = ({x, y}: Point): number => Math.atan2(x, y) / RADIANS;
 
 /** Where the endless lines through a, b and through c, d meet. */
 export function linesMeet(

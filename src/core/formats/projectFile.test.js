@@ -1,5 +1,6 @@
+import {fixtureText} from '../testing/cases';
 import {readProjectFile, writeProjectFile} from './projectFile';
-import {AWKWARD_NAME, fixtureText} from './testing/samples';
+import {AWKWARD_NAME} from './testing/samples';
 
 const text = fixtureText('project-v1.json');
 const changed = change => JSON.stringify({...JSON.parse(text), ...change});

@@ -12,10 +12,17 @@ export type Frame = {
 const EQUATOR_RADIUS_M = 6378137;
 const FLATTENING = 1 / 298.257223563;
 const ECCENTRICITY_2 = FLATTENING * (2 - FLATTENING);
-const RADIANS = Math.PI / 180;
+export const RADIANS = Math.PI / 180;
+
+export const wrapLongitude = (lng: number): number =>
+  lng - 360 * Math.round(lng / 360);
 
 const normalRadius = (sinLat: number): number =>
   EQUATOR_RADIUS_M / Math.sqrt(1 - ECCENTRICITY_2 * sinLat * sinLat);
+
+/** The length of the circle of latitude, right round the ellipsoid. */
+export const parallelLengthM = (lat: number): number =>
+  2 * Math.PI * normalRadius(Math.sin(lat * RADIANS)) * Math.cos(lat * RADIANS);
 
 /**
  * The plane that touches the WGS84 ellipsoid at the origin. It holds at the
@@ -49,7 +56,7 @@ export function frameAt(origin: Position): Frame {
     const w = w0 + y * cos0 + height * sin0;
     const lng = origin[0] + Math.atan2(x, u) / RADIANS;
     return [
-      lng - 360 * Math.round(lng / 360),
+      wrapLongitude(lng),
       Math.atan2(w * stretch, Math.hypot(u, x)) / RADIANS,
     ];
   }

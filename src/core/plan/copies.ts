@@ -1,5 +1,6 @@
 import {defineMessages, type IntlShape} from '@formatjs/intl';
 
+import {clipText} from '../text/clipText';
 import {newId} from './create';
 import {LIMITS} from './fieldRules';
 import {RECORD_LISTS, type Plan, type Standard} from './records';
@@ -20,7 +21,7 @@ export function nameOfCopy(
   for (let count = 1; ; count++) {
     const suffix = intl.formatMessage(m.copy, {name: '', count});
     const room = LIMITS.projectNameLength - suffix.length;
-    const name = [...original].slice(0, room).join('');
+    const name = clipText(original, room);
     const copy = intl.formatMessage(m.copy, {name, count});
     if (!others.some(other => other.name === copy)) return copy;
   }

@@ -49,7 +49,7 @@ export const LIMITS = {
 
 export type FieldName = keyof typeof FIELD_LABELS;
 
-export type FieldRule = {
+type FieldRule = {
   kind: 'text' | 'whole' | 'range' | 'positive' | 'notNegative';
   min: number;
   max: number;
@@ -60,7 +60,7 @@ const POSITIVE: FieldRule = {kind: 'positive', min: 1e-6, max: 1e6};
 const NOT_NEGATIVE: FieldRule = {kind: 'notNegative', min: 0, max: 1e10};
 const LENGTH: FieldRule = {...POSITIVE, max: LIMITS.acrossM};
 
-export const FIELD_RULES: Record<FieldName, FieldRule> = {
+const FIELD_RULES: Record<FieldName, FieldRule> = {
   projectName: {kind: 'text', min: 1, max: LIMITS.projectNameLength},
   name: {kind: 'text', min: 1, max: LIMITS.nameLength},
   optionalName: {kind: 'text', min: 0, max: LIMITS.nameLength},

@@ -1,9 +1,10 @@
 import {
-  createIntl,
   defineMessages,
   type IntlShape,
   type MessageDescriptor,
 } from '@formatjs/intl';
+
+import {english} from '../text/english';
 
 const m = defineMessages({
   inObject: {id: 'problem.inObject', defaultMessage: '{object}: {cause}'},
@@ -14,8 +15,6 @@ export type Phrase = {descriptor: MessageDescriptor; values?: PhraseValues};
 export type PhraseValues = Record<string, string | number | Phrase>;
 
 type Translator = Pick<IntlShape, 'formatMessage'>;
-
-const english = createIntl({locale: 'en', defaultLocale: 'en'});
 
 function say(intl: Translator, {descriptor, values = {}}: Phrase): string {
   const words: Record<string, string | number> = {};

@@ -1,5 +1,6 @@
 import {defineMessages} from '@formatjs/intl';
 
+import {clipText} from '../text/clipText';
 import {LIMITS} from './fieldRules';
 import type {Phrase} from './problem';
 import type {RecordList} from './records';
@@ -26,7 +27,7 @@ export const THE_STANDARD: Phrase = {descriptor: m.standard};
 export function quoted(text: string): Phrase {
   return {
     descriptor: m.quoted,
-    values: {text: text.slice(0, LIMITS.nameLength)},
+    values: {text: clipText(text, LIMITS.nameLength)},
   };
 }
 

@@ -1,13 +1,11 @@
 import {readFileSync} from 'node:fs';
 import {join} from 'node:path';
 
+export const fixturePath = name => join(__dirname, '../../../fixtures', name);
+export const fixtureText = name => readFileSync(fixturePath(name), 'utf8');
+
 export const readCase = (group, file) =>
-  JSON.parse(
-    readFileSync(
-      join(__dirname, '../../../fixtures/cases', group, file),
-      'utf8',
-    ),
-  );
+  JSON.parse(fixtureText(`cases/${group}/${file}`));
 
 /** [file, expected figures] for each worked plan of a group. */
 export const casesOf = group =>

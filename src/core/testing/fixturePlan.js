@@ -1,9 +1,6 @@
-import fs from 'node:fs';
-import path from 'node:path';
-
 import {readProjectFile} from '../formats/projectFile';
+import {fixtureText} from './cases';
 
-export function fixturePlan(name) {
-  const file = path.join(__dirname, '../../../fixtures/cases', `${name}.json`);
-  return readProjectFile(fs.readFileSync(file, 'utf8'));
-}
+/** A worked plan, such as 'capacity/rectangle'. */
+export const fixturePlan = name =>
+  readProjectFile(fixtureText(`cases/${name}.json`));

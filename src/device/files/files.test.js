@@ -3,13 +3,13 @@ import {printToFileAsync} from 'expo-print';
 import {shareAsync} from 'expo-sharing';
 import {Platform} from 'react-native';
 
+import {disk} from '../testing/memoryFileSystem';
 import {files} from './files';
-import {disk} from './testing/memoryFileSystem';
 
 jest.mock('expo-document-picker', () => ({getDocumentAsync: jest.fn()}));
 jest.mock('expo-print', () => ({printToFileAsync: jest.fn()}));
 jest.mock('expo-sharing', () => ({shareAsync: jest.fn()}));
-jest.mock('expo-file-system', () => require('./testing/memoryFileSystem'));
+jest.mock('expo-file-system', () => require('../testing/memoryFileSystem'));
 
 beforeEach(() => {
   disk.clear();
@@ -17,10 +17,10 @@ beforeEach(() => {
 });
 
 test('the picker shows every file, and gives the size before the bytes', async () => {
-  disk.set('cache/copy', new Uint8Array([1, 2, 3]));
+  disk.set('file:///cache/copy', new Uint8Array([1, 2, 3]));
   getDocumentAsync.mockResolvedValue({
     canceled: false,
-    assets: [{name: 'site.kmz', uri: 'cache/copy'}],
+    assets: [{name: 'site.kmz', uri: 'file:///cache/copy'}],
   });
   const file = await files.pick();
   expect(getDocumentAsync).toHaveBeenCalledWith({type: '*/*'});
@@ -37,17 +37,17 @@ test('a file replaces its last export, and has a type on Android alone', async (
   const mimeType = 'application/json';
   await files.share({name: 'a.json', mimeType, content: 'old'});
   await files.share({name: 'a.json', mimeType, content: 'new'});
-  expect([...disk]).toEqual([['cache/exports/a.json', 'new']]);
+  expect([...disk]).toEqual([['file:///cache/exports/a.json', 'new']]);
   expect(shareAsync).toHaveBeenLastCalledWith(
-    'cache/exports/a.json',
+    'file:///cache/exports/a.json',
     Platform.OS === 'android' ? {mimeType} : {},
   );
 });
 
 test('a PDF is A4, and is shared under its own name', async () => {
   printToFileAsync.mockImplementation(async ({html}) => {
-    disk.set('cache/Print/1.pdf', html);
-    return {uri: 'cache/Print/1.pdf'};
+    disk.set('file:///cache/Print/1.pdf', html);
+    return {uri: 'file:///cache/Print/1.pdf'};
   });
   await files.print('a.pdf', 'old');
   await files.print('a.pdf', 'new');
@@ -55,6 +55,6 @@ test('a PDF is A4, and is shared under its own name', async () => {
     width: 595,
     height: 842,
   });
-  expect([...disk]).toEqual([['cache/exports/a.pdf', 'new']]);
-  expect(shareAsync.mock.lastCall[0]).toBe('cache/exports/a.pdf');
+  expect([...disk]).toEqual([['file:///cache/exports/a.pdf', 'new']]);
+  expect(shareAsync.mock.lastCall[0]).toBe('file:///cache/exports/a.pdf');
 });

@@ -1,7 +1,7 @@
-import {disk} from './testing/fakeFileSystem';
+import {disk} from '../testing/memoryFileSystem';
 import {pruneTileCache, tileCachePath} from './tileCache';
 
-jest.mock('expo-file-system', () => require('./testing/fakeFileSystem'));
+jest.mock('expo-file-system', () => require('../testing/memoryFileSystem'));
 
 const street = tileCachePath('https://a.example/{z}/{x}/{y}.png');
 const imagery = tileCachePath('https://b.example/{z}/{x}/{y}.png?key=secret');
@@ -18,9 +18,7 @@ test('pruning keeps the newest tiles of all servers, and touches nothing else', 
     'file:///cache/exports/plan.json',
   ];
   const dropped = [`${street}/19/1/2`, `${imagery}/3/1/1`];
-  [...kept, ...dropped].forEach((uri, age) =>
-    disk.set(uri, {size: 40, lastModified: 100 - age}),
-  );
+  for (const uri of [...dropped, ...kept]) disk.set(uri, new Uint8Array(40));
   await pruneTileCache(100);
   expect([...disk.keys()]).toEqual(kept);
 });

@@ -1,4 +1,5 @@
 import {measureOf, type Units} from '../../core/text/quantities';
+import {roundLength} from '../../core/text/roundLength';
 
 const LONGEST_BAR = 110;
 const LARGE_UNITS = {
@@ -22,12 +23,11 @@ export function scaleFor(metresPerPixel: number, units: Units): Scale {
     longestM < LARGE_UNITS[units].size
       ? measureOf('length', units)
       : LARGE_UNITS[units];
-  const power = 10 ** Math.floor(Math.log10(longestM / size));
-  const lead = [5, 2].find(digit => digit * power * size <= longestM) ?? 1;
+  const {lead, amount} = roundLength(longestM / size);
   return {
-    amount: lead * power,
+    amount,
     symbol: String(symbol),
-    pixels: (lead * power * size) / metresPerPixel,
+    pixels: (amount * size) / metresPerPixel,
     parts: lead === 2 ? 4 : 5,
   };
 }

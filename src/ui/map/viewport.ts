@@ -1,21 +1,20 @@
+import {
+  parallelLengthM,
+  RADIANS,
+  wrapLongitude,
+} from '../../core/geometry/frame';
 import type {Position} from '../../core/plan/records';
 import type {Camera, Insets, ScreenPoint, Size, Viewport} from './types';
 
-export const MIN_ZOOM = 2;
+const MIN_ZOOM = 2;
 /** Under 2 cm a pixel everywhere, so a fingertip can place a gap to 10 cm. */
 export const MAX_ZOOM = 23;
 export const NO_INSETS: Insets = {top: 0, right: 0, bottom: 0, left: 0};
 
 const MAX_LATITUDE = 85.051129;
-const EQUATOR_M = 40075016.686;
-const ECCENTRICITY_2 = 0.00669438;
-const RADIANS = Math.PI / 180;
 
 export const clamp = (value: number, least: number, most: number): number =>
   Math.min(most, Math.max(least, value));
-
-export const wrapLongitude = (lng: number): number =>
-  lng - 360 * Math.round(lng / 360);
 
 /** Web Mercator: the share of the world's width north of the equator. */
 export function northing(lat: number): number {
@@ -30,11 +29,7 @@ export const worldPixels = (zoom: number): number => 256 * 2 ** zoom;
 
 /** East to west, on the ellipsoid. */
 export function metresPerPixelAt(lat: number, zoom: number): number {
-  const sin = Math.sin(lat * RADIANS);
-  const parallel =
-    (EQUATOR_M * Math.cos(lat * RADIANS)) /
-    Math.sqrt(1 - ECCENTRICITY_2 * sin * sin);
-  return parallel / worldPixels(zoom);
+  return parallelLengthM(lat) / worldPixels(zoom);
 }
 
 export function createViewport(

@@ -2,6 +2,7 @@ import type {StoreApi} from 'zustand';
 
 import type {createAnalyser} from '../../core/analysis/analyser';
 import type {CapacityAnalysis} from '../../core/analysis/results';
+import {sameItems} from '../../core/memo';
 import {
   OBJECT_LISTS,
   type Plan,
@@ -18,9 +19,6 @@ export type PlanAnalysis = {
   /** Keeps `results` up to date until the returned function is called. */
   follow(): () => void;
 };
-
-const same = (a: unknown[], b: unknown[]): boolean =>
-  a.every((item, i) => item === b[i]);
 
 /** The figures of a changing plan, in one scenario or else the active one. */
 export function createPlanAnalysis(
@@ -64,7 +62,7 @@ export function createPlanAnalysis(
 
     capacity() {
       const now = inputs();
-      if (!known || !same(now, known.inputs)) {
+      if (!known || !sameItems(now, known.inputs)) {
         known = {inputs: now, capacity: analyser.capacity(...request())};
       }
       return known.capacity;
@@ -74,7 +72,7 @@ export function createPlanAnalysis(
       let analysed: unknown[] = [];
       function refresh(): void {
         const now = inputs();
-        if (same(now, analysed)) return;
+        if (sameItems(now, analysed)) return;
         analysed = now;
         runner.run(() => analyser.steps(...request()));
       }

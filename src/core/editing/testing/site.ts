@@ -1,15 +1,15 @@
-import {createIntl} from '@formatjs/intl';
 import {Geodesic} from 'geographiclib-geodesic';
 
 import {frameAt} from '../../geometry/frame';
 import {newPlan} from '../../plan/create';
 import {DEFAULT_STANDARD} from '../../plan/standards';
+import {LONDON} from '../../testing/sites';
+import {english as intl} from '../../text/english';
 
-export const intl = createIntl({locale: 'en', defaultLocale: 'en'});
-export const context = {intl, metresPerPixel: 0.1};
+const context = {intl, metresPerPixel: 0.1};
 
 /** Draws with the real tools, at metres east and north of an origin. */
-export function site(origin = [-0.1657, 51.5073]) {
+export function site(origin = LONDON) {
   const frame = frameAt(origin);
   const at = (x, y) => frame.toPosition({x, y});
   const self = {

@@ -1,12 +1,8 @@
 import {analyse} from '../../analysis/analyser';
 import {signedArea} from '../../geometry/planar';
+import {fixturePlan} from '../../testing/fixturePlan';
 import {reportSource} from '../testing/reportSource';
-import {
-  AWKWARD_NAME,
-  casePlan,
-  fullPlan,
-  importAsProject,
-} from '../testing/samples';
+import {AWKWARD_NAME, fullPlan, importAsProject} from '../testing/samples';
 import {safeFileName} from './fileName';
 import {geoJson} from './geoJson';
 import {kml} from './kml';
@@ -23,7 +19,7 @@ describe.each([projectJson, geoJson, kml, kmz])('$id', format => {
     ['every kind of object', fullPlan()],
     [
       'a site on the 180th meridian',
-      casePlan('capacity/on-the-180th-meridian'),
+      fixturePlan('capacity/on-the-180th-meridian'),
     ],
   ])('brings back %s as it was', async (_, plan) => {
     const back = await importAsProject(await format.write(reportSource(plan)));
@@ -32,7 +28,7 @@ describe.each([projectJson, geoJson, kml, kmz])('$id', format => {
   });
 
   test('brings back the festival with the same figures', async () => {
-    const source = reportSource(casePlan('evacuation/festival-site'));
+    const source = reportSource(fixturePlan('evacuation/festival-site'));
     const {plan} = await importAsProject(await format.write(source));
     expect(analyse(plan).site).toEqual(source.analysis.site);
   });
@@ -55,7 +51,9 @@ test('GeoJSON outlines run anticlockwise, and holes clockwise', () => {
 });
 
 test('GeoJSON cuts a shape at the 180th meridian', () => {
-  const [{geometry}] = featuresOf(casePlan('capacity/on-the-180th-meridian'));
+  const [{geometry}] = featuresOf(
+    fixturePlan('capacity/on-the-180th-meridian'),
+  );
   const sides = geometry.coordinates.map(([ring]) => [
     ...new Set(ring.map(([lng]) => Math.round(lng))),
   ]);
@@ -63,7 +61,7 @@ test('GeoJSON cuts a shape at the 180th meridian', () => {
 });
 
 test('KML has names and capacity in ExtendedData, and colours as aabbggrr', () => {
-  const text = kml.write(reportSource(casePlan('capacity/rectangle')));
+  const text = kml.write(reportSource(fixturePlan('capacity/rectangle')));
   expect(text).toContain('<Data name="name"><value>Field</value></Data>');
   expect(text).toContain(
     '<Data name="safeCapacity"><value>2000</value></Data>',

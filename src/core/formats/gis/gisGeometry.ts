@@ -3,27 +3,13 @@ import {coordAll} from '@turf/meta';
 import {rewind} from '@turf/rewind';
 import type {Geometry, MultiLineString, MultiPolygon} from 'geojson';
 
-import {zonePositions} from '../../geometry/zoneRings';
-import type {
-  LineGeometry,
-  ObjectList,
-  RecordOf,
-  PointGeometry,
-  PolygonGeometry,
-  Position,
-} from '../../plan/records';
+import {positionsIn, type PlainGeometry} from '../../geometry/objectGeometry';
+import type {LineGeometry, PolygonGeometry, Position} from '../../plan/records';
 
-export type PlainGeometry = PolygonGeometry | LineGeometry | PointGeometry;
 export type GisGeometry = PlainGeometry | MultiPolygon | MultiLineString;
 
 /** Two centimetres: more than GIS programs lose by saving 7 decimals. */
 const SAME_DEGREES = 2e-7;
-
-export function recordGeometry(record: RecordOf<ObjectList>): PlainGeometry {
-  if ('point' in record) return record.point;
-  if (!('shape' in record)) return record.geometry;
-  return {type: 'Polygon', coordinates: zonePositions(record)};
-}
 
 const crossesAntimeridian = (line: Position[]): boolean =>
   line.some(([lng]) => Math.abs(lng - line[0]![0]) > 180);
@@ -68,7 +54,7 @@ export function isExportOf(
   parts: PlainGeometry[],
 ): boolean {
   const exported = coordAll(gisGeometry(geometry));
-  const found = parts.flatMap(part => coordAll(part));
+  const found = parts.flatMap(positionsIn);
   return (
     exported.length === found.length &&
     exported.every((position, i) =>

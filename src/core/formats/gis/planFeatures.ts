@@ -1,8 +1,9 @@
+import {recordGeometry} from '../../geometry/objectGeometry';
 import {OBJECT_LISTS, type ObjectList, type Plan} from '../../plan/records';
 import {objectName} from '../../text/objectName';
 import type {ReportSource} from '../report/model';
 import {drawnShape, GIS_OBJECTS} from './attributes';
-import {gisGeometry, recordGeometry, type GisGeometry} from './gisGeometry';
+import {gisGeometry, type GisGeometry} from './gisGeometry';
 
 export type Attributes = Record<
   string,

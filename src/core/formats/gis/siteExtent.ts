@@ -1,22 +1,13 @@
-import {coordAll} from '@turf/meta';
-
 import {frameAt, type Frame} from '../../geometry/frame';
+import {planPositions} from '../../geometry/objectGeometry';
 import {boxOf, type Box} from '../../geometry/planar';
-import {
-  OBJECT_LISTS,
-  type ObjectList,
-  type Plan,
-  type Position,
-} from '../../plan/records';
-import {recordGeometry} from './gisGeometry';
+import type {ObjectList, Plan} from '../../plan/records';
 
 /** A frame in the middle of the objects, and their box in it. Null for none. */
 export function siteExtent(
   lists: Pick<Plan, ObjectList>,
 ): {frame: Frame; box: Box} | null {
-  const positions = OBJECT_LISTS.flatMap(list =>
-    lists[list].flatMap(record => coordAll(recordGeometry(record))),
-  ) as Position[];
+  const positions = planPositions(lists);
   if (!positions[0]) return null;
 
   const rough = frameAt(positions[0]);

@@ -1,4 +1,8 @@
 import {
+  recordGeometry,
+  type PlainGeometry,
+} from '../../geometry/objectGeometry';
+import {
   newBarrier,
   newCongestionPoint,
   newCorridor,
@@ -13,13 +17,10 @@ import {
   type RecordOf,
 } from '../../plan/records';
 import {parseRecord} from '../../plan/validate';
+import {clipText} from '../../text/clipText';
 import {numberIfNumeric, parseJson} from '../fileText';
 import {drawnShape, GIS_OBJECTS} from '../gis/attributes';
-import {
-  isExportOf,
-  recordGeometry,
-  type PlainGeometry,
-} from '../gis/gisGeometry';
+import {isExportOf} from '../gis/gisGeometry';
 import type {SourceFeature} from './sourceFeatures';
 
 const NAME_KEYS = ['name', 'title', 'label'];
@@ -78,11 +79,6 @@ function withDefaults(
   if (list === 'barriers') return newBarrier(plan, part.coordinates);
   const egress = likeDefault(attributes.get('kind'), '') === 'egress';
   return newCorridor(plan, part.coordinates, egress ? 'egress' : 'ems');
-}
-
-/** Cuts between characters, never through an emoji. */
-export function clipText(text: string, length: number): string {
-  return [...text.slice(0, 2 * length)].slice(0, length).join('');
 }
 
 /**

@@ -1,10 +1,10 @@
 import {parsePlan} from '../../plan/validate';
+import {english as intl} from '../../text/english';
 import {
   collection,
   feature,
   fullPlan,
   importAsProject,
-  intl,
   square,
 } from '../testing/samples';
 import {addShapes} from './addShapes';

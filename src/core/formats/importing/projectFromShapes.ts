@@ -1,14 +1,15 @@
 import {defineMessages} from '@formatjs/intl';
 
+import {RADIANS} from '../../geometry/frame';
 import {newPlan} from '../../plan/create';
 import {LIMITS} from '../../plan/fieldRules';
 import {PlanProblem} from '../../plan/problem';
 import {OBJECT_LISTS, type Plan, type Standard} from '../../plan/records';
 import {parsePlan, parseRecord} from '../../plan/validate';
+import {clipText} from '../../text/clipText';
 import {isObject} from '../fileText';
 import {siteExtent} from '../gis/siteExtent';
 import {addShapes, type ShapeImport, type ShapeOptions} from './addShapes';
-import {clipText} from './featureRecords';
 import type {ShapeFile} from './readFile';
 
 const m = defineMessages({
@@ -31,7 +32,7 @@ function fitted(plan: Plan): Plan {
   const {box, frame} = extent;
   const [lng, lat] = frame.origin;
   const acrossM = Math.max(box.maxX - box.minX, box.maxY - box.minY, 30);
-  const fitsM = PHONE_ACROSS_M * Math.cos((lat * Math.PI) / 180);
+  const fitsM = PHONE_ACROSS_M * Math.cos(lat * RADIANS);
   const zoom = Math.max(2, Math.log2(fitsM / acrossM));
   return {...plan, project: {...plan.project, centre: {lat, lng}, zoom}};
 }

@@ -4,10 +4,10 @@ import {LIMITS} from '../../plan/fieldRules';
 import {PlanProblem} from '../../plan/problem';
 import type {ObjectList, Plan, RecordOf} from '../../plan/records';
 import {parseRecord} from '../../plan/validate';
+import {clipText} from '../../text/clipText';
 import type {TextIntl} from '../../text/formatter';
 import {GIS_OBJECTS, type ShapeType} from '../gis/attributes';
 import {
-  clipText,
   draftRecord,
   featureName,
   markedList,

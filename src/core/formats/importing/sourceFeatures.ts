@@ -1,10 +1,10 @@
 import {defineMessages} from '@formatjs/intl';
 
+import type {PlainGeometry} from '../../geometry/objectGeometry';
 import {LIMITS} from '../../plan/fieldRules';
 import {PlanProblem} from '../../plan/problem';
 import type {Position} from '../../plan/records';
 import {isObject, numberIfNumeric, tooDetailed} from '../fileText';
-import type {PlainGeometry} from '../gis/gisGeometry';
 
 const m = defineMessages({
   notGeoJson: {

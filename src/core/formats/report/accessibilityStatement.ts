@@ -67,7 +67,7 @@ const unrecorded = defineMessages({
   help: {id: 'access.help', defaultMessage: 'Assisted evacuation'},
 });
 
-export const ACCESSIBLE_WIDTH_M = 1.5;
+const ACCESSIBLE_WIDTH_M = 1.5;
 
 export function accessibilityStatement(source: ReportSource): Report {
   const {plan, analysis, format} = source;

@@ -2,8 +2,9 @@ import {DEFAULT_STANDARD, SHIPPED_STANDARDS} from '../../plan/standards';
 import {withStandard} from '../../plan/copies';
 import {updateRecord} from '../../plan/edits';
 import {newPlan} from '../../plan/create';
+import {fixturePlan} from '../../testing/fixturePlan';
 import {reportSource} from '../testing/reportSource';
-import {casePlan, fullPlan} from '../testing/samples';
+import {fullPlan} from '../testing/samples';
 import {accessibilityStatement} from './accessibilityStatement';
 import {capacityReport} from './capacityReport';
 import {certificate} from './certificate';
@@ -43,8 +44,8 @@ describe.each([
 
   test.each([
     ['an empty plan', blank],
-    ['a zone with no exit', casePlan('capacity/no-exit')],
-    ['a closed pen', casePlan('evacuation/closed-pen')],
+    ['a zone with no exit', fixturePlan('capacity/no-exit')],
+    ['a closed pen', fixturePlan('evacuation/closed-pen')],
   ])('has no hole in it for %s', (_name, plan) => {
     const html = renderHtml(build(reportSource(plan)));
     expect(html).not.toMatch(/NaN|Infinity|undefined|null|\[object/);
@@ -52,7 +53,7 @@ describe.each([
 });
 
 test('the report gives the worked figures of a zone', () => {
-  const text = textOf(capacityReport, casePlan('capacity/rectangle'));
+  const text = textOf(capacityReport, fixturePlan('capacity/rectangle'));
   expect(text).toContain('Population: 1,500\n Density: 1.50 people/m²');
   expect(text).toContain(
     'Safe capacity: 2,000\n Maximum capacity: 5,000\n Risk: Low',
@@ -69,7 +70,7 @@ test('a standard is traced to its source only while it is unchanged', () => {
 
 test('the scale bar is as long as the ground that it names', () => {
   const {sections} = capacityReport(
-    reportSource(casePlan('capacity/rectangle')),
+    reportSource(fixturePlan('capacity/rectangle')),
   );
   const {marks} = sections
     .flatMap(({blocks}) => blocks)
@@ -109,7 +110,7 @@ describe('the certificate', () => {
   });
 
   test('warns at the top when losing one exit would strand people', () => {
-    const text = textOf(certificate, casePlan('evacuation/only-exit-lost'));
+    const text = textOf(certificate, fixturePlan('evacuation/only-exit-lost'));
     expect(text.slice(0, text.indexOf('Permitted occupancy'))).toContain(
       'some people have no way out',
     );

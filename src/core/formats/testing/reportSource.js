@@ -1,7 +1,7 @@
 import {analyse} from '../../analysis/analyser';
 import {DEFAULT_RISK_THRESHOLDS} from '../../plan/records';
+import {english as intl} from '../../text/english';
 import {createFormatter} from '../../text/formatter';
-import {intl} from './samples';
 
 export const reportSource = (plan, units = 'metric') => ({
   plan,

@@ -1,21 +1,11 @@
-import {createIntl} from '@formatjs/intl';
-import fs from 'node:fs';
-import path from 'node:path';
-
 import {DEFAULT_STANDARD} from '../../plan/standards';
+import {fixtureText} from '../../testing/cases';
+import {english as intl} from '../../text/english';
 import {projectFromShapes} from '../importing/projectFromShapes';
 import {readFile} from '../importing/readFile';
 import {readProjectFile} from '../projectFile';
 
 export const AWKWARD_NAME = '<b>&"Ü"</b> ]]> 🎪';
-
-export const intl = createIntl({locale: 'en', defaultLocale: 'en'});
-
-export const fixturePath = name =>
-  path.join(__dirname, '../../../../fixtures', name);
-export const fixtureText = name => fs.readFileSync(fixturePath(name), 'utf8');
-export const casePlan = name =>
-  readProjectFile(fixtureText(`cases/${name}.json`));
 
 /** Every kind of object, shape and optional value that version 1 has. */
 export const fullPlan = () => readProjectFile(fixtureText('project-v1.json'));

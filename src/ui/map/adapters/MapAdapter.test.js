@@ -20,7 +20,7 @@ jest.mock('@react-navigation/native', () => ({useIsFocused: jest.fn()}));
 jest.mock('expo-network', () => ({useNetworkState: jest.fn()}));
 jest.mock('expo-constants', () => ({expoConfig: {extra: {}}}));
 jest.mock('expo-file-system', () =>
-  require('../../../device/tiles/testing/fakeFileSystem'),
+  require('../../../device/testing/memoryFileSystem'),
 );
 jest.mock('../../components/Icon', () => ({Icon: () => null}));
 

@@ -15,8 +15,9 @@ import {
   type ReactElement,
 } from 'react';
 
+import {wrapLongitude} from '../../../core/geometry/frame';
 import {useOnline} from '../../../device/network/useOnline';
-import {MAX_ZOOM, wrapLongitude} from '../viewport';
+import {MAX_ZOOM} from '../viewport';
 import {useViewport} from '../ViewportContext';
 import {LAST_TILE_ZOOM, type AdapterProps, type Basemap} from './adapter';
 import {GridAdapter} from './GridAdapter';

@@ -1,24 +1,11 @@
 import {boxOf} from '../../../core/geometry/planar';
-import {zonePositions} from '../../../core/geometry/zoneRings';
-import type {Plan, Position} from '../../../core/plan/records';
+import type {Position} from '../../../core/plan/records';
 import type {Camera, Viewport} from '../types';
 import {cameraPinning, createViewport} from '../viewport';
 
 const PADDING = 32;
 /** Close enough to draw, far enough to see where a lone point stands. */
 const CLOSEST_FIT = 20;
-
-export function planPositions(plan: Plan): Position[] {
-  return [
-    ...plan.zones.flatMap(zone => zonePositions(zone)[0] ?? []),
-    ...[...plan.barriers, ...plan.corridors].flatMap(
-      line => line.geometry.coordinates,
-    ),
-    ...[...plan.exits, ...plan.congestionPoints].map(
-      spot => spot.point.coordinates,
-    ),
-  ];
-}
 
 function roomIn({width, height, insets}: Viewport): {x: number; y: number} {
   const across = width - insets.left - insets.right;

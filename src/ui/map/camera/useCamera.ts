@@ -7,6 +7,7 @@ import {
 } from 'react';
 import {AccessibilityInfo} from 'react-native';
 
+import {planPositions} from '../../../core/geometry/objectGeometry';
 import type {Camera, PlanMapProps, Size, Viewport} from '../types';
 import {cameraPinning, NO_INSETS} from '../viewport';
 import {
@@ -14,7 +15,7 @@ import {
   type CameraControl,
   type CameraState,
 } from './cameraControl';
-import {cameraFitting, cameraRevealing, planPositions} from './framing';
+import {cameraFitting, cameraRevealing} from './framing';
 
 /** Ties a camera to the map's size, its callbacks and its ref. */
 export function useCamera(

@@ -1,8 +1,8 @@
-import type {Point} from '../../../core/geometry/frame';
+import {wrapLongitude, type Point} from '../../../core/geometry/frame';
 import {boxOf, signedArea, type Box} from '../../../core/geometry/planar';
 import type {Position} from '../../../core/plan/records';
 import type {MapShape, Viewport} from '../types';
-import {northing, worldPixels, wrapLongitude} from '../viewport';
+import {northing, worldPixels} from '../viewport';
 
 /** A shape in world widths right of and below its first point. */
 export type FlatShape = {origin: Position; paths: Point[][]; box: Box};
@@ -58,6 +58,3 @@ export const viewBox = (view: Viewport, margin: number): Box => ({
   maxX: view.width + margin,
   maxY: view.height + margin,
 });
-
-export const overlap = (a: Box, b: Box): boolean =>
-  a.minX < b.maxX && b.minX < a.maxX && a.minY < b.maxY && b.minY < a.maxY;

@@ -24,7 +24,7 @@ function stripRings(line: Position[], widthM: number): Position[][] {
     .map(ring => ring.map(frame.toPosition));
 }
 
-export function discRings([lng, lat]: Position, widthM: number): Position[][] {
+function discRings([lng, lat]: Position, widthM: number): Position[][] {
   return zonePositions({
     shape: 'circle',
     centre: {lng, lat},

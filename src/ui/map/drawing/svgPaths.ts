@@ -1,8 +1,9 @@
 import {Clipper} from 'clipper2-ts';
 
 import type {Point} from '../../../core/geometry/frame';
+import {boxesMeet} from '../../../core/geometry/nearby';
 import type {MapShape, Viewport} from '../types';
-import {overlap, screenBox, screenPaths, viewBox} from './flatten';
+import {screenBox, screenPaths, viewBox} from './flatten';
 
 /**
  * Wider than any stroke, so that a clipped edge is never seen. Not whole, or
@@ -63,7 +64,7 @@ export function svgPaths(shapes: MapShape[], view: Viewport): SvgPath[] {
   const result: SvgPath[] = [];
   for (const shape of shapes) {
     const box = screenBox(shape, view);
-    if (!overlap(box, seen)) continue;
+    if (!boxesMeet(box, seen)) continue;
     let paths = screenPaths(shape, view);
     if (
       Math.max(box.maxX - box.minX, box.maxY - box.minY) > LONGEST_UNCLIPPED

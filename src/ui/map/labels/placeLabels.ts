@@ -1,6 +1,7 @@
+import {boxesMeet} from '../../../core/geometry/nearby';
 import type {Box} from '../../../core/geometry/planar';
 import type {IconName} from '../../components/Icon';
-import {overlap, viewBox} from '../drawing/flatten';
+import {viewBox} from '../drawing/flatten';
 import type {ScreenPoint, Size, Viewport} from '../types';
 
 /** An icon, a title, a second line, or any of them, on a small plate. */
@@ -86,7 +87,10 @@ export function placeLabels(
         maxY: centre.y + height / 2 + gap,
       });
       const room = around(TAG.gap);
-      if (!overlap(room, seen) || placed.some(({box}) => overlap(box, room)))
+      if (
+        !boxesMeet(room, seen) ||
+        placed.some(({box}) => boxesMeet(box, room))
+      )
         continue;
       placed.push({key, tag, box: around(0)});
       break;

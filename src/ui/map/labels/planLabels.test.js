@@ -1,16 +1,14 @@
-import {createIntl} from 'react-intl';
-
+import {boxesMeet} from '../../../core/geometry/nearby';
 import {ringsContain} from '../../../core/geometry/planar';
 import {zonePositions} from '../../../core/geometry/zoneRings';
 import {newZone} from '../../../core/plan/create';
 import {fixturePlan} from '../../../core/testing/fixturePlan';
+import {english as intl} from '../../../core/text/english';
 import {createFormatter} from '../../../core/text/formatter';
-import {overlap} from '../drawing/flatten';
 import {sceneOf, viewOf} from '../testing/scenes';
 import {placeLabels} from './placeLabels';
 import {planLabels} from './planLabels';
 
-const intl = createIntl({locale: 'en', defaultLocale: 'en'});
 const labelsOf = (plan, view, units = 'metric') =>
   placeLabels(planLabels(sceneOf(plan), createFormatter(intl, units)), view);
 
@@ -41,7 +39,7 @@ test.each([15.5, 16.5, 17.5, 19])(
     const labels = labelsOf(plan, viewOf(plan, zoom));
     expect(labels.length).toBeGreaterThan(1);
     const clashes = labels.filter((a, i) =>
-      labels.slice(0, i).some(b => overlap(a.box, b.box)),
+      labels.slice(0, i).some(b => boxesMeet(a.box, b.box)),
     );
     expect(clashes).toEqual([]);
   },

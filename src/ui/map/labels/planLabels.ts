@@ -1,5 +1,7 @@
 import {defineMessages} from 'react-intl';
 
+import {wrapLongitude} from '../../../core/geometry/frame';
+import {boxesMeet} from '../../../core/geometry/nearby';
 import type {Corridor, Exit, Position, Zone} from '../../../core/plan/records';
 import type {Formatter} from '../../../core/text/formatter';
 import {objectName} from '../../../core/text/objectName';
@@ -8,12 +10,12 @@ import {
   exitStateWords,
   riskWords,
 } from '../../../core/text/words';
-import {overlap, screenBox} from '../drawing/flatten';
+import {screenBox} from '../drawing/flatten';
 import {footprintOf} from '../drawing/footprints';
 import {zoneShape} from '../drawing/planShapes';
 import type {Scene} from '../drawing/scene';
 import type {MapShape} from '../types';
-import {createViewport, wrapLongitude} from '../viewport';
+import {createViewport} from '../viewport';
 import type {Label, Tag} from './placeLabels';
 import {pointLabel} from './pointLabel';
 import {ALERT, BARE, CONGESTION_TAG, EXIT_TAGS, PLATE, STAGE_TAG} from './tags';
@@ -73,7 +75,7 @@ function zonesAbove(zone: Zone, scene: Scene): MapShape[] {
   return scene.shown.zones
     .filter(other => footprintOf(other).areaM2 < areaM2)
     .map(other => zoneShape(other, scene))
-    .filter(shape => overlap(screenBox(shape, view), box));
+    .filter(shape => boxesMeet(screenBox(shape, view), box));
 }
 
 function exitCaption(

@@ -1,5 +1,6 @@
+import {boxesMeet} from '../../../core/geometry/nearby';
 import type {Position} from '../../../core/plan/records';
-import {overlap, viewBox} from '../drawing/flatten';
+import {viewBox} from '../drawing/flatten';
 import type {Viewport} from '../types';
 import {
   TAG,
@@ -38,7 +39,7 @@ export function pointLabel({
 }: PointLabel): Label {
   function* placements(view: Viewport, sizeOf: SizeOf): Iterable<Placement> {
     const {x, y} = view.toScreen(at);
-    const isInView = overlap(
+    const isInView = boxesMeet(
       {minX: x, minY: y, maxX: x, maxY: y},
       viewBox(view, 0),
     );

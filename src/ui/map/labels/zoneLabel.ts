@@ -1,6 +1,7 @@
 import type {Point} from '../../../core/geometry/frame';
+import {boxesMeet} from '../../../core/geometry/nearby';
 import {ringsContain} from '../../../core/geometry/planar';
-import {flatten, overlap, screenBox, viewBox} from '../drawing/flatten';
+import {flatten, screenBox, viewBox} from '../drawing/flatten';
 import type {MapShape, Viewport} from '../types';
 import {worldPixels} from '../viewport';
 import {
@@ -75,7 +76,7 @@ export function zoneLabel({key, shape, tags, above, insist}: ZoneLabel): Label {
   function* placements(view: Viewport, sizeOf: SizeOf): Iterable<Placement> {
     const box = screenBox(shape, view);
     const [across, down] = [box.maxX - box.minX, box.maxY - box.minY];
-    if (!overlap(box, viewBox(view, 0)) || Math.max(across, down) < SMALLEST)
+    if (!boxesMeet(box, viewBox(view, 0)) || Math.max(across, down) < SMALLEST)
       return;
     const origin = view.toScreen(flatten(shape).origin);
     const world = worldPixels(view.zoom);

@@ -1,5 +1,6 @@
 import {createCapacityAnalyser} from '../../../core/analysis/capacity';
-import {cameraFitting, planPositions} from '../camera/framing';
+import {planPositions} from '../../../core/geometry/objectGeometry';
+import {cameraFitting} from '../camera/framing';
 import {createScene} from '../drawing/scene';
 import {createViewport} from '../viewport';
 

@@ -2,6 +2,7 @@ import {defineMessages} from '@formatjs/intl';
 
 import {PAPER} from '../../../text/colours';
 import type {Formatter} from '../../../text/formatter';
+import {roundLength} from '../../../text/roundLength';
 import {siteExtent} from '../../gis/siteExtent';
 import type {Mark, ReportSource, Section} from '../model';
 import {pathMark, rounded, textMark} from './inks';
@@ -41,8 +42,7 @@ function scaleBar(
 ): Mark[] {
   const unitM = format.toStored('length', 1);
   const most = width / 4 / unitsPerMetre / unitM;
-  const power = 10 ** Math.floor(Math.log10(most));
-  const lengthM = power * [5, 2, 1].find(step => step * power <= most)! * unitM;
+  const lengthM = roundLength(most).amount * unitM;
   const half = rounded((lengthM * unitsPerMetre) / 2);
   const block = (x: number, fill: string): Mark =>
     pathMark(`M${x} ${y}h${half}v5h${-half}z`, {
