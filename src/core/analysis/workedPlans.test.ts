@@ -1,0 +1,94 @@
+import {pairs, planOf, rectangle} from '../testing/sites';
+import {analyse} from './analyser';
+
+const zone = (box, population, rest = {}) => ({
+  rings: [rectangle(...box)],
+  population,
+  ...rest,
+});
+const field = population => zone([0, 0, 40, 40], population);
+const eastField = population => zone([40, 0, 40, 40], population);
+const stage = (box, population = 0) => zone(box, population, {type: 'stage'});
+const fence = text => ({line: pairs(text)});
+const exit = (x, y, widthM, zones = [0], enabled = true) => ({
+  at: [x, y],
+  widthM,
+  enabled,
+  zoneIds: zones.map(i => `zones${i}`),
+});
+
+const PEN = fence('0,0 40,0 40,40 0,40 0,0');
+const BOTH_FIELDS = fence('0,0 80,0 80,40 0,40 0,0');
+const penWithGap = widthM =>
+  fence(`40,${20 + widthM / 2} 40,40 0,40 0,0 40,0 40,${20 - widthM / 2}`);
+
+/** At the default 82 people a metre a minute, and 72 m a minute. */
+const minutes = (people, widthM, walkM) => people / (widthM * 82) + walkM / 72;
+const DIAGONAL_M = Math.hypot(20, 20);
+
+function analyses(zones, barriers, exits) {
+  return [0, 1.1].map(turn =>
+    analyse(planOf({zones, barriers, exits}, {turn})),
+  );
+}
+
+// prettier-ignore
+const TIMED = [
+  ['two exits in one gap share its width',
+    [field(2400)], [penWithGap(2)], [exit(40, 19.6, 2), exit(40, 20.4, 2)], minutes(2400, 2, 20)],
+  ['an exit in a gap shares it with those who pass through',
+    [field(2400)], [penWithGap(2)], [exit(40, 20, 2), exit(60, 20, 10)], minutes(2400, 2, 20)],
+  ['an exit is a gate in the gap that a closed one shuts',
+    [field(1000)], [penWithGap(6)], [exit(40, 18.5, 2), exit(40, 21.5, 2, [0], false)], minutes(1000, 2, 20.06)],
+  ['a gap of exactly 0.5 m is open',
+    [field(100)], [penWithGap(0.5)], [exit(60, 20, 2)], minutes(100, 0.5, 40)],
+  ['a gap of exactly 30 m still limits the flow',
+    [zone([-160, -80, 200, 200], 30000)], [fence('40,35 40,120 -160,120 -160,-80 40,-80 40,5')], [exit(60, 20, 100)], minutes(30000, 30, 120)],
+  ['a gate may stand at a corner',
+    [field(1000)], [PEN], [exit(40, 40, 2)], minutes(1000, 2, DIAGONAL_M)],
+  ['a gate at a T-junction serves both pens',
+    [field(1000), eastField(1000)], [BOTH_FIELDS, fence('40,0 40,40')], [exit(40, 0, 2, [0, 1])], minutes(2000, 2, DIAGONAL_M)],
+  ['a wide gate onto a blind alley passes what the alley does',
+    [field(1000)], [PEN, fence('40,5 41.3,5 41.3,60')], [exit(40, 20, 10)], minutes(1000, 0.8, 20)],
+  ['a gate into a closed yard leaves people to their own gap',
+    [field(1000)], [penWithGap(1), fence('0,10 -10,10 -10,30 0,30')], [exit(0, 20, 10)], minutes(1000, 1, 20)],
+  ['a wide exit in a narrow passage passes what the passage does',
+    [field(1500)], [fence('80,21.25 40,21.25 40,40 0,40 0,0 40,0 40,18.75 80,18.75')], [exit(60, 20, 10)], minutes(1500, 2, 40)],
+  ['crowds that cross in one gap share it',
+    [field(1000), eastField(1000)], [BOTH_FIELDS, fence('40,0 40,19'), fence('40,21 40,40')], [exit(80, 20, 10), exit(0, 20, 10, [1])], minutes(2000, 2, 60)],
+  ['a zone drawn a little past its fence is not cut off',
+    [zone([-0.6, -0.6, 41.2, 41.2], 1000)], [PEN], [exit(40, 20, 2)], minutes(1000, 2, 20)],
+  ['people on a fenced stage queue for the gap in the fence',
+    [stage([0, 0, 40, 40], 500)], [penWithGap(0.6)], [exit(60, 20, 10)], minutes(500, 0.6, 40)],
+];
+
+test.each(TIMED)('%s', (_, zones, barriers, exits, wantedMin) => {
+  for (const {site} of analyses(zones, barriers, exits)) {
+    expect(site.tClearMin).toBeCloseTo(wantedMin, 2);
+  }
+});
+
+// prettier-ignore
+const CUT_OFF = [
+  ['a gap of 0.499 m',
+    [field(100)], [penWithGap(0.499)], [exit(60, 20, 2)]],
+  ['a gate in only the inner of two fences',
+    [field(100)], [PEN, fence('-0.8,-0.8 40.8,-0.8 40.8,40.8 -0.8,40.8 -0.8,-0.8')], [exit(40, 20, 2)]],
+  ['a gate in a divider, just out of reach of the outer fence',
+    [field(100)], [BOTH_FIELDS, fence('40,0 40,40')], [exit(40, 0.8, 2)]],
+  ['a gate with a stage 0.3 m behind it',
+    [field(100), stage([40.55, 10, 10, 20])], [PEN], [exit(40, 20, 10)]],
+  ['a perimeter that stops 0.3 m short of a stage',
+    [field(100), stage([10, 38, 20, 10])], [fence('9.7,40 0,40 0,0 40,0 40,40 30.3,40')], [exit(20, 70, 2)]],
+  ['a stage all round it',
+    [zone([10, 10, 20, 20], 100), zone([0, 0, 40, 40], 0, {type: 'stage', rings: [rectangle(0, 0, 40, 40), rectangle(10, 10, 20, 20)]})], [], [exit(60, 20, 2)]],
+  ['two fenced pockets that only together reach 1 m²',
+    [field(100)], [fence('0,0 1.3,0 1.3,1.3 0,1.3 0,0'), fence('10,0 11.3,0 11.3,1.3 10,1.3 10,0')], [exit(60, 20, 2)]],
+];
+
+test.each(CUT_OFF)('a zone is cut off by %s', (_, zones, barriers, exits) => {
+  for (const analysis of analyses(zones, barriers, exits)) {
+    expect(analysis.zones[0].evacuation).toBe('cut-off');
+    expect(analysis.site.verdict).toBe('fail');
+  }
+});
