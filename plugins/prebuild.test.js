@@ -5,6 +5,12 @@ const path = require('node:path');
 
 const root = path.join(__dirname, '..');
 const MAPS_KEY = 'key-for-this-test';
+/** From the map's WorkManager, whose manifest only Gradle fetches. */
+const ASKED_BY_WORK_MANAGER = [
+  'FOREGROUND_SERVICE',
+  'RECEIVE_BOOT_COMPLETED',
+  'WAKE_LOCK',
+];
 let folder;
 
 const read = file => fs.readFileSync(path.join(folder, file), 'utf8');
@@ -49,6 +55,32 @@ beforeAll(() => {
 });
 afterAll(() => fs.rmSync(folder, {recursive: true}));
 
+it.each(['android', 'ios'])(
+  'links native modules for %s, though they are dev dependencies',
+  platform => {
+    const linked = command =>
+      JSON.parse(
+        execFileSync(
+          process.execPath,
+          [
+            require.resolve('expo/bin/autolinking'),
+            command,
+            '-p',
+            platform,
+            '--json',
+          ],
+          {cwd: root},
+        ),
+      );
+    expect(linked('resolve').modules).toContainEqual(
+      expect.objectContaining({packageName: 'expo-sqlite'}),
+    );
+    expect(linked('react-native-config').dependencies).toHaveProperty(
+      'react-native-maps',
+    );
+  },
+);
+
 describe('Android', () => {
   const manifest = () => read('android/app/src/main/AndroidManifest.xml');
 
@@ -57,7 +89,7 @@ describe('Android', () => {
     const asked = matches(
       all,
       /<uses-permission\s+android:name="[\w.]+\.(\w+)"/g,
-    );
+    ).concat(ASKED_BY_WORK_MANAGER);
     const removed = matches(manifest(), /\.(\w+)" tools:node="remove"/g);
     expect(new Set(asked.filter(name => !removed.includes(name)))).toEqual(
       new Set([
