@@ -40,3 +40,17 @@ it('starts from the defaults when nothing can be read', () => {
   storage.set('preferences', '{"cut off');
   expect(createPreferencesStore(storage).getState().units).toBe('metric');
 });
+
+it('goes on when storage is full, and saves with the next change', () => {
+  const storage = createMMKV();
+  const {set} = createPreferencesStore(storage).getState();
+  jest.spyOn(storage, 'set').mockImplementationOnce(() => {
+    throw new Error('Failed to set value');
+  });
+  set({snapping: false});
+  set({units: 'imperial'});
+  expect(createPreferencesStore(storage).getState()).toMatchObject({
+    snapping: false,
+    units: 'imperial',
+  });
+});

@@ -17,7 +17,14 @@ export function createPreferencesStore(
       version: 1,
       storage: createJSONStorage(() => ({
         getItem: key => storage.getString(key) ?? null,
-        setItem: (key, value) => storage.set(key, value),
+        setItem(key, value) {
+          try {
+            storage.set(key, value);
+          } catch {
+            // On a full disk. Uncaught, it would close the app, and lose the
+            // edits that wait to be saved. The next change writes them all.
+          }
+        },
         removeItem: key => storage.remove(key),
       })),
       merge: (stored, current) => ({...current, ...readPreferences(stored)}),
