@@ -105,6 +105,17 @@ test('a second tab is told about the first, and takes over once that closes', as
   await expect(second.getByTestId('projects.row')).toBeVisible();
 });
 
+test('over plain HTTP, where a browser gives no storage, the app says why', async ({
+  page,
+}) => {
+  await page.addInitScript(() => {
+    Object.defineProperty(globalThis, 'isSecureContext', {value: false});
+    delete Navigator.prototype.locks;
+  });
+  await page.reload();
+  await expect(text(page, 'Use a secure address')).toBeVisible();
+});
+
 test('a screen that throws offers an export and a way back', async ({
   page,
   site,

@@ -6,7 +6,8 @@ const WAIT_MS = 2000;
 let claim: Promise<void> | undefined;
 
 /** Only one tab can have the database open. It holds a lock until it closes. */
-export function claimStorage(): Promise<void> {
+export async function claimStorage(): Promise<void> {
+  if (!isSecureContext) throw new StorageUnavailable('insecure-address');
   claim ??= new Promise((resolve, reject) => {
     const signal = AbortSignal.timeout(WAIT_MS);
     navigator.locks

@@ -29,7 +29,7 @@ export interface ProjectRepository {
 
 /** Storage that must be left alone, and why. */
 export class StorageUnavailable extends Error {
-  readonly reason: 'newer-version' | 'other-tab';
+  readonly reason: 'newer-version' | 'other-tab' | 'insecure-address';
 
   constructor(reason: StorageUnavailable['reason']) {
     super(`Storage is unavailable: ${reason}`);

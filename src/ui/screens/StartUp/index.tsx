@@ -24,6 +24,12 @@ const m = defineMessages({
     defaultMessage:
       'Your projects were saved by a newer version. They have been left untouched, and will open once you update.',
   },
+  insecure: {id: 'startUp.insecure', defaultMessage: 'Use a secure address'},
+  insecureAdvice: {
+    id: 'startUp.insecureAdvice',
+    defaultMessage:
+      'The browser keeps projects only at an address that starts with https://, or at localhost.',
+  },
   failed: {
     id: 'startUp.failed',
     defaultMessage: 'Could not open your projects',
@@ -41,6 +47,11 @@ const EXPLANATIONS = {
     icon: 'system-update',
     title: m.newer,
     advice: m.newerAdvice,
+  },
+  'insecure-address': {
+    icon: 'no-encryption',
+    title: m.insecure,
+    advice: m.insecureAdvice,
   },
   failed: {icon: 'error-outline', title: m.failed, advice: m.failedAdvice},
 } as const;
