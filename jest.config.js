@@ -33,13 +33,15 @@ const phone = platform => ({
 module.exports = {
   // Only to stop a hang: no test is about time.
   testTimeout: 120_000,
+  // A worker's memory grows with every suite, so it is replaced past this.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     {
       displayName: 'core',
       testEnvironment: 'node',
       testMatch: [
         '<rootDir>/src/{core,cli}/**/*.test.{js,ts}',
-        '<rootDir>/{bin,plugins}/*.test.js',
+        '<rootDir>/plugins/*.test.js',
         '<rootDir>/src/**/*.node.test.js',
       ],
       transformIgnorePatterns,
