@@ -35,6 +35,17 @@ function obeys<T>(check: (value: T) => PlanProblem | null): (value: T) => true {
 const field = <T = number>(name: FieldName): v.GenericSchema<NoInfer<T>> =>
   v.custom<T>(obeys(value => checkField(name, value)));
 
+/** Databases and scripts write null for a value that is left out. */
+const optional = <T>(
+  schema: v.GenericSchema<T>,
+): v.OptionalSchema<v.GenericSchema<unknown, T | undefined>, undefined> =>
+  v.optional(
+    v.pipe(
+      v.nullable(schema),
+      v.transform(value => value ?? undefined),
+    ),
+  );
+
 const id = v.pipe(v.string(), v.nonEmpty());
 const links = v.pipe(
   v.array(id),
@@ -106,12 +117,12 @@ export const standardSchema: v.GenericSchema<unknown, Standard> = v.pipe(
         v.object({
           type: v.picklist(ZONE_TYPES),
           ...densities,
-          notes: v.optional(v.string(), ''),
+          notes: v.nullish(v.string(), ''),
         }),
       ),
       v.check(all => new Set(all.map(({type}) => type)).size === all.length),
     ),
-    projectId: v.optional(id),
+    projectId: optional(id),
   } satisfies Entries<Standard>),
   v.check(standard =>
     [standard, ...standard.policies].every(obeys(checkDensities)),
@@ -119,7 +130,7 @@ export const standardSchema: v.GenericSchema<unknown, Standard> = v.pipe(
 );
 
 const keys = {id, projectId: id};
-const name = v.optional(field<string>('optionalName'));
+const name = optional(field<string>('optionalName'));
 
 const zoneEntries = {
   ...keys,
@@ -151,7 +162,7 @@ export const recordSchemas: {
     name,
     geometry: line,
     heightM: field('heightM'),
-    thicknessM: v.optional(field('thicknessM'), 0.5),
+    thicknessM: v.nullish(field('thicknessM'), 0.5),
     blocksFlow: v.boolean(),
   } satisfies Entries<Barrier>),
   exits: v.object({
@@ -176,7 +187,7 @@ export const recordSchemas: {
       kind: v.picklist(['ems', 'egress']),
       geometry: line,
       widthM: field('widthM'),
-      minWidthM: v.optional(field('minWidthM')),
+      minWidthM: v.nullish(field('minWidthM')),
     } satisfies Entries<Corridor>),
     v.transform(corridor => ({
       ...corridor,

@@ -38,7 +38,12 @@ test.each([
   ['exits.0.point.coordinates.2', 35],
   ['exits.0.colour', 'red'],
   ['barriers.0.thicknessM', undefined],
+  ['barriers.0.thicknessM', null],
+  ['barriers.0.name', null],
   ['corridors.0.minWidthM', undefined],
+  ['corridors.0.minWidthM', null],
+  ['standard.projectId', null],
+  ['standard.policies.0.notes', null],
   ['zones.0.geometry.coordinates.0.length', 4],
   [
     'zones.0.geometry.coordinates.0.5',

@@ -24,6 +24,8 @@ import {isExportOf} from '../gis/gisGeometry';
 import type {SourceFeature} from './sourceFeatures';
 
 const NAME_KEYS = ['name', 'title', 'label'];
+/** A layer that has been a shapefile comes back with its names cut to this. */
+const SHAPEFILE_KEY_LENGTH = 10;
 
 export function textOf(value: unknown): string {
   return typeof value === 'string' || typeof value === 'number'
@@ -100,7 +102,10 @@ export function draftRecord(
   );
   if (name) draft.name = clipText(name, LIMITS.nameLength);
   for (const field of markedList(feature) ? GIS_OBJECTS[list].fields : []) {
-    const value = feature.attributes.get(field.toLowerCase());
+    const key = field.toLowerCase();
+    const value =
+      feature.attributes.get(key) ??
+      feature.attributes.get(key.slice(0, SHAPEFILE_KEY_LENGTH));
     if (value !== undefined) draft[field] = likeDefault(value, draft[field]);
   }
   return draft;

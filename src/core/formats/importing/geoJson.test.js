@@ -155,3 +155,17 @@ test('adding to a project changes nothing in it, even where ids clash', async ()
   expect(added.zones[0].id).not.toBe('field');
   expect(added.exits[0].zoneIds).toEqual([added.zones[0].id]);
 });
+
+test('attributes whose names a shapefile has cut short keep their values', async () => {
+  const {plan} = await importAsProject(
+    collection(
+      feature('Polygon', [square()], {object: 'zone', exclusionM: 250}),
+      feature('Point', square()[0], {
+        object: 'congestionPoint',
+        expectedFl: 300,
+      }),
+    ),
+  );
+  expect(plan.zones[0].exclusionM2).toBe(250);
+  expect(plan.congestionPoints[0].expectedFlowPpm).toBe(300);
+});

@@ -82,15 +82,18 @@ test('an entity is never fetched or expanded', async () => {
 });
 
 test('a KMZ gives the shapes of all its layers', async () => {
-  const {plan} = await importAsProject(
+  const link = href =>
+    `<NetworkLink><name>${href}</name><Link><href>${href}</href></Link></NetworkLink>`;
+  const {plan, skipped} = await importAsProject(
     await zipped({
-      'doc.kml': kmlFile(''),
+      'doc.kml': kmlFile(link('layers/a.kml') + link('elsewhere.kml')),
       'layers/a.kml': plain,
       'layers/B.KML': kmlFile(kmlPolygon(square(1), 'Bar')),
       '__MACOSX/._doc.kml': '\0\x05',
     }),
   );
   expect(plan.zones.map(({name}) => name)).toEqual(['Lawn', 'Bar']);
+  expect(skipped.map(({name}) => name)).toEqual(['elsewhere.kml']);
 });
 
 test('an archive without KML, or cut short, is refused', async () => {

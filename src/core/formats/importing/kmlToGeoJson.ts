@@ -83,8 +83,11 @@ function takeData(feature: Element): Record<string, string> {
 const nameOf = ({properties}: {properties: GeoJsonProperties}): object =>
   properties?.name ? {name: properties.name} : {};
 
-/** The KML documents of one file, as one GeoJSON feature collection. */
-export function kmlToGeoJson(texts: string[]): Record<string, unknown> {
+/** The KML documents of one file, by path, as one GeoJSON feature collection. */
+export function kmlToGeoJson(
+  documents: Map<string, string>,
+): Record<string, unknown> {
+  const texts = [...documents.values()];
   checkCounts(texts.join(''));
   // Each ring repeats its first point. The exact count comes with the shapes.
   let pointsLeft: number = LIMITS.points + LIMITS.objects;
@@ -110,7 +113,11 @@ export function kmlToGeoJson(texts: string[]): Record<string, unknown> {
         pointsLeft -= tidyCoordinates(element, pointsLeft);
     }
     // Placemarks come first, in order; then overlays and links, which have no shape.
-    return kml(document).features.map((feature, i) => ({
+    // A link to another of these documents is not something that was skipped.
+    const found = kml(document).features.filter(
+      ({properties}, i) => placemarkData[i] || !documents.has(properties?.href),
+    );
+    return found.map((feature, i) => ({
       ...feature,
       properties: {...placemarkData[i], ...nameOf(feature)},
       geometry: placemarkData[i] ? feature.geometry : null,

@@ -46,7 +46,8 @@ export async function readFile(bytes: Uint8Array): Promise<FileContents> {
   const text = decodeText(bytes);
   const opener = /\S/.exec(text)?.[0];
   if (!opener) throw new PlanProblem(m.empty);
-  if (opener === '<') return shapeFile(kmlToGeoJson([text]));
+  if (opener === '<')
+    return shapeFile(kmlToGeoJson(new Map([['doc.kml', text]])));
   if (opener !== '{' && opener !== '[') throw new PlanProblem(m.unknown);
 
   const data = parseJson(text);

@@ -52,8 +52,10 @@ function unpack(entry: Entry, bytesBefore: number): Promise<Uint8Array> {
   });
 }
 
-/** Every KML document in a KMZ: GDAL, for one, writes one for each layer. */
-export async function unzipKml(bytes: Uint8Array): Promise<string[]> {
+/** Every KML document in a KMZ, by its path: GDAL, for one, writes one for each layer. */
+export async function unzipKml(
+  bytes: Uint8Array,
+): Promise<Map<string, string>> {
   try {
     const zip = await JSZip.loadAsync(bytes);
     const entries = zip
@@ -61,7 +63,7 @@ export async function unzipKml(bytes: Uint8Array): Promise<string[]> {
       .filter(entry => !entry.name.startsWith('__MACOSX/'));
     if (entries.length === 0) throw new PlanProblem(m.noKml);
 
-    const texts: string[] = [];
+    const texts = new Map<string, string>();
     let unpacked = 0;
     for (const entry of entries) {
       const content = await unpack(entry as Entry, unpacked);
@@ -69,7 +71,7 @@ export async function unzipKml(bytes: Uint8Array): Promise<string[]> {
       if (crc32(content) !== ((entry as Entry)._data.crc32 ?? 0))
         throw new PlanProblem(m.damaged);
       unpacked += content.length;
-      texts.push(decodeText(content));
+      texts.set(entry.name, decodeText(content));
     }
     return texts;
   } catch (error) {
