@@ -1,12 +1,13 @@
 import type {Steps} from '../../steps';
 import type {SiteFigures} from '../results';
 import type {ExitPlace} from '../walking/exitPlace';
+import type {ExitWalk} from '../walking/zoneWalks';
 import {isInTime, isPastLimit, tidyTime} from './formula';
 import {checkGaps, type GapWatch} from './gapCheck';
 import {isBarred, isWithinWalk, walksWithout} from './lostWalks';
 import type {Crowd} from './network';
 import type {Clearance} from './queues';
-import type {Router} from './router';
+import type {Mix, Router} from './router';
 import {firstMix, soonest, type Departure} from './share';
 import {crowdsOf, populationsOf, type Site} from './site';
 import {spareOf, type Spare} from './spare';
@@ -61,18 +62,28 @@ function* shareWithout(
   lost: ExitPlace,
   knownMin: number,
 ): Steps<Departure[] | null> {
-  for (const opening of openingsOf(site, lost)) capacities[opening] = 0;
+  capacities[site.network.exitOf.get(lost)!] = 0;
+  const {gaps} = lost;
+  const walk = (candidate: ExitWalk): boolean => isBarred(lost, candidate);
+  const isAsBefore = ({zone, way}: Crowd): boolean =>
+    way === site.walks[zone]!.way;
   const router: Router = {
     ...whole,
     cheapest: (crowd, toll, byMin) =>
-      whole.cheapest(crowd, toll, byMin, walk => isBarred(lost, walk)),
+      whole.cheapest(crowd, toll, byMin, {
+        walk: isAsBefore(crowd) ? walk : () => false,
+        gaps,
+      }),
   };
+  const isClosed = ({route}: Mix[number]): boolean =>
+    walk(route.walk) ||
+    route.before.concat(route.after).some(({gap}) => gaps.includes(gap));
   const starts = crowds.flatMap(crowd => {
     const old = clearance.byZone.get(crowd.zone)!;
     const stillHolds =
       clearance.router === whole &&
-      old.crowd.way === crowd.way &&
-      !old.mix.some(({route}) => isBarred(lost, route.walk));
+      isAsBefore(crowd) &&
+      !old.mix.some(isClosed);
     const mix = firstMix(
       router,
       crowd,

@@ -2,7 +2,6 @@ import type {Point} from '../../geometry/frame';
 import type {Steps} from '../../steps';
 import type {Gap} from '../walking/gaps';
 import {OUTSIDE} from '../walking/layout';
-import type {WalkMap} from '../walking/walkMap';
 import {districtsOf, type Crossing} from './districts';
 import type {Network} from './network';
 import {findPath, usualPath, type Trip} from './roomPaths';
@@ -55,7 +54,7 @@ function routeTrips({
 }
 
 function legsOf<Key extends Group | Route>(
-  map: WalkMap,
+  {network: {map}, districts: {parted}}: Router,
   key: Key,
   tripsOf: (key: Key) => [Trip, number][],
 ): Leg[] {
@@ -63,7 +62,11 @@ function legsOf<Key extends Group | Route>(
   if (!own) {
     own = tripsOf(key)
       .filter(([{from, to}]) => !from.some(room => to.includes(room)))
-      .map(([trip, share]) => ({...trip, share, usual: usualPath(map, trip)}));
+      .map(([trip, share]) => ({
+        ...trip,
+        share,
+        usual: usualPath(map, trip, parted),
+      }));
     legs.set(key, own);
   }
   return own;
@@ -77,10 +80,11 @@ export type GapCheck = {tight: Gap[]; fullness: number[]};
  * first. Where it cannot, the gaps that are in the way are tight.
  */
 export function* checkGaps(
-  {network, districts}: Router,
+  router: Router,
   departures: Departure[],
   capacities: number[],
 ): Steps<GapCheck> {
+  const {network, districts} = router;
   const {map, places} = network;
   const tight: Gap[] = [];
   const rates = capacities.slice(places.length);
@@ -135,8 +139,8 @@ export function* checkGaps(
     if (i % 8 === 7) yield;
     const {route, people} = flows[i]!;
     ({spanMin} = flows[i]!);
-    const gathering = legsOf(map, route.group, gatheringTrips);
-    const going = legsOf(map, route, routeTrips);
+    const gathering = legsOf(router, route.group, gatheringTrips);
+    const going = legsOf(router, route, routeTrips);
     for (let j = 0; j < going.length; j++) send(going[j]!, people);
     for (let j = 0; j < gathering.length; j++)
       send(gathering[j]!, people * gathering[j]!.share);

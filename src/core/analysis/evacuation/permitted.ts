@@ -3,7 +3,8 @@ import {holdsCrowd} from '../occupancy';
 import {exitWidthOf, isInTime, isPastLimit, timesAlone} from './formula';
 import {watchGaps, type Job} from './gapCheck';
 import type {Crowd, Network} from './network';
-import {most} from './share';
+import {rivals} from './rivals';
+import {most, type Departure} from './share';
 import {crowdsOf, type Site} from './site';
 
 export type Permitted = {zones: number[]; site: number};
@@ -14,12 +15,20 @@ const wholePeople = (people: number): number => Math.floor(people + 1e-6);
 export function mostInTime(network: Network, crowds: Crowd[]): Job<number[]> {
   return function* (router) {
     const {capacities, standard} = network;
-    const leaving = yield* most(
-      router,
-      crowds,
-      capacities,
-      standard.targetClearMin,
-    );
+    const departures = new Map<Crowd, Departure>();
+    for (const set of crowds.length > 1
+      ? rivals(router, crowds, capacities)
+      : [crowds]) {
+      for (const departure of yield* most(
+        router,
+        set,
+        capacities,
+        standard.targetClearMin,
+      )) {
+        departures.set(departure.crowd, departure);
+      }
+    }
+    const leaving = crowds.map(crowd => departures.get(crowd)!);
     return {result: leaving.map(({people}) => wholePeople(people)), leaving};
   };
 }

@@ -1,6 +1,7 @@
 import type {Steps} from '../../steps';
 import type {GapWatch} from './gapCheck';
 import type {Crowd} from './network';
+import {rivals} from './rivals';
 import type {Mix, Router} from './router';
 import {firstMix, soonest, type Departure, type Sharing} from './share';
 
@@ -20,38 +21,6 @@ export type Clearance = {
 };
 
 const SAME_SHARE = 1e-6;
-
-/** Splits crowds into sets that compete for nothing. */
-function rivals(
-  router: Router,
-  crowds: Crowd[],
-  capacities: number[],
-): Crowd[][] {
-  const leader = new Map<number, number>();
-  const leaderOf = (claim: number): number => {
-    let top = claim;
-    while (leader.has(top)) top = leader.get(top)!;
-    if (top !== claim) leader.set(claim, top);
-    return top;
-  };
-  const firsts = crowds.map(crowd => {
-    const claims = router
-      .claimsOf(crowd)
-      .filter(claim => claim < 0 || capacities[claim]! > 0);
-    const first = leaderOf(claims[0]!);
-    for (let i = 1; i < claims.length; i++) {
-      const other = leaderOf(claims[i]!);
-      if (other !== first) leader.set(other, first);
-    }
-    return first;
-  });
-  const sets = new Map<number, Crowd[]>();
-  crowds.forEach((crowd, i) => {
-    const top = leaderOf(firsts[i]!);
-    if (!sets.get(top)?.push(crowd)) sets.set(top, [crowd]);
-  });
-  return Array.from(sets.values());
-}
 
 /**
  * Finds the longest queue, sets aside the flow that its people need, and shares

@@ -51,10 +51,17 @@ export function findPath(
 
 const usualPaths = createMemo<number[]>();
 
-/** The way that a trip takes while every gap has room. */
-export function usualPath(map: WalkMap, trip: Trip): number[] {
-  return usualPaths.get([map, trip.to, trip.from, trip.heading], () => {
-    const {shut} = map.graph;
-    return findPath(map, trip, ({index}) => !shut[index]) as number[];
-  });
+/** The way that a trip takes while every gap has room, within one district. */
+export function usualPath(
+  map: WalkMap,
+  trip: Trip,
+  parted: boolean[],
+): number[] {
+  const avoiding = (gaps: readonly boolean[]): number[] =>
+    usualPaths.get(
+      [gaps, trip.to, trip.from, trip.heading],
+      () => findPath(map, trip, ({index}) => !gaps[index]) as number[],
+    );
+  const path = avoiding(map.graph.shut);
+  return path.some(gap => parted[gap]) ? avoiding(parted) : path;
 }

@@ -1,3 +1,4 @@
+import type {Gap} from '../walking/gaps';
 import {OUTSIDE} from '../walking/layout';
 import type {Enclave} from '../walking/standing';
 import type {ExitWalk} from '../walking/zoneWalks';
@@ -36,6 +37,9 @@ export type Mix = {route: Route; share: number}[];
 /** What it costs others to send one person with this walk through an opening. */
 export type Toll = (opening: number, walkMin: number) => number;
 
+/** Measured walks and gaps that no route may use. */
+export type Barred = {walk: (walk: ExitWalk) => boolean; gaps: Gap[]};
+
 export type Router = {
   network: Network;
   districts: Districts;
@@ -46,7 +50,7 @@ export type Router = {
     crowd: Crowd,
     toll: Toll,
     byMin: number,
-    isBarred?: (walk: ExitWalk) => boolean,
+    barred?: Barred,
   ) => {mix: Mix; toll: number} | null;
 };
 
@@ -133,7 +137,7 @@ export function createRouter(network: Network, districts: Districts): Router {
     group: Group,
     toll: Toll,
     byMin: number,
-    isBarred?: (walk: ExitWalk) => boolean,
+    barred?: Barred,
   ): {route: Route; toll: number} | null {
     const {walks} = group;
     let best: ExitWalk | null = null;
@@ -152,7 +156,7 @@ export function createRouter(network: Network, districts: Districts): Router {
       const {sides, key, gap} = outlets[exit]!;
       let total = toll(exit, walkMin);
       if (gap >= 0) total += toll(gap, walkMin);
-      if (total >= toBeat || (!walk.measure && isBarred?.(walk))) continue;
+      if (total >= toBeat || (!walk.measure && barred?.walk(walk))) continue;
       let there = NO_CROSSING;
       let onward = NO_CROSSING;
       if (!isDirect(group, exit)) {
@@ -163,8 +167,10 @@ export function createRouter(network: Network, districts: Districts): Router {
           total + tried.toll >= toBeat
         )
           continue;
-        const tollAt = ({index}: Crossing['gap']): number =>
-          toll(places.length + index, walkMin);
+        const tollAt = (crossed: Gap): number =>
+          barred?.gaps.includes(crossed)
+            ? Infinity
+            : toll(places.length + crossed.index, walkMin);
         const first = cheapestPassage(
           districts,
           group.districts,
@@ -192,7 +198,7 @@ export function createRouter(network: Network, districts: Districts): Router {
     // Tolls only rise with the walk, so no other walk needs measuring unless it wins.
     if (best.measure) {
       best.measure();
-      return cheapestRoute(group, toll, byMin, isBarred);
+      return cheapestRoute(group, toll, byMin, barred);
     }
     return {
       route: routeOf(group, best, before.crossings, after.crossings),
@@ -215,13 +221,13 @@ export function createRouter(network: Network, districts: Districts): Router {
       }
       return claims;
     },
-    cheapest(crowd, toll, byMin, isBarred) {
+    cheapest(crowd, toll, byMin, barred) {
       const groups = groupsOf(crowd);
       const mix: Mix = [];
       let total = 0;
       for (let i = 0; i < groups.length; i++) {
         const {share} = groups[i]!;
-        const found = cheapestRoute(groups[i]!, toll, byMin, isBarred);
+        const found = cheapestRoute(groups[i]!, toll, byMin, barred);
         if (!found) return null;
         mix.push({route: found.route, share});
         total += share * found.toll;

@@ -46,35 +46,43 @@ export function linesDestination(
     line.slice(1).flatMap((b, i) => freeStretches(mesh, shut, line[i]!, b)),
   );
 
+  const feetOf = (point: Point): Point[] =>
+    stretches.map(stretch => nearestOnSegment(point, stretch[0]!, stretch[1]!));
+
+  /** Tries the nearest first, since looking costs far more than measuring. */
   function nearestFoot(
     point: Point,
+    fromM: number,
+    toM: number,
     isUsable: (foot: Point) => boolean,
   ): Point | null {
-    let best = null;
-    let bestM = Infinity;
-    for (let i = 0; i < stretches.length; i++) {
-      const stretch = stretches[i]!;
-      const foot = nearestOnSegment(point, stretch[0]!, stretch[1]!);
-      const lengthM = distance(point, foot);
-      if (lengthM >= bestM || !isUsable(foot)) continue;
-      best = foot;
-      bestM = lengthM;
+    const feet = feetOf(point);
+    const lengths = feet.map(foot => distance(point, foot));
+    for (;;) {
+      let best = -1;
+      for (let i = 0, bestM = toM; i < lengths.length; i++) {
+        if (lengths[i]! >= bestM || lengths[i]! < fromM) continue;
+        best = i;
+        bestM = lengths[i]!;
+      }
+      if (best < 0 || isUsable(feet[best]!)) return feet[best] ?? null;
+      lengths[best] = Infinity;
     }
-    return best;
   }
 
   return {
-    atLeastM: point => {
-      const foot = nearestFoot(point, () => true);
-      return foot ? distance(point, foot) : Infinity;
-    },
-    inSight: spot => {
-      const at = nearestFoot(spot, foot => sees(spot, foot, shut));
+    atLeastM: point =>
+      feetOf(point).reduce(
+        (least, foot) => Math.min(least, distance(point, foot)),
+        Infinity,
+      ),
+    inSight: (spot, withinM) => {
+      const at = nearestFoot(spot, 0, withinM, foot => sees(spot, foot, shut));
       return at && {at, seen: at, restM: 0};
     },
-    seed: reach => {
+    seed: (fromM, toM, reach) => {
       for (const corner of graph.all) {
-        const foot = nearestFoot(corner.at, point => {
+        const foot = nearestFoot(corner.at, fromM, toM, point => {
           const edge = grazes(corner, point) && edgeTowards(corner, point);
           return !!edge && seesThrough(corner.at, edge, point, shut);
         });

@@ -124,9 +124,11 @@ export function exitDestination(
       }
       return best;
     },
-    seed: reach => {
+    seed: (_, toM, reach) => {
       for (const {spot, end} of approaches) {
-        for (const corner of viewFrom(graph, spot).bends(Infinity).others) {
+        for (const corner of viewFrom(graph, spot).bends(
+          toM + distance(spot, end),
+        ).others) {
           reach(corner, end);
         }
       }

@@ -14,9 +14,13 @@ export type Destination = {
   /** No walk from the point is shorter. */
   atLeastM: (point: Point) => number;
   /** The best place to walk straight to. */
-  inSight: (spot: Spot) => Anchor | null;
-  /** Reports each corner that a walk can go straight from, and to where. */
-  seed: (reach: (corner: number, end: Point) => void) => void;
+  inSight: (spot: Spot, withinM: number) => Anchor | null;
+  /** Reports each corner that a walk can go straight from, and to where, within these lengths. */
+  seed: (
+    fromM: number,
+    toM: number,
+    reach: (corner: number, end: Point) => void,
+  ) => void;
 };
 
 /** Shortest walks to one destination, searched only as far as they are asked for. */
@@ -30,6 +34,8 @@ export type Field = {
 };
 
 const BAND_M = 6;
+/** Many searches end within this, and so need not look far. */
+const NEAR_M = 20 * BAND_M;
 
 export function createField(graph: WalkGraph, destination: Destination): Field {
   const {all, linksOf} = graph;
@@ -39,19 +45,25 @@ export function createField(graph: WalkGraph, destination: Destination): Field {
   const ends = new Map<number, Point>();
   let toGo = new Float64Array(0);
   let onward = new Int32Array(0);
+  let seededM = 0;
   let searchedM = -1;
 
-  function start(): void {
-    toGo = new Float64Array(all.length).fill(Infinity);
-    onward = new Int32Array(all.length).fill(-1);
-    isDone = new Uint8Array(all.length);
-    destination.seed((corner, end) => {
+  function seed(toM: number): void {
+    if (seededM === 0) {
+      toGo = new Float64Array(all.length).fill(Infinity);
+      onward = new Int32Array(all.length).fill(-1);
+      isDone = new Uint8Array(all.length);
+    }
+    destination.seed(seededM, toM, (corner, end) => {
       const lengthM = distance(all[corner]!.at, end);
-      if (lengthM >= toGo[corner]!) return;
+      if (lengthM < seededM || lengthM >= toM || lengthM >= toGo[corner]!)
+        return;
       ends.set(corner, end);
       toGo[corner] = lengthM;
+      onward[corner] = -1;
       (bands[Math.floor(lengthM / BAND_M)] ??= []).push(corner);
     });
+    seededM = toM;
   }
 
   /**
@@ -60,9 +72,10 @@ export function createField(graph: WalkGraph, destination: Destination): Field {
    */
   function search(radiusM: number): void {
     if (radiusM <= searchedM) return;
-    if (searchedM < 0) start();
-    const best = toGo;
-    for (; band < bands.length && band * BAND_M <= radiusM; band++) {
+    for (; band * BAND_M <= radiusM; band++) {
+      if (band * BAND_M >= seededM) seed(band === 0 ? NEAR_M : Infinity);
+      if (band >= bands.length && seededM === Infinity) break;
+      const best = toGo;
       const due = bands[band];
       if (!due) continue;
       for (let next = 0; next < due.length; next++) {
@@ -83,13 +96,13 @@ export function createField(graph: WalkGraph, destination: Destination): Field {
       }
       due.length = 0;
     }
-    searchedM = band < bands.length ? radiusM : Infinity;
+    searchedM = band < bands.length || seededM < Infinity ? radiusM : Infinity;
   }
 
   function walkFrom(view: View, limitM: number): Walk | null {
     const atLeastM = destination.atLeastM(view.spot);
     if (atLeastM >= limitM) return null;
-    let anchor = destination.inSight(view.spot);
+    let anchor = destination.inSight(view.spot, limitM);
     let lengthM = anchor ? distance(view.spot, anchor.at) : Infinity;
     let corner = -1;
     for (let radiusM = atLeastM; lengthM > atLeastM;) {
