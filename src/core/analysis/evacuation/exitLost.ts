@@ -18,6 +18,8 @@ type Before = {
   clearance: Clearance;
   spare: Spare;
   crowds: Crowd[];
+  /** The whole site's routes to start from, for each router that has been needed. */
+  routes: Map<Router, Map<number, Departure>>;
 };
 
 /** The exit's own opening, and those of the gaps that are shut with it. */
@@ -53,15 +55,36 @@ function touchedBy(
   });
 }
 
+function* routesOn(
+  {site, crowds, routes}: Before,
+  router: Router,
+): Steps<Map<number, Departure>> {
+  let known = routes.get(router);
+  if (known) return known;
+  const {capacities} = site.network;
+  const starts = crowds.map(crowd => ({
+    crowd,
+    mix: firstMix(router, crowd, capacities)!,
+  }));
+  const {departures} = yield* soonest(router, starts, capacities);
+  known = new Map(
+    departures.map(departure => [departure.crowd.zone, departure]),
+  );
+  routes.set(router, known);
+  return known;
+}
+
 /** Shares the crowds out again, stopping at the known time. Null if one has no route. */
 function* shareWithout(
-  {site, clearance}: Before,
+  before: Before,
   whole: Router,
   crowds: Crowd[],
   capacities: number[],
   lost: ExitPlace,
   knownMin: number,
 ): Steps<Departure[] | null> {
+  const {site} = before;
+  const routes = yield* routesOn(before, whole);
   capacities[site.network.exitOf.get(lost)!] = 0;
   const {gaps} = lost;
   const walk = (candidate: ExitWalk): boolean => isBarred(lost, candidate);
@@ -79,11 +102,8 @@ function* shareWithout(
     walk(route.walk) ||
     route.before.concat(route.after).some(({gap}) => gaps.includes(gap));
   const starts = crowds.flatMap(crowd => {
-    const old = clearance.byZone.get(crowd.zone)!;
-    const stillHolds =
-      clearance.router === whole &&
-      isAsBefore(crowd) &&
-      !old.mix.some(isClosed);
+    const old = routes.get(crowd.zone)!;
+    const stillHolds = isAsBefore(crowd) && !old.mix.some(isClosed);
     const mix = firstMix(
       router,
       crowd,
@@ -170,7 +190,8 @@ export function* worstExitLost(
     return stranding(network.exitOf.get(site.walks[sole.zone]!.places[0]!)!);
   if (siteMin === null) return stranding(open[0]!);
 
-  const before = {site, watch, clearance, spare, crowds};
+  const routes = new Map([[clearance.router, clearance.byZone]]);
+  const before = {site, watch, clearance, spare, crowds, routes};
   let worst = {exit: open[0]!, minutes: siteMin};
   let pastTravelLimit = crowds.some(({way}) =>
     isPastLimit(network, way.farthest.lengthM),

@@ -3,17 +3,34 @@ import FlatQueue from 'flatqueue';
 import type {Point} from '../../geometry/frame';
 import {createMemo} from '../../memo';
 import type {Gap} from '../walking/gaps';
+import type {Layout} from '../walking/layout';
 import type {WalkMap} from '../walking/walkMap';
 
 /** From any of some rooms to any of some others, which lie round about `heading`. */
 export type Trip = {from: number[]; to: number[]; heading: Point};
 
 /** In metres of detour, times the gap's width: steers paths to wide gaps. */
-const NARROWNESS = 30;
+const NARROWNESS = 150;
 
 type Visit = {room: number; gap: number; before: Visit | null; costM: number};
 
-/** The indexes of the gaps on some good way, or else the rooms that could be reached. */
+const POCKET_ROOMS = 32;
+
+/** All the rooms that these lead to, if they are few. */
+function pocketAt(
+  {doors}: Layout,
+  rooms: number[],
+  isOpen: (gap: Gap) => boolean,
+): Set<number> | null {
+  const pocket = new Set(rooms);
+  for (const inside of pocket) {
+    if (pocket.size > POCKET_ROOMS) return null;
+    for (const {gap, room} of doors[inside]!) if (isOpen(gap)) pocket.add(room);
+  }
+  return pocket;
+}
+
+/** The indexes of the gaps on some good way, or else rooms that hold one end and have no way out. */
 export function findPath(
   {layout}: WalkMap,
   {from, to, heading: {x, y}}: Trip,
@@ -25,7 +42,10 @@ export function findPath(
     if (to.includes(room)) return [];
     queue.push({room, gap: -1, before: null, costM: 0}, 0);
   }
-  while (queue.length > 0) {
+  for (let visits = 0; queue.length > 0; visits++) {
+    // Rather than search the whole site, see whether it is the far end that is shut in.
+    const pocket = visits === POCKET_ROOMS && pocketAt(layout, to, isOpen);
+    if (pocket && !from.some(room => pocket.has(room))) return pocket;
     const before = queue.pop()!;
     const doors = layout.doors[before.room]!;
     for (let i = 0; i < doors.length; i++) {

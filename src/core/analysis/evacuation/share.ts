@@ -32,6 +32,7 @@ export type Sharing = {
 };
 
 const NO_GAIN = 1e-9;
+const CANDIDATES = 3;
 const NOBODY = 1e-7;
 
 function emptyBasis(capacities: number[], minutes: number): Basis {
@@ -115,19 +116,29 @@ function* improve(
   const noGain = mayLeaveOut ? NO_GAIN : NO_GAIN / 10;
   let turn = 0;
 
+  /** The best of the next few mixes that would help, by the most that each could gain. */
   function betterMix(): Move | null {
-    for (let tried = 0; tried < parties.length; tried++) {
+    let best: {party: Party; mix: Mix} | null = null;
+    let bestGain = -1;
+    for (
+      let tried = 0, wanted = mayLeaveOut ? 1 : CANDIDATES;
+      wanted > 0 && tried < parties.length;
+      tried++
+    ) {
       const party = parties[turn++ % parties.length]!;
       const price = priceOf(party.key, toll);
       if (price <= noGain) continue;
-      const found = router.cheapest(party.crowd, toll, time.value);
-      const best =
-        mayLeaveOut && (!found || found.toll >= 1) ? {mix: [], toll: 1} : found;
-      if (best && best.toll < price - noGain) {
-        return {variable: variableFor(party, best.mix, 0)};
-      }
+      let found = router.cheapest(party.crowd, toll, time.value);
+      if (mayLeaveOut && (!found || found.toll >= 1))
+        found = {mix: [], toll: 1};
+      if (!found || found.toll >= price - noGain) continue;
+      wanted--;
+      const gain = (price - found.toll) * party.key.value;
+      if (gain <= bestGain) continue;
+      best = {party, mix: found.mix};
+      bestGain = gain;
     }
-    return null;
+    return best && {variable: variableFor(best.party, best.mix, 0)};
   }
 
   const mostSteps = 2000 + 200 * parties.length;
