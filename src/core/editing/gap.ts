@@ -12,7 +12,7 @@ import type {LengthQuestion} from './outcome';
 import {toPath} from './paths';
 import {dot, heading} from './vectors';
 
-const m = defineMessages({
+export const gapWords = defineMessages({
   title: {id: 'editing.gap.title', defaultMessage: 'Cut a gap'},
   label: {id: 'editing.gap.width', defaultMessage: 'Gap width'},
   action: {id: 'editing.gap.cut', defaultMessage: 'Cut'},
@@ -33,7 +33,7 @@ function cutBarrier(
   const {corners, closed} = toPath(barrier.geometry.coordinates);
   const points = corners.map(frame.toPoint);
   const cut = cutPath({corners: points, closed}, widthM, barrier.thicknessM);
-  if (!cut) throw new PlanProblem(m.tooShort);
+  if (!cut) throw new PlanProblem(gapWords.tooShort);
   const untouched = new Map(points.map((point, i) => [point, corners[i]!]));
   const pieces = cut.pieces.map((piece, i): Barrier => ({
     ...barrier,
@@ -80,9 +80,9 @@ export function askGapWidth(
 ): LengthQuestion {
   return {
     kind: 'length',
-    title: m.title,
-    label: m.label,
-    action: m.action,
+    title: gapWords.title,
+    label: gapWords.label,
+    action: gapWords.action,
     metres: USUAL_GAP_M,
     answer: widthM => ({
       kind: 'change',

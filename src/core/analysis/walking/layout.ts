@@ -22,7 +22,7 @@ export type Layout = Obstacles & {
 
 /** The room of the open ground beyond all barriers. */
 export const OUTSIDE = 0;
-const IN_GAP_M = 1;
+export const IN_GAP_M = 1;
 /** Anything thinner could vanish on the mesh's grid. */
 const THINNEST_M = 0.01;
 

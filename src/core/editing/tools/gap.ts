@@ -6,6 +6,7 @@ import type {Barrier} from '../../plan/records';
 import {askGapWidth} from '../gap';
 import {nearestPlace, outlinesNear} from '../nearby';
 import {halfWidthOf} from '../objects';
+import {askNewGapWidth, gapNear} from '../resizeGap';
 import {least} from '../vectors';
 import {lineSketch, type Tool} from './tool';
 
@@ -13,12 +14,14 @@ const m = defineMessages({
   name: {id: 'tool.gap', defaultMessage: 'Cut a gap'},
   hint: {
     id: 'tool.gap.hint',
-    defaultMessage: 'Tap the barrier where the gap goes',
+    defaultMessage: 'Tap the barrier where the gap goes, or a gap to resize it',
   },
   missed: {id: 'tool.gap.missed', defaultMessage: 'There is no barrier there'},
 });
 
 const REACH_PIXELS = 24;
+/** Less, so that a second gap can be cut near the first. */
+const GAP_REACH_PIXELS = 10;
 
 /** Started from a barrier's sheet, so it is not in the toolbar. */
 export const gap: Tool = {
@@ -30,6 +33,8 @@ export const gap: Tool = {
   maxPoints: 1,
   sketch: lineSketch,
   finish(plan, [at], {metresPerPixel}) {
+    const there = gapNear(plan, at!, GAP_REACH_PIXELS * metresPerPixel);
+    if (there) return askNewGapWidth(plan, there);
     const reachM = REACH_PIXELS * metresPerPixel;
     const near = outlinesNear(plan, ['barriers'], frameAt(at!), reachM).map(
       outline => ({
