@@ -7,6 +7,7 @@ import {useBottomInset} from '../hooks/useBottomInset';
 import {useIsWide} from '../hooks/useIsWide';
 import {colours, radius, shadow, sizes, space} from '../theme';
 import {FormScroll} from './FormScroll';
+import {noFling} from './noFling';
 import {CLIP, SHEET_PROPS} from './sheetParts';
 
 /** How much of the right of a wide screen the panel covers. */
@@ -29,7 +30,7 @@ const HeaderContext = createContext<ReactNode>(null);
 
 function Handle(): ReactElement {
   return (
-    <View>
+    <View ref={noFling}>
       <View style={styles.grip} />
       {useContext(HeaderContext)}
     </View>
