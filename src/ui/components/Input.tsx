@@ -90,6 +90,7 @@ const styles = StyleSheet.create({
     fontSize: typography.title.fontSize,
     color: colours.text,
     flex: 1,
+    width: 0,
     minWidth: 0,
     minHeight: sizes.touch,
     paddingLeft: space.m,

@@ -1,6 +1,6 @@
 import {Children, isValidElement} from 'react';
 import type {ReactElement, ReactNode} from 'react';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {Platform, StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {space} from '../theme';
 
@@ -28,5 +28,10 @@ export function Row({children, minWidth = 96}: Props): ReactElement {
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', flexWrap: 'wrap', gap: space.m},
-  cell: {flexGrow: 1, flexShrink: 1},
+  cell: {
+    flexGrow: 1,
+    flexShrink: 1,
+    // A browser can enlarge text without telling us. Wrap the row, not a word.
+    ...Platform.select({web: {minWidth: 'auto', maxWidth: '100%'} as const}),
+  },
 });
