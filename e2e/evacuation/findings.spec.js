@@ -43,6 +43,44 @@ test('tapping a finding shows its place on the map', async ({page, site}) => {
     const exit = toScreen(plan.exits[0].point.coordinates);
     expect(Math.hypot(exit.x - focus.x, exit.y - focus.y)).toBeLessThan(5);
   }).toPass();
+  await expect(text(page, 'Too slow to clear')).toBeVisible();
+  await expect(page.getByTestId('editor.finding')).toContainText(
+    'West and East need 15.2 min',
+  );
+});
+
+test('a gap that is too narrow is widened from its finding', async ({
+  page,
+  site,
+}) => {
+  await openPlan(page, 'evacuation/narrow-gap');
+  await site.goTo('Findings');
+  await site.press('Widen the gap…');
+  await expect(site.field('Gap width')).toHaveValue('2.7');
+  await site.press('Set the width');
+  await expect(page.getByTestId('editor.verdict')).toContainText('Pass');
+  await expect(page.getByTestId('editor.finding')).toBeHidden();
+});
+
+test('admitting fewer says which typed populations change, and where', async ({
+  page,
+  site,
+}) => {
+  const plan = fixturePlan('evacuation/shared-exit');
+  plan.scenarios.push({
+    ...plan.scenarios[0],
+    id: 'other',
+    name: 'Other',
+    isBaseline: false,
+  });
+  await openPlan(page, plan);
+  await site.goTo('Findings');
+  await expect(
+    text(
+      page,
+      /population of West to 77\d and East to 77\d, in every scenario/,
+    ),
+  ).toBeVisible();
 });
 
 test('a name with markup in it is the same text on every screen', async ({

@@ -47,7 +47,9 @@ test('tapping a zone draws its route and its farthest point', async ({
 
 test('ground that reaches no exit is hatched', async ({page, site}) => {
   const screen = await openHeatMap(page, site, 'evacuation/corner-cut-off');
-  await expect(screen.locator('path[fill="url(#cut-off)"]')).toBeVisible();
+  await expect(
+    screen.locator('path[fill="url(#heatMap-cut-off)"]'),
+  ).toBeVisible();
   await expect(screen.getByTestId('heatMap.legend')).toContainText(
     'Cut off from exits',
   );

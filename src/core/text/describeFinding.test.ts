@@ -41,6 +41,24 @@ test('a shared exit is named with its zones, its time and both fixes', () => {
   ]);
 });
 
+test('a queue at a gap says how wide the gap has to be', () => {
+  expect(sentences('evacuation/narrow-gap')).toEqual([
+    'Pen needs 16.9 min through a gap (1.5 m). Widen the gap to at least 2.7 m, or cut another. ' +
+      'A wider exit will not help. Or admit 847 fewer people.',
+  ]);
+});
+
+test('what stands in a gap is widened along with the gap', () => {
+  for (const name of [
+    'evacuation/exit-in-gap',
+    'corridors/congestion-in-gap',
+  ]) {
+    expect(sentences(name)).toContainEqual(
+      expect.stringContaining('gap that it stands in. Widen both to at least'),
+    );
+  }
+});
+
 test('every finding of the worked plans is whole sentences, in feet too', () => {
   const imperial = createFormatter(intl, 'imperial');
   const all = ['capacity', 'corridors', 'evacuation'].flatMap(group =>

@@ -1,10 +1,11 @@
 import {defineMessages} from '@formatjs/intl';
 
+import {narrowGapOf} from '../analysis/findings/narrowGap';
 import type {Finding, Fix} from '../analysis/results';
 import {findRecord} from '../plan/edits';
 import type {Plan} from '../plan/records';
 import type {Formatter} from './formatter';
-import {objectName} from './objectName';
+import {listNames, objectName} from './objectName';
 
 // Each starts with its verb, which goes into lower case after "or".
 const m = defineMessages({
@@ -18,10 +19,35 @@ const m = defineMessages({
   link: {id: 'fix.link', defaultMessage: 'Link {exit} to {zone}'},
   open: {id: 'fix.open', defaultMessage: 'Open {exit} for {zone}'},
   or: {id: 'fix.or', defaultMessage: '{first}, or {second}'},
+  orElse: {id: 'fix.orElse', defaultMessage: '{advice} Or {fixes}.'},
+  lowered: {id: 'fix.lowered', defaultMessage: '{zone} to {people, number}'},
+  lowers: {
+    id: 'fix.lowers',
+    defaultMessage:
+      'Lowers the typed population of {zones}{scenarios, plural, one {} other {, in every scenario}}.',
+  },
+});
+
+const gapAdvice = defineMessages({
+  only: {
+    id: 'advice.gap',
+    defaultMessage:
+      'Widen the gap to at least {width}, or cut another. A wider exit will not help.',
+  },
+  'one-of-several': {
+    id: 'advice.gaps',
+    defaultMessage:
+      'The openings need at least {more} more between them. Widen a gap, or cut another.',
+  },
+  filled: {
+    id: 'advice.filledGap',
+    defaultMessage:
+      'It is no wider than the gap that it stands in. Widen both to at least {width}.',
+  },
 });
 
 /** What has to be drawn, where no fix can be worked out. */
-export const findingAdvice = defineMessages({
+const findingAdvice = defineMessages({
   'no-exit': {
     id: 'advice.noExit',
     defaultMessage:
@@ -93,21 +119,65 @@ export function describeFix(format: Formatter, plan: Plan, fix: Fix): string {
   }
 }
 
-/** "Widen North gate to 3.1 m, or admit 849 fewer people.", or else advice. */
+/** What a fix changes beyond what its button says. */
+export function describeSideEffect(
+  {intl}: Formatter,
+  plan: Plan,
+  fix: Fix,
+): string | null {
+  if (fix.kind !== 'admit-fewer') return null;
+  const zones = Object.entries(fix.populations).map(([id, people]) =>
+    intl.formatMessage(m.lowered, {
+      zone: objectName(intl, plan, {list: 'zones', id}),
+      people,
+    }),
+  );
+  return intl.formatMessage(m.lowers, {
+    zones: listNames(intl, zones, 4),
+    scenarios: plan.scenarios.length,
+  });
+}
+
+/** What to draw, where the fixes do not cover it. */
+export function describeAdvice(
+  format: Formatter,
+  plan: Plan,
+  finding: Finding,
+): string | null {
+  const {kind, fixes} = finding;
+  const gap = narrowGapOf(plan, finding);
+  if (gap) {
+    return format.intl.formatMessage(gapAdvice[gap.kind], {
+      width: format.neededWidth(gap.neededM),
+      more: format.neededWidth(gap.moreM),
+    });
+  }
+  // Turning people away is never the only way to shorten a queue.
+  const isOnlyFewer =
+    kind === 'slow-queue' && fixes.every(fix => fix.kind === 'admit-fewer');
+  return fixes.length === 0 || isOnlyFewer
+    ? format.intl.formatMessage(findingAdvice[kind])
+    : null;
+}
+
+const uncapitalise = (words: string): string =>
+  words.charAt(0).toLowerCase() + words.slice(1);
+
+/** "Widen North gate to 3.1 m, or admit 849 fewer people.", after any advice. */
 export function describeRemedy(
   format: Formatter,
   plan: Plan,
-  {kind, fixes}: Finding,
+  finding: Finding,
 ): string {
   const {intl} = format;
-  if (fixes.length === 0) return intl.formatMessage(findingAdvice[kind]);
-  const sentence = fixes
+  const advice = describeAdvice(format, plan, finding);
+  if (finding.fixes.length === 0) return advice!;
+  const fixes = finding.fixes
     .map(fix => describeFix(format, plan, fix))
     .reduce((first, next) =>
-      intl.formatMessage(m.or, {
-        first,
-        second: next.charAt(0).toLowerCase() + next.slice(1),
-      }),
+      intl.formatMessage(m.or, {first, second: uncapitalise(next)}),
     );
-  return `${sentence}.`;
+  return advice
+    ? intl.formatMessage(m.orElse, {advice, fixes: uncapitalise(fixes)})
+    : `${fixes}.`;
 }

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useIntl} from 'react-intl';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 
-import type {Risk} from '../../core/analysis/results';
+import type {Risk, ZoneFigures} from '../../core/analysis/results';
 import {riskWords, verdictWords} from '../../core/text/words';
 import {colours, radius, space} from '../theme';
 import {Icon, type IconName} from './Icon';
@@ -19,13 +19,20 @@ export function verdictToShow<Known extends BadgeVerdict>(
   return status === 'current' ? (verdict ?? 'stale') : status;
 }
 
+/** A zone with nobody in it has passed nothing. */
+export const zoneVerdict = (zone: ZoneFigures): BadgeVerdict =>
+  zone.population === 0 && zone.evacuation === 'pass'
+    ? 'empty'
+    : zone.evacuation;
+
 type Look = {fill: string; ink: string; icon?: IconName};
 
 const FAIL: Look = {fill: colours.danger, ink: colours.ground, icon: 'close'};
 const PLAIN: Look = {fill: colours.wash, ink: colours.quiet};
 
 const LOOKS: Record<Risk | BadgeVerdict, Look> = {
-  low: {fill: colours.risk.low, ink: colours.text},
+  // Solid green is kept for a pass, which a low density is not.
+  low: {fill: colours.palePass, ink: colours.pass},
   moderate: {fill: colours.risk.moderate, ink: colours.text},
   high: {fill: colours.risk.high, ink: colours.text},
   critical: {fill: colours.risk.critical, ink: colours.ground},
@@ -41,6 +48,8 @@ const LOOKS: Record<Risk | BadgeVerdict, Look> = {
 type Props = ({risk: Risk} | {verdict: BadgeVerdict}) & {
   /** In place of the usual word. */
   label?: string;
+  /** For a bar over the map, which has little room to grow. */
+  small?: boolean;
   testID?: string;
 };
 
@@ -50,12 +59,22 @@ export function Badge(props: Props): ReactElement {
   const kind = 'risk' in props ? props.risk : props.verdict;
   const {fill, ink, icon} = LOOKS[kind];
   return (
-    <View style={[styles.badge, {backgroundColor: fill}]} testID={props.testID}>
+    <View
+      style={[
+        styles.badge,
+        props.small && styles.small,
+        {backgroundColor: fill},
+      ]}
+      testID={props.testID}>
       {kind === 'stale' && (
         <ActivityIndicator aria-hidden color={ink} style={styles.spinner} />
       )}
       {icon && <Icon name={icon} size={16} colour={ink} />}
-      <Text variant="label" colour={ink} style={styles.word}>
+      <Text
+        variant="label"
+        colour={ink}
+        maxFontSizeMultiplier={props.small ? 1.3 : 1.6}
+        style={styles.word}>
         {props.label ?? formatMessage({...riskWords, ...verdictWords}[kind])}
       </Text>
     </View>
@@ -72,6 +91,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.xs,
     borderRadius: radius.pill,
   },
+  small: {gap: 2, paddingLeft: 6, paddingRight: space.s, paddingVertical: 1},
   spinner: {width: 16, height: 16, transform: [{scale: 0.7}]},
   word: {flexShrink: 1},
 });

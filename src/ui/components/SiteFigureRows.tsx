@@ -7,12 +7,17 @@ import {objectName} from '../../core/text/objectName';
 import {limitWords, terms} from '../../core/text/words';
 import {useProject} from '../contexts/ProjectContext';
 import {useFormatter} from '../hooks/useFormatter';
-import {space} from '../theme';
+import {colours, space} from '../theme';
 import {Badge, verdictToShow, type AnalysisStatus} from './Badge';
 import {Dated} from './Dated';
 import {FigureRow} from './FigureRow';
 
 const m = defineMessages({
+  exitsLimit: {
+    id: 'evacuation.exitsLimit',
+    defaultMessage:
+      'Limited by exits. The ground alone holds {ground, number}.',
+  },
   without: {
     id: 'evacuation.without',
     defaultMessage: 'With {exit} closed. Not part of the verdict.',
@@ -42,7 +47,11 @@ export function SiteFigureRows({site, status}: Props): ReactElement {
         testID="site-permitted"
         label={formatMessage(terms.permitted)}
         value={format.people(site.permitted)}
-        note={formatMessage(limitWords[site.permittedLimit])}
+        colour={site.population > site.permitted ? colours.danger : undefined}
+        note={formatMessage(
+          site.permittedLimit === 'exits' ? m.exitsLimit : limitWords.ground,
+          {ground: site.safeCapacity},
+        )}
       />
       {lost && (
         <FigureRow

@@ -8,7 +8,16 @@ export type Routes = {
   Settings: undefined;
   Standard: {standardId: string};
   // These work on the open project.
-  Editor: {select?: ObjectRef; focus?: Position} | undefined;
+  Editor:
+    | {
+        select?: ObjectRef;
+        focus?: Position;
+        /** To keep on show while the user puts it right. */
+        findingId?: string;
+        /** Offers this width for the gap at `focus`. */
+        gapWidthM?: number;
+      }
+    | undefined;
   Objects: undefined;
   Evacuation: undefined;
   Findings: undefined;

@@ -20,6 +20,7 @@ import {useSheetFigures} from './useSheetFigures';
 
 const m = defineMessages({
   flagged: {id: 'congestion.flagged', defaultMessage: 'Flagged'},
+  noFlow: {id: 'congestion.noFlow', defaultMessage: 'No flow'},
   passes: {
     id: 'congestion.passes',
     defaultMessage: 'It can pass {flow}, and is flagged above a ratio of 1.',
@@ -34,10 +35,13 @@ export function CongestionSheet({
   const {formatMessage} = format.intl;
   const bind = useRecordEdit('congestionPoints', record);
   const {figures, status} = useSheetFigures('congestionPoints', frame);
+  const unflagged = record.expectedFlowPpm > 0 ? 'pass' : 'empty';
   const verdict = verdictToShow(
     status,
-    figures && (figures.flagged ? 'fail' : 'pass'),
+    figures && (figures.flagged ? 'fail' : unflagged),
   );
+  const word =
+    verdict === 'fail' ? m.flagged : verdict === 'empty' ? m.noFlow : undefined;
 
   const lead = (
     <>
@@ -86,12 +90,7 @@ export function CongestionSheet({
   return (
     <SheetFrame
       frame={frame}
-      badge={
-        <Badge
-          verdict={verdict}
-          label={verdict === 'fail' ? formatMessage(m.flagged) : undefined}
-        />
-      }
+      badge={<Badge verdict={verdict} label={word && formatMessage(word)} />}
       lead={lead}>
       <Section>
         <OptionalName {...bind('name')} target={frame.target} />

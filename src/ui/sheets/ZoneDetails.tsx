@@ -4,7 +4,12 @@ import {StyleSheet} from 'react-native';
 
 import type {ZoneFigures} from '../../core/analysis/results';
 import {limitWords, terms} from '../../core/text/words';
-import {Badge, verdictToShow, type AnalysisStatus} from '../components/Badge';
+import {
+  Badge,
+  verdictToShow,
+  zoneVerdict,
+  type AnalysisStatus,
+} from '../components/Badge';
 import {Dated} from '../components/Dated';
 import {FigureRow} from '../components/FigureRow';
 import {Section} from '../components/Section';
@@ -43,7 +48,9 @@ export const ZoneDetails = memo(function ZoneDetails({
       <Section
         title={formatMessage(terms.evacuation)}
         trailing={
-          <Badge verdict={verdictToShow(status, figures?.evacuation)} />
+          <Badge
+            verdict={verdictToShow(status, figures && zoneVerdict(figures))}
+          />
         }>
         {figures && (
           <Dated status={status} style={styles.figures}>

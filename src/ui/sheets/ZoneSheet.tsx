@@ -20,6 +20,7 @@ import {ZoneDensity} from './ZoneDensity';
 import {ZoneDetails} from './ZoneDetails';
 import {ZoneFields} from './ZoneFields';
 import {ZoneKeyFigures} from './ZoneKeyFigures';
+import {ZoneWayOut} from './ZoneWayOut';
 
 const m = defineMessages({
   risk: {
@@ -64,6 +65,9 @@ export function ZoneSheet({record, frame}: SheetProps<Zone>): ReactElement {
         />
         <ZoneDensity zone={capacity} />
       </Row>
+      {capacity.population > 0 && (
+        <ZoneWayOut figures={figures} status={status} />
+      )}
       <ZoneKeyFigures
         zone={capacity}
         permitted={figures?.permitted}
@@ -74,7 +78,7 @@ export function ZoneSheet({record, frame}: SheetProps<Zone>): ReactElement {
   return (
     <SheetFrame
       frame={frame}
-      restingHeight={440}
+      restingHeight={472}
       badge={
         <Badge
           label={formatMessage(m.risk, {risk: capacity.risk})}

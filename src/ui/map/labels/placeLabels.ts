@@ -21,6 +21,8 @@ export type SizeOf = (tag: Tag) => Size;
 export type Label = {
   key: string;
   placements: (view: Viewport, sizeOf: SizeOf) => Iterable<Placement>;
+  /** Room that later labels leave free, for something drawn over them. */
+  reserves?: (view: Viewport) => Box[];
 };
 export type PlacedLabel = {key: string; tag: Tag; box: Box};
 
@@ -76,7 +78,9 @@ export function placeLabels(
   const sizeOf: SizeOf = tag => tagSize(tag, fontScale);
   const seen = viewBox(view, 0);
   const placed: PlacedLabel[] = [];
-  for (const {key, placements} of labels) {
+  const reserved: Box[] = [];
+  for (const {key, placements, reserves} of labels) {
+    if (reserves) reserved.push(...reserves(view));
     if (placed.length === MOST_LABELS) break;
     for (const {tag, centre} of placements(view, sizeOf)) {
       const {width, height} = sizeOf(tag);
@@ -92,6 +96,7 @@ export function placeLabels(
         placed.some(({box}) => boxesMeet(box, room))
       )
         continue;
+      if (reserved.some(box => boxesMeet(box, room))) continue;
       placed.push({key, tag, box: around(0)});
       break;
     }

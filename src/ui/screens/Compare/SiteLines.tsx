@@ -57,15 +57,6 @@ export function SiteLines({columns}: {columns: Column[]}): ReactElement {
       {line('population', ({capacity}) =>
         format.people(capacity.site.population),
       )}
-      {line('usableArea', ({capacity}) =>
-        format.measure('area', capacity.site.usableM2, {digits: 0}),
-      )}
-      {line('safeCapacity', ({capacity}) =>
-        format.people(capacity.site.safeCapacity),
-      )}
-      {line('maxCapacity', ({capacity}) =>
-        format.people(capacity.site.maxCapacity),
-      )}
       {line('permitted', ({analysis}) => (
         <>
           <Text variant="strong">
@@ -81,6 +72,15 @@ export function SiteLines({columns}: {columns: Column[]}): ReactElement {
       {line('together', ({analysis}) => time(analysis?.site))}
       {line('worstExitLost', ({analysis}) =>
         time(analysis?.site.worstExitLost),
+      )}
+      {line('usableArea', ({capacity}) =>
+        format.measure('area', capacity.site.usableM2, {digits: 0}),
+      )}
+      {line('safeCapacity', ({capacity}) =>
+        format.people(capacity.site.safeCapacity),
+      )}
+      {line('maxCapacity', ({capacity}) =>
+        format.people(capacity.site.maxCapacity),
       )}
       {zones.length > 0 && (
         <Section title={formatMessage(objectListWords.zones)} />

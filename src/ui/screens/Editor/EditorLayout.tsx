@@ -13,6 +13,7 @@ import type {Insets} from '../../map/types';
 import type {Routes} from '../../navigation/routes';
 import {colours, radius, shadow, sizes, space} from '../../theme';
 import {EditButtons} from './bars/EditButtons';
+import {FindingCard} from './bars/FindingCard';
 import {FirstStep} from './bars/FirstStep';
 import {MapButtons} from './bars/MapButtons';
 import {Toast} from './bars/Toast';
@@ -84,7 +85,8 @@ export function EditorLayout({
       <View style={[styles.float, styles.open, insets]}>
         <MapButtons isCramped={!isWide && Boolean(object)} />
         <View style={styles.foot}>
-          {!tool && <FirstStep />}
+          {!tool && !object && <FirstStep />}
+          {!tool && !object && <FindingCard />}
           <Toast />
           <EditButtons />
         </View>

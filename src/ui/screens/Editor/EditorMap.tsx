@@ -7,9 +7,11 @@ import {useProject} from '../../contexts/ProjectContext';
 import {useAnalysis} from '../../hooks/useAnalysis';
 import {PlanMap} from '../../map/PlanMap';
 import type {Insets, MapDrag, MapTouch} from '../../map/types';
+import {GroundMarks} from '../HeatMap/GroundMarks';
 import {CameraReadout} from './overlay/CameraReadout';
 import {DraftOverlay} from './overlay/DraftOverlay';
 import {HandleOverlay} from './overlay/HandleOverlay';
+import {useMarks} from './overlay/useMarks';
 import {dragToReshape} from './state/dragging';
 import {dragToDraw, tapToDraw} from './state/drawing';
 import {
@@ -31,6 +33,7 @@ export function EditorMap({insets}: {insets: Insets}): ReactElement {
   const selection = useEditorState(state => state.selection);
   const preview = useEditorState(state => state.drag?.preview);
   const object = useSelectedObject();
+  const marks = useMarks(analysis?.findings, object);
   const {centre, zoom} = plan.project;
 
   const [analyser] = useState(() => createCapacityAnalyser());
@@ -74,6 +77,12 @@ export function EditorMap({insets}: {insets: Insets}): ReactElement {
       preview={preview}
       previewFigures={previewFigures}
       selection={selection}
+      marks={marks}
+      underLabels={
+        analysis?.site.evacuation === 'fail' && (
+          <GroundMarks failingOnly analysis={analysis} />
+        )
+      }
       insets={insets}
       onTap={onTap}
       claimDrag={claimDrag}

@@ -1,6 +1,7 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useEffect, useEffectEvent} from 'react';
 
+import {askNewGapWidth, gapNear} from '../../../core/editing/resizeGap';
 import {warnBeforeClosing} from '../../../device/storage/warnBeforeClosing';
 import type {Routes} from '../../navigation/routes';
 import {useEditor, useEditorState} from './state/EditorContext';
@@ -11,11 +12,22 @@ import {leaveDraft, select} from './state/outcomes';
 export function useArrival(params: Routes['Editor']): void {
   const editor = useEditor();
   const arrive = useEffectEvent(
-    ({select: ref, focus}: NonNullable<typeof params>) => {
+    ({
+      select: ref,
+      focus,
+      findingId,
+      gapWidthM,
+    }: NonNullable<typeof params>) => {
       if (!ref && !focus) return;
       leaveDraft(editor, () => {
         select(editor, ref ?? null, focus);
         if (focus) editor.map.current?.moveTo(focus);
+        const {plan} = editor.project.getState();
+        const gap = focus && gapWidthM && gapNear(plan, focus);
+        editor.store.setState({
+          findingId: findingId ?? null,
+          prompt: gap ? askNewGapWidth(plan, gap, gapWidthM) : null,
+        });
       });
     },
   );

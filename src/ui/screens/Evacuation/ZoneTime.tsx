@@ -9,6 +9,7 @@ import {clearanceSum} from '../../../core/text/working';
 import {
   Badge,
   verdictToShow,
+  zoneVerdict,
   type AnalysisStatus,
 } from '../../components/Badge';
 import {Button} from '../../components/Button';
@@ -70,7 +71,9 @@ export function ZoneTime({zone, scale, status}: Props): ReactElement {
                 : format.minutes(time, target)}
             </Text>
           </Dated>
-          <Badge verdict={verdictToShow(status, passes ? 'pass' : 'fail')} />
+          <Badge
+            verdict={verdictToShow(status, passes ? zoneVerdict(zone) : 'fail')}
+          />
         </View>
         <Dated status={status}>
           {time !== null && (

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {Fragment, type ReactElement} from 'react';
 import {Pressable, StyleSheet, View} from 'react-native';
 
 import type {Analysis, Finding, Fix} from '../../../core/analysis/results';
@@ -6,7 +6,11 @@ import {
   describeFinding,
   findingTitles,
 } from '../../../core/text/describeFinding';
-import {describeFix, findingAdvice} from '../../../core/text/describeFix';
+import {
+  describeAdvice,
+  describeFix,
+  describeSideEffect,
+} from '../../../core/text/describeFix';
 import {actionWords} from '../../../core/text/words';
 import type {AnalysisStatus} from '../../components/Badge';
 import {Button} from '../../components/Button';
@@ -17,6 +21,7 @@ import {useProject} from '../../contexts/ProjectContext';
 import {useFormatter} from '../../hooks/useFormatter';
 import {useShowOnMap} from '../../hooks/useShowOnMap';
 import {colours, space} from '../../theme';
+import {WidenGapButton} from './WidenGapButton';
 
 type Props = {
   finding: Finding;
@@ -36,9 +41,9 @@ export function FindingRow({
   const plan = useProject(state => state.plan);
   const showOnMap = useShowOnMap();
   const {kind, fixes} = finding;
-  // Turning people away is never the only way to shorten a queue.
-  const isOnlyFewer =
-    kind === 'slow-queue' && fixes.every(fix => fix.kind === 'admit-fewer');
+  const advice = describeAdvice(format, plan, finding);
+  // An old fix was worked out for another plan.
+  const isOld = status !== 'current';
   const isWorst = finding === analysis.findings[0];
   return (
     <Dated status={status} style={styles.finding}>
@@ -46,7 +51,7 @@ export function FindingRow({
         role="button"
         testID="finding"
         accessibilityHint={formatMessage(actionWords.showOnMap)}
-        onPress={() => showOnMap({focus: finding.at})}
+        onPress={() => showOnMap({focus: finding.at, findingId: finding.id})}
         style={({pressed}) => [styles.words, pressed && styles.pressed]}>
         <View style={styles.top}>
           <Icon name="error" colour={colours.danger} />
@@ -56,28 +61,32 @@ export function FindingRow({
           <Icon name="place" colour={colours.blue} />
         </View>
         <Text>{describeFinding(format, plan, analysis, finding)}</Text>
-        {(fixes.length === 0 || isOnlyFewer) && (
-          <Text colour={colours.quiet}>
-            {formatMessage(findingAdvice[kind])}
-          </Text>
-        )}
+        {advice && <Text variant="strong">{advice}</Text>}
       </Pressable>
-      {fixes.length > 0 && (
-        <View style={styles.fixes}>
-          {fixes.map((fix, index) => (
-            <Button
-              key={index}
-              testID="fix"
-              variant={isWorst && index === 0 ? 'filled' : 'outlined'}
-              label={describeFix(format, plan, fix)}
-              // An old fix was worked out for another plan.
-              disabled={status !== 'current'}
-              onPress={() => onFix(fix)}
-              style={styles.fix}
-            />
-          ))}
-        </View>
-      )}
+      <View style={styles.fixes}>
+        <WidenGapButton finding={finding} disabled={isOld} isMain={isWorst} />
+        {fixes.map((fix, index) => {
+          const sideEffect = describeSideEffect(format, plan, fix);
+          return (
+            <Fragment key={index}>
+              <Button
+                testID="fix"
+                variant={
+                  isWorst && index === 0 && !advice ? 'filled' : 'outlined'
+                }
+                label={describeFix(format, plan, fix)}
+                disabled={isOld}
+                onPress={() => onFix(fix)}
+              />
+              {sideEffect && (
+                <Text variant="note" style={styles.sideEffect}>
+                  {sideEffect}
+                </Text>
+              )}
+            </Fragment>
+          );
+        })}
+      </View>
     </Dated>
   );
 }
@@ -97,11 +106,9 @@ const styles = StyleSheet.create({
   top: {flexDirection: 'row', alignItems: 'center', gap: space.s},
   title: {flex: 1},
   fixes: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
     gap: space.s,
     paddingHorizontal: space.page,
-    paddingBottom: space.page,
+    paddingBottom: space.l,
   },
-  fix: {flexGrow: 1},
+  sideEffect: {textAlign: 'center'},
 });

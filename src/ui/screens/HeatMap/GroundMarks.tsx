@@ -22,21 +22,21 @@ export function Hatch({id}: {id: string}): ReactElement {
   );
 }
 
-function cutOffShapes({zones}: Analysis): MapShape[] {
+function cutOffShapes({zones}: Analysis, hatchId: string): MapShape[] {
   return zones.flatMap(({id, cutOffGround}) =>
     cutOffGround.map((rings, index) => ({
       key: `${id}:${index}`,
       kind: 'area',
       rings,
-      fill: 'url(#cut-off)',
+      fill: `url(#${hatchId})`,
     })),
   );
 }
 
-function gapShapes({bottlenecks}: Analysis): MapShape[] {
+function gapShapes({bottlenecks}: Analysis, failingOnly: boolean): MapShape[] {
   return bottlenecks.flatMap(({openings, passes}, queue) =>
     openings.flatMap((opening, index): MapShape[] =>
-      opening.kind === 'gap'
+      opening.kind === 'gap' && !(passes && failingOnly)
         ? [
             {
               key: `${queue}:${index}`,
@@ -62,24 +62,34 @@ const routeShapes = (points: ZoneFigures['route']): MapShape[] => [
   },
 ];
 
-type Props = {analysis: Analysis; zone: ZoneFigures | undefined};
+type Props = {analysis: Analysis; zone?: ZoneFigures; failingOnly?: boolean};
 
 /** Cut-off ground, the gaps that queues form at, and the picked zone's route. */
 export const GroundMarks = memo(function GroundMarks({
   analysis,
   zone,
+  failingOnly = false,
 }: Props): ReactElement {
-  const cutOff = useMemo(() => cutOffShapes(analysis), [analysis]);
-  const gaps = useMemo(() => gapShapes(analysis), [analysis]);
+  // In a browser, the screens of the stack share one page and its ids.
+  const name = failingOnly ? 'editor' : 'heatMap';
+  const hatchId = `${name}-cut-off`;
+  const cutOff = useMemo(
+    () => cutOffShapes(analysis, hatchId),
+    [analysis, hatchId],
+  );
+  const gaps = useMemo(
+    () => gapShapes(analysis, failingOnly),
+    [analysis, failingOnly],
+  );
   return (
     <Anchored stretch>
-      <ShapeLayer shapes={cutOff} testID="heatMap.cutOff">
-        <Hatch id="cut-off" />
+      <ShapeLayer shapes={cutOff} testID={`${name}.cutOff`}>
+        <Hatch id={hatchId} />
       </ShapeLayer>
-      <ShapeLayer shapes={gaps} testID="heatMap.gaps" />
+      <ShapeLayer shapes={gaps} testID={`${name}.gaps`} />
       <ShapeLayer
         shapes={zone?.route.length ? routeShapes(zone.route) : []}
-        testID="heatMap.route"
+        testID={`${name}.route`}
       />
     </Anchored>
   );

@@ -84,6 +84,7 @@ export function heatMarks(
   format: Formatter,
 ): Label[] {
   const failing: Label[] = [];
+  const corridors: Label[] = [];
   const passing: Label[] = [];
   function addRatio(
     key: string,
@@ -110,7 +111,7 @@ export function heatMarks(
   for (const figures of analysis.corridors) {
     const corridor = findRecord(plan, 'corridors', figures.id);
     if (corridor && !figures.passes)
-      failing.push(...corridorMarks(corridor, figures, format));
+      corridors.push(...corridorMarks(corridor, figures, format));
   }
   for (const {id, ratio, flagged} of analysis.congestionPoints) {
     const at = findRecord(plan, 'congestionPoints', id)?.point.coordinates;
@@ -132,7 +133,7 @@ export function heatMarks(
       marked.add(key);
     }
   }
-  return [...failing, ...passing];
+  return [...failing, ...corridors, ...passing];
 }
 
 /** The start of a zone's route, and its farthest point. */

@@ -7,6 +7,7 @@ import {objectsAt} from '../../../core/editing/hitTest';
 import {scenarioOf} from '../../../core/plan/edits';
 import type {ObjectRef} from '../../../core/plan/records';
 import {objectName} from '../../../core/text/objectName';
+import {FindingsButton} from '../../components/FindingsButton';
 import {IconButton} from '../../components/IconButton';
 import {Notice} from '../../components/Notice';
 import {PANEL_INSET} from '../../components/Panel';
@@ -18,7 +19,7 @@ import {LayerButton} from '../../map/controls/LayerButton';
 import {PlanMap} from '../../map/PlanMap';
 import type {MapTouch, PlanMapHandle} from '../../map/types';
 import {ObjectSheet} from '../../sheets/ObjectSheet';
-import {colours, radius, shadow, sizes, space} from '../../theme';
+import {colours, radius, shadow, space} from '../../theme';
 import {GroundMarks} from './GroundMarks';
 import {heatMarks, routeMarks} from './heatMarks';
 import {Legend} from './Legend';
@@ -47,6 +48,7 @@ const m = defineMessages({
 });
 
 const TAP_REACH_PX = 14;
+const LEGEND_WIDTH = 340;
 
 export function HeatMapScreen(): ReactElement {
   const format = useFormatter();
@@ -104,7 +106,7 @@ export function HeatMapScreen(): ReactElement {
           selection={picked}
           insets={{
             top: 0,
-            left: safe.left,
+            left: safe.left + (isWide ? LEGEND_WIDTH + space.m : 0),
             right,
             bottom: isWide ? safe.bottom : Math.max(legendHeight, panelHeight),
           }}
@@ -147,6 +149,9 @@ export function HeatMapScreen(): ReactElement {
           />
         )}
         <Legend analysis={analysis} />
+        {analysis?.site.verdict === 'fail' && (
+          <FindingsButton count={analysis.findings.length} />
+        )}
       </View>
       {picked && zoneCapacity && (
         <ZonePanel
@@ -185,7 +190,7 @@ const styles = StyleSheet.create({
   corner: {
     top: space.m,
     left: space.m,
-    width: sizes.panel,
+    width: LEGEND_WIDTH,
     borderRadius: radius.sheet,
   },
 });

@@ -1,6 +1,8 @@
 import type {ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
+import {StyleSheet, View} from 'react-native';
 
+import type {Analysis} from '../../../core/analysis/results';
 import {isZone, pathsOf, type MapObject} from '../../../core/editing/objects';
 import {lengthOf} from '../../../core/editing/paths';
 import {findRecord} from '../../../core/plan/edits';
@@ -14,6 +16,7 @@ import {ListRow} from '../../components/ListRow';
 import {useProject} from '../../contexts/ProjectContext';
 import {useAnalysis} from '../../hooks/useAnalysis';
 import {useFormatter} from '../../hooks/useFormatter';
+import {space} from '../../theme';
 
 const m = defineMessages({
   long: {id: 'objects.long', defaultMessage: '{length} long'},
@@ -51,6 +54,17 @@ function factsOf(format: Formatter, object: MapObject): (string | false)[] {
   ];
 }
 
+/** Whether some finding is about this object. */
+function isAtFault({findings}: Analysis, id: string): boolean {
+  return findings.some(finding =>
+    finding.kind === 'slow-queue'
+      ? finding.bottleneck.zoneIds.includes(id)
+      : 'zoneId' in finding
+        ? finding.zoneId === id
+        : ('pointId' in finding ? finding.pointId : finding.corridorId) === id,
+  );
+}
+
 type Props = {target: ObjectRef; compact?: boolean; onPress: () => void};
 
 /** An object's name, and enough about it to tell it from the others. */
@@ -62,7 +76,8 @@ export function ObjectRow({
   const intl = useIntl();
   const format = useFormatter();
   const plan = useProject(state => state.plan);
-  const figures = useAnalysis().capacity.zones.find(({id}) => id === target.id);
+  const {capacity, analysis} = useAnalysis();
+  const figures = capacity.zones.find(({id}) => id === target.id);
   const object = findRecord(plan, target.list, target.id);
   if (!object) return null;
   const facts = [
@@ -76,12 +91,19 @@ export function ObjectRow({
       title={objectName(intl, plan, target)}
       subtitle={facts.filter(Boolean).join(' · ')}
       trailing={
-        figures && figures.population > 0 ? (
-          <Badge risk={figures.risk} />
-        ) : undefined
+        <View style={styles.badges}>
+          {figures && figures.population > 0 && <Badge risk={figures.risk} />}
+          {analysis && isAtFault(analysis, target.id) && (
+            <Badge verdict="fail" />
+          )}
+        </View>
       }
       onPress={onPress}
       testID="objects.row"
     />
   );
 }
+
+const styles = StyleSheet.create({
+  badges: {alignItems: 'flex-end', gap: space.xs},
+});

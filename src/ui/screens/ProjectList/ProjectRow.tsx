@@ -13,7 +13,7 @@ const m = defineMessages({
   capacity: {
     id: 'projects.capacity',
     defaultMessage:
-      'Safe capacity {count, plural, one {# person} other {# people}}',
+      'Safe capacity {count, plural, one {# person} other {# people}}, by area',
   },
   noCapacity: {id: 'projects.noCapacity', defaultMessage: 'Capacity not known'},
   edited: {id: 'projects.edited', defaultMessage: 'Edited {date}'},

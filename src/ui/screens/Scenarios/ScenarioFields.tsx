@@ -7,6 +7,7 @@ import {setExitClosed} from '../../../core/plan/scenarios';
 import {objectName} from '../../../core/text/objectName';
 import {terms} from '../../../core/text/words';
 import {Badge, verdictToShow} from '../../components/Badge';
+import {Dated} from '../../components/Dated';
 import {Figure} from '../../components/Figure';
 import {FigureRow} from '../../components/FigureRow';
 import {NumberField} from '../../components/NumberField';
@@ -82,6 +83,13 @@ export function ScenarioFields({scenario}: {scenario: Scenario}): ReactElement {
               value={format.people(capacity.site.safeCapacity)}
             />
           </Row>
+          <Dated status={status}>
+            <FigureRow
+              testID="scenario-permitted"
+              label={formatMessage(terms.permitted)}
+              value={format.people(analysis?.site.permitted)}
+            />
+          </Dated>
           <FigureRow label={formatMessage(terms.verdict)}>
             <Badge verdict={verdictToShow(status, analysis?.site.verdict)} />
           </FigureRow>

@@ -5,28 +5,45 @@ import {StyleSheet, View} from 'react-native';
 import {OBJECT_LISTS} from '../../../../core/plan/records';
 import {Notice} from '../../../components/Notice';
 import {useProject} from '../../../contexts/ProjectContext';
+import type {ProjectState} from '../../../state/projectStore';
 import {radius, shadow} from '../../../theme';
 
 const m = defineMessages({
-  advice: {
+  zone: {
     id: 'editor.firstStep',
     defaultMessage:
       'Move the map to your site, then pick a tool and draw its first zone.',
   },
+  exit: {
+    id: 'editor.firstExit',
+    defaultMessage: 'Next, pick Exit and tap where people leave the site.',
+  },
+  people: {
+    id: 'editor.firstPeople',
+    defaultMessage: 'Next, tap a zone and enter its population.',
+  },
 });
 
-/** What to do on a plan that has never had anything in it. */
+function nextStep({plan, canUndo}: ProjectState): keyof typeof m | null {
+  if (plan.zones.length === 0) {
+    const isEmpty = OBJECT_LISTS.every(list => plan[list].length === 0);
+    return isEmpty && !canUndo ? 'zone' : null;
+  }
+  if (plan.zones.every(({population}) => population === 0)) return 'people';
+  return plan.exits.length === 0 ? 'exit' : null;
+}
+
+/** Leads a new plan as far as its first clearance time. */
 export function FirstStep(): ReactElement | null {
   const {formatMessage} = useIntl();
-  const isNew = useProject(
-    ({plan, canUndo}) =>
-      !canUndo && OBJECT_LISTS.every(list => plan[list].length === 0),
+  const step = useProject(nextStep);
+  return (
+    step && (
+      <View style={styles.card}>
+        <Notice message={formatMessage(m[step])} />
+      </View>
+    )
   );
-  return isNew ? (
-    <View style={styles.card}>
-      <Notice message={formatMessage(m.advice)} />
-    </View>
-  ) : null;
 }
 
 const styles = StyleSheet.create({

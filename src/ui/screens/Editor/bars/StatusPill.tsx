@@ -1,89 +1,105 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {defineMessages, useIntl} from 'react-intl';
+import {defineMessages} from 'react-intl';
 import {Pressable, StyleSheet, View} from 'react-native';
 
 import {verdictWords} from '../../../../core/text/words';
-import {Badge} from '../../../components/Badge';
-import {Icon} from '../../../components/Icon';
+import {Badge, verdictToShow} from '../../../components/Badge';
 import {Text} from '../../../components/Text';
 import {useProject} from '../../../contexts/ProjectContext';
-import {useAnalysis} from '../../../hooks/useAnalysis';
+import {useAnalysis, type Figures} from '../../../hooks/useAnalysis';
 import {useFormatter} from '../../../hooks/useFormatter';
 import {colours, shadow, sizes, space} from '../../../theme';
 
 const m = defineMessages({
-  people: {
-    id: 'status.people',
-    defaultMessage: '{people} of {capacity}',
+  permitted: {
+    id: 'status.permitted',
+    defaultMessage: '{people, number} of {permitted, number} permitted',
   },
+  people: {
+    id: 'status.headcount',
+    defaultMessage: '{people, plural, one {# person} other {# people}}',
+  },
+  ground: {
+    id: 'status.ground',
+    defaultMessage:
+      'Ground for {ground, plural, one {# person} other {# people}}',
+  },
+  nothing: {id: 'status.noZones', defaultMessage: 'No zones yet'},
   clears: {id: 'status.clears', defaultMessage: 'Clears in {time}'},
   stuck: {id: 'status.stuck', defaultMessage: 'Cannot clear'},
   label: {
-    id: 'status.label',
-    defaultMessage:
-      '{verdict}. People against safe capacity: {people}. {time}. Show findings',
+    id: 'status.summary',
+    defaultMessage: '{summary}. Show findings',
   },
 });
 
-/** Characters. A longer count needs the icon's room. */
-const ROOM_BESIDE_ICON = 15;
+const MOST_FONT_SCALE = 1.3;
+
+/** People are set against what is permitted: the ground may hold far more than can get out. */
+function headline({capacity, analysis, status}: Figures): keyof typeof m {
+  const permitted = status === 'failed' ? undefined : analysis?.site.permitted;
+  if (capacity.zones.length === 0) return 'nothing';
+  if (capacity.site.population === 0 && !permitted) return 'ground';
+  return permitted === undefined ? 'people' : 'permitted';
+}
 
 /** The site at a glance. An old analysis shows no verdict and no time. */
 export function StatusPill(): ReactElement {
-  const {formatMessage} = useIntl();
   const format = useFormatter();
+  const {formatMessage} = format.intl;
   const navigation = useNavigation();
   const name = useProject(({plan}) => plan.project.name);
   const targetMin = useProject(({plan}) => plan.standard.targetClearMin);
-  const {capacity, analysis, status} = useAnalysis();
+  const figures = useAnalysis();
+  const {capacity, analysis, status} = figures;
 
   const site = status === 'current' ? analysis?.site : undefined;
-  const verdict = site?.verdict ?? (status === 'failed' ? 'failed' : 'stale');
-  const people = formatMessage(m.people, {
-    people: format.people(capacity.site.population),
-    capacity: format.people(capacity.site.safeCapacity),
+  const verdict = verdictToShow(status, site?.verdict);
+  const kind = headline(figures);
+  const people = formatMessage(m[kind], {
+    people: capacity.site.population,
+    permitted: analysis?.site.permitted,
+    ground: capacity.site.safeCapacity,
   });
-  let time = formatMessage(m.clears, {
-    time: format.minutes(site?.tClearMin, targetMin),
-  });
-  if (capacity.site.population === 0) time = name;
+  let time = '';
+  if (site?.population === 0) time = name;
   else if (site?.tClearMin === null) time = formatMessage(m.stuck);
+  else if (site) {
+    time = formatMessage(m.clears, {
+      time: format.minutes(site.tClearMin, targetMin),
+    });
+  }
+  const summary = [formatMessage(verdictWords[verdict]), people, time];
 
   return (
     <Pressable
       role="button"
       testID="editor.status"
       aria-label={formatMessage(m.label, {
-        verdict: formatMessage(verdictWords[verdict]),
-        people,
-        time,
+        summary: summary.filter(Boolean).join('. '),
       })}
       onPress={() => navigation.navigate('Findings')}
       style={({pressed}) => [styles.pill, pressed && styles.pressed]}>
-      <View style={styles.figures}>
-        <View style={styles.people}>
-          {people.length <= ROOM_BESIDE_ICON && (
-            <Icon name="groups" size={18} colour={colours.ground} />
-          )}
-          <Text
-            variant="label"
-            colour={colours.ground}
-            maxFontSizeMultiplier={1.5}
-            numberOfLines={site ? undefined : 1}
-            style={styles.count}>
-            {people}
-          </Text>
-        </View>
+      <Text
+        variant="label"
+        colour={
+          kind === 'permitted' && !site ? colours.hairline : colours.ground
+        }
+        maxFontSizeMultiplier={MOST_FONT_SCALE}>
+        {people}
+      </Text>
+      <View style={styles.verdict}>
+        <Badge small verdict={verdict} testID="editor.verdict" />
         <Text
           variant="note"
           colour={colours.paleBlue}
-          maxFontSizeMultiplier={1.5}
-          numberOfLines={time === name ? 1 : undefined}>
+          maxFontSizeMultiplier={MOST_FONT_SCALE}
+          numberOfLines={time === name ? 1 : undefined}
+          style={styles.time}>
           {time}
         </Text>
       </View>
-      <Badge verdict={verdict} testID="editor.verdict" />
     </Pressable>
   );
 }
@@ -92,19 +108,21 @@ const styles = StyleSheet.create({
   pill: {
     flex: 1,
     minHeight: sizes.touch,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: space.xs,
-    paddingLeft: space.m + 2,
-    paddingRight: space.s + 2,
+    justifyContent: 'center',
+    gap: 1,
+    paddingHorizontal: space.m,
     paddingVertical: space.xs,
     borderRadius: sizes.touch / 2,
     backgroundColor: colours.text,
     ...shadow,
   },
   pressed: {backgroundColor: colours.darkBlue},
-  figures: {flex: 1, minWidth: 90},
-  people: {flexDirection: 'row', alignItems: 'center', gap: space.xs},
-  count: {flexShrink: 1},
+  verdict: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs + 2,
+  },
+  time: {flexShrink: 1},
 });

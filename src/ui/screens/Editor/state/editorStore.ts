@@ -44,9 +44,11 @@ export type EditorState = {
   drag: Drag | null;
   prompt: Prompt | null;
   toast: Toast | null;
+  /** The finding that the user came here to see, until it is cleared or closed. */
+  findingId: string | null;
 };
 
-export const IDLE: Omit<EditorState, 'toast'> = {
+export const IDLE: Omit<EditorState, 'toast' | 'findingId'> = {
   tool: null,
   points: [],
   pointer: 'crosshair',
@@ -68,7 +70,7 @@ export type Editor = {
 };
 
 export const createEditorStore = (): StoreApi<EditorState> =>
-  createStore<EditorState>(() => ({...IDLE, toast: null}));
+  createStore<EditorState>(() => ({...IDLE, toast: null, findingId: null}));
 
 /** A measurement is not work that could be lost. */
 export const hasDraft = ({tool, points}: EditorState): boolean =>

@@ -8,7 +8,7 @@ import type {Viewport} from '../../../map/types';
 import {clamp} from '../../../map/viewport';
 
 /** Leaves room for a knob, and at the foot for the scale bar and undo. */
-const KNOB_MARGIN = {side: 28, foot: 72};
+const KNOB_MARGIN = {side: 28, foot: 86};
 const KNOB_SIZE = 37;
 const CLEARANCE = 54;
 // prettier-ignore

@@ -1,0 +1,92 @@
+import {useMemo} from 'react';
+import {useIntl} from 'react-intl';
+
+import type {Finding} from '../../../../core/analysis/results';
+import type {MapObject} from '../../../../core/editing/objects';
+import {findingTitles} from '../../../../core/text/describeFinding';
+import {useProject} from '../../../contexts/ProjectContext';
+import type {Label} from '../../../map/labels/placeLabels';
+import {pointLabel} from '../../../map/labels/pointLabel';
+import {ALERT} from '../../../map/labels/tags';
+import type {PlanMapHandle} from '../../../map/types';
+import {useEditor, useEditorState} from '../state/EditorContext';
+import {visibleHandles} from '../state/visibleHandles';
+
+/** With more findings than this, or while editing, only the one on show is named. */
+const FEW_FINDINGS = 3;
+const MOST_FINDINGS = 20;
+/** Half the room that a handle takes, in pixels. */
+const REACH = {
+  corner: 10,
+  radius: 10,
+  midpoint: 10,
+  move: 18,
+  turn: 18,
+  length: 12,
+};
+const LENGTH_REACH_X = 30;
+
+/** Keeps the map's labels from under the selection's handles. */
+function roomForHandles(
+  object: MapObject,
+  map: {current: PlanMapHandle | null},
+): Label {
+  return {
+    key: 'handles',
+    placements: () => [],
+    // Labels are laid out on a sheet of their own; knobs are placed on the screen.
+    reserves: sheet =>
+      visibleHandles(object, map.current?.viewport() ?? sheet).map(handle => {
+        const {x, y} = sheet.toScreen(handle.at);
+        const dy = REACH[handle.kind];
+        const dx = handle.kind === 'length' ? LENGTH_REACH_X : dy;
+        return {minX: x - dx, minY: y - dy, maxX: x + dx, maxY: y + dy};
+      }),
+  };
+}
+
+/** What the editor adds to the map's labels: where the plan fails, and room for handles. */
+export function useMarks(
+  findings: Finding[] | undefined,
+  object: MapObject | undefined,
+): Label[] {
+  const {formatMessage} = useIntl();
+  const {map} = useEditor();
+  const findingId = useEditorState(state => state.findingId);
+  const selectedId = object?.id;
+  const isBusy = useEditorState(({tool, selection}) => !!(tool ?? selection));
+  const shape = object && !('point' in object) ? object : undefined;
+  const camera = useProject(({plan}) => shape && plan.project.centre);
+
+  const failures = useMemo(() => {
+    // A selected zone's sheet says it, and leaves the zone its label.
+    const all = (findings ?? []).filter(
+      finding => !('zoneId' in finding && finding.zoneId === selectedId),
+    );
+    return [
+      ...all.filter(({id}) => id === findingId),
+      ...all.filter(({id}) => id !== findingId).slice(0, MOST_FINDINGS),
+    ].map(({id, kind, at, ...finding}) => {
+      const isNamed =
+        id === findingId || (!isBusy && all.length <= FEW_FINDINGS);
+      const title = isNamed ? formatMessage(findingTitles[kind]) : undefined;
+      return pointLabel({
+        // On the spot, a flagged point's mark takes the place of its icon.
+        key:
+          'pointId' in finding && !isNamed
+            ? `congestion.${finding.pointId}`
+            : id,
+        at,
+        tag: {icon: 'priority-high', title, ...ALERT},
+        // A name on the spot would hide the gap or the crossing that it is about.
+        where: isNamed ? 'beside' : 'either',
+      });
+    });
+  }, [findings, findingId, selectedId, isBusy, formatMessage]);
+
+  return useMemo(
+    () => (shape ? [roomForHandles(shape, map), ...failures] : failures),
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- knobs move when the camera does
+    [shape, map, failures, camera],
+  );
+}
