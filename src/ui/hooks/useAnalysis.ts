@@ -1,12 +1,11 @@
 import {useEffect, useMemo} from 'react';
 import {useStore} from 'zustand';
 
-import {createAnalyser} from '../../core/analysis/analyser';
 import type {CapacityAnalysis} from '../../core/analysis/results';
-import {useOpenProject} from '../contexts/ProjectContext';
+import {useOpenProject, useProject} from '../contexts/ProjectContext';
 import {useServices} from '../contexts/ServicesContext';
 import type {AnalysisState} from '../state/analysisRunner';
-import {createPlanAnalysis, type PlanAnalysis} from '../state/planAnalysis';
+import type {PlanAnalysis} from '../state/planAnalysis';
 
 /** `capacity` is always of the plan as it is now. */
 export type Figures = AnalysisState & {capacity: CapacityAnalysis};
@@ -26,12 +25,14 @@ export function useAnalysis(): Figures {
 
 /** Any scenario's figures, worked out while the component is mounted. */
 export function useScenarioAnalysis(scenarioId: string): Figures {
-  const {store} = useOpenProject();
-  const {preferences} = useServices();
-  const source = useMemo(
-    () => createPlanAnalysis(createAnalyser(), store, preferences, scenarioId),
-    [store, preferences, scenarioId],
+  const {analysis, analysisOf} = useOpenProject();
+  const isActive = useProject(
+    ({plan}) => plan.project.activeScenarioId === scenarioId,
   );
-  useEffect(() => source.follow(), [source]);
-  return useFigures(source);
+  const own = useMemo(
+    () => (isActive ? null : analysisOf(scenarioId)),
+    [isActive, analysisOf, scenarioId],
+  );
+  useEffect(() => own?.follow(), [own]);
+  return useFigures(own ?? analysis);
 }

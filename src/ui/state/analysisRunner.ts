@@ -2,6 +2,7 @@ import {createStore, type StoreApi} from 'zustand';
 
 import type {Analysis} from '../../core/analysis/results';
 import type {Steps} from '../../core/steps';
+import type {Job, Slicer} from './slicer';
 
 export type AnalysisState = {
   /** The last one to finish. Unless `current`, it is of an older plan. */
@@ -15,46 +16,44 @@ export type AnalysisRunner = StoreApi<AnalysisState> & {
   cancel(): void;
 };
 
-/** Half a frame, which leaves the other half for drawing. */
-const SLICE_MS = 8;
-
-export function createAnalysisRunner(): AnalysisRunner {
+export function createAnalysisRunner(slicer: Slicer): AnalysisRunner {
   const store = createStore<AnalysisState>(() => ({
     analysis: null,
     status: 'stale',
   }));
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  const cancel = (): void => clearTimeout(timer);
+  let job: Job | undefined;
+
+  function cancel(): void {
+    if (job) slicer.remove(job);
+  }
 
   function run(start: () => Steps<Analysis>): void {
+    let isDone = false;
     let steps: Steps<Analysis> | undefined;
 
     function advance(): AnalysisState | null {
-      const deadline = performance.now() + SLICE_MS;
       try {
-        steps ??= start();
-        do {
-          const step = steps.next();
-          if (step.done) return {analysis: step.value, status: 'current'};
-        } while (performance.now() < deadline);
-        return null;
+        const step = (steps ??= start()).next();
+        return step.done ? {analysis: step.value, status: 'current'} : null;
       } catch (error) {
         console.error(error);
         return {analysis: null, status: 'failed'};
       }
     }
 
-    function slice(): void {
-      const outcome = advance();
-      if (!outcome) timer = setTimeout(slice, 0);
-      if (outcome || store.getState().status !== 'stale') {
-        store.setState(outcome ?? {status: 'stale'});
-      }
-    }
-
     cancel();
-    // The first slice runs at once, so that a small plan never flickers as old.
-    slice();
+    job = () => {
+      const outcome = advance();
+      if (!outcome) return;
+      isDone = true;
+      cancel();
+      store.setState(outcome);
+    };
+    // A small plan ends at once, and so never flickers as old.
+    slicer.add(job);
+    if (!isDone && store.getState().status !== 'stale') {
+      store.setState({status: 'stale'});
+    }
   }
 
   return {...store, run, cancel};

@@ -3,8 +3,13 @@ import {createStore} from 'zustand';
 import {editedNow, updateRecord} from '../../core/plan/edits';
 import {fixturePlan} from '../../core/testing/fixturePlan';
 import {createPlanAnalysis} from './planAnalysis';
+import {createSlicer} from './slicer';
 
-let project, preferences, analysis, stop, stepsRun;
+jest.mock('scheduler', () => ({
+  unstable_scheduleCallback: (_priority, task) => setTimeout(task),
+}));
+
+let slicer, project, preferences, analysis, stop, stepsRun;
 const population = plan => plan.zones[0].population;
 const type = population =>
   project.setState(({plan}) => ({
@@ -31,7 +36,8 @@ beforeEach(() => {
   stepsRun = 0;
   project = createStore(() => ({plan: fixturePlan('capacity/rectangle')}));
   preferences = createStore(() => ({riskThresholds: [2, 3.5, 5]}));
-  analysis = createPlanAnalysis(slowAnalyser, project, preferences);
+  slicer = createSlicer();
+  analysis = createPlanAnalysis(slowAnalyser, slicer, project, preferences);
   stop = analysis.follow();
   jest.runAllTimers();
   stepsRun = 0;
@@ -68,6 +74,19 @@ it.each([0, 1, 2, 3, 4])(
   },
 );
 
+it('finishes one scenario before it starts the next', () => {
+  const other = createPlanAnalysis(slowAnalyser, slicer, project, preferences);
+  const endedAt = [];
+  for (const {results} of [analysis, other])
+    results.subscribe(
+      ({status}) => status === 'current' && endedAt.push(stepsRun),
+    );
+  type(1);
+  other.follow();
+  jest.runAllTimers();
+  expect(endedAt).toEqual([10, 20]);
+});
+
 it('drops the old figures when a run fails, and recovers on the next edit', () => {
   jest.spyOn(console, 'error').mockImplementation(() => {});
   type(13);
@@ -88,6 +107,23 @@ it('runs again for new risk thresholds', () => {
   expect(analysis.results.getState().analysis.riskThresholds).toEqual([
     1, 2, 3,
   ]);
+});
+
+it('does no work for a new name, or for another scenario', () => {
+  const {plan} = project.getState();
+  const [baseline] = plan.scenarios;
+  const scenarios = [
+    {...baseline, name: 'Dry'},
+    {...baseline, id: 'wet', airDeratePct: 20},
+  ];
+  const renamed = updateRecord(plan, 'zones', plan.zones[0].id, {name: 'Lawn'});
+  project.setState({plan: {...renamed, scenarios}});
+  expect(stepsRun).toBe(0);
+
+  project.setState({
+    plan: updateRecord(plan, 'scenarios', baseline.id, {airDeratePct: 20}),
+  });
+  expect(analysis.results.getState().status).toBe('stale');
 });
 
 it('does no work for a moved map, or once stopped', () => {

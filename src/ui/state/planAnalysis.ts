@@ -3,12 +3,15 @@ import type {StoreApi} from 'zustand';
 import type {createAnalyser} from '../../core/analysis/analyser';
 import type {CapacityAnalysis} from '../../core/analysis/results';
 import {sameItems} from '../../core/memo';
+import {scenarioOf} from '../../core/plan/edits';
 import {
   OBJECT_LISTS,
   type Plan,
   type RiskThresholds,
 } from '../../core/plan/records';
 import {createAnalysisRunner, type AnalysisState} from './analysisRunner';
+import {sameButForNames} from './sameButForNames';
+import type {Slicer} from './slicer';
 
 export type Analyser = ReturnType<typeof createAnalyser>;
 
@@ -20,14 +23,21 @@ export type PlanAnalysis = {
   follow(): () => void;
 };
 
+type Inputs = {lists: object[][]; rules: unknown[]};
+
+const sameInputs = (a: Inputs, b: Inputs): boolean =>
+  sameItems(a.rules, b.rules) &&
+  a.lists.every((list, i) => sameButForNames(list, b.lists[i]!));
+
 /** The figures of a changing plan, in one scenario or else the active one. */
 export function createPlanAnalysis(
   analyser: Analyser,
+  slicer: Slicer,
   project: StoreApi<{plan: Plan}>,
   preferences: StoreApi<{riskThresholds: RiskThresholds}>,
   scenarioId?: string,
 ): PlanAnalysis {
-  const runner = createAnalysisRunner();
+  const runner = createAnalysisRunner(slicer);
 
   function request(): Parameters<Analyser['steps']> {
     const {plan} = project.getState();
@@ -43,36 +53,36 @@ export function createPlanAnalysis(
     ];
   }
 
-  /** Leaves out the view and the name: panning the map analyses nothing. */
-  function inputs(): unknown[] {
+  /** Only what a figure reads: panning the map or renaming analyses nothing. */
+  function inputs(): Inputs {
     const [plan, options] = request();
-    return [
-      ...OBJECT_LISTS.map(list => plan[list]),
-      plan.scenarios,
-      plan.standard,
-      options?.scenarioId,
-      options?.riskThresholds,
-    ];
+    return {
+      lists: [
+        ...OBJECT_LISTS.map(list => plan[list]),
+        [scenarioOf(plan, options?.scenarioId)],
+      ],
+      rules: [plan.standard, options?.riskThresholds],
+    };
   }
 
-  let known: {inputs: unknown[]; capacity: CapacityAnalysis} | undefined;
+  let known: {inputs: Inputs; capacity: CapacityAnalysis} | undefined;
 
   return {
     results: runner,
 
     capacity() {
       const now = inputs();
-      if (!known || !sameItems(now, known.inputs)) {
+      if (!known || !sameInputs(now, known.inputs)) {
         known = {inputs: now, capacity: analyser.capacity(...request())};
       }
       return known.capacity;
     },
 
     follow() {
-      let analysed: unknown[] = [];
+      let analysed: Inputs | undefined;
       function refresh(): void {
         const now = inputs();
-        if (sameItems(now, analysed)) return;
+        if (analysed && sameInputs(now, analysed)) return;
         analysed = now;
         runner.run(() => analyser.steps(...request()));
       }

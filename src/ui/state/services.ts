@@ -18,11 +18,14 @@ import {
   type PlanAnalysis,
 } from './planAnalysis';
 import {createProjectStore, type ProjectStore} from './projectStore';
+import {createSlicer} from './slicer';
 
 export type OpenProject = {
   store: ProjectStore;
   analyser: Analyser;
   analysis: PlanAnalysis;
+  /** Another scenario's figures, which reuse the walks already worked out. */
+  analysisOf(scenarioId: string): PlanAnalysis;
 };
 
 export type Services = {
@@ -66,9 +69,12 @@ export async function createServices(
     current.getState().project?.store.close();
     const store = createProjectStore(plan, library, queue);
     const analyser = createAnalyser();
-    const analysis = createPlanAnalysis(analyser, store, preferences);
+    const slicer = createSlicer();
+    const analysisOf = (scenarioId?: string): PlanAnalysis =>
+      createPlanAnalysis(analyser, slicer, store, preferences, scenarioId);
+    const analysis = analysisOf();
     stopAnalysis = analysis.follow();
-    current.setState({project: {store, analyser, analysis}});
+    current.setState({project: {store, analyser, analysis, analysisOf}});
   }
 
   const geocoder = createDeviceGeocoder(preferences.getState);
