@@ -35,7 +35,7 @@ test('tapping a zone draws its route and its farthest point', async ({
   // Round the end of the barrier, so more than one leg.
   await expect(
     screen.getByTestId('heatMap.route').locator('path').last(),
-  ).toHaveAttribute('d', /L.*L/);
+  ).toHaveAttribute('d', /l.*l/);
   await expect(screen.getByTestId('map.label.route')).toContainText(
     /12[789](\.\d)? m/,
   );

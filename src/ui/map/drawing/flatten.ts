@@ -31,16 +31,17 @@ export function flatten(shape: MapShape): FlatShape {
   return flat;
 }
 
+/** A flat shape's box on screen, with its origin at that point. */
+export const boxAt = (box: Box, {x, y}: Point, world: number): Box => ({
+  minX: x + box.minX * world,
+  minY: y + box.minY * world,
+  maxX: x + box.maxX * world,
+  maxY: y + box.maxY * world,
+});
+
 export function screenBox(shape: MapShape, view: Viewport): Box {
   const {origin, box} = flatten(shape);
-  const {x, y} = view.toScreen(origin);
-  const world = worldPixels(view.zoom);
-  return {
-    minX: x + box.minX * world,
-    minY: y + box.minY * world,
-    maxX: x + box.maxX * world,
-    maxY: y + box.maxY * world,
-  };
+  return boxAt(box, view.toScreen(origin), worldPixels(view.zoom));
 }
 
 export function screenPaths(shape: MapShape, view: Viewport): Point[][] {

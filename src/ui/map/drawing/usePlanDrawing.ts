@@ -1,5 +1,6 @@
 import {useMemo, useState} from 'react';
 
+import {sameItems} from '../../../core/memo';
 import {scenarioOf} from '../../../core/plan/edits';
 import {OBJECT_LISTS, type Plan} from '../../../core/plan/records';
 import {useFormatter} from '../../hooks/useFormatter';
@@ -28,6 +29,14 @@ function useDrawnPlan(plan: Plan): Plan {
   return isSame ? drawn : plan;
 }
 
+/** The same array while its items are, as they are after most typing. */
+function useSameList<Item>(list: Item[]): Item[] {
+  const [kept, setKept] = useState(list);
+  const isSame = list === kept || sameItems(list, kept);
+  if (!isSame) setKept(list);
+  return isSame ? kept : list;
+}
+
 /** Splits the plan into what stands still and what a drag is moving. */
 export function usePlanDrawing(props: PlanMapProps): PlanDrawing {
   const plan = useDrawnPlan(props.plan);
@@ -50,7 +59,7 @@ export function usePlanDrawing(props: PlanMapProps): PlanDrawing {
       }),
     [plan, moving, capacity, analysis, heat],
   );
-  const shapes = useMemo(() => planShapes(still), [still]);
+  const shapes = useSameList(useMemo(() => planShapes(still), [still]));
   const highlights = useMemo(
     () => (selection ? selectionShapes(still, selection) : []),
     [still, selection],

@@ -1,7 +1,9 @@
 import {defineMessages} from 'react-intl';
 
 import {wrapLongitude} from '../../../core/geometry/frame';
-import {boxesMeet} from '../../../core/geometry/nearby';
+import {nearby, type Boxed} from '../../../core/geometry/nearby';
+import type {Box} from '../../../core/geometry/planar';
+import {createMemo} from '../../../core/memo';
 import type {Corridor, Exit, Position, Zone} from '../../../core/plan/records';
 import type {Formatter} from '../../../core/text/formatter';
 import {objectName} from '../../../core/text/objectName';
@@ -29,6 +31,9 @@ const m = defineMessages({
 const COARSEST = {exit: 2.5, congestion: 1.2, caption: 0.75};
 /** In a plan this small there is room to name every zone in full. */
 const FEW_ZONES = 4;
+
+/** An edit to one zone words and measures no other zone's label again. */
+const knownTags = createMemo<Tag[]>();
 
 function zoneTags(
   zone: Zone,
@@ -65,17 +70,22 @@ function zoneTags(
   ];
 }
 
-function zonesAbove(zone: Zone, scene: Scene): MapShape[] {
-  const {rings, areaM2} = footprintOf(zone);
-  const view = createViewport(
-    {centre: rings[0]![0]!, zoom: 18},
-    {width: 0, height: 0},
-  );
-  const box = screenBox(zoneShape(zone, scene), view);
-  return scene.shown.zones
-    .filter(other => footprintOf(other).areaM2 < areaM2)
-    .map(other => zoneShape(other, scene))
-    .filter(shape => boxesMeet(screenBox(shape, view), box));
+/** Finds the smaller zones over a zone. It indexes them when first asked. */
+function zonesAboveIn(scene: Scene): (zone: Zone) => MapShape[] {
+  const {zones} = scene.shown;
+  let boxes: Boxed[] | undefined;
+  return zone => {
+    const view = createViewport(
+      {centre: footprintOf(zones[0]!).rings[0]![0]!, zoom: 18},
+      {width: 0, height: 0},
+    );
+    const boxOf = (one: Zone): Box => screenBox(zoneShape(one, scene), view);
+    boxes ??= zones.map(one => ({box: boxOf(one)}));
+    return nearby(boxes, boxOf(zone))
+      .map(index => zones[index]!)
+      .filter(other => footprintOf(other).areaM2 < footprintOf(zone).areaM2)
+      .map(other => zoneShape(other, scene));
+  };
 }
 
 function exitCaption(
@@ -140,6 +150,7 @@ export function planLabels(
   const middleLat =
     zones.reduce((sum, zone) => sum + footprintOf(zone).rings[0]![0]![1], 0) /
     zones.length;
+  const zonesAbove = zonesAboveIn(scene);
   const marked = new Set(marks.map(mark => mark.key));
   const own = [
     ...congestionPoints.map(({id, point}) =>
@@ -160,8 +171,12 @@ export function planLabels(
         zoneLabel({
           key: `zone.${zone.id}`,
           shape: zoneShape(zone, scene),
-          tags: () => zoneTags(zone, scene, format),
-          above: () => zonesAbove(zone, scene),
+          tags: () =>
+            knownTags.get(
+              [zone, scene.figuresOf(zone.id), format, scene.emphasis],
+              () => zoneTags(zone, scene, format),
+            ),
+          above: () => zonesAbove(zone),
           insist: zones.length <= FEW_ZONES,
         }),
       ),
