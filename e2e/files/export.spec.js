@@ -88,7 +88,12 @@ test('Results shows the figures and assumptions, over the disclaimer', async ({
   const zone = page.getByTestId('results.row').filter({hasText: AWKWARD_NAME});
   await expect(zone.first()).toContainText('Safe capacity282');
 
-  await text(page, 'People who need help to leave').scrollIntoViewIfNeeded();
+  // The list draws its later lines only as they come near.
+  await page.mouse.move(195, 400);
+  await expect(async () => {
+    await page.mouse.wheel(0, 1500);
+    expect(await text(page, 'People who need help to leave').count()).toBe(1);
+  }).toPass({intervals: [100], timeout: 20_000});
   await expect(page.getByTestId('results.disclaimer')).toBeInViewport();
   await button(page, 'Export').tap();
   await expect(text(page, 'Occupancy certificate')).toBeVisible();

@@ -6,6 +6,7 @@ import {
   floorDecimal,
   roundDecimal,
 } from '../analysis/rounding';
+import {createMemo} from '../memo';
 import {measureOf, type Quantity, type Units} from './quantities';
 
 export const NO_FIGURE = '—';
@@ -83,6 +84,23 @@ function roundBeside(value: number, limit: number, digits: number): number {
   return (trueSide > 0 ? ceilDecimal : floorDecimal)(value, digits + 1);
 }
 
+const numberFormats = createMemo<Intl.NumberFormat>();
+
+/** `intl.formatNumber` takes longer to find its format than to use it. */
+const numberFormat = (
+  locale: string,
+  minimumFractionDigits: number,
+  maximumFractionDigits: number,
+): Intl.NumberFormat =>
+  numberFormats.get(
+    [locale, minimumFractionDigits, maximumFractionDigits],
+    () =>
+      new Intl.NumberFormat(locale, {
+        minimumFractionDigits,
+        maximumFractionDigits,
+      }),
+  );
+
 export function createFormatter(intl: TextIntl, units: Units): Formatter {
   function unit(quantity: Quantity): string {
     const {symbol} = measureOf(quantity, units);
@@ -97,10 +115,7 @@ export function createFormatter(intl: TextIntl, units: Units): Formatter {
       limit == null
         ? (roundUp ? ceilDecimal : roundDecimal)(value / size, digits)
         : roundBeside(value / size, limit / size, digits);
-    return intl.formatNumber(rounded, {
-      minimumFractionDigits: minDigits,
-      maximumFractionDigits: digits + 1,
-    });
+    return numberFormat(intl.locale, minDigits, digits + 1).format(rounded);
   };
 
   const measure: Formatter['measure'] = (quantity, value, how) => {

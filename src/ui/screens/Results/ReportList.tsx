@@ -73,7 +73,7 @@ export function ReportList({report}: {report: Report}): ReactElement {
     <FlatList
       data={lines}
       renderItem={({item}) => item.view}
-      initialNumToRender={80}
+      initialNumToRender={12}
       contentContainerStyle={styles.list}
       ListHeaderComponent={
         <Section>

@@ -1,4 +1,4 @@
-import {useMemo, useState, type ReactElement} from 'react';
+import {useDeferredValue, useMemo, useState, type ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 import {useWindowDimensions} from 'react-native';
 
@@ -38,9 +38,11 @@ export function ResultsScreen({
   const [date] = useState(() => new Date());
   const planWidth =
     Math.min(useWindowDimensions().width, sizes.column) - 2 * space.page;
+  // A large report takes a while, so the screen opens first, with its spinner.
+  const hasOpened = useDeferredValue(true, false);
   const report = useMemo(
     () =>
-      status === 'current' && analysis
+      hasOpened && status === 'current' && analysis
         ? capacityReport({
             plan,
             analysis,
@@ -50,7 +52,16 @@ export function ResultsScreen({
             planWidth,
           })
         : null,
-    [status, plan, analysis, riskThresholds, format, date, planWidth],
+    [
+      hasOpened,
+      status,
+      plan,
+      analysis,
+      riskThresholds,
+      format,
+      date,
+      planWidth,
+    ],
   );
 
   return (
@@ -71,7 +82,7 @@ export function ResultsScreen({
         </>
       }>
       {report && <ReportList report={report} />}
-      {status === 'stale' && (
+      {!report && status !== 'failed' && (
         <Busy message={formatMessage(verdictWords.stale)} />
       )}
       {status === 'failed' && (
