@@ -12,6 +12,7 @@ const INPUTS = [
   'messages',
   'metro.config.js',
   'package-lock.json',
+  'public',
   'src',
 ];
 const page = path.join(root, 'dist/index.html');
