@@ -66,4 +66,4 @@ async function printExport(page, id) {
   return {name, pdf, pages};
 }
 
-module.exports = {downloadExport, fullPlan, printExport};
+module.exports = {catchPrintJob, downloadExport, fullPlan, printExport};
