@@ -36,7 +36,7 @@
     </style>
   </head>
   <body>
-    <noscript>%WEB_TITLE% needs JavaScript.</noscript>
+    <noscript>This app needs JavaScript.</noscript>
     <div id="root"></div>
   </body>
 </html>
