@@ -3,7 +3,7 @@ import {defineMessages} from '@formatjs/intl';
 import {PlanProblem} from '../plan/problem';
 import type {Plan} from '../plan/records';
 import {parsePlan} from '../plan/validate';
-import {isObject, jsonByLines, numberIfNumeric, parseJson} from './fileText';
+import {isObject, jsonByLines, numberIfNumeric, parseJson} from './json';
 
 const m = defineMessages({
   otherFormat: {

@@ -1,8 +1,8 @@
 import {defineMessages} from '@formatjs/intl';
 
-import {jsonByLines} from '../fileText';
 import {SETTINGS_KEY} from '../gis/attributes';
 import {planFeatures, planSettings} from '../gis/planFeatures';
+import {jsonByLines} from '../json';
 import type {ReportSource} from '../report/model';
 import type {ExportFormat} from './format';
 

@@ -18,9 +18,9 @@ import {
 } from '../../plan/records';
 import {parseRecord} from '../../plan/validate';
 import {clipText} from '../../text/clipText';
-import {numberIfNumeric, parseJson} from '../fileText';
 import {drawnShape, GIS_OBJECTS} from '../gis/attributes';
 import {isExportOf} from '../gis/gisGeometry';
+import {numberIfNumeric, parseJson} from '../json';
 import type {SourceFeature} from './sourceFeatures';
 
 const NAME_KEYS = ['name', 'title', 'label'];

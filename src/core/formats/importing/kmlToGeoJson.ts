@@ -5,8 +5,9 @@ import type {GeoJsonProperties} from 'geojson';
 
 import {LIMITS} from '../../plan/fieldRules';
 import {PlanProblem} from '../../plan/problem';
-import {countUpTo, numberIfNumeric} from '../fileText';
+import {countUpTo} from '../fileLimits';
 import {SETTINGS_KEY} from '../gis/attributes';
+import {numberIfNumeric} from '../json';
 import {parseXml} from './parseXml';
 
 const m = defineMessages({

@@ -7,8 +7,8 @@ import {PlanProblem} from '../../plan/problem';
 import {OBJECT_LISTS, type Plan, type Standard} from '../../plan/records';
 import {parsePlan, parseRecord} from '../../plan/validate';
 import {clipText} from '../../text/clipText';
-import {isObject} from '../fileText';
 import {siteExtent} from '../gis/siteExtent';
+import {isObject} from '../json';
 import {addShapes, type ShapeImport, type ShapeOptions} from './addShapes';
 import type {ShapeFile} from './readFile';
 

@@ -2,9 +2,11 @@ import {defineMessages} from '@formatjs/intl';
 
 import {PlanProblem} from '../../plan/problem';
 import type {Plan} from '../../plan/records';
-import {checkFileSize, decodeText, isObject, parseJson} from '../fileText';
+import {checkFileSize} from '../fileLimits';
 import {SETTINGS_KEY} from '../gis/attributes';
+import {isObject, parseJson} from '../json';
 import {planFromProjectData} from '../projectFile';
+import {decodeText} from './decodeText';
 import {kmlToGeoJson} from './kmlToGeoJson';
 import {sourceFeatures, type SourceFeature} from './sourceFeatures';
 import {unzipKml} from './unzipKml';

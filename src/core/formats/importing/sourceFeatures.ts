@@ -3,8 +3,9 @@ import {defineMessages} from '@formatjs/intl';
 import type {PlainGeometry} from '../../geometry/objectGeometry';
 import {LIMITS} from '../../plan/fieldRules';
 import {PlanProblem} from '../../plan/problem';
-import type {Position} from '../../plan/records';
-import {isObject, numberIfNumeric, tooDetailed} from '../fileText';
+import {tooDetailed} from '../fileLimits';
+import {isObject} from '../json';
+import {isGeometry, ShapeReader} from './shapeReader';
 
 const m = defineMessages({
   notGeoJson: {
@@ -26,14 +27,9 @@ export type SourceFeature = {
   parts: PlainGeometry[];
 };
 
-const GEOMETRY_TYPE =
-  /^((Multi)?(Point|LineString|Polygon)|GeometryCollection)$/;
 /** In degrees, and within a metre or two of WGS84. */
 const DEGREE_SYSTEMS =
   /(CRS:*84h?|WGS ?84|\b(4326|4979|4258|4269|4283|4167|4617|4674|6318|6668|7844))$/i;
-
-const listOf = (value: unknown): unknown[] =>
-  Array.isArray(value) ? value : [];
 
 function featuresIn(data: unknown): unknown[] {
   if (Array.isArray(data) && data.some(item => isObject(item) && item.type)) {
@@ -47,9 +43,6 @@ function featuresIn(data: unknown): unknown[] {
   throw new PlanProblem(m.notGeoJson);
 }
 
-const isGeometry = ({type}: Record<string, unknown>): boolean =>
-  typeof type === 'string' && GEOMETRY_TYPE.test(type);
-
 function namesProjectedSystem(data: unknown): boolean {
   if (!isObject(data) || !isObject(data.crs)) return false;
   const {name, code} = isObject(data.crs.properties)
@@ -57,62 +50,6 @@ function namesProjectedSystem(data: unknown): boolean {
     : data.crs;
   const system = typeof code === 'number' ? `${code}` : name;
   return typeof system === 'string' && !DEGREE_SYSTEMS.test(system);
-}
-
-/** Reads shapes, and keeps count of them against the limits. */
-class ShapeReader {
-  shapes = 0;
-  points = 0;
-  pointsOffEarth = 0;
-
-  position = (value: unknown): Position => {
-    // One over, for the point that closes a ring.
-    if (++this.points > LIMITS.points + 1) throw tooDetailed();
-    const [x, y] = listOf(value).slice(0, 2).map(numberIfNumeric);
-    if (typeof x !== 'number' || typeof y !== 'number') return [NaN, NaN];
-    if (Math.abs(x) > 360 || Math.abs(y) > 90) this.pointsOffEarth++;
-    // Web maps run on past the 180th meridian.
-    const wraps = Math.abs(x) > 180 && Math.abs(x) <= 360;
-    return [wraps ? x - 360 * Math.sign(x) : x, y];
-  };
-
-  line = (value: unknown): Position[] => listOf(value).map(this.position);
-
-  ring = (value: unknown): Position[] => {
-    const ring = this.line(value);
-    const [first, last] = [ring[0], ring[ring.length - 1]];
-    const closed = first?.[0] === last?.[0] && first?.[1] === last?.[1];
-    if (closed && ring.length > 1) this.points--;
-    return closed ? ring : [...ring, first!];
-  };
-
-  shape(type: string, value: unknown): PlainGeometry {
-    if (++this.shapes > LIMITS.objects) throw tooDetailed();
-    if (type.endsWith('Point')) {
-      return {type: 'Point', coordinates: this.position(value)};
-    }
-    return type.endsWith('Polygon')
-      ? {type: 'Polygon', coordinates: listOf(value).map(this.ring)}
-      : {type: 'LineString', coordinates: this.line(value)};
-  }
-
-  parts(geometry: unknown): PlainGeometry[] {
-    const parts: PlainGeometry[] = [];
-    const queue = [geometry];
-    for (let i = 0; i < queue.length; i++) {
-      const next = queue[i];
-      if (!isObject(next) || !isGeometry(next)) continue;
-      const type = next.type as string;
-      if (type === 'GeometryCollection') {
-        for (const member of listOf(next.geometries)) queue.push(member);
-      } else if (type.startsWith('Multi')) {
-        for (const one of listOf(next.coordinates)) {
-          parts.push(this.shape(type, one));
-        }
-      } else parts.push(this.shape(type, next.coordinates));
-    }
-    return parts;
-  }
 }
 
 /** The features of a collection, a list, a lone feature or a bare geometry. */

@@ -3,7 +3,8 @@ import {buf as crc32} from 'crc-32';
 import JSZip from 'jszip';
 
 import {PlanProblem} from '../../plan/problem';
-import {checkFileSize, decodeText} from '../fileText';
+import {checkFileSize} from '../fileLimits';
+import {decodeText} from './decodeText';
 
 const m = defineMessages({
   damaged: {

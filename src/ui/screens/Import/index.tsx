@@ -1,7 +1,7 @@
 import {useCallback, useEffect, useState, type ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 
-import {checkFileSize} from '../../../core/formats/fileText';
+import {checkFileSize} from '../../../core/formats/fileLimits';
 import {
   readFile,
   type FileContents,

@@ -2,22 +2,9 @@ import {defineMessages} from '@formatjs/intl';
 
 import {LIMITS} from '../plan/fieldRules';
 import {PlanProblem} from '../plan/problem';
+import {countUpTo} from './fileLimits';
 
 const m = defineMessages({
-  tooLarge: {
-    id: 'file.tooLarge',
-    defaultMessage: 'The file holds more than the limit of {megabytes} MB',
-  },
-  tooDetailed: {
-    id: 'file.tooDetailed',
-    defaultMessage:
-      'The file holds more than the limit of {objects, number} objects or {points, number} points. Save only the site and try again',
-  },
-  notUtf8: {
-    id: 'file.notUtf8',
-    defaultMessage:
-      'The file is not UTF-8 text. If it is a project file, GeoJSON or KML, save it again with the encoding UTF-8',
-  },
   notJson: {
     id: 'file.notJson',
     defaultMessage: 'The file is damaged or incomplete JSON ({detail})',
@@ -26,41 +13,6 @@ const m = defineMessages({
 
 /** A point takes one bracket and an object a few, so no plan needs this many. */
 const MAX_BRACKETS = 3 * LIMITS.points;
-
-export function checkFileSize(bytes: number): void {
-  if (bytes > LIMITS.fileBytes) {
-    throw new PlanProblem(m.tooLarge, {megabytes: LIMITS.fileBytes / 2 ** 20});
-  }
-}
-
-export const tooDetailed = (): PlanProblem =>
-  new PlanProblem(m.tooDetailed, {
-    objects: LIMITS.objects,
-    points: LIMITS.points,
-  });
-
-/**
- * Counts a global pattern, and refuses the text once it passes the limit. Run
- * before a parser, which takes many times the text's own size in memory.
- */
-export function countUpTo(
-  limit: number,
-  pattern: RegExp,
-  text: string,
-): number {
-  let count = 0;
-  pattern.lastIndex = 0;
-  while (pattern.test(text)) if (++count > limit) throw tooDetailed();
-  return count;
-}
-
-export function decodeText(bytes: Uint8Array): string {
-  try {
-    return new TextDecoder('utf-8', {fatal: true}).decode(bytes);
-  } catch {
-    throw new PlanProblem(m.notUtf8);
-  }
-}
 
 export function parseJson(text: string): unknown {
   countUpTo(MAX_BRACKETS, /[[{]/g, text);
