@@ -1,3 +1,4 @@
+import {NavigationContainer} from '@react-navigation/native';
 import {fireEvent, render, screen} from '@testing-library/react-native';
 import {IntlProvider} from 'react-intl';
 
@@ -31,7 +32,9 @@ function show(status, plan = analysed) {
   render(
     <IntlProvider locale="en">
       <PreferencesContext value={createPreferencesStore()}>
-        <HeatMapScreen />
+        <NavigationContainer>
+          <HeatMapScreen />
+        </NavigationContainer>
       </PreferencesContext>
     </IntlProvider>,
   );
