@@ -86,7 +86,7 @@ export function EditorLayout({
         <MapButtons isCramped={!isWide && Boolean(object)} />
         <View style={styles.foot}>
           {!tool && !object && <FirstStep />}
-          {!tool && !object && <FindingCard />}
+          {isWide && !tool && !object && <FindingCard floating />}
           <Toast />
           <EditButtons />
         </View>
@@ -111,6 +111,7 @@ export function EditorLayout({
               ? [styles.card, {bottom: safe.bottom + space.m}]
               : [styles.dock, {paddingBottom: safe.bottom}]
           }>
+          {!tool && <FindingCard floating={false} />}
           {tool ? <ToolPanel tool={tool} /> : <Toolbar rail={false} />}
         </View>
       )}

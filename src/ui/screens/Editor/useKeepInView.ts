@@ -44,6 +44,7 @@ export function useKeepInView(insets: Insets): void {
     if (!object) {
       const owed = loan.current;
       loan.current = null;
+      if (wish?.at && wish.centred) return map.moveTo(wish.at);
       if (wish?.at) return map.reveal([wish.at]);
       // Unless the user has zoomed since.
       if (!owed || Math.abs(view.zoom - owed.toZoom) > 0.2) return;

@@ -26,6 +26,8 @@ export function useArrival(params: Routes['Editor']): void {
         const gap = focus && gapWidthM && gapNear(plan, focus);
         editor.store.setState({
           findingId: findingId ?? null,
+          // The finding's card takes room from the map once it is laid out.
+          ...(findingId && {keepInView: {at: focus, centred: true}}),
           prompt: gap ? askNewGapWidth(plan, gap, gapWidthM) : null,
         });
       });

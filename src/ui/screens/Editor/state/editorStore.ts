@@ -40,7 +40,7 @@ export type EditorState = {
   selection: ObjectRef | null;
   corner: CornerRef | null;
   /** What to keep clear of the sheet: a place, or else the whole selection. */
-  keepInView: {at?: Position} | null;
+  keepInView: {at?: Position; centred?: boolean} | null;
   drag: Drag | null;
   prompt: Prompt | null;
   toast: Toast | null;
