@@ -31,13 +31,22 @@ export function createAnalyser(): Analyser {
     yield;
     const corridors = corridorsOf(plan, shapes);
     yield;
+    const [, , criticalAbove] =
+      options.riskThresholds ?? DEFAULT_RISK_THRESHOLDS;
     const site = yield* siteWith(
-      {plan, scenario, shapes, surveyor, capacities: capacity.zones},
+      {
+        plan,
+        scenario,
+        shapes,
+        surveyor,
+        capacities: capacity.zones,
+        criticalAbove,
+      },
       plan.exits.map(
         ({id, enabled}) => enabled && !scenario.disabledExitIds.includes(id),
       ),
     );
-    const evacuation = yield* evacuationOf(site, capacity.site, corridors);
+    const evacuation = yield* evacuationOf(site, corridors);
     const figures = {
       zones: capacity.zones.map((zone, i) => ({
         ...zone,
@@ -50,14 +59,7 @@ export function createAnalyser(): Analyser {
       ),
       corridors,
     };
-    const [, , criticalAbove] =
-      options.riskThresholds ?? DEFAULT_RISK_THRESHOLDS;
-    const findings = yield* findingsOf(
-      site,
-      figures,
-      evacuation.pinches,
-      criticalAbove,
-    );
+    const findings = yield* findingsOf(site, figures, evacuation.pinches);
     const verdict = findings.length > 0 ? 'fail' : evacuation.site.evacuation;
     return {
       scenarioId: scenario.id,

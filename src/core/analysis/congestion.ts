@@ -4,7 +4,7 @@ import {finish} from '../steps';
 import type {CongestionFigures} from './results';
 import {decimal} from './rounding';
 import {createSiteShapes} from './siteShapes';
-import {gapsAt, layOut, obstaclesOf, type Layout} from './walking/layout';
+import {gapWidthIn, layOut, obstaclesOf, type Layout} from './walking/layout';
 import {MAX_GAP_M} from './walking/gaps';
 import {boxOf} from '../geometry/planar';
 import {boxesMeet, type Boxed} from '../geometry/nearby';
@@ -15,8 +15,8 @@ export function congestionFigures(
   layout: Layout,
 ): CongestionFigures[] {
   return congestionPoints.map(({id, point, expectedFlowPpm, ...typed}) => {
-    const [gap] = gapsAt(layout, frame.toPoint(point.coordinates));
-    const widthM = Math.min(typed.widthM, gap?.widthM ?? Infinity);
+    const gapM = gapWidthIn(layout, frame.toPoint(point.coordinates));
+    const widthM = Math.min(typed.widthM, gapM ?? Infinity);
     const capacityPpm = decimal(widthM * standard.flowRatePpmPerM);
     const ratio = decimal(expectedFlowPpm / capacityPpm);
     return {id, widthM, capacityPpm, ratio, flagged: ratio > 1};
@@ -33,5 +33,5 @@ export function gapWidthAt(plan: Plan, position: Position): number | null {
   const layout = finish(
     layOut({barriers: barriers.filter(isNear), stages: stages.filter(isNear)}),
   );
-  return gapsAt(layout, point)[0]?.widthM ?? null;
+  return gapWidthIn(layout, point);
 }

@@ -2,7 +2,7 @@ import {between} from '../../geometry/planar';
 import type {Bottleneck, Opening, ZoneEvacuation} from '../results';
 import {decimal} from '../rounding';
 import {isInTime, tidyTime} from './formula';
-import type {SharedQueue} from './queues';
+import type {Clearance} from './queues';
 import type {Site} from './site';
 
 /** A bottleneck, with the numbers of its zones and openings. */
@@ -70,7 +70,7 @@ export function pinchOf(
 /** The queues that fail, or that set the time of some zone in them. */
 export function pinchesOf(
   site: Site,
-  queues: SharedQueue[],
+  {queues, router}: Clearance,
   figures: Pick<ZoneEvacuation, 'tTogetherMin'>[],
 ): Pinch[] {
   return queues.flatMap(({minutes, departures, ...queue}) => {
@@ -79,7 +79,7 @@ export function pinchesOf(
       zone => figures[zone]!.tTogetherMin! <= minutes * (1 + 1e-6),
     );
     if (!setsTime && isInTime(site.network, minutes)) return [];
-    const full = new Set(queue.full.map(({opening}) => opening));
+    const full = new Set(queue.full);
     let people = 0;
     for (const departure of departures) {
       for (const {route, share} of departure.mix) {
@@ -87,8 +87,13 @@ export function pinchesOf(
           people += departure.people * share;
       }
     }
-    return full.size > 0
-      ? pinchOf(site, zones, Array.from(full), people, minutes)
+    const {passes, places} = router.network;
+    const openings = queue.full.flatMap(
+      opening =>
+        passes.get(opening)?.map(({index}) => places.length + index) ?? opening,
+    );
+    return openings.length > 0
+      ? pinchOf(site, zones, openings, people, minutes)
       : [];
   });
 }

@@ -1,5 +1,6 @@
 import {createLastMemo} from '../../memo';
 import type {Steps} from '../../steps';
+import {holdsCrowd} from '../occupancy';
 import type {
   CorridorFigures,
   ExitFigures,
@@ -9,10 +10,16 @@ import type {
 } from '../results';
 import {pinchesOf, type Pinch} from './bottlenecks';
 import {worstExitLost} from './exitLost';
-import {watchGaps} from './gapCheck';
+import {watchGaps} from './gapWatch';
 import {permittedOccupancy, type Permitted} from './permitted';
 import {clearanceOf} from './queues';
-import {crowdsOf, isStranded, populationsOf, type Site} from './site';
+import {
+  crowdsOf,
+  groundLimit,
+  isStranded,
+  populationsOf,
+  type Site,
+} from './site';
 import {zoneEvacuation} from './zoneFigures';
 
 export type Evacuation = {
@@ -33,33 +40,31 @@ function exitFigures({plan, survey, network}: Site): ExitFigures[] {
   });
 }
 
-const limitOf = (
-  permitted: number,
-  safeCapacity: number,
-): 'ground' | 'exits' => (permitted < safeCapacity ? 'exits' : 'ground');
+const limitOf = (permitted: number, onGround: number): 'ground' | 'exits' =>
+  permitted < onGround ? 'exits' : 'ground';
 
 export function createEvacuationAnalyser(): (
   site: Site,
-  capacity: SiteCapacity,
   corridors: CorridorFigures[],
 ) => Steps<Evacuation> {
   const lastPermitted = createLastMemo<Permitted>();
 
-  return function* (site, capacity, corridors) {
+  return function* (site, corridors) {
     const {plan, shapes, survey, network, capacities} = site;
     const watch = watchGaps(network);
     const clearance = yield* clearanceOf(
       watch,
       crowdsOf(site, populationsOf(site)),
     );
+    const limits = plan.zones.map((_, zone) => groundLimit(site, zone));
     const permitted = yield* lastPermitted(
       [
         plan.standard,
         ...site.walks,
         ...plan.exits.map(({widthM}) => widthM),
-        ...capacities.map(({safeCapacity}) => safeCapacity),
+        ...limits,
       ],
-      () => permittedOccupancy(site),
+      () => permittedOccupancy(site, limits),
     );
     const emsLanes = shapes.corridors.filter(
       (_, i) => plan.corridors[i]!.kind === 'ems' && corridors[i]!.passes,
@@ -69,10 +74,7 @@ export function createEvacuationAnalyser(): (
       zones.push({
         ...zoneEvacuation(site, zone, clearance.byZone.get(zone)),
         permitted: permitted.zones[zone]!,
-        permittedLimit: limitOf(
-          permitted.zones[zone]!,
-          capacities[zone]!.safeCapacity,
-        ),
+        permittedLimit: limitOf(permitted.zones[zone]!, limits[zone]!),
         emsReachM:
           emsLanes.length > 0 ? yield* survey.emsReachOf(zone, emsLanes) : null,
       });
@@ -97,11 +99,18 @@ export function createEvacuationAnalyser(): (
         tClearMin,
         evacuation: isEmpty ? 'empty' : passes ? 'pass' : 'fail',
         permitted: permitted.site,
-        permittedLimit: limitOf(permitted.site, capacity.safeCapacity),
+        permittedLimit: limitOf(
+          permitted.site,
+          limits.reduce(
+            (sum, limit, zone) =>
+              sum + (holdsCrowd(plan.zones[zone]!.type) ? limit : 0),
+            0,
+          ),
+        ),
         worstExitLost: yield* worstExitLost(site, watch, clearance, tClearMin),
       },
       exits: exitFigures(site),
-      pinches: pinchesOf(site, clearance.queues, zones),
+      pinches: pinchesOf(site, clearance, zones),
     };
   };
 }

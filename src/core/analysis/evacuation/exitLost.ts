@@ -1,9 +1,11 @@
 import type {Steps} from '../../steps';
 import type {SiteFigures} from '../results';
 import type {ExitPlace} from '../walking/exitPlace';
+import {longGapsOn} from '../walking/longWaysRound';
 import type {ExitWalk} from '../walking/zoneWalks';
 import {isInTime, isPastLimit, tidyTime} from './formula';
-import {checkGaps, type GapWatch} from './gapCheck';
+import {checkGaps} from './gapCheck';
+import type {GapWatch} from './gapWatch';
 import {isBarred, isWithinWalk, walksWithout} from './lostWalks';
 import type {Crowd} from './network';
 import type {Clearance} from './queues';
@@ -56,12 +58,12 @@ function touchedBy(
 }
 
 function* routesOn(
-  {site, crowds, routes}: Before,
+  {crowds, routes}: Before,
   router: Router,
 ): Steps<Map<number, Departure>> {
   let known = routes.get(router);
   if (known) return known;
-  const {capacities} = site.network;
+  const {capacities} = router.network;
   const starts = crowds.map(crowd => ({
     crowd,
     mix: firstMix(router, crowd, capacities)!,
@@ -138,7 +140,12 @@ function* timeWithout(
       lost,
       knownMin,
     );
-    if (leaving?.[0]!.minutes === knownMin) {
+    const isPlain = ({mix}: Departure): boolean =>
+      mix.every(
+        ({route}) =>
+          longGapsOn(site.network.map.layout, route.walk).length === 0,
+      );
+    if (leaving?.[0]!.minutes === knownMin && leaving.every(isPlain)) {
       const {tight} = yield* checkGaps(clearance.router, leaving, left);
       if (tight.length === 0) return knownMin;
     }
@@ -147,7 +154,7 @@ function* timeWithout(
   const all = crowds.map(crowd => changed.get(crowd.zone) ?? crowd);
   const [minutes] = yield* watch([
     function* (router) {
-      const capacities = site.network.capacities.slice();
+      const capacities = router.network.capacities.slice();
       const leaving = yield* shareWithout(
         before,
         router,

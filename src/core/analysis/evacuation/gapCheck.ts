@@ -2,11 +2,10 @@ import type {Point} from '../../geometry/frame';
 import type {Steps} from '../../steps';
 import type {Gap} from '../walking/gaps';
 import {OUTSIDE} from '../walking/layout';
-import {districtsOf, type Crossing} from './districts';
-import type {Network} from './network';
+import type {Crossing} from './districts';
 import {findPath, usualPath, type Trip} from './roomPaths';
-import {createRouter, type Group, type Route, type Router} from './router';
-import type {Departure} from './share';
+import type {Group, Route, Router} from './router';
+import {flowsOf, type Departure} from './share';
 
 const NOBODY = 1e-6;
 const OUTSIDE_ROOMS = [OUTSIDE];
@@ -92,6 +91,7 @@ export function* checkGaps(
   const loads = new Array<number>(rates.length).fill(0);
   const fullness = loads.slice();
   let spanMin = 0;
+  let sends = 0;
   const hasRoom = ({index}: Gap): boolean =>
     rates[index]! * spanMin - loads[index]! > NOBODY;
 
@@ -126,56 +126,17 @@ export function* checkGaps(
     }
   }
 
-  const flows = departures
-    .flatMap(({people, mix, minutes}) =>
-      mix.map(({route, share}) => ({
-        route,
-        people: people * share,
-        spanMin: minutes - route.walkMin,
-      })),
-    )
-    .sort((a, b) => a.spanMin - b.spanMin);
+  const flows = flowsOf(departures);
   for (let i = 0; i < flows.length; i++) {
-    if (i % 8 === 7) yield;
     const {route, people} = flows[i]!;
     ({spanMin} = flows[i]!);
-    const gathering = legsOf(router, route.group, gatheringTrips);
-    const going = legsOf(router, route, routeTrips);
-    for (let j = 0; j < going.length; j++) send(going[j]!, people);
-    for (let j = 0; j < gathering.length; j++)
-      send(gathering[j]!, people * gathering[j]!.share);
+    const all = legsOf(router, route, routeTrips).concat(
+      legsOf(router, route.group, gatheringTrips),
+    );
+    for (let j = 0; j < all.length; j++) {
+      send(all[j]!, people * all[j]!.share);
+      if (++sends % 32 === 0) yield;
+    }
   }
   return {tight, fullness};
-}
-
-export type Job<Result> = (
-  router: Router,
-) => Steps<{result: Result; leaving: Departure[]}>;
-
-/** Runs each job until what it sends out also fits the gaps that it was not shown. */
-export type GapWatch = <Result>(jobs: Job<Result>[]) => Steps<Result[]>;
-
-/** Gaps that one job finds tight stay watched for the next. */
-export function watchGaps(network: Network): GapWatch {
-  const routerFor = (watched: Set<Gap>): Router =>
-    createRouter(network, districtsOf(network.map, Array.from(watched)));
-  const watched = new Set(network.places.flatMap(({gaps}) => gaps));
-  let router = routerFor(watched);
-  return function* <Result>(jobs: Job<Result>[]) {
-    const results: Result[] = [];
-    for (let pending = jobs.map((_, i) => i); pending.length > 0;) {
-      const again: number[] = [];
-      for (const i of pending) {
-        const {result, leaving} = yield* jobs[i]!(router);
-        const {tight} = yield* checkGaps(router, leaving, network.capacities);
-        for (const gap of tight) watched.add(gap);
-        if (tight.length > 0) again.push(i);
-        results[i] = result;
-        yield;
-      }
-      if (again.length > 0) router = routerFor(watched);
-      pending = again;
-    }
-    return results;
-  };
 }

@@ -1,26 +1,19 @@
-import {linkSegments} from '../../geometry/closest';
 import {distance} from '../../geometry/planar';
 import type {Steps} from '../../steps';
 import type {ExitPlace} from '../walking/exitPlace';
+import {meetsGap} from '../walking/longWaysRound';
 import type {Survey} from '../walking/survey';
 import type {ExitWalk} from '../walking/zoneWalks';
 import {exitWidthOf, isPastLimit, timesAlone} from './formula';
 import type {Crowd} from './network';
 import type {Site} from './site';
 
-const TOUCH_M = 1e-3;
-
 /** Whether a measured walk ends at the lost exit, or passes a gap that is shut with it. */
 export function isBarred(lost: ExitPlace, walk: ExitWalk): boolean {
   if (walk.place === lost) return true;
   if (lost.gaps.length === 0) return false;
   const points = walk.points();
-  return lost.gaps.some(({a, b}) =>
-    points.some(
-      (to, i) =>
-        i > 0 && linkSegments(points[i - 1]!, to, a, b).length < TOUCH_M,
-    ),
-  );
+  return lost.gaps.some(gap => meetsGap(points, gap));
 }
 
 /** Whether a walk from the zone, of this length or less, could meet the exit or its gaps. */

@@ -1,8 +1,9 @@
 import type {Standard} from '../../plan/records';
 import type {ExitPlace} from '../walking/exitPlace';
+import type {Gap} from '../walking/gaps';
 import type {Survey} from '../walking/survey';
 import type {WalkMap} from '../walking/walkMap';
-import type {ZoneWalks} from '../walking/zoneWalks';
+import type {ExitWalk, ZoneWalks} from '../walking/zoneWalks';
 
 /** One zone's people, and the walks open to them. */
 export type Crowd = {
@@ -11,7 +12,7 @@ export type Crowd = {
   way: NonNullable<ZoneWalks['way']>;
 };
 
-/** Openings go by number: the plan's exits first, then the layout's gaps. */
+/** Openings go by number: the plan's exits, then the layout's gaps, then `passes`. */
 export type Network = {
   map: WalkMap;
   places: ExitPlace[];
@@ -21,6 +22,10 @@ export type Network = {
   capacities: number[];
   minPerM: number;
   standard: Standard;
+  /** Walks that have a long way round, and the walks to choose among in their place. */
+  detours: Map<ExitWalk, ExitWalk[]>;
+  /** Sets of gaps that such a walk depends on. */
+  passes: Map<number, Gap[]>;
 };
 
 /** Times closer than this are equal. */
@@ -49,5 +54,7 @@ export function networkOf(
     ),
     minPerM: 1 / (walkSpeedMps * 60),
     standard,
+    detours: new Map(),
+    passes: new Map(),
   };
 }

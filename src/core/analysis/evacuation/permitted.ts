@@ -1,8 +1,8 @@
 import type {Steps} from '../../steps';
 import {holdsCrowd} from '../occupancy';
 import {exitWidthOf, isInTime, isPastLimit, timesAlone} from './formula';
-import {watchGaps, type Job} from './gapCheck';
-import type {Crowd, Network} from './network';
+import {watchGaps, type Job} from './gapWatch';
+import type {Crowd} from './network';
 import {rivals} from './rivals';
 import {most, type Departure} from './share';
 import {crowdsOf, type Site} from './site';
@@ -12,9 +12,9 @@ export type Permitted = {zones: number[]; site: number};
 const wholePeople = (people: number): number => Math.floor(people + 1e-6);
 
 /** How many of each crowd can stay, for the most in all to be out by the target. */
-export function mostInTime(network: Network, crowds: Crowd[]): Job<number[]> {
+export function mostInTime(crowds: Crowd[]): Job<number[]> {
   return function* (router) {
-    const {capacities, standard} = network;
+    const {capacities, standard} = router.network;
     const departures = new Map<Crowd, Departure>();
     for (const set of crowds.length > 1
       ? rivals(router, crowds, capacities)
@@ -44,25 +44,29 @@ export function formulaLimit({network, walks}: Site, zone: number): number {
   );
 }
 
-export function* permittedOccupancy(site: Site): Steps<Permitted> {
-  const {plan, network, capacities} = site;
-  const zones = capacities.map(({safeCapacity}, zone) => {
+/** `limits` is, by zone, the most that its ground allows. */
+export function* permittedOccupancy(
+  site: Site,
+  limits: number[],
+): Steps<Permitted> {
+  const {plan, network} = site;
+  const zones = limits.map((limit, zone) => {
     const farthestM = site.walks[zone]!.way?.farthest.lengthM ?? Infinity;
     const isTooFar =
       isPastLimit(network, farthestM) ||
       !isInTime(network, farthestM * network.minPerM);
-    return isTooFar ? 0 : Math.min(safeCapacity, formulaLimit(site, zone));
+    return isTooFar ? 0 : Math.min(limit, formulaLimit(site, zone));
   });
   const each = crowdsOf(site, zones);
   const alone = yield* watchGaps(network)(
-    each.map(crowd => mostInTime(network, [crowd])),
+    each.map(crowd => mostInTime([crowd])),
   );
   each.forEach(({zone}, i) => (zones[zone] = alone[i]![0]!));
 
   const all = crowdsOf(site, zones).filter(({zone}) =>
     holdsCrowd(plan.zones[zone]!.type),
   );
-  const [together] = yield* watchGaps(network)([mostInTime(network, all)]);
+  const [together] = yield* watchGaps(network)([mostInTime(all)]);
   const total = together!.reduce((sum, people) => sum + people, 0);
   return {zones, site: zones.reduce((a, b) => Math.max(a, b), total)};
 }

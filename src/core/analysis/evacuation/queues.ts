@@ -1,5 +1,5 @@
 import type {Steps} from '../../steps';
-import type {GapWatch} from './gapCheck';
+import type {GapWatch} from './gapWatch';
 import type {Crowd} from './network';
 import {rivals} from './rivals';
 import type {Mix, Router} from './router';
@@ -54,7 +54,7 @@ function* settle(
     if (!queue) throw new Error('A zone with exits has no route to them');
     const departure = book(crowd);
     const isInQueue = departure.mix.some(({route}) =>
-      queue.full.some(({opening}) => route.openings.includes(opening)),
+      queue.full.some(opening => route.openings.includes(opening)),
     );
     if (isInQueue) queue.departures.push(departure);
   }

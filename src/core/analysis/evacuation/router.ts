@@ -57,7 +57,7 @@ export type Router = {
 const SAME_TOLL = 1e-11;
 
 export function createRouter(network: Network, districts: Districts): Router {
-  const {places, exitOf, minPerM} = network;
+  const {places, exitOf, minPerM, detours} = network;
   const {districtOf} = districts;
   const districtsOf = (rooms: number[]): number[] =>
     Array.from(new Set(rooms.map(room => districtOf[room]!)));
@@ -75,7 +75,13 @@ export function createRouter(network: Network, districts: Districts): Router {
   function groupsOf({way}: Crowd): Group[] {
     let groups = known.get(way);
     if (groups) return groups;
-    groups = way.parts.flatMap(({enclave, share, walks}) => {
+    groups = way.parts.flatMap(({enclave, share, walks: shortest}) => {
+      const walks =
+        detours.size === 0
+          ? shortest
+          : shortest
+              .flatMap(walk => detours.get(walk) ?? walk)
+              .sort((a, b) => a.atLeastM - b.atLeastM);
       const found = new Map<number, Group>();
       for (const stand of enclave.stands) {
         const key = districtOf[stand.rooms[0]!]!;
@@ -115,11 +121,16 @@ export function createRouter(network: Network, districts: Districts): Router {
   ): Route {
     const exit = exitOf.get(walk.place)!;
     const gaps = before.concat(after).map(({gap}) => places.length + gap.index);
-    const key = gaps.length === 0 ? exit : `${exit} ${before.length} ${gaps}`;
+    const {via = -1, lengthM} = walk;
+    const key =
+      gaps.length === 0 && walk.via === undefined
+        ? exit
+        : `${exit} ${lengthM} ${before.length} ${gaps}`;
     let route = group.routes.get(key);
     if (!route) {
-      const own = outlets[exit]!.gap;
-      const openings = (own < 0 ? [exit] : [exit, own]).concat(gaps);
+      const openings = [exit, outlets[exit]!.gap, via, ...gaps].filter(
+        opening => opening >= 0,
+      );
       route = {
         group,
         walk,
@@ -156,6 +167,8 @@ export function createRouter(network: Network, districts: Districts): Router {
       const {sides, key, gap} = outlets[exit]!;
       let total = toll(exit, walkMin);
       if (gap >= 0) total += toll(gap, walkMin);
+      if (walk.via !== undefined && walk.via >= 0)
+        total += toll(walk.via, walkMin);
       if (total >= toBeat || (!walk.measure && barred?.walk(walk))) continue;
       let there = NO_CROSSING;
       let onward = NO_CROSSING;
@@ -168,7 +181,7 @@ export function createRouter(network: Network, districts: Districts): Router {
         )
           continue;
         const tollAt = (crossed: Gap): number =>
-          barred?.gaps.includes(crossed)
+          barred?.gaps.includes(crossed) || walk.avoids?.includes(crossed)
             ? Infinity
             : toll(places.length + crossed.index, walkMin);
         const first = cheapestPassage(
@@ -179,12 +192,9 @@ export function createRouter(network: Network, districts: Districts): Router {
         );
         const second =
           first && cheapestPassage(districts, sides, outside, tollAt);
-        tried = {
-          key,
-          walkMin,
-          toll: first && second ? first.toll + second.toll : Infinity,
-        };
-        total += tried.toll;
+        const passageToll = first && second ? first.toll + second.toll : Infinity;
+        if (!walk.avoids) tried = {key, walkMin, toll: passageToll};
+        total += passageToll;
         if (!first || !second || total >= toBeat) continue;
         there = first;
         onward = second;
@@ -213,8 +223,10 @@ export function createRouter(network: Network, districts: Districts): Router {
       const claims: number[] = [];
       for (const group of groupsOf(crowd)) {
         for (let i = 0; i < group.walks.length; i++) {
-          const exit = exitOf.get(group.walks[i]!.place)!;
+          const {place, via = -1} = group.walks[i]!;
+          const exit = exitOf.get(place)!;
           claims.push(exit);
+          if (via >= 0) claims.push(via);
           if (outlets[exit]!.gap >= 0 || !isDirect(group, exit))
             claims.push(-1);
         }

@@ -27,9 +27,24 @@ export type Sharing = {
   minutes: number;
   departures: Departure[];
   /** The openings that set the time, and the crowds that cannot avoid them. */
-  full: {opening: number; toll: number}[];
+  full: number[];
   queueing: Set<Crowd>;
 };
+
+export type Flow = {route: Route; people: number; spanMin: number};
+
+/** Each route's people and the time that they have after their walk, least time first. */
+export function flowsOf(departures: Departure[]): Flow[] {
+  return departures
+    .flatMap(({people, mix, minutes}) =>
+      mix.map(({route, share}) => ({
+        route,
+        people: people * share,
+        spanMin: minutes - route.walkMin,
+      })),
+    )
+    .sort((a, b) => a.spanMin - b.spanMin);
+}
 
 const NO_GAIN = 1e-9;
 const CANDIDATES = 3;
@@ -224,8 +239,12 @@ export function* soonest(
       ...departureOf(party, minutes),
       people: party.crowd.people,
     })),
-    full: basis.limits.flatMap(({queue, toll: own}) =>
-      own > 0 ? {opening: queue.opening, toll: own} : [],
+    full: Array.from(
+      new Set(
+        basis.limits.flatMap(limit =>
+          limit.toll > 0 ? limit.queue.opening : [],
+        ),
+      ),
     ),
     queueing: new Set(
       (queueing.length > 0 ? queueing : parties).map(({crowd}) => crowd),

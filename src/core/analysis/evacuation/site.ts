@@ -1,6 +1,7 @@
 import type {Plan, Scenario} from '../../plan/records';
 import type {Steps} from '../../steps';
 import type {ZoneCapacity} from '../results';
+import {floorDecimal} from '../rounding';
 import type {SiteShapes} from '../siteShapes';
 import type {Survey, Surveyor} from '../walking/survey';
 import type {ZoneWalks} from '../walking/zoneWalks';
@@ -13,6 +14,8 @@ export type Setting = {
   surveyor: Surveyor;
   /** By zone. */
   capacities: ZoneCapacity[];
+  /** The density above which any zone is critical. */
+  criticalAbove: number;
 };
 
 /** All that the times depend on, with one set of exits open. */
@@ -37,6 +40,15 @@ export function* siteWith(setting: Setting, isOpen: boolean[]): Steps<Site> {
 
 export const populationsOf = ({capacities}: Setting): number[] =>
   capacities.map(({population}) => population);
+
+/** The most people with which a zone's ground passes. */
+export function groundLimit(
+  {capacities, criticalAbove}: Setting,
+  zone: number,
+): number {
+  const {safeCapacity, usableM2} = capacities[zone]!;
+  return Math.min(safeCapacity, floorDecimal(usableM2 * criticalAbove));
+}
 
 /** The zones that have people, and a way out for them. */
 export function crowdsOf({walks}: Site, people: number[]): Crowd[] {

@@ -7,7 +7,8 @@ import type {Crowd} from '../evacuation/network';
 import type {Site} from '../evacuation/site';
 import type {Finding, FindingCause, ZoneFigures} from '../results';
 import {exitFixes} from './exitFixes';
-import {queueFixes} from './queueFixes';
+import {thinning} from './thinning';
+import {widening} from './widening';
 
 /** Each fix costs several analyses. The rest get theirs as these are cleared. */
 const QUEUES_WITH_FIXES = 8;
@@ -105,7 +106,10 @@ export function* queueFindings(
       bottleneck,
       fixes:
         findings.length < QUEUES_WITH_FIXES
-          ? yield* queueFixes(site, pinch)
+          ? [
+              ...(yield* widening(site, pinch)),
+              ...(yield* thinning(site, pinch)),
+            ]
           : [],
     });
   }

@@ -1,20 +1,16 @@
 import {between} from '../../geometry/planar';
 import type {Steps} from '../../steps';
 import type {Pinch} from '../evacuation/bottlenecks';
-import type {Site} from '../evacuation/site';
+import {groundLimit, type Site} from '../evacuation/site';
 import type {Analysis, Finding, Fix, ZoneFigures} from '../results';
 import {ceilDecimal, floorDecimal} from '../rounding';
-import {gapsAt} from '../walking/layout';
+import {gapWidthIn} from '../walking/layout';
 import {admitFewer} from './admitFewer';
 import {centreOf, queueFindings, walkFindings} from './evacuationFindings';
 
 type Figures = Pick<Analysis, 'zones' | 'congestionPoints' | 'corridors'>;
 
-function crowdingFindings(
-  site: Site,
-  zones: ZoneFigures[],
-  criticalAbove: number,
-): Finding[] {
+function crowdingFindings(site: Site, zones: ZoneFigures[]): Finding[] {
   return zones
     .map((figures, zone) => ({figures, zone}))
     .filter(
@@ -23,11 +19,8 @@ function crowdingFindings(
         figures.risk === 'critical',
     )
     .sort((a, b) => (b.figures.fullness ?? 1e9) - (a.figures.fullness ?? 1e9))
-    .map(({figures: {id, safeCapacity, usableM2}, zone}) => {
-      const limit = Math.min(
-        safeCapacity,
-        floorDecimal(usableM2 * criticalAbove),
-      );
+    .map(({figures: {id}, zone}) => {
+      const limit = groundLimit(site, zone);
       return {
         kind: 'over-capacity',
         id: `over-capacity ${id}`,
@@ -50,7 +43,7 @@ function congestionFindings(
       expectedFlowPpm / plan.standard.flowRatePpmPerM,
       1,
     );
-    const [gap] = gapsAt(network.map.layout, shapes.frame.toPoint(at));
+    const gapM = gapWidthIn(network.map.layout, shapes.frame.toPoint(at));
     const fixes: Fix[] = [
       {
         kind: 'reduce-flow',
@@ -58,7 +51,7 @@ function congestionFindings(
         expectedFlowPpm: floorDecimal(capacityPpm),
       },
     ];
-    if (widthM <= (gap?.widthM ?? Infinity)) {
+    if (widthM <= (gapM ?? Infinity)) {
       fixes.unshift({
         kind: 'widen',
         target: {list: 'congestionPoints', id},
@@ -119,12 +112,11 @@ export function* findingsOf(
   site: Site,
   figures: Figures,
   pinches: Pinch[],
-  criticalAbove: number,
 ): Steps<Finding[]> {
   const walks = yield* walkFindings(site, figures.zones);
   const isStranded = ({kind}: Finding): boolean =>
     kind === 'no-exit' || kind === 'cut-off';
-  const crowding = crowdingFindings(site, figures.zones, criticalAbove);
+  const crowding = crowdingFindings(site, figures.zones);
   const critical = new Set(
     figures.zones.flatMap(({id, risk}) => (risk === 'critical' ? id : [])),
   );

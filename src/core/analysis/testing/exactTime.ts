@@ -11,6 +11,7 @@ export function siteOf(plan) {
     scenario: plan.scenarios[0],
     shapes: createSiteShapes()(plan),
     surveyor: createSurveyor(),
+    criticalAbove: 5,
     capacities: createCapacityAnalyser().site(plan).zones,
   };
   return finish(

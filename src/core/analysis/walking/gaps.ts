@@ -12,6 +12,7 @@ import {
   type Cone,
   type Window,
 } from '../mesh/sight';
+import {passageAt} from './passage';
 
 export const MIN_GAP_M = 0.5;
 export const MAX_GAP_M = 30;
@@ -27,8 +28,12 @@ export type Gap = {
   edge: Edge;
 };
 
-/** A locally shortest line from a corner; `to` is on `wall` until that is split. */
-type Line = {from: Vertex; to: Point; wall: Edge | null; length: number};
+/** A locally shortest line. An end is on `wall` until that is split there. */
+type End = {at: Point; wall: Edge | null};
+type Line = {ends: [End, End]; length: number};
+
+export const gapWidth = (lengthM: number): number =>
+  Math.round(lengthM * 1000) / 1000;
 
 /** The directions in which the corner is its obstacle's nearest point. */
 function facing({first, last}: Corner): Cone {
@@ -55,7 +60,13 @@ function* shortestLines(mesh: Mesh): Steps<Line[]> {
       if (length > MAX_GAP_M + SAME_FOOT_M) return false;
       const isFoot = edge.wall && to !== edge.from && to !== edge.next.from;
       if (isFoot && inCone(window, towards(from, to))) {
-        lines.push({from, to, wall: edge, length});
+        lines.push({
+          ends: [
+            {at: from, wall: null},
+            {at: to, wall: edge},
+          ],
+          length,
+        });
       }
       return true;
     });
@@ -67,7 +78,13 @@ function* shortestLines(mesh: Mesh): Steps<Line[]> {
         length <= MAX_GAP_M + SAME_FOOT_M &&
         inCone(cones[other.index]!, towards(other.at, from))
       ) {
-        lines.push({from, to: other.at, wall: null, length});
+        lines.push({
+          ends: [
+            {at: from, wall: null},
+            {at: other.at, wall: null},
+          ],
+          length,
+        });
       }
     }
   }
@@ -77,40 +94,56 @@ function* shortestLines(mesh: Mesh): Steps<Line[]> {
 /** Gives each line that ends on the side of a wall a vertex there. */
 function plantFeet(mesh: Mesh, lines: Line[]): void {
   const feet = lines
-    .flatMap(line =>
-      line.wall
-        ? {line, wall: line.wall, along: distance(line.wall.from, line.to)}
-        : [],
+    .flatMap(({ends, length}) =>
+      ends.flatMap(end =>
+        end.wall
+          ? {
+              end,
+              wall: end.wall,
+              length,
+              along: distance(end.wall.from, end.at),
+            }
+          : [],
+      ),
     )
     // A split edge keeps its first part, so work from its far end.
     .sort((a, b) => b.along - a.along);
-  for (const {line, wall} of feet) {
-    const slack = Math.min(SAME_FOOT_M, Math.max(1e-7, line.length / 100));
-    const ends = [wall.from, wall.next.from];
-    const foot = nearestOnSegment(line.to, ends[0]!, ends[1]!);
-    line.to =
-      ends.find(end => distance(end, foot) < slack) ?? split(mesh, wall, foot);
+  for (const {end, wall, length} of feet) {
+    const slack = Math.min(SAME_FOOT_M, Math.max(1e-7, length / 100));
+    const vertices = [wall.from, wall.next.from];
+    const foot = nearestOnSegment(end.at, vertices[0]!, vertices[1]!);
+    end.at =
+      vertices.find(vertex => distance(vertex, foot) < slack) ??
+      split(mesh, wall, foot);
   }
 }
 
 /** Lays every gap into the mesh, and walls up openings too narrow to use. */
-export function* layGaps(mesh: Mesh): Steps<Gap[]> {
+export function* layGaps(mesh: Mesh, exits: Point[]): Steps<Gap[]> {
   const lines = yield* shortestLines(mesh);
+  for (const exit of exits) {
+    const passage = passageAt(mesh, exit, MAX_GAP_M);
+    if (passage) lines.push({ends: passage.feet, length: passage.widthM});
+    yield;
+  }
   plantFeet(mesh, lines);
   // Of two that cross, the shorter counts.
   lines.sort((a, b) => a.length - b.length);
   const gaps: Gap[] = [];
   for (let i = 0; i < lines.length; i++) {
     if (i % 64 === 0) yield;
-    const {from, to, length} = lines[i]!;
-    const edge = connect(mesh, from, to as Vertex);
+    const {
+      ends: [{at: a}, {at: b}],
+      length,
+    } = lines[i]!;
+    const edge = a !== b && connect(mesh, a as Vertex, b as Vertex);
     if (!edge) continue;
-    const widthM = Math.round(length * 1000) / 1000;
+    const widthM = gapWidth(length);
     if (widthM < MIN_GAP_M) {
       edge.wall = edge.twin!.wall = true;
     } else {
       edge.gap = edge.twin!.gap = gaps.length;
-      gaps.push({index: gaps.length, a: from, b: to, widthM, edge});
+      gaps.push({index: gaps.length, a, b, widthM, edge});
     }
   }
   return gaps;

@@ -8,7 +8,8 @@ import type {Face, Mesh} from '../mesh/mesh';
 import {obstacleMesh} from '../mesh/obstacleMesh';
 import {edgesOf, freeFacesIn} from '../mesh/search';
 import type {SiteShapes, Strip, ZoneOutline} from '../siteShapes';
-import {layGaps, type Gap} from './gaps';
+import {gapWidth, layGaps, MAX_GAP_M, MIN_GAP_M, type Gap} from './gaps';
+import {passageAt} from './passage';
 
 export type Obstacles = {barriers: Strip[]; stages: ZoneOutline[]};
 
@@ -68,9 +69,13 @@ export const roomsBeside = ({edge}: Gap): [number, number] => [
   edge.twin!.face.room,
 ];
 
-export function* layOut(obstacles: Obstacles): Steps<Layout> {
+/** A passage gets a gap wherever one of `exits` stands in it. */
+export function* layOut(
+  obstacles: Obstacles,
+  exits: Point[] = [],
+): Steps<Layout> {
   const mesh = yield* obstacleMesh(outlinesOf(obstacles));
-  const gaps = yield* layGaps(mesh);
+  const gaps = yield* layGaps(mesh, exits);
   const doors: Layout['doors'] = Array.from(
     {length: numberRooms(mesh)},
     () => [],
@@ -86,13 +91,29 @@ export function* layOut(obstacles: Obstacles): Steps<Layout> {
 
 /** The gaps that something at this point stands in, narrowest first. */
 export function gapsAt({mesh, gaps}: Layout, point: Point): Gap[] {
+  const offM = ({a, b}: Gap): number =>
+    distance(point, nearestOnSegment(point, a, b));
   const found = freeFacesIn(mesh, boxOf([point], IN_GAP_M))
     .flatMap(edgesOf)
     .flatMap(edge => gaps[edge.gap] ?? [])
-    .filter(
-      ({a, b}) => distance(point, nearestOnSegment(point, a, b)) <= IN_GAP_M,
-    );
-  return Array.from(new Set(found)).sort((a, b) => a.index - b.index);
+    .filter(gap => offM(gap) <= IN_GAP_M);
+  const near = Array.from(new Set(found)).sort(
+    (a, b) => a.widthM - b.widthM || a.index - b.index,
+  );
+  const nearestM = Math.min(...near.map(offM));
+  // A much wider gap that only starts nearby is another opening.
+  return near.filter(
+    gap => gap.widthM <= 1.25 * near[0]!.widthM || offM(gap) < nearestM + 1e-3,
+  );
+}
+
+/** The width that something at this point has, if it stands in a gap. */
+export function gapWidthIn(layout: Layout, point: Point): number | null {
+  const widthM = Math.min(
+    gapsAt(layout, point)[0]?.widthM ?? Infinity,
+    gapWidth(passageAt(layout.mesh, point, MAX_GAP_M)?.widthM ?? Infinity),
+  );
+  return widthM >= MIN_GAP_M && widthM < Infinity ? widthM : null;
 }
 
 /** By room: the first of the rooms that gaps join it to, leaving out `parted` gaps. */

@@ -1,14 +1,17 @@
+import {linkSegments} from '../../geometry/closest';
 import type {Point} from '../../geometry/frame';
+import {nearby} from '../../geometry/nearby';
 import {
   between,
   boxOf,
   distance,
   nearestOnSegment,
 } from '../../geometry/planar';
-import {edgesOf, freeFacesIn, spotIn, type Spot} from '../mesh/search';
+import {edgesOf, freeFacesIn, type Spot} from '../mesh/search';
 import type {ZoneOutline} from '../siteShapes';
 import {farthest, type Bound} from './farthest';
 import type {Choice} from './field';
+import {standingRoom} from './gates';
 import {isOnGround} from './ownGround';
 import {startAt, type Enclave, type Standing, type Start} from './standing';
 import type {WalkMap} from './walkMap';
@@ -17,7 +20,7 @@ import type {WalkMap} from './walkMap';
 const STEPS = 16;
 const LEAST_STEP_M = 1;
 
-/** Spots along the stretches of the stage's edge that no barrier covers. */
+/** Spots along the stretches of the stage's edge that no barrier covers or fences off. */
 function stepsOff(
   {layout}: WalkMap,
   stage: ZoneOutline,
@@ -34,8 +37,19 @@ function stepsOff(
     edges.reduce((sum, {from, next}) => sum + distance(from, next.from), 0) /
       STEPS,
   );
+  const lines = nearby(layout.barriers, stage.box).map(
+    i => layout.barriers[i]!.line,
+  );
+  const isFencedOff = (spot: Spot): boolean =>
+    lines.some(line =>
+      line.some(
+        (to, i) =>
+          i > 0 && linkSegments(line[i - 1]!, to, centroid, spot).length < 1e-6,
+      ),
+    );
   const spots: Spot[] = [];
-  for (const {face, from, next} of edges) {
+  for (const edge of edges) {
+    const {face, from, next} = edge;
     const count = Math.ceil(distance(from, next.from) / stepM);
     const points = Array.from({length: count + 1}, (_, i) =>
       between(from, next.from, i / count),
@@ -48,7 +62,8 @@ function stepsOff(
         spot =>
           spot.face.room !== face.room || distance(spot, point) > stepM / 2,
       );
-      if (isNew) spots.push(spotIn(face, point));
+      const spot = isNew && standingRoom(edge, point);
+      if (spot && !isFencedOff(spot)) spots.push(spot);
     }
   }
   return spots;
@@ -75,6 +90,8 @@ export function stageStanding(
 
   const start: Start = {
     at: centroid,
+    on: other =>
+      stageStanding(other, stage, centroid, extentM).enclaves[0]!.starts[0]!,
     walkTo(choice) {
       const ways = onwardFrom(choice);
       if (ways.length === 0) return null;

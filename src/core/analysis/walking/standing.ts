@@ -7,6 +7,7 @@ import {shortestWalk, type Choice} from './field';
 import type {Gap} from './gaps';
 import {viewFrom} from './view';
 import type {WalkGraph} from './walkGraph';
+import type {WalkMap} from './walkMap';
 
 export type Route = {lengthM: number; points: () => Point[]};
 
@@ -22,7 +23,12 @@ export type Enclave = {
   starts: Start[];
 };
 
-export type Start = {at: Point; walkTo: (choice: Choice) => Route | null};
+export type Start = {
+  at: Point;
+  walkTo: (choice: Choice) => Route | null;
+  /** The same start with other gaps shut. */
+  on: (map: WalkMap) => Start;
+};
 
 /** How a zone's people stand. The first enclave holds the zone's centroid. */
 export type Standing = {
@@ -39,6 +45,7 @@ export function startAt(graph: WalkGraph, spot: Spot): Start {
   const view = viewFrom(graph, spot);
   return {
     at: spot,
+    on: map => startAt(map.graph, spot),
     walkTo(choice) {
       const walk = shortestWalk(view, choice);
       return (

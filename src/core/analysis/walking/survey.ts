@@ -1,6 +1,6 @@
 import type {Region} from '../../geometry/clip';
 import type {Point} from '../../geometry/frame';
-import {boxesMeet} from '../../geometry/nearby';
+import {boxesMeet, nearby} from '../../geometry/nearby';
 import {boxOf, centreOfMass, distance} from '../../geometry/planar';
 import {createLastMemo, createMemo} from '../../memo';
 import type {Exit, Plan} from '../../plan/records';
@@ -14,12 +14,13 @@ import {
 import {linesDestination} from './emsLines';
 import {placeExit, type ExitPlace} from './exitPlace';
 import {choiceOf, createField, type Field} from './field';
+import {MAX_GAP_M} from './gaps';
+import {barriersGatedAt} from './gates';
 import {groundStanding} from './groundStanding';
 import {layOut, obstaclesOf, type Layout} from './layout';
 import {ownGround, type OwnGround} from './ownGround';
 import {stageStanding} from './stageStanding';
 import type {Standing} from './standing';
-import {walkGraph, type WalkGraph} from './walkGraph';
 import {leadsOut, walkMap, type WalkMap} from './walkMap';
 import {tidyLength, zoneWalks, type ZoneWalks} from './zoneWalks';
 
@@ -37,7 +38,6 @@ export type Survey = {
 };
 
 export type Surveyor = {
-  layoutOf: (plan: Plan, shapes: SiteShapes) => Steps<Layout>;
   survey: (plan: Plan, shapes: SiteShapes, isOpen: boolean[]) => Steps<Survey>;
 };
 
@@ -67,8 +67,7 @@ function spreadOf(rings: Region): [centroid: Point, extentM: number] {
 /** Each result is kept under what it was worked out from, so an edit redoes only its own. */
 export function createSurveyor(): Surveyor {
   const lastLayout = createLastMemo<Layout>();
-  const graphs = createMemo<WalkGraph>();
-  const maps = createMemo<WalkMap>();
+  const openMaps = createMemo<WalkMap>();
   const places = createMemo<ExitPlace>();
   const grounds = createMemo<OwnGround>();
   const standings = createMemo<Standing>();
@@ -78,8 +77,29 @@ export function createSurveyor(): Surveyor {
 
   function layoutOf(plan: Plan, shapes: SiteShapes): Steps<Layout> {
     const obstacles = obstaclesOf(plan, shapes);
-    const keys = [shapes.frame, ...obstacles.barriers, ...obstacles.stages];
-    return lastLayout(keys, () => layOut(obstacles));
+    const {barriers, stages} = obstacles;
+    // A gate is in its barrier, and not in the passage beside that.
+    const between = plan.exits.flatMap(({point}) => {
+      const at = shapes.frame.toPoint(point.coordinates);
+      const box = boxOf([at], MAX_GAP_M / 2);
+      const isNearWall =
+        piecesNear(barriers, box).length + nearby(stages, box).length > 0;
+      return isNearWall && barriersGatedAt(barriers, at).length === 0
+        ? {point, at}
+        : [];
+    });
+    const keys = [
+      shapes.frame,
+      ...barriers,
+      ...stages,
+      ...between.map(({point}) => point),
+    ];
+    return lastLayout(keys, () =>
+      layOut(
+        obstacles,
+        between.map(({at}) => at),
+      ),
+    );
   }
 
   function* survey(
@@ -96,10 +116,8 @@ export function createSurveyor(): Surveyor {
     const shutGaps = Array.from(
       new Set(exitPlaces.flatMap(({gaps}, i) => (isOpen[i] ? [] : gaps))),
     );
-    const open = yield* graphs.steps([layout], () => walkGraph(layout));
-    const map = maps.get([layout, ...shutGaps], () =>
-      walkMap(layout, open, shutGaps),
-    );
+    const open = yield* openMaps.steps([layout], () => walkMap(layout));
+    const map = open.withShut(shutGaps);
     const isUsable = exitPlaces.map(
       (place, i) => isOpen[i]! && leadsOut(map, place),
     );
@@ -164,5 +182,5 @@ export function createSurveyor(): Surveyor {
     };
   }
 
-  return {layoutOf, survey};
+  return {survey};
 }

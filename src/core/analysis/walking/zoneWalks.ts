@@ -18,6 +18,12 @@ export type ExitWalk = {
   measure: (() => void) | null;
   /** Empty until it is measured. */
   points: () => Point[];
+  /** Measured, and null if there is none. */
+  avoiding: (gaps: Gap[]) => ExitWalk | null;
+  /** Set once its ways round are known: the opening that it depends on, or -1. */
+  via?: number;
+  /** The gaps that it goes round. */
+  avoids?: Gap[];
 };
 
 export type ZoneWalks = {
@@ -49,6 +55,13 @@ function exitWalk(map: WalkMap, start: Start, place: ExitPlace): ExitWalk {
     atLeastM,
     lengthM: atLeastM,
     points: () => [],
+    avoiding(gaps) {
+      const shut = map.withShut(gaps);
+      const other = exitWalk(shut, start.on(shut), place);
+      other.measure!();
+      other.avoids = gaps;
+      return other.lengthM < Infinity ? other : null;
+    },
     measure() {
       const route = start.walkTo(choiceOf([field], start.at));
       walk.lengthM = tidyLength(route?.lengthM ?? Infinity);
