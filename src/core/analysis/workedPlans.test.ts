@@ -1,5 +1,6 @@
 import {pairs, planOf, rectangle} from '../testing/sites';
 import {analyse} from './analyser';
+import {gapWidthAt} from './congestion';
 
 const zone = (box, population, rest = {}) => ({
   rings: [rectangle(...box)],
@@ -60,6 +61,14 @@ const TIMED = [
     [zone([-0.6, -0.6, 41.2, 41.2], 1000)], [PEN], [exit(40, 20, 2)], minutes(1000, 2, 20)],
   ['people on a fenced stage queue for the gap in the fence',
     [stage([0, 0, 40, 40], 500)], [penWithGap(0.6)], [exit(60, 20, 10)], minutes(500, 0.6, 40)],
+  ['a gate may stand at a sharp corner',
+    [zone([25, 1, 10, 4], 100)], [fence('0,0 40,0 40,25 0,0')], [exit(0, 0, 2)], minutes(100, 2, Math.hypot(30, 3))],
+  ['those who cannot pass a narrow gap in time take the long way round',
+    [field(3000)], [fence('45,20.5 45,320'), fence('45,19.5 45,-280')], [exit(60, 20, 10)],
+    (3000 + 82 * 40 / 72 + 820 * (Math.hypot(24.75, 300) + 0.5 + Math.hypot(14.75, 300)) / 72) / 902],
+  ['a back gap helps only after the long walk from it',
+    [field(3000)], [fence('40,20.75 40,40 -140,40 -140,21.5'), fence('-140,18.5 -140,0 40,0 40,19.25')], [exit(60, 20, 10)],
+    (3000 + 123 * 40 / 72 + 246 * 387.8 / 72) / 369],
 ];
 
 test.each(TIMED)('%s', (_, zones, barriers, exits, wantedMin) => {
@@ -82,6 +91,14 @@ const CUT_OFF = [
     [field(100), stage([10, 38, 20, 10])], [fence('9.7,40 0,40 0,0 40,0 40,40 30.3,40')], [exit(20, 70, 2)]],
   ['a stage all round it',
     [zone([10, 10, 20, 20], 100), zone([0, 0, 40, 40], 0, {type: 'stage', rings: [rectangle(0, 0, 40, 40), rectangle(10, 10, 20, 20)]})], [], [exit(60, 20, 2)]],
+  ['a gate that opens onto a slit',
+    [field(100)], [PEN, fence('40.5,10 42,50')], [exit(40, 20, 10)]],
+  ['a closed exit half-way along its passage',
+    [field(100)], [fence('80,21.25 40,21.25 40,40 0,40 0,0 40,0 40,18.75 80,18.75')], [exit(60, 20, 2, [0], false), exit(120, 20, 2)]],
+  ['a fence just inside the edge of its stage',
+    [stage([-0.3, -0.3, 40.6, 40.6], 100)], [PEN], [exit(60, 20, 2)]],
+  ['a pen that its stage pokes out of',
+    [stage([30, 10, 10.55, 20], 100)], [PEN], [exit(60, 20, 2)]],
   ['two fenced pockets that only together reach 1 m²',
     [field(100)], [fence('0,0 1.3,0 1.3,1.3 0,1.3 0,0'), fence('10,0 11.3,0 11.3,1.3 10,1.3 10,0')], [exit(60, 20, 2)]],
 ];
@@ -91,4 +108,71 @@ test.each(CUT_OFF)('a zone is cut off by %s', (_, zones, barriers, exits) => {
     expect(analysis.zones[0].evacuation).toBe('cut-off');
     expect(analysis.site.verdict).toBe('fail');
   }
+});
+
+test('a congestion point half-way along a passage is no wider than the passage', () => {
+  for (const turn of [0, 0.3, 1.1]) {
+    const barriers = [
+      fence('0,1.25 20,1.25 40,1.25'),
+      fence('0,-1.25 40,-1.25'),
+    ];
+    const plan = planOf({barriers, exits: [exit(13, 0.2, 2, [])]}, {turn});
+    const [{point}] = plan.exits;
+    const congestionPoints = [
+      {id: 'pinch', point, widthM: 5, expectedFlowPpm: 300},
+    ];
+    expect(
+      analyse({...plan, exits: [], congestionPoints}).congestionPoints,
+    ).toMatchObject([{widthM: 2, flagged: true}]);
+    expect(gapWidthAt(plan, point.coordinates)).toBe(2);
+  }
+});
+
+test('a closed exit shuts its own gap, and not a wide one that starts beside it', () => {
+  const barriers = [penWithGap(1), fence('20,30 5,30')];
+  for (const {zones} of analyses([field(100)], barriers, [
+    exit(40, 20, 1, [0], false),
+    exit(20, 0, 2),
+  ])) {
+    expect(zones[0]).toMatchObject({evacuation: 'pass', cutOffM2: 0});
+  }
+});
+
+test('losing one of two exits in a gap leaves the other', () => {
+  const exits = [exit(40, 18.5, 2), exit(40, 21.5, 2)];
+  for (const {site} of analyses([field(1000)], [penWithGap(6)], exits)) {
+    expect(site.worstExitLost.tClearMin).toBeCloseTo(
+      minutes(1000, 2, 20.06),
+      2,
+    );
+  }
+});
+
+test('permitted occupancy stays below the critical density, whatever the standard allows', () => {
+  const plan = planOf({zones: [field(0)], exits: [exit(60, 20, 30)]});
+  const standard = {...plan.standard, safeDensity: 6, maxDensity: 7};
+  expect(analyse({...plan, standard}).site).toMatchObject({
+    safeCapacity: 9600,
+    permitted: 8000,
+    permittedLimit: 'ground',
+  });
+});
+
+test('a shared exit is named with the least widening, and the fewest people to turn away', () => {
+  const zones = [zone([-45, 0, 40, 40], 1200), zone([5, 0, 40, 40], 1200)];
+  const {findings} = analyse(planOf({zones, exits: [exit(0, -10, 2, [0, 1])]}));
+  expect(findings).toMatchObject([
+    {
+      kind: 'slow-queue',
+      bottleneck: {people: 2400, widthM: 2, zoneIds: ['zones0', 'zones1']},
+      fixes: [
+        {kind: 'widen', widthM: 3.1},
+        {
+          kind: 'admit-fewer',
+          fewer: 849,
+          populations: {zones0: 776, zones1: 775},
+        },
+      ],
+    },
+  ]);
 });

@@ -19,6 +19,7 @@ export function watchGaps(network: Network): GapWatch {
   const watched = new Set(network.places.flatMap(({gaps}) => gaps));
   const routerOn = (own: Network): Router =>
     createRouter(own, districtsOf(own.map, Array.from(watched)));
+  const fruitless = new Set<ExitWalk>();
   let router = routerOn(network);
   return function* <Result>(jobs: Job<Result>[]) {
     const results: Result[] = [];
@@ -32,7 +33,7 @@ export function watchGaps(network: Network): GapWatch {
           leaving,
           router.network.capacities,
         );
-        const walks = yield* crowdedWalks(router.network, leaving);
+        const walks = yield* crowdedWalks(router.network, leaving, fruitless);
         for (const gap of tight) watched.add(gap);
         for (const walk of walks) crowded.push(walk);
         if (tight.length + walks.length > 0) again.push(i);

@@ -192,7 +192,8 @@ export function createRouter(network: Network, districts: Districts): Router {
         );
         const second =
           first && cheapestPassage(districts, sides, outside, tollAt);
-        const passageToll = first && second ? first.toll + second.toll : Infinity;
+        const passageToll =
+          first && second ? first.toll + second.toll : Infinity;
         if (!walk.avoids) tried = {key, walkMin, toll: passageToll};
         total += passageToll;
         if (!first || !second || total >= toBeat) continue;

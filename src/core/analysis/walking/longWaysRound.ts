@@ -1,6 +1,7 @@
 import {linkSegments} from '../../geometry/closest';
 import type {Point} from '../../geometry/frame';
-import {boxOf} from '../../geometry/planar';
+import {nearby} from '../../geometry/nearby';
+import {boxOf, type Box} from '../../geometry/planar';
 import {createMemo} from '../../memo';
 import type {Vertex} from '../mesh/mesh';
 import type {Gap} from './gaps';
@@ -21,9 +22,9 @@ export const meetsGap = (points: Point[], {a, b}: Gap): boolean =>
   );
 
 function gapsBetweenLargeObstacles({gaps}: Layout): Gap[] {
-  const known = new Map<Vertex, boolean>();
+  const sizes = new Map<Vertex, boolean>();
   function isLarge(start: Vertex): boolean {
-    if (known.has(start)) return known.get(start)!;
+    if (sizes.has(start)) return sizes.get(start)!;
     const joined = new Set([start]);
     joined.forEach(vertex => {
       let {edge} = vertex;
@@ -36,33 +37,49 @@ function gapsBetweenLargeObstacles({gaps}: Layout): Gap[] {
     });
     const {minX, minY, maxX, maxY} = boxOf(Array.from(joined));
     const large = Math.hypot(maxX - minX, maxY - minY) > SHORT_DETOUR_M;
-    joined.forEach(vertex => known.set(vertex, large));
+    joined.forEach(vertex => sizes.set(vertex, large));
     return large;
   }
   return gaps.filter(({edge}) => isLarge(edge.from) && isLarge(edge.next.from));
 }
 
-const longGaps = createMemo<Gap[]>();
+const longGaps = createMemo<{gap: Gap; box: Box}[]>();
 const met = createMemo<Gap[]>();
 
 /** The gaps on a measured walk that may have only a long way round, narrowest first. */
 export function longGapsOn(layout: Layout, walk: ExitWalk): Gap[] {
-  const all = longGaps.get([layout], () => gapsBetweenLargeObstacles(layout));
-  if (all.length === 0) return all;
+  const all = longGaps.get([layout], () =>
+    gapsBetweenLargeObstacles(layout).map(gap => ({
+      gap,
+      box: boxOf([gap.a, gap.b], TOUCH_M),
+    })),
+  );
+  if (all.length === 0) return [];
   return met.get([walk], () => {
     const points = walk.points();
-    return all.filter(gap => meetsGap(points, gap));
+    const found = points.slice(1).flatMap((to, i) => {
+      const leg = [points[i]!, to];
+      return nearby(all, boxOf(leg)).filter(index =>
+        meetsGap(leg, all[index]!.gap),
+      );
+    });
+    return Array.from(new Set(found))
+      .sort((a, b) => a - b)
+      .map(index => all[index]!.gap);
   });
 }
 
 /** A walk that is only this short for those who pass one of `gaps`, if it names any. */
 export type Tier = {walk: ExitWalk; gaps: Gap[]};
 
-const tiers = createMemo<Tier[]>();
+/** `isOneOfMany` when the search gave up, with near ways round still to try. */
+type WaysRound = {tiers: Tier[]; isOneOfMany: boolean};
+
+const known = createMemo<WaysRound>();
 
 /** The shortest walk, then each much longer one that stays out of the gaps before. */
-export function tiersOf(layout: Layout, shortest: ExitWalk): Tier[] {
-  return tiers.get([shortest], () => {
+export function waysRound(layout: Layout, shortest: ExitWalk): WaysRound {
+  return known.get([shortest], () => {
     const found: Tier[] = [{walk: shortest, gaps: []}];
     const avoided: Gap[] = [];
     for (let current = shortest; avoided.length < MOST_AVOIDED;) {
@@ -85,6 +102,6 @@ export function tiersOf(layout: Layout, shortest: ExitWalk): Tier[] {
       if (isLong(way)) found.push({walk: current, gaps: []});
     }
     found[found.length - 1]!.gaps = [];
-    return found;
+    return {tiers: found, isOneOfMany: avoided.length > MOST_AVOIDED / 2};
   });
 }
