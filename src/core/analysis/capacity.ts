@@ -4,12 +4,8 @@ import {finish, type Steps} from '../steps';
 import {groundOf, type Ground} from './ground';
 import {siteCapacity, zoneCapacity, type Conditions} from './occupancy';
 import type {AnalysisOptions, CapacityAnalysis, ZoneCapacity} from './results';
-import {
-  createSiteShapes,
-  sameItems,
-  type SiteShapes,
-  type Strip,
-} from './siteShapes';
+import {sameItems} from '../memo';
+import {createSiteShapes, type SiteShapes, type Strip} from './siteShapes';
 
 export type CapacityAnalyser = {
   site: (plan: Plan, options?: AnalysisOptions) => CapacityAnalysis;

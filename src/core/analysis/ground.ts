@@ -3,9 +3,9 @@ import {coveredArea, type Piece} from '../geometry/coverage';
 import {boxesMeet, nearby} from '../geometry/nearby';
 import {boxOf} from '../geometry/planar';
 import {roundDecimal} from './rounding';
+import {sameItems} from '../memo';
 import {
   piecesNear,
-  sameItems,
   smallerZonesNear,
   type SiteShapes,
   type Strip,

@@ -10,6 +10,7 @@ import {nearby} from '../geometry/nearby';
 import {boxOf, type Box} from '../geometry/planar';
 import {stripPieces} from '../geometry/strips';
 import {zoneRings} from '../geometry/zoneRings';
+import {sameItems} from '../memo';
 import type {LineGeometry, Plan, Position, Zone} from '../plan/records';
 import {roundDecimal} from './rounding';
 
@@ -77,10 +78,6 @@ function stripOf(geometry: LineGeometry, widthM: number, frame: Frame): Strip {
     return {ring, box: own};
   });
   return {line, widthM, pieces, box};
-}
-
-export function sameItems<T>(a: readonly T[], b: readonly T[]): boolean {
-  return a.length === b.length && a.every((item, i) => item === b[i]);
 }
 
 function shapesIn(frame: Frame): (plan: Plan) => SiteShapes {

@@ -46,6 +46,11 @@ export function districtsOf(map: WalkMap, watched: Gap[]): Districts {
   });
 }
 
+export const districtsAt = (
+  {districtOf}: Districts,
+  rooms: number[],
+): number[] => Array.from(new Set(rooms.map(room => districtOf[room]!)));
+
 export type Passage = {crossings: Crossing[]; toll: number};
 
 export const NO_CROSSING: Passage = {crossings: [], toll: 0};

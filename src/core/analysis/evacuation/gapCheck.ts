@@ -4,7 +4,8 @@ import type {Gap} from '../walking/gaps';
 import {OUTSIDE} from '../walking/layout';
 import type {Crossing} from './districts';
 import {findPath, usualPath, type Trip} from './roomPaths';
-import type {Group, Route, Router} from './router';
+import type {Router} from './router';
+import type {Group, Route} from './routes';
 import {flowsOf, type Departure} from './share';
 
 const NOBODY = 1e-6;

@@ -2,7 +2,8 @@ import type {Steps} from '../../steps';
 import type {GapWatch} from './gapWatch';
 import type {Crowd} from './network';
 import {rivals} from './rivals';
-import type {Mix, Router} from './router';
+import type {Router} from './router';
+import type {Mix} from './routes';
 import {firstMix, soonest, type Departure, type Sharing} from './share';
 
 /** Crowds that are clear together, because they cannot avoid the same openings. */

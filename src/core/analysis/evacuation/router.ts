@@ -1,38 +1,15 @@
 import type {Gap} from '../walking/gaps';
 import {OUTSIDE} from '../walking/layout';
-import type {Enclave} from '../walking/standing';
 import type {ExitWalk} from '../walking/zoneWalks';
 import {
   cheapestPassage,
+  districtsAt,
   NO_CROSSING,
   type Crossing,
   type Districts,
 } from './districts';
 import {SAME_MIN, type Crowd, type Network} from './network';
-
-/** The part of a crowd that stands in one district. */
-export type Group = {
-  share: number;
-  areaM2: number;
-  stands: Enclave['stands'];
-  districts: number[];
-  walks: ExitWalk[];
-  routes: Map<string | number, Route>;
-};
-
-/** A group's way to an exit, and on from there to open ground. */
-export type Route = {
-  group: Group;
-  walk: ExitWalk;
-  walkMin: number;
-  before: Crossing[];
-  after: Crossing[];
-  /** The exit, then each watched gap. */
-  openings: number[];
-};
-
-/** Routes, each with the share of the crowd that takes it. */
-export type Mix = {route: Route; share: number}[];
+import {groupsIn, type Group, type Mix, type Route} from './routes';
 
 /** What it costs others to send one person with this walk through an opening. */
 export type Toll = (opening: number, walkMin: number) => number;
@@ -57,14 +34,11 @@ export type Router = {
 const SAME_TOLL = 1e-11;
 
 export function createRouter(network: Network, districts: Districts): Router {
-  const {places, exitOf, minPerM, detours} = network;
-  const {districtOf} = districts;
-  const districtsOf = (rooms: number[]): number[] =>
-    Array.from(new Set(rooms.map(room => districtOf[room]!)));
-  const outside = [districtOf[OUTSIDE]!];
+  const {places, exitOf, minPerM} = network;
+  const outside = districtsAt(districts, [OUTSIDE]);
   const outlets = places.map(({rooms, gaps: [gap]}) => ({
-    sides: districtsOf(rooms),
-    key: districtsOf(rooms).sort().join(),
+    sides: districtsAt(districts, rooms),
+    key: districtsAt(districts, rooms).sort().join(),
     gap:
       gap && !network.map.graph.shut[gap.index]
         ? places.length + gap.index
@@ -72,39 +46,10 @@ export function createRouter(network: Network, districts: Districts): Router {
   }));
   const known = new Map<Crowd['way'], Group[]>();
 
-  function groupsOf({way}: Crowd): Group[] {
-    let groups = known.get(way);
-    if (groups) return groups;
-    groups = way.parts.flatMap(({enclave, share, walks: shortest}) => {
-      const walks =
-        detours.size === 0
-          ? shortest
-          : shortest
-              .flatMap(walk => detours.get(walk) ?? walk)
-              .sort((a, b) => a.atLeastM - b.atLeastM);
-      const found = new Map<number, Group>();
-      for (const stand of enclave.stands) {
-        const key = districtOf[stand.rooms[0]!]!;
-        let group = found.get(key);
-        if (!group) {
-          const own = districtsOf(stand.rooms);
-          group = {
-            share: 0,
-            areaM2: 0,
-            stands: [],
-            districts: own,
-            walks,
-            routes: new Map(),
-          };
-          found.set(key, group);
-        }
-        group.stands.push(stand);
-        group.areaM2 += stand.areaM2;
-        group.share = (share * group.areaM2) / enclave.areaM2;
-      }
-      return Array.from(found.values());
-    });
-    known.set(way, groups);
+  function groupsOf(crowd: Crowd): Group[] {
+    let groups = known.get(crowd.way);
+    if (!groups)
+      known.set(crowd.way, (groups = groupsIn(crowd, network, districts)));
     return groups;
   }
 

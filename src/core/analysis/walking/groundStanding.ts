@@ -10,7 +10,7 @@ import type {Edge, Face} from '../mesh/mesh';
 import {spotIn, type Spot} from '../mesh/search';
 import {sees, type Shut} from '../mesh/sight';
 import {farthest, type Bound, type Patch, type Probe} from './farthest';
-import {shortestWalk, someWalkFrom, type Choice} from './field';
+import {shortestWalk, someWalkFrom, type Choice} from './choice';
 import {isOnGround, type Cell, type OwnGround} from './ownGround';
 import {radiusOf, type Radius} from './radius';
 import {startAt, type Enclave, type Standing, type Start} from './standing';

@@ -10,7 +10,7 @@ import {
 import {edgesOf, freeFacesIn, type Spot} from '../mesh/search';
 import type {ZoneOutline} from '../siteShapes';
 import {farthest, type Bound} from './farthest';
-import type {Choice} from './field';
+import type {Choice} from './choice';
 import {standingRoom} from './gates';
 import {isOnGround} from './ownGround';
 import {startAt, type Enclave, type Standing, type Start} from './standing';

@@ -3,7 +3,7 @@ import type {Point} from '../../geometry/frame';
 import type {Steps} from '../../steps';
 import type {Spot} from '../mesh/search';
 import type {Farthest} from './farthest';
-import {shortestWalk, type Choice} from './field';
+import {shortestWalk, type Choice} from './choice';
 import type {Gap} from './gaps';
 import {viewFrom} from './view';
 import type {WalkGraph} from './walkGraph';

@@ -13,7 +13,8 @@ import {
 } from '../siteShapes';
 import {linesDestination} from './emsLines';
 import {placeExit, type ExitPlace} from './exitPlace';
-import {choiceOf, createField, type Field} from './field';
+import {choiceOf} from './choice';
+import {createField, type Field} from './field';
 import {MAX_GAP_M} from './gaps';
 import {barriersGatedAt} from './gates';
 import {groundStanding} from './groundStanding';

@@ -3,7 +3,7 @@ import type {Point} from '../../geometry/frame';
 import type {Steps} from '../../steps';
 import type {ExitPlace} from './exitPlace';
 import type {Farthest} from './farthest';
-import {choiceOf, type Choice} from './field';
+import {choiceOf, type Choice} from './choice';
 import type {Gap} from './gaps';
 import type {Enclave, Route, Standing, Start} from './standing';
 import {opensOnto, type WalkMap} from './walkMap';
