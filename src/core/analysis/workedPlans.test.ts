@@ -176,3 +176,16 @@ test('a shared exit is named with the least widening, and the fewest people to t
     },
   ]);
 });
+
+test('the fence between two gaps in line is not itself a gap, at any angle', () => {
+  const barriers = [fence('0,0 7,0'), fence('9,0 19,0'), fence('21,0 30,0')];
+  for (let turn = 0; turn < 3; turn += 0.1) {
+    const plan = planOf(
+      {barriers, exits: [exit(14, 0, 2, []), exit(8, 0, 2, [])]},
+      {turn},
+    );
+    expect(
+      plan.exits.map(({point}) => gapWidthAt(plan, point.coordinates)),
+    ).toEqual([null, 2]);
+  }
+});

@@ -12,6 +12,9 @@ import {
 
 /** An outline bends through any vertex this close, so touching shapes join. */
 const TOUCH_M = 3e-4;
+/** A line this close to a third obstacle spans two openings, not one. */
+const GRAZE_M = 0.01;
+const MIN_GRAZED_M = 0.3;
 const MAX_TRIES = 1e6;
 
 /** What a straight line between two vertices meets first. */
@@ -30,15 +33,28 @@ function edgeBetween(a: Vertex, b: Vertex): Edge | null {
   return null;
 }
 
-function trace(a: Vertex, b: Vertex, touchM: number): Way {
+/** Tells whether a point lies within `touchM` of a → b, and over `endsM` from its ends. */
+function lineTest(
+  a: Point,
+  b: Point,
+  touchM: number,
+  endsM: number,
+): (point: Point) => boolean {
+  const length = distance(a, b);
+  return point => {
+    const off = Math.abs(side(a, b, point));
+    const margin = off === 0 ? 0 : endsM;
+    return (
+      off <= touchM * length &&
+      distance(a, point) < length - margin &&
+      distance(b, point) < length - margin
+    );
+  };
+}
+
+function trace(a: Vertex, b: Vertex, isOnLine: (point: Point) => boolean): Way {
   const direct = edgeBetween(a, b);
   if (direct) return {kind: 'edge', edge: direct};
-
-  const length = distance(a, b);
-  const isOnLine = (point: Point): boolean =>
-    Math.abs(side(a, b, point)) <= touchM * length &&
-    distance(a, point) < length &&
-    distance(b, point) < length;
 
   let spoke = a.edge;
   for (let tries = 0; ; tries++) {
@@ -83,11 +99,14 @@ function fix(edge: Edge): Edge {
   return edge;
 }
 
-/** Fixes an edge between two vertices, unless something fixed is in the way. */
+/** Fixes an edge between two vertices, unless it crosses or grazes something on the way. */
 export function connect(mesh: Mesh, a: Vertex, b: Vertex): Edge | null {
-  const way = trace(a, b, 0);
+  const isGrazed = lineTest(a, b, GRAZE_M, MIN_GRAZED_M);
+  const way = trace(a, b, isGrazed);
   if (way.kind === 'open') return clear(mesh, a, b, way.crossed);
-  return way.kind === 'edge' && !way.edge.fixed ? fix(way.edge) : null;
+  if (way.kind !== 'edge' || way.edge.fixed) return null;
+  const apexes = [way.edge, way.edge.twin!].map(edge => edge.next.next.from);
+  return apexes.some(isGrazed) ? null : fix(way.edge);
 }
 
 /** Lays one side of an obstacle's outline, splitting any that it crosses. */
@@ -102,7 +121,7 @@ export function layOutline(
   for (let tries = 0; stops.length > 0; tries++) {
     if (tries > MAX_TRIES) throw new Error('The mesh is folded');
     const b = stops[stops.length - 1]!;
-    const way = trace(a, b, TOUCH_M);
+    const way = trace(a, b, lineTest(a, b, TOUCH_M, 0));
     if (way.kind === 'vertex') {
       stops.push(way.vertex);
     } else if (way.kind === 'fixed') {

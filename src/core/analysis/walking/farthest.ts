@@ -88,7 +88,7 @@ export function* farthest<Place>(
     const patch = queue.pop()!;
     const {place, at} = patch;
     if (best) {
-      const slackM = probes < EXACT_PROBES ? EXACT_M : 0.6 + best.lengthM / 55;
+      const slackM = probes < EXACT_PROBES ? EXACT_M : 0.9 + best.lengthM / 51;
       if (patch.lengthM <= best.lengthM + slackM) {
         atMostM = Math.max(atMostM, patch.lengthM);
         break;
