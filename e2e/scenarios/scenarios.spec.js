@@ -60,7 +60,7 @@ test('the chip switches the scenario, and deleting it goes back to the baseline'
   await site.press('Edit scenarios');
   await site.press('Edit Sold out');
   await site.press('Delete');
-  await expect(page.getByText('Delete Sold out?')).toBeVisible();
+  await expect(page.getByText('Delete “Sold out”?')).toBeVisible();
   await site.press('Delete');
   await expect(page.getByTestId('scenario')).toHaveCount(1);
   await goBack(page);

@@ -42,7 +42,7 @@ const gapAdvice = defineMessages({
   filled: {
     id: 'advice.filledGap',
     defaultMessage:
-      'It is no wider than the gap that it stands in. Widen both to at least {width}.',
+      'An exit is no wider than the gap that it stands in. Widen both to at least {width}.',
   },
 });
 

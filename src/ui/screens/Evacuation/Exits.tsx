@@ -20,7 +20,10 @@ const m = defineMessages({
   },
   unlinked: {id: 'evacuation.unlinked', defaultMessage: 'No zones'},
   allZones: {id: 'evacuation.allZones', defaultMessage: 'All zones'},
-  inGap: {id: 'evacuation.inGap', defaultMessage: 'Counts as {width}, its gap'},
+  inGap: {
+    id: 'evacuation.inGap',
+    defaultMessage: 'Counts as {width}, the width of its gap',
+  },
 });
 
 export function Exits({figures}: {figures?: ExitFigures[]}): ReactElement {

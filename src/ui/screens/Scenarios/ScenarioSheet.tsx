@@ -16,7 +16,10 @@ import {ScenarioFields} from './ScenarioFields';
 const m = defineMessages({
   clone: {id: 'scenarios.clone', defaultMessage: 'Clone'},
   done: {id: 'scenarios.done', defaultMessage: 'Done'},
-  deleteTitle: {id: 'scenarios.deleteTitle', defaultMessage: 'Delete {name}?'},
+  deleteTitle: {
+    id: 'scenarios.deleteTitle',
+    defaultMessage: 'Delete “{name}”?',
+  },
   deleteMessage: {
     id: 'scenarios.deleteMessage',
     defaultMessage: 'The plan and its other scenarios stay as they are.',

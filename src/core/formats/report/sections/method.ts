@@ -31,7 +31,7 @@ const method = defineMessages({
   exits: {
     id: 'report.method.exits',
     defaultMessage:
-      'A zone uses only the exits that are linked to it, open, within reach and lead out. An exit in a gap is no wider than the gap.',
+      'A zone uses only the exits that are linked to it, open and within reach, and that lead out. An exit in a gap is no wider than the gap.',
   },
   tClear: {
     id: 'report.method.tClear',

@@ -39,17 +39,17 @@ const m = defineMessages({
   lostInTime: {
     id: 'report.exitLost.inTime',
     defaultMessage:
-      'With {exit} lost, the worst single loss, the site clears in {time}, within the target.',
+      'With the worst single exit lost ({exit}), the site clears in {time}, within the target.',
   },
   lostLate: {
     id: 'report.exitLost.late',
     defaultMessage:
-      'The check for a lost exit fails: without {exit}, the site clears in {time} against a target of {target}, or people walk too far. This check is no part of the verdict.',
+      'The check for a lost exit fails: without {exit}, the site clears in {time} against a target of {target}, or people walk too far. This check is not part of the verdict.',
   },
   lostStrands: {
     id: 'report.exitLost.strands',
     defaultMessage:
-      'The check for a lost exit fails: without {exit}, some people have no way out. This check is no part of the verdict.',
+      'The check for a lost exit fails: without {exit}, some people have no way out. This check is not part of the verdict.',
   },
 });
 

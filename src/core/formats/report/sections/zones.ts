@@ -19,7 +19,7 @@ const m = defineMessages({
   emptyZones: {
     id: 'report.zones.empty',
     defaultMessage:
-      'Zones with nobody in them do not count toward the site’s time or verdict.',
+      'Zones with nobody in them do not count towards the site’s time or verdict.',
   },
 });
 
