@@ -34,6 +34,15 @@ const config: ExpoConfig = {
       'android.permission.WAKE_LOCK',
     ],
   },
+  // The one text that the system shows on the app's behalf.
+  locales: {
+    es: {
+      ios: {
+        NSLocationWhenInUseUsageDescription:
+          'Tu ubicación lleva el mapa hasta donde estás.',
+      },
+    },
+  },
   web: {output: 'single', favicon: './assets/favicon.png'},
   plugins: [
     './plugins/withLightTheme',

@@ -41,7 +41,7 @@ module.exports = {
       testEnvironment: 'node',
       testMatch: [
         '<rootDir>/src/{core,cli}/**/*.test.{js,ts}',
-        '<rootDir>/plugins/*.test.js',
+        '<rootDir>/{messages,plugins}/*.test.js',
         '<rootDir>/src/**/*.node.test.js',
       ],
       transformIgnorePatterns,

@@ -118,8 +118,6 @@ test('the language changes at once, numbers included', async ({page}) => {
   const spanish = require('../../messages/es.json');
   await button(page, 'Settings').tap();
   await option(page, 'Español').tap();
-  await expect(
-    field(page, spanish['settings.highAbove'] ?? 'High above'),
-  ).toHaveValue('3,5');
+  await expect(field(page, spanish['settings.highAbove'])).toHaveValue('3,5');
   await expect(page.locator('html')).toHaveAttribute('lang', 'es');
 });

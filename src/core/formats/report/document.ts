@@ -2,6 +2,7 @@ import {defineMessages, type MessageDescriptor} from '@formatjs/intl';
 import {DateTime} from 'luxon';
 
 import {scenarioOf} from '../../plan/edits';
+import {standardName} from '../../text/standardName';
 import {terms} from '../../text/words';
 import {siteExtent} from '../gis/siteExtent';
 import type {Report, ReportSource, Section} from './model';
@@ -28,7 +29,7 @@ export function reportDocument(
   const {formatMessage, locale} = intl;
   const particulars: Report['particulars'] = [
     [formatMessage(terms.scenario), scenarioOf(plan, analysis.scenarioId).name],
-    [formatMessage(terms.standard), plan.standard.name],
+    [formatMessage(terms.standard), standardName(intl, plan.standard)],
     [
       formatMessage(m.date),
       DateTime.fromJSDate(date)

@@ -4,6 +4,7 @@ import {defineMessages, useIntl} from 'react-intl';
 import {withStandard} from '../../../core/plan/copies';
 import type {PlanProblem} from '../../../core/plan/problem';
 import type {Standard} from '../../../core/plan/records';
+import {standardName} from '../../../core/text/standardName';
 import {terms} from '../../../core/text/words';
 import {Button} from '../../components/Button';
 import {EvacuationFields} from '../../components/EvacuationFields';
@@ -25,7 +26,8 @@ const m = defineMessages({
 });
 
 export function StandardFields(): ReactElement {
-  const {formatMessage} = useIntl();
+  const intl = useIntl();
+  const {formatMessage} = intl;
   const standard = useProject(({plan}) => plan.standard);
   const edit = useProject(state => state.edit);
   const [isPicking, setIsPicking] = useState(false);
@@ -58,7 +60,7 @@ export function StandardFields(): ReactElement {
         />
       }>
       <Text variant="strong">
-        {standard.name}
+        {standardName(intl, standard)}
         {'\n'}
         <Text variant="note">
           {formatMessage(standard.projectId ? m.own : m.shared)}

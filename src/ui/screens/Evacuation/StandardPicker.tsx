@@ -3,6 +3,7 @@ import {defineMessages} from 'react-intl';
 
 import {withStandard} from '../../../core/plan/copies';
 import {describeStandard} from '../../../core/text/describeStandard';
+import {standardName} from '../../../core/text/standardName';
 import {terms} from '../../../core/text/words';
 import {ListRow} from '../../components/ListRow';
 import {Sheet} from '../../components/Sheet';
@@ -31,8 +32,10 @@ export function StandardPicker({onClose}: {onClose: () => void}): ReactElement {
           compact
           title={
             standard.projectId
-              ? formatMessage(m.own, {name: standard.name})
-              : standard.name
+              ? formatMessage(m.own, {
+                  name: standardName(format.intl, standard),
+                })
+              : standardName(format.intl, standard)
           }
           subtitle={describeStandard(format, standard)}
           selected={standard.id === current.id}

@@ -2,6 +2,7 @@ import {useState, type ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 
 import type {Plan} from '../../../core/plan/records';
+import {standardName} from '../../../core/text/standardName';
 import {terms} from '../../../core/text/words';
 import {FigureRow} from '../../components/FigureRow';
 import {Notice} from '../../components/Notice';
@@ -23,7 +24,8 @@ const m = defineMessages({
 });
 
 export function ProjectSummary({plan}: {plan: Plan}): ReactElement {
-  const {formatMessage, formatNumber} = useIntl();
+  const intl = useIntl();
+  const {formatMessage, formatNumber} = intl;
   const saveProject = useSaveProject();
   const projects = useLibrary(library => library.projects);
   // Asked once: the answer changes as soon as the project is saved.
@@ -44,7 +46,7 @@ export function ProjectSummary({plan}: {plan: Plan}): ReactElement {
         />
         <FigureRow
           label={formatMessage(terms.standard)}
-          value={plan.standard.name}
+          value={standardName(intl, plan.standard)}
         />
       </ObjectCounts>
     </Screen>

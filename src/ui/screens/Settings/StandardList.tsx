@@ -5,6 +5,7 @@ import {defineMessages} from 'react-intl';
 import {newId} from '../../../core/plan/create';
 import {DEFAULT_STANDARD} from '../../../core/plan/standards';
 import {describeStandard} from '../../../core/text/describeStandard';
+import {standardName} from '../../../core/text/standardName';
 import {IconButton} from '../../components/IconButton';
 import {ListRow} from '../../components/ListRow';
 import {NameSheet} from '../../components/NameSheet';
@@ -46,14 +47,16 @@ export function StandardList(): ReactElement {
         <ListRow
           key={standard.id}
           compact
-          title={standard.name}
+          title={standardName(format.intl, standard)}
           subtitle={describeStandard(format, standard)}
           selected={standard === chosen}
           onPress={() => set({defaultStandardId: standard.id})}
           trailing={
             <IconButton
               icon="edit"
-              label={formatMessage(m.edit, {name: standard.name})}
+              label={formatMessage(m.edit, {
+                name: standardName(format.intl, standard),
+              })}
               onPress={() => navigate('Standard', {standardId: standard.id})}
             />
           }

@@ -5,6 +5,7 @@ import {defineMessages, useIntl} from 'react-intl';
 import {Choice} from '../../components/Choice';
 import {Screen} from '../../components/Screen';
 import {Section} from '../../components/Section';
+import {Text} from '../../components/Text';
 import {usePreferences} from '../../contexts/PreferencesContext';
 import {MapSettings} from './MapSettings';
 import {RiskThresholdFields} from './RiskThresholdFields';
@@ -15,11 +16,15 @@ const m = defineMessages({
   metric: {id: 'settings.metric', defaultMessage: 'Metric'},
   imperial: {id: 'settings.imperial', defaultMessage: 'Imperial'},
   language: {id: 'settings.language', defaultMessage: 'Language'},
+  languageNote: {
+    id: 'settings.languageNote',
+    defaultMessage: 'The Spanish text is machine-made.',
+  },
   about: {id: 'settings.about', defaultMessage: 'Crowd Capacity {version}'},
   privacy: {
     id: 'settings.privacy',
     defaultMessage:
-      'Your projects are kept on this device. The internet is used only for the map and for place search. The Spanish text is machine-made.',
+      'Your projects are kept on this device. The internet is used only for the map and for place search.',
   },
 });
 
@@ -50,6 +55,7 @@ export function SettingsScreen(): ReactElement {
           value={language}
           onChange={language => set({language})}
         />
+        <Text variant="note">{formatMessage(m.languageNote)}</Text>
       </Section>
       <StandardList />
       <RiskThresholdFields />

@@ -6,6 +6,7 @@ import {nameOfCopy} from '../../../core/plan/copies';
 import {newId} from '../../../core/plan/create';
 import type {Standard} from '../../../core/plan/records';
 import {SHIPPED_STANDARDS} from '../../../core/plan/standards';
+import {standardName} from '../../../core/text/standardName';
 import {actionWords} from '../../../core/text/words';
 import {ConfirmSheet} from '../../components/ConfirmSheet';
 import {ListRow} from '../../components/ListRow';
@@ -42,7 +43,7 @@ export function StandardActions({standard, isInUse}: Props): ReactElement {
   const note = shipped ? m.resetNote : isInUse && m.inUse;
 
   function duplicate(): void {
-    const name = nameOfCopy(intl, standard.name, standards);
+    const name = nameOfCopy(intl, standardName(intl, standard), standards);
     const copy = {...standard, id: newId(), name};
     saveStandard(copy);
     navigation.navigate('Standard', {standardId: copy.id});
@@ -76,7 +77,7 @@ export function StandardActions({standard, isInUse}: Props): ReactElement {
         danger
         visible={isAsking}
         title={formatMessage(shipped ? m.askReset : m.askDelete, {
-          name: standard.name,
+          name: standardName(intl, standard),
         })}
         message={formatMessage(m.final)}
         confirmLabel={action}

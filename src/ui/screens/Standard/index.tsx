@@ -5,6 +5,7 @@ import type {PlanProblem} from '../../../core/plan/problem';
 import {ZONE_TYPES, type Standard} from '../../../core/plan/records';
 import {usesStandard} from '../../../core/plan/summary';
 import {checkStandard} from '../../../core/plan/validate';
+import {standardName} from '../../../core/text/standardName';
 import {terms} from '../../../core/text/words';
 import {EvacuationFields} from '../../components/EvacuationFields';
 import {Notice} from '../../components/Notice';
@@ -33,7 +34,8 @@ const m = defineMessages({
 export function StandardScreen({
   route,
 }: ScreenProps<'Standard'>): ReactElement | null {
-  const {formatMessage} = useIntl();
+  const intl = useIntl();
+  const {formatMessage} = intl;
   const {standards, projects, saveStandard} = useLibrary();
   const standard = standards.find(({id}) => id === route.params.standardId);
   // It has just been deleted, and the screen is closing.
@@ -56,7 +58,7 @@ export function StandardScreen({
         <TextField
           label={formatMessage(terms.name)}
           rule="name"
-          value={standard.name}
+          value={standardName(intl, standard)}
           onChange={name => change({name})}
         />
         <DensityFields densities={standard} onChange={change} />

@@ -7,6 +7,7 @@ import {SHIPPED_STANDARDS} from '../../../plan/standards';
 import {NO_FIGURE} from '../../../text/formatter';
 import {objectNames} from '../../../text/objectName';
 import type {Quantity} from '../../../text/quantities';
+import {standardName} from '../../../text/standardName';
 import {terms, zoneTypeWords} from '../../../text/words';
 import type {Block, ReportSource, Section} from '../model';
 import {columnMakers, table} from '../tables';
@@ -35,17 +36,17 @@ const origins = defineMessages({
   'planning-default': {
     id: 'report.origin.planningDefault',
     defaultMessage:
-      'The safe density follows the 0.5 m² a person of HSE’s event safety guide.',
+      'The safe density follows the 0.5 m² per person in HSE’s event safety guide.',
   },
   'uk-sports-ground': {
     id: 'report.origin.ukSportsGround',
     defaultMessage:
-      'The values are after the Guide to Safety at Sports Grounds, for level routes.',
+      'The values follow the Guide to Safety at Sports Grounds, for level routes.',
   },
   'germany-open-air': {
     id: 'report.origin.germanyOpenAir',
     defaultMessage:
-      'The values are after MVStättVO §§ 1 and 7: 1.2 m for 600 people, put as a rate over 10 minutes.',
+      'The values follow MVStättVO §§ 1 and 7: 1.2 m for 600 people, put as a rate over 10 minutes.',
   },
 });
 
@@ -101,7 +102,7 @@ export function assumptionsSection(source: ReportSource): Section {
       {
         kind: 'facts',
         facts: [
-          [t(terms.standard), standard.name],
+          [t(terms.standard), standardName(format.intl, standard)],
           [t(m.safeDensity), stated('density', standard.safeDensity)],
           [t(m.maxDensity), stated('density', standard.maxDensity)],
           [t(terms.flowRate), stated('flowRate', standard.flowRatePpmPerM)],
