@@ -108,8 +108,14 @@ test(`${KILLS} kills while editing, importing and deleting lose nothing that was
   let state = await storedState(app.page, whole);
   let cutShort = 0;
 
-  const delays = fc.sample(fc.noBias(fc.nat(60)), {seed: 12, numRuns: KILLS});
-  for (const [round, delayMs] of delays.entries()) {
+  // Tuned as it goes, so that on any machine the kills fall round the commit.
+  let windowMs = 300;
+  const percents = fc.sample(fc.noBias(fc.nat(100)), {
+    seed: 12,
+    numRuns: KILLS,
+  });
+  for (const [round, percent] of percents.entries()) {
+    const delayMs = (windowMs * percent) / 100;
     const kind = Object.keys(ACTIONS)[round % 3];
     const action =
       ACTIONS[kind === 'delete' && !state.imported ? 'import' : kind];
@@ -133,7 +139,9 @@ test(`${KILLS} kills while editing, importing and deleting lose nothing that was
     expect(
       shown.includes('save.saved') ? [next] : [state, next],
     ).toContainEqual(found);
-    if (JSON.stringify(found) === JSON.stringify(state)) cutShort++;
+    const wasEarly = JSON.stringify(found) === JSON.stringify(state);
+    if (wasEarly) cutShort++;
+    windowMs *= wasEarly ? 1.3 : 1 / 1.3;
     state = found;
   }
   await app.close();
