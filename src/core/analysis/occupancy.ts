@@ -21,7 +21,7 @@ export function populationUsed(typed: number, multiplier: number): number {
 }
 
 /** The zone type's policy where there is one, else the standard's own. */
-export function densitiesFor(
+function densitiesFor(
   standard: Standard,
   type: ZoneType,
 ): {safeDensity: number; maxDensity: number} {
@@ -40,7 +40,7 @@ export function safeCapacityOf(
 export const holdsCrowd = (type: ZoneType): boolean => type !== 'stage';
 
 /** A null density is people with no ground. */
-export function riskOf(
+function riskOf(
   density: number | null,
   maxDensity: number,
   [moderate, high, critical]: RiskThresholds,

@@ -1,5 +1,7 @@
 import {defineMessages} from '@formatjs/intl';
 
+import {GATE_M} from '../analysis/walking/gates';
+import {IN_GAP_M} from '../analysis/walking/layout';
 import {holdsCrowd} from '../analysis/occupancy';
 import {frameAt, type Frame} from '../geometry/frame';
 import {distance, nearestOnSegment} from '../geometry/planar';
@@ -33,10 +35,6 @@ const m = defineMessages({
   },
 });
 
-/** An exit this near a barrier's strip is a gate in it. */
-const GATE_M = 0.5;
-/** An exit this near a gap's line stands in it. */
-const IN_GAP_M = 1;
 /** How far to each side of a barrier a zone may start and still border it. */
 const BESIDE_M = [0.25, 1, 2];
 

@@ -5,7 +5,7 @@
 export type Inverse = number[][];
 
 /** Adds `factor` times one line to another. */
-export function addScaled(to: number[], line: number[], factor: number): void {
+function addScaled(to: number[], line: number[], factor: number): void {
   for (let i = line.length - 1; i >= 0; i--) {
     const value = line[i]!;
     if (value !== 0) to[i]! += factor * value;

@@ -5,6 +5,9 @@ import type {Network} from '../evacuation/network';
 import {clearanceOf, type SharedQueue} from '../evacuation/queues';
 import {crowdsOf, type Site} from '../evacuation/site';
 
+/** Each attempt analyses the whole site, so a large one gets fewer. */
+export const isLarge = ({plan}: Site): boolean => plan.zones.length > 60;
+
 type Trial = {passes: boolean; queue: SharedQueue | undefined};
 
 /** Works the whole site out again, to see whether these zones then clear in time. */

@@ -6,12 +6,13 @@ import {isInTime, isPastLimit} from '../evacuation/formula';
 import type {Crowd} from '../evacuation/network';
 import type {Site} from '../evacuation/site';
 import type {Finding, FindingCause, ZoneFigures} from '../results';
+import {isLarge} from './attempt';
 import {exitFixes} from './exitFixes';
 import {thinning} from './thinning';
 import {widening} from './widening';
 
 /** Each fix costs several analyses. The rest get theirs as these are cleared. */
-const QUEUES_WITH_FIXES = 8;
+const queuesWithFixes = (site: Site): number => (isLarge(site) ? 2 : 8);
 
 export const centreOf = ({shapes}: Site, zone: number): Point =>
   centreOfMass(shapes.zones[zone]!.rings);
@@ -105,7 +106,7 @@ export function* queueFindings(
       at: bottleneck.openings[0]!.at,
       bottleneck,
       fixes:
-        findings.length < QUEUES_WITH_FIXES
+        findings.length < queuesWithFixes(site)
           ? [
               ...(yield* widening(site, pinch)),
               ...(yield* thinning(site, pinch)),

@@ -4,13 +4,11 @@ import {networkOf} from '../evacuation/network';
 import {populationsOf, type Site} from '../evacuation/site';
 import type {Fix} from '../results';
 import {ceilDecimal, floorDecimal} from '../rounding';
-import {attempt} from './attempt';
+import {attempt, isLarge} from './attempt';
 
 /** Past this, a second exit is the answer and not a wider one. */
 const WIDEST_EXIT_M = 30;
 const MOST_ESTIMATES = 5;
-/** Each try analyses the whole site, so a large one gets its nearest exit and first answer. */
-const THOROUGH_UP_TO_ZONES = 60;
 const MOST_EXITS = 3;
 
 type Candidate = {exit: number; walkMin: number; widestM: number};
@@ -95,8 +93,8 @@ function* leastWidth(
 
 /** The least widening of one exit that ends a queue in time. */
 export function* widening(site: Site, pinch: Pinch): Steps<Fix[]> {
-  const {zones, exits} = site.plan;
-  const isThorough = zones.length <= THOROUGH_UP_TO_ZONES;
+  const {exits} = site.plan;
+  const isThorough = !isLarge(site);
   for (const candidate of candidatesOf(site, pinch).slice(
     0,
     isThorough ? MOST_EXITS : 1,

@@ -15,6 +15,7 @@ import {sees} from '../mesh/sight';
 import {piecesNear, type Strip} from '../siteShapes';
 import {MIN_GAP_M} from './gaps';
 
+/** An exit this near a barrier's strip is a gate in it. */
 export const GATE_M = 0.5;
 const ROUNDING_M = 1e-3;
 /** How far along a wall to step, out of a corner, to find room. */

@@ -23,7 +23,8 @@ export type Layout = Obstacles & {
 
 /** The room of the open ground beyond all barriers. */
 export const OUTSIDE = 0;
-export const IN_GAP_M = 1;
+export /** Something this near a gap's line stands in it. */
+const IN_GAP_M = 1;
 /** Anything thinner could vanish on the mesh's grid. */
 const THINNEST_M = 0.01;
 
