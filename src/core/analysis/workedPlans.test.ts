@@ -91,6 +91,8 @@ const CUT_OFF = [
     [field(100), stage([10, 38, 20, 10])], [fence('9.7,40 0,40 0,0 40,0 40,40 30.3,40')], [exit(20, 70, 2)]],
   ['a stage all round it',
     [zone([10, 10, 20, 20], 100), zone([0, 0, 40, 40], 0, {type: 'stage', rings: [rectangle(0, 0, 40, 40), rectangle(10, 10, 20, 20)]})], [], [exit(60, 20, 2)]],
+  ['a fence between its exit and a gap that starts just beyond',
+    [field(100)], [{...PEN, thicknessM: 0.05}, fence('45,20 60,20')], [exit(39.3, 20, 2)]],
   ['a gate that opens onto a slit',
     [field(100)], [PEN, fence('40.5,10 42,50')], [exit(40, 20, 10)]],
   ['a closed exit half-way along its passage',
@@ -187,5 +189,14 @@ test('the fence between two gaps in line is not itself a gap, at any angle', () 
     expect(
       plan.exits.map(({point}) => gapWidthAt(plan, point.coordinates)),
     ).toEqual([null, 2]);
+  }
+});
+
+test('when a lost exit shuts its gap, people walk round to the exit beyond', () => {
+  const barriers = [fence('45,21 45,40'), fence('45,19 45,0')];
+  const exits = [exit(45, 20, 2), exit(60, 20, 6), exit(20, -5, 0.6)];
+  for (const {site} of analyses([field(500)], barriers, exits)) {
+    expect(site.worstExitLost.exitId).toBe('exits1');
+    expect(site.worstExitLost.tClearMin).toBeLessThan(3);
   }
 });

@@ -3,7 +3,7 @@ import type {SiteFigures} from '../results';
 import {isInTime, isPastLimit, tidyTime} from './formula';
 import type {GapWatch} from './gapWatch';
 import {timeWithout, touchedBy} from './lostQueues';
-import {walksWithout} from './lostWalks';
+import {isWithinWalk, walksWithout} from './lostWalks';
 import type {Clearance} from './queues';
 import {crowdsOf, populationsOf, type Site} from './site';
 import {spareOf} from './spare';
@@ -45,14 +45,25 @@ export function* worstExitLost(
   for (const exit of open) {
     yield;
     const lost = survey.places[exit]!;
-    const walks = yield* walksWithout(
-      site,
-      touchedBy(before, lost),
-      exit,
-      worst.minutes,
-    );
-    const minutes =
+    const touched = touchedBy(before, lost);
+    let walks = yield* walksWithout(site, touched, exit, worst.minutes);
+    let minutes =
       walks && (yield* timeWithout(before, walks.crowds, lost, walks.minutes));
+    // Doing without the walks through its gap was not enough, so find the ways round.
+    if (
+      walks &&
+      lost.gaps.length > 0 &&
+      (minutes ?? Infinity) > walks.minutes
+    ) {
+      const reachM = (minutes ?? Infinity) / network.minPerM;
+      const near = crowds.filter(
+        crowd => touched.includes(crowd) || isWithinWalk(lost, crowd, reachM),
+      );
+      walks = yield* walksWithout(site, near, exit, walks.minutes, true);
+      minutes =
+        walks &&
+        (yield* timeWithout(before, walks.crowds, lost, walks.minutes));
+    }
     if (!walks || minutes === null) return stranding(exit);
     if (tidyTime(minutes) > worst.minutes)
       worst = {exit, minutes: tidyTime(minutes)};

@@ -72,6 +72,7 @@ export function* walksWithout(
   crowds: Crowd[],
   exit: number,
   knownMin: number,
+  mustSurvey: boolean = false,
 ): Steps<LostWalks | null> {
   const {plan, shapes, surveyor, survey, network} = site;
   const lost = survey.places[exit]!;
@@ -84,7 +85,7 @@ export function* walksWithout(
   for (const crowd of crowds) {
     const {zone, people} = crowd;
     if (result.crowds.length % 16 === 15) yield;
-    if (isSurelyWithin(site, crowd, lost, result.minutes)) {
+    if (!mustSurvey && isSurelyWithin(site, crowd, lost, result.minutes)) {
       result.crowds.push(crowd);
       continue;
     }

@@ -22,15 +22,16 @@ export type ExitPlace = {
 };
 
 export function placeExit(layout: Layout, at: Point): ExitPlace {
-  const gaps = gapsAt(layout, at);
   const own = spotAt(layout.mesh, at);
   const approaches: Approach[] = gateSides(layout.mesh, layout.barriers, at);
+  const roomsNow = (): number[] =>
+    Array.from(new Set(approaches.map(({spot}) => spot.face.room)));
   // A gate's own point may lie in a slit that nobody fits in.
   const isInSlit =
     own &&
     approaches.length > 0 &&
-    gaps.length === 0 &&
-    approaches.every(({spot}) => spot.face.room !== own.face.room);
+    !roomsNow().includes(own.face.room) &&
+    gapsAt(layout, at, [own.face.room]).length === 0;
   if (own && !isInSlit) {
     approaches.unshift({spot: own, end: at});
   } else if (approaches.length === 0) {
@@ -39,6 +40,7 @@ export function placeExit(layout: Layout, at: Point): ExitPlace {
       approaches.push({spot, end: at});
     }
   }
+  const gaps = gapsAt(layout, at, roomsNow());
   // Should another exit shut the gap, this one is a gate in it.
   for (const gap of gaps) {
     for (const edge of [gap.edge, gap.edge.twin!]) {
@@ -49,8 +51,7 @@ export function placeExit(layout: Layout, at: Point): ExitPlace {
       });
     }
   }
-  const rooms = Array.from(new Set(approaches.map(({spot}) => spot.face.room)));
-  return {at, gaps, approaches, rooms};
+  return {at, gaps, approaches, rooms: roomsNow()};
 }
 
 export function exitDestination(

@@ -90,17 +90,35 @@ export function* layOut(
   return {...obstacles, mesh, gaps, doors};
 }
 
-/** The gaps that something at this point stands in, narrowest first. */
-export function gapsAt({mesh, gaps}: Layout, point: Point): Gap[] {
+/** Those of the gaps that lead on from these rooms, one after another. */
+function joinedTo(start: number[], gaps: Gap[]): Gap[] {
+  const rooms = new Set(start);
+  const joined = new Set<Gap>();
+  rooms.forEach(room => {
+    for (const gap of gaps) {
+      if (!roomsBeside(gap).includes(room)) continue;
+      joined.add(gap);
+      for (const side of roomsBeside(gap)) rooms.add(side);
+    }
+  });
+  return Array.from(joined);
+}
+
+/** The gaps that something at this point stands in, narrowest first; given its rooms, none behind a fence. */
+export function gapsAt(
+  {mesh, gaps}: Layout,
+  point: Point,
+  rooms?: number[],
+): Gap[] {
   const offM = ({a, b}: Gap): number =>
     distance(point, nearestOnSegment(point, a, b));
   const found = freeFacesIn(mesh, boxOf([point], IN_GAP_M))
     .flatMap(edgesOf)
     .flatMap(edge => gaps[edge.gap] ?? [])
     .filter(gap => offM(gap) <= IN_GAP_M);
-  const near = Array.from(new Set(found)).sort(
-    (a, b) => a.widthM - b.widthM || a.index - b.index,
-  );
+  const near = (
+    rooms ? joinedTo(rooms, found) : Array.from(new Set(found))
+  ).sort((a, b) => a.widthM - b.widthM || a.index - b.index);
   const nearestM = Math.min(...near.map(offM));
   // A much wider gap that only starts nearby is another opening.
   return near.filter(
