@@ -7,12 +7,14 @@ import {
   distance,
   nearestOnSegment,
 } from '../../geometry/planar';
+import type {Edge} from '../mesh/mesh';
 import {edgesOf, freeFacesIn, type Spot} from '../mesh/search';
 import type {ZoneOutline} from '../siteShapes';
 import {farthest, type Bound} from './farthest';
 import type {Choice} from './choice';
 import {standingRoom} from './gates';
 import {isOnGround} from './ownGround';
+import {stagePockets} from './stagePockets';
 import {startAt, type Enclave, type Standing, type Start} from './standing';
 import type {WalkMap} from './walkMap';
 
@@ -20,18 +22,22 @@ import type {WalkMap} from './walkMap';
 const STEPS = 16;
 const LEAST_STEP_M = 1;
 
-/** Spots along the stretches of the stage's edge that no barrier covers or fences off. */
+const middleOf = ({from, next}: Edge): Point => between(from, next.from, 0.5);
+
+/** The stretches of the stage's edge that no barrier covers. */
+function openEdges({layout}: WalkMap, stage: ZoneOutline): Edge[] {
+  return freeFacesIn(layout.mesh, boxOf(stage.rings[0]!, 0.01))
+    .flatMap(edgesOf)
+    .filter(edge => edge.wall && isOnGround(stage.rings, middleOf(edge)));
+}
+
+/** Spots along those edges that no barrier fences off from the centroid. */
 function stepsOff(
   {layout}: WalkMap,
   stage: ZoneOutline,
+  edges: Edge[],
   centroid: Point,
 ): Spot[] {
-  const edges = freeFacesIn(layout.mesh, boxOf(stage.rings[0]!, 0.01))
-    .flatMap(edgesOf)
-    .filter(
-      ({wall, from, next}) =>
-        wall && isOnGround(stage.rings, between(from, next.from, 0.5)),
-    );
   const stepM = Math.max(
     LEAST_STEP_M,
     edges.reduce((sum, {from, next}) => sum + distance(from, next.from), 0) /
@@ -76,7 +82,12 @@ export function stageStanding(
   centroid: Point,
   extentM: number,
 ): Standing {
-  const spots = stepsOff(map, stage, centroid);
+  const edges = openEdges(map, stage);
+  const spots = stepsOff(map, stage, edges, centroid);
+  const pockets =
+    spots.length > 0
+      ? stagePockets(map.layout.barriers, stage, edges.map(middleOf))
+      : [];
   const edge = spots.map(spot => startAt(map.graph, spot));
   const onwardFrom = (choice: Choice) =>
     edge.flatMap(({at, walkTo}) => {
@@ -111,7 +122,7 @@ export function stageStanding(
     starts: [start],
   };
   return {
-    enclaves: [enclave],
+    enclaves: [enclave, ...pockets],
     centroid,
     extentM,
     radiusFrom: () => extentM,
