@@ -8,7 +8,7 @@ import {rectangleSize} from './rectangle';
 import {legsAround} from './rightAngles';
 import {snap, unsnapped, type Snap, type SnapOptions} from './snapping';
 import {moveObject, turnObject} from './transform';
-import {bearing} from './vectors';
+import {bearing} from '../geometry/vectors';
 
 export type Dragged = {object: MapObject; snap: Snap};
 

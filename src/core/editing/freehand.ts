@@ -4,7 +4,7 @@ import {frameAt, type Point} from '../geometry/frame';
 import {distance, turn} from '../geometry/planar';
 import type {Position} from '../plan/records';
 import {edgesOf} from './paths';
-import {linesMeet, stationsOf} from './vectors';
+import {linesMeet, stationsOf} from '../geometry/vectors';
 
 const MOST_CORNERS = 40;
 /** The share of the stroke, at its two ends together, that may be overshoot. */

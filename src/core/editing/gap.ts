@@ -10,7 +10,7 @@ import {cutPath} from './gapCut';
 import {nearestPlace, outlinesNear} from './nearby';
 import type {LengthQuestion} from './outcome';
 import {toPath} from './paths';
-import {dot, heading} from './vectors';
+import {dot, heading} from '../geometry/vectors';
 
 export const gapWords = defineMessages({
   title: {id: 'editing.gap.title', defaultMessage: 'Cut a gap'},

@@ -1,7 +1,7 @@
 import type {Point} from '../geometry/frame';
 import {between, distance, nearestOnSegment} from '../geometry/planar';
 import {edgesOf, toCoordinates, type Path} from './paths';
-import {heading, leftOf, ORIGIN, stationsOf, step} from './vectors';
+import {heading, leftOf, ORIGIN, stationsOf, step} from '../geometry/vectors';
 
 /** The lines that are left, and the two ends that face each other. */
 export type GapCut = {pieces: Point[][]; ends: [Point, Point]};

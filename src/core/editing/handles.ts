@@ -4,7 +4,7 @@ import type {Position} from '../plan/records';
 import {isFreeForm, type CornerRef} from './corners';
 import {centreOf, isCircle, isZone, pathsOf, type MapObject} from './objects';
 import {edgesOf} from './paths';
-import {heading, least, leftOf, ORIGIN, step} from './vectors';
+import {heading, least, leftOf, ORIGIN, step} from '../geometry/vectors';
 
 export type Handle = {at: Position} & (
   | {kind: 'move' | 'turn' | 'radius'}

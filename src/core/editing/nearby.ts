@@ -8,7 +8,7 @@ import {
 import type {ObjectList, ObjectRef, Plan, Position} from '../plan/records';
 import {centreOf, halfWidthOf, pathsOf, type MapObject} from './objects';
 import {edgesOf, type Path} from './paths';
-import {least, ORIGIN} from './vectors';
+import {least, ORIGIN} from '../geometry/vectors';
 
 /** An object in the metre frame of a place that is being looked at. */
 export type Outline = {ref: ObjectRef; object: MapObject; paths: Path<Point>[]};

@@ -2,7 +2,7 @@ import {frameAt} from '../geometry/frame';
 import {distance, signedArea} from '../geometry/planar';
 import {samePosition} from '../geometry/tidy';
 import type {Position} from '../plan/records';
-import {heading, ORIGIN, step} from './vectors';
+import {heading, ORIGIN, step} from '../geometry/vectors';
 
 /** A closed path does not repeat its first corner. */
 export type Path<Corner = Position> = {corners: Corner[]; closed: boolean};

@@ -18,7 +18,7 @@ import {
 } from './nearby';
 import {added, type Outcome} from './outcome';
 import {gapMiddle} from './snapping';
-import {heading, least, leftOf, ORIGIN, step} from './vectors';
+import {heading, least, leftOf, ORIGIN, step} from '../geometry/vectors';
 
 const m = defineMessages({
   title: {id: 'editing.exit.question', defaultMessage: 'Way out or opening?'},

@@ -3,7 +3,15 @@ import {distance} from '../geometry/planar';
 import type {Position} from '../plan/records';
 import {isZone, pathsOf, withPaths, type MapObject} from './objects';
 import {turnObject} from './transform';
-import {bearing, dot, heading, leftOf, minus, ORIGIN, step} from './vectors';
+import {
+  bearing,
+  dot,
+  heading,
+  leftOf,
+  minus,
+  ORIGIN,
+  step,
+} from '../geometry/vectors';
 
 /** Width is the first edge and length the second. */
 export type RectangleSize = {

@@ -12,7 +12,7 @@ import {gapWords} from './gap';
 import {outlinesNear} from './nearby';
 import type {LengthQuestion} from './outcome';
 import {metresBetween, towards} from './paths';
-import {dot, heading, least, ORIGIN} from './vectors';
+import {dot, heading, least, ORIGIN} from '../geometry/vectors';
 
 const m = defineMessages({
   title: {id: 'editing.gap.resize', defaultMessage: 'Change this gap'},

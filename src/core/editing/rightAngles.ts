@@ -2,7 +2,15 @@ import type {Frame, Point} from '../geometry/frame';
 import {distance, nearestOnSegment} from '../geometry/planar';
 import type {Position} from '../plan/records';
 import type {Candidate} from './snapping';
-import {dot, heading, leftOf, linesMeet, minus, ORIGIN, step} from './vectors';
+import {
+  dot,
+  heading,
+  leftOf,
+  linesMeet,
+  minus,
+  ORIGIN,
+  step,
+} from '../geometry/vectors';
 
 /** An edge whose end, the pivot, is joined to the point being placed. */
 export type Leg = [from: Position, pivot: Position];

@@ -4,7 +4,7 @@ import type {ObjectList, Plan, Position} from '../plan/records';
 import {nearestPlace, outlinesNear, type Outline} from './nearby';
 import {isCircle} from './objects';
 import {squarePlaces, type Leg} from './rightAngles';
-import {least, ORIGIN} from './vectors';
+import {least, ORIGIN} from '../geometry/vectors';
 
 export type SnapKind = 'corner' | 'edge' | 'right-angle' | 'gap';
 

@@ -1,11 +1,10 @@
 import type {Point} from '../../geometry/frame';
-import {distance} from '../../geometry/planar';
+import {heading, minus} from '../../geometry/vectors';
 import type {Steps} from '../../steps';
 import type {Edge, Mesh, Vertex} from './mesh';
 import {
   blocks,
   inCone,
-  towards,
   windowOn,
   type Cone,
   type Shut,
@@ -32,11 +31,6 @@ export type Corners = {
 /** The sine of a bend too slight to matter. */
 const STRAIGHT = 1e-7;
 
-function unit(from: Point, to: Point): Point {
-  const length = distance(from, to);
-  return {x: (to.x - from.x) / length, y: (to.y - from.y) / length};
-}
-
 export const reversed = ({x, y}: Point): Point => ({x: -x, y: -y});
 
 /** The corner between this wall and the one before it, if there is one. Notes it in `byEdge`. */
@@ -51,8 +45,8 @@ export function cornerAt(
   // One triangle alone spans less than half a turn.
   if (back === wall.next.next) return null;
   const at = wall.from;
-  const first = unit(at, wall.next.from);
-  const last = unit(at, back.from);
+  const first = heading(at, wall.next.from);
+  const last = heading(at, back.from);
   const sine = first.x * last.y - first.y * last.x;
   const cosine = first.x * last.x + first.y * last.y;
   if (sine > STRAIGHT || (cosine > 0 && sine >= 0)) return null;
@@ -114,6 +108,6 @@ export function openCone(
 
 /** The edge that a sight line from the corner to the point leaves by. */
 export function edgeTowards(corner: Corner, point: Point): Edge | undefined {
-  const way = towards(corner.at, point);
+  const way = minus(point, corner.at);
   return corner.fan.find(window => inCone(window, way))?.edge;
 }

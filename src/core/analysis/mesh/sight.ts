@@ -1,5 +1,6 @@
 import type {Point} from '../../geometry/frame';
 import {distance, nearestOnSegment, turn} from '../../geometry/planar';
+import {minus} from '../../geometry/vectors';
 import type {Edge} from './mesh';
 import type {Spot} from './search';
 
@@ -13,11 +14,6 @@ export type Shut = readonly boolean[];
 export const blocks = (edge: Edge, shut: Shut): boolean =>
   edge.wall || (edge.gap >= 0 && shut[edge.gap] === true);
 
-export const towards = (from: Point, to: Point): Point => ({
-  x: to.x - from.x,
-  y: to.y - from.y,
-});
-
 export const inCone = ({right, left}: Cone, way: Point): boolean =>
   right.x * way.y >= right.y * way.x && way.x * left.y >= way.y * left.x;
 
@@ -30,8 +26,8 @@ export function widened({right, left}: Cone, radians: number): Cone {
 
 export function windowOn(eye: Point, edge: Edge): Window {
   return {
-    right: towards(eye, edge.from),
-    left: towards(eye, edge.next.from),
+    right: minus(edge.from, eye),
+    left: minus(edge.next.from, eye),
     edge,
   };
 }

@@ -1,17 +1,11 @@
 import type {Point} from '../../geometry/frame';
 import {distance, nearestOnSegment} from '../../geometry/planar';
+import {minus} from '../../geometry/vectors';
 import type {Steps} from '../../steps';
 import {connect} from '../mesh/connect';
 import {findCorners, openCone, type Corner} from '../mesh/corners';
 import {split, type Edge, type Mesh, type Vertex} from '../mesh/mesh';
-import {
-  inCone,
-  look,
-  towards,
-  widened,
-  type Cone,
-  type Window,
-} from '../mesh/sight';
+import {inCone, look, widened, type Cone, type Window} from '../mesh/sight';
 import {passageAt} from './passage';
 
 export const MIN_GAP_M = 0.5;
@@ -59,7 +53,7 @@ function* shortestLines(mesh: Mesh): Steps<Line[]> {
       const length = distance(from, to);
       if (length > MAX_GAP_M + SAME_FOOT_M) return false;
       const isFoot = edge.wall && to !== edge.from && to !== edge.next.from;
-      if (isFoot && inCone(window, towards(from, to))) {
+      if (isFoot && inCone(window, minus(to, from))) {
         lines.push({
           ends: [
             {at: from, wall: null},
@@ -76,7 +70,7 @@ function* shortestLines(mesh: Mesh): Steps<Line[]> {
       const length = distance(from, other.at);
       if (
         length <= MAX_GAP_M + SAME_FOOT_M &&
-        inCone(cones[other.index]!, towards(other.at, from))
+        inCone(cones[other.index]!, minus(from, other.at))
       ) {
         lines.push({
           ends: [

@@ -7,7 +7,7 @@ import {askGapWidth} from '../gap';
 import {nearestPlace, outlinesNear} from '../nearby';
 import {halfWidthOf} from '../objects';
 import {askNewGapWidth, gapNear} from '../resizeGap';
-import {least} from '../vectors';
+import {least} from '../../geometry/vectors';
 import {lineSketch, type Tool} from './tool';
 
 const m = defineMessages({

@@ -1,6 +1,6 @@
 import {handlesOf, type Handle} from '../../../../core/editing/handles';
 import {cornersOf, type MapObject} from '../../../../core/editing/objects';
-import {least} from '../../../../core/editing/vectors';
+import {least} from '../../../../core/geometry/vectors';
 import type {Point} from '../../../../core/geometry/frame';
 import {boxesMeet} from '../../../../core/geometry/nearby';
 import {boxOf, distance, type Box} from '../../../../core/geometry/planar';

@@ -1,5 +1,5 @@
-import {RADIANS, type Point} from '../geometry/frame';
-import {distance} from '../geometry/planar';
+import {RADIANS, type Point} from './frame';
+import {distance} from './planar';
 
 export const ORIGIN: Point = {x: 0, y: 0};
 
