@@ -18,14 +18,14 @@ const m = defineMessages({
 });
 
 const FORMAT = 'crowd-capacity-plan';
-const VERSION = 1;
+const VERSION = 2;
 
 export function planFromProjectData(data: unknown): Plan {
   if (!isObject(data) || data.format !== FORMAT) {
     throw new PlanProblem(m.otherFormat, {format: FORMAT});
   }
   const {format: _, version, ...plan} = data;
-  if (numberIfNumeric(version) !== VERSION) {
+  if (![1, VERSION].includes(numberIfNumeric(version) as number)) {
     const found = typeof version === 'object' ? '?' : JSON.stringify(version);
     throw new PlanProblem(m.otherVersion, {
       found: found?.slice(0, 20) ?? '?',

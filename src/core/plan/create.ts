@@ -49,6 +49,7 @@ export function newPlan(
     },
     standard,
     zones: [],
+    structures: [],
     barriers: [],
     exits: [],
     congestionPoints: [],

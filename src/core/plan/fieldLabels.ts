@@ -37,6 +37,20 @@ export const FIELD_LABELS = defineMessages({
     id: 'rule.label.maxTravelM',
     defaultMessage: 'Maximum travel distance',
   },
+  startDelayMin: {
+    id: 'rule.label.startDelayMin',
+    defaultMessage: 'Start delay',
+  },
+  exitCount: {id: 'rule.label.exitCount', defaultMessage: 'Number of exits'},
+  peoplePerExitM: {
+    id: 'rule.label.peoplePerExitM',
+    defaultMessage: 'People to a metre',
+  },
+  seats: {id: 'rule.label.seats', defaultMessage: 'Seats'},
+  lanes: {id: 'rule.label.lanes', defaultMessage: 'Lanes'},
+  laneRatePpm: {id: 'rule.label.laneRatePpm', defaultMessage: 'Rate of a lane'},
+  peakMin: {id: 'rule.label.peakMin', defaultMessage: 'Peak'},
+  notes: {id: 'rule.label.notes', defaultMessage: 'Notes'},
   riskThreshold: {
     id: 'rule.label.riskThreshold',
     defaultMessage: 'Risk threshold',

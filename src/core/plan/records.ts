@@ -19,6 +19,12 @@ export type Project = {
   zoom: number;
   standardId: string;
   activeScenarioId: string;
+  /** Free text for the documents' title block. */
+  venue?: string;
+  eventDates?: string;
+  organiser?: string;
+  author?: string;
+  notes?: string;
 };
 
 export type ZonePolicy = {
@@ -37,6 +43,15 @@ export type Standard = {
   walkSpeedMps: number;
   targetClearMin: number;
   maxTravelM: number | null;
+  startDelayMin: number;
+  minExitWidthM: number;
+  /** Rising. The first number of people is the one-exit limit. */
+  exitsNeeded: [peopleAbove: number, exits: number][];
+  loseWorstExit: boolean;
+  peoplePerExitM: number | null;
+  turnRadiusM: number;
+  maxDeadEndM: number;
+  maxEmsReachM: number;
   policies: ZonePolicy[];
   /** Set on a project's own copy, which no other project can pick. */
   projectId?: string;
@@ -54,7 +69,22 @@ export type Zone = PlanRecord &
     type: ZoneType;
     exclusionM2: number;
     population: number;
+    seats?: number;
+    safeDensity?: number;
   };
+
+export const STRUCTURE_KINDS = [
+  'stall',
+  'building',
+  'water',
+  'no-public',
+] as const;
+
+export type Structure = PlanRecord &
+  ZoneShape & {name?: string; kind: (typeof STRUCTURE_KINDS)[number]};
+
+/** An opening in a barrier, centred on the nearest point of its line. */
+export type BarrierGap = {id: string; at: Position; widthM: number};
 
 export type Barrier = PlanRecord & {
   name?: string;
@@ -62,6 +92,9 @@ export type Barrier = PlanRecord & {
   heightM: number;
   thicknessM: number;
   blocksFlow: boolean;
+  gaps?: BarrierGap[];
+  /** The zone whose outline it stays on; null once the user has detached it. */
+  followsZoneId?: string | null;
 };
 
 export type Exit = PlanRecord & {
@@ -70,6 +103,9 @@ export type Exit = PlanRecord & {
   widthM: number;
   zoneIds: string[];
   enabled: boolean;
+  /** For the public unless given. */
+  use?: 'public' | 'vehicles';
+  flowRatePpmPerM?: number;
 };
 
 export type CongestionPoint = PlanRecord & {
@@ -77,6 +113,9 @@ export type CongestionPoint = PlanRecord & {
   point: PointGeometry;
   widthM: number;
   expectedFlowPpm: number;
+  lanes?: number;
+  laneRatePpm?: number;
+  peakMin?: number;
 };
 
 export type Corridor = PlanRecord & {
@@ -103,6 +142,7 @@ export type Plan = {
   project: Project;
   standard: Standard;
   zones: Zone[];
+  structures: Structure[];
   barriers: Barrier[];
   exits: Exit[];
   congestionPoints: CongestionPoint[];
@@ -112,6 +152,7 @@ export type Plan = {
 
 export const OBJECT_LISTS = [
   'zones',
+  'structures',
   'barriers',
   'exits',
   'congestionPoints',

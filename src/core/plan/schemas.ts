@@ -6,6 +6,7 @@ import {CORRIDOR_DEFAULTS} from './create';
 import {checkDensities, checkField, type FieldName} from './fieldRules';
 import type {PlanProblem} from './problem';
 import {
+  STRUCTURE_KINDS,
   ZONE_TYPES,
   type Barrier,
   type CongestionPoint,
@@ -17,8 +18,10 @@ import {
   type RecordOf,
   type Scenario,
   type Standard,
+  type Structure,
   type Zone,
 } from './records';
+import {withShippedRules} from './standards';
 
 /** Parsing drops unknown keys, so a key added to a record must be added here. */
 type Entries<T> = Record<keyof T, v.GenericSchema>;
@@ -96,6 +99,11 @@ export const projectSchema: v.GenericSchema<unknown, Project> = v.object({
   zoom: field('zoom'),
   standardId: id,
   activeScenarioId: id,
+  venue: optional(field<string>('optionalName')),
+  eventDates: optional(field<string>('optionalName')),
+  organiser: optional(field<string>('optionalName')),
+  author: optional(field<string>('optionalName')),
+  notes: optional(field<string>('notes')),
 } satisfies Entries<Project>);
 
 const densities = {
@@ -104,6 +112,8 @@ const densities = {
 };
 
 export const standardSchema: v.GenericSchema<unknown, Standard> = v.pipe(
+  v.looseObject({}),
+  v.transform(withShippedRules),
   v.object({
     id,
     name: field<string>('name'),
@@ -112,6 +122,14 @@ export const standardSchema: v.GenericSchema<unknown, Standard> = v.pipe(
     walkSpeedMps: field('walkSpeedMps'),
     targetClearMin: field('targetClearMin'),
     maxTravelM: v.nullish(field('maxTravelM'), null),
+    startDelayMin: field('startDelayMin'),
+    minExitWidthM: field('minWidthM'),
+    exitsNeeded: v.array(v.tuple([field('population'), field('exitCount')])),
+    loseWorstExit: v.boolean(),
+    peoplePerExitM: v.nullable(field('peoplePerExitM')),
+    turnRadiusM: field('radiusM'),
+    maxDeadEndM: field('lengthM'),
+    maxEmsReachM: field('lengthM'),
     policies: v.pipe(
       v.array(
         v.object({
@@ -139,7 +157,16 @@ const zoneEntries = {
   shape: v.picklist(['polygon', 'rectangle', 'freehand']),
   exclusionM2: field('exclusionM2'),
   population: field('population'),
+  seats: optional(field('seats')),
+  safeDensity: optional(field('safeDensity')),
 } satisfies Entries<Zone>;
+
+const structureEntries = {
+  ...keys,
+  name,
+  kind: v.picklist(STRUCTURE_KINDS),
+  shape: zoneEntries.shape,
+} satisfies Entries<Structure>;
 
 export const recordSchemas: {
   [L in RecordList]: v.GenericSchema<unknown, RecordOf<L>>;
@@ -157,6 +184,19 @@ export const recordSchemas: {
     v.check(zone => obeys(checkZoneShape)(zone)),
     v.transform(zone => tidyShape(zone)),
   ),
+  structures: v.pipe(
+    v.variant('shape', [
+      v.object({...structureEntries, geometry: polygon}),
+      v.object({
+        ...structureEntries,
+        shape: v.literal('circle'),
+        centre: latLng,
+        radiusM: field('radiusM'),
+      }),
+    ]),
+    v.check(structure => obeys(checkZoneShape)(structure)),
+    v.transform(structure => tidyShape(structure)),
+  ),
   barriers: v.object({
     ...keys,
     name,
@@ -164,6 +204,12 @@ export const recordSchemas: {
     heightM: field('heightM'),
     thicknessM: v.nullish(field('thicknessM'), 0.5),
     blocksFlow: v.boolean(),
+    gaps: optional(
+      v.array(
+        v.object({id, at: point.entries.coordinates, widthM: field('widthM')}),
+      ),
+    ),
+    followsZoneId: v.optional(v.nullable(id)),
   } satisfies Entries<Barrier>),
   exits: v.object({
     ...keys,
@@ -172,6 +218,8 @@ export const recordSchemas: {
     widthM: field('widthM'),
     zoneIds: links,
     enabled: v.boolean(),
+    use: optional(v.picklist(['public', 'vehicles'])),
+    flowRatePpmPerM: optional(field('flowRatePpmPerM')),
   } satisfies Entries<Exit>),
   congestionPoints: v.object({
     ...keys,
@@ -179,6 +227,9 @@ export const recordSchemas: {
     point,
     widthM: field('widthM'),
     expectedFlowPpm: field('expectedFlowPpm'),
+    lanes: optional(field('lanes')),
+    laneRatePpm: optional(field('laneRatePpm')),
+    peakMin: optional(field('peakMin')),
   } satisfies Entries<CongestionPoint>),
   corridors: v.pipe(
     v.object({

@@ -6,8 +6,33 @@ const POLICY_DENSITIES: [ZoneType, safe: number, max: number][] = [
   ['stage', 0.7, 1],
 ];
 
+const DEFAULT_RULES = {
+  startDelayMin: 0,
+  minExitWidthM: 1.05,
+  exitsNeeded: [
+    [60, 2],
+    [600, 3],
+  ] as Standard['exitsNeeded'],
+  loseWorstExit: true,
+  peoplePerExitM: null,
+  turnRadiusM: 6.5,
+  maxDeadEndM: 20,
+  maxEmsReachM: 50,
+};
+
+/** A version 1 standard has no rules for exits and vehicles. */
+export const withShippedRules = (
+  standard: Record<string, unknown>,
+): Record<string, unknown> => ({
+  ...DEFAULT_RULES,
+  ...standard,
+});
+
 function shipped(
-  values: Omit<Standard, 'walkSpeedMps' | 'maxTravelM' | 'policies'>,
+  values: Omit<
+    Standard,
+    'walkSpeedMps' | 'maxTravelM' | 'policies' | keyof typeof DEFAULT_RULES
+  >,
 ): Standard {
   const policies = POLICY_DENSITIES.map(([type, safe, max]): ZonePolicy => ({
     type,
@@ -15,7 +40,13 @@ function shipped(
     maxDensity: Math.min(max, values.maxDensity),
     notes: '',
   }));
-  return {...values, walkSpeedMps: 1.2, maxTravelM: null, policies};
+  return {
+    ...DEFAULT_RULES,
+    ...values,
+    walkSpeedMps: 1.2,
+    maxTravelM: null,
+    policies,
+  };
 }
 
 export const DEFAULT_STANDARD: Standard = shipped({

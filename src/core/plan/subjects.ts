@@ -9,6 +9,7 @@ const m = defineMessages({
   project: {id: 'subject.project', defaultMessage: 'Project'},
   standard: {id: 'subject.standard', defaultMessage: 'Standard'},
   zones: {id: 'subject.zone', defaultMessage: 'Zone {name}'},
+  structures: {id: 'subject.structure', defaultMessage: 'Structure {name}'},
   barriers: {id: 'subject.barrier', defaultMessage: 'Barrier {name}'},
   exits: {id: 'subject.exit', defaultMessage: 'Exit {name}'},
   congestionPoints: {

@@ -29,6 +29,7 @@ const partsSchema = v.object({
   project: v.unknown(),
   standard: v.unknown(),
   ...v.entriesFromList(RECORD_LISTS, list),
+  structures: v.nullish(list, []),
 });
 
 function refuse(problem: PlanProblem | null): void {
@@ -101,6 +102,7 @@ export function parsePlan(data: unknown): Plan {
     project: parse(projectSchema, parts.project, THE_PROJECT),
     standard: parse(standardSchema, parts.standard, THE_STANDARD),
     zones: parseList('zones', parts.zones),
+    structures: parseList('structures', parts.structures),
     barriers: parseList('barriers', parts.barriers),
     exits: parseList('exits', parts.exits),
     congestionPoints: parseList('congestionPoints', parts.congestionPoints),

@@ -1,0 +1,12 @@
+import type {Position} from '../../plan/records';
+
+export type CorridorFigures = {
+  id: string;
+  clearWidthM: number;
+  /** Null when nothing narrows the corridor. */
+  narrowestAt: Position | null;
+  crossings: {barrierId: string; at: Position}[];
+  tooNarrow: boolean;
+  obstructed: boolean;
+  passes: boolean;
+};
