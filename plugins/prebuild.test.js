@@ -55,31 +55,28 @@ beforeAll(() => {
 });
 afterAll(() => fs.rmSync(folder, {recursive: true}));
 
-it.each(['android', 'ios'])(
-  'links native modules for %s, though they are dev dependencies',
-  platform => {
-    const linked = command =>
-      JSON.parse(
-        execFileSync(
-          process.execPath,
-          [
-            require.resolve('expo/bin/autolinking'),
-            command,
-            '-p',
-            platform,
-            '--json',
-          ],
-          {cwd: root},
-        ),
-      );
-    expect(linked('resolve').modules).toContainEqual(
-      expect.objectContaining({packageName: 'expo-sqlite'}),
+it.each(['android', 'ios'])('links native modules for %s', platform => {
+  const linked = command =>
+    JSON.parse(
+      execFileSync(
+        process.execPath,
+        [
+          require.resolve('expo/bin/autolinking'),
+          command,
+          '-p',
+          platform,
+          '--json',
+        ],
+        {cwd: root},
+      ),
     );
-    expect(linked('react-native-config').dependencies).toHaveProperty(
-      'react-native-maps',
-    );
-  },
-);
+  expect(linked('resolve').modules).toContainEqual(
+    expect.objectContaining({packageName: 'expo-sqlite'}),
+  );
+  expect(linked('react-native-config').dependencies).toHaveProperty(
+    'react-native-maps',
+  );
+});
 
 describe('Android', () => {
   const manifest = () => read('android/app/src/main/AndroidManifest.xml');
