@@ -1,11 +1,12 @@
-/** Longitude, then latitude, in WGS84 degrees. */
-export type Position = [lng: number, lat: number];
-export type LatLng = {lat: number; lng: number};
+import type {
+  LatLng,
+  LineGeometry,
+  PointGeometry,
+  Position,
+  ZoneShape,
+} from '../geometry/shapes';
 
-export type PointGeometry = {type: 'Point'; coordinates: Position};
-export type LineGeometry = {type: 'LineString'; coordinates: Position[]};
-/** The outline, then any holes. Each ring ends with its first point. */
-export type PolygonGeometry = {type: 'Polygon'; coordinates: Position[][]};
+export type * from '../geometry/shapes';
 
 export const ZONE_TYPES = ['ga', 'vip', 'queue', 'stage', 'other'] as const;
 export type ZoneType = (typeof ZONE_TYPES)[number];
@@ -58,10 +59,6 @@ export type Standard = {
 };
 
 type PlanRecord = {id: string; projectId: string};
-
-export type ZoneShape =
-  | {shape: 'polygon' | 'rectangle' | 'freehand'; geometry: PolygonGeometry}
-  | {shape: 'circle'; centre: LatLng; radiusM: number};
 
 export type Zone = PlanRecord &
   ZoneShape & {
