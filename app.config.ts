@@ -46,6 +46,9 @@ const config: ExpoConfig = {
   web: {output: 'single', favicon: './assets/favicon.png'},
   plugins: [
     './plugins/withLightTheme',
+    './plugins/withoutRequestCache',
+    // Built with the iOS 27 SDK, an app without scenes dies at launch.
+    ['expo-build-properties', {ios: {enableSceneSupport: true}}],
     ['expo-localization', {supportedLocales: ['en', 'es']}],
     [
       'expo-location',

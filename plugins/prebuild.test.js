@@ -70,12 +70,25 @@ it.each(['android', 'ios'])('links native modules for %s', platform => {
         {cwd: root},
       ),
     );
-  expect(linked('resolve').modules).toContainEqual(
-    expect.objectContaining({packageName: 'expo-sqlite'}),
+  expect(linked('resolve').modules.map(one => one.packageName)).toEqual(
+    expect.arrayContaining([
+      'expo-document-picker',
+      'expo-file-system',
+      'expo-print',
+      'expo-sharing',
+      'expo-sqlite',
+    ]),
   );
-  expect(linked('react-native-config').dependencies).toHaveProperty(
-    'react-native-maps',
+  expect(Object.keys(linked('react-native-config').dependencies)).toEqual(
+    expect.arrayContaining([
+      'react-native-keyboard-controller',
+      'react-native-maps',
+    ]),
   );
+});
+
+it('leaves package.json as it is', () => {
+  expect(JSON.parse(read('package.json'))).toEqual(require('../package.json'));
 });
 
 describe('Android', () => {
@@ -97,6 +110,21 @@ describe('Android', () => {
         'ACCESS_FINE_LOCATION',
       ]),
     );
+  });
+
+  it('may share a file from the cache folder, where exports are written', () => {
+    expect(libraryManifests().join('')).toContain(
+      '@xml/sharing_provider_paths',
+    );
+    expect(
+      read(
+        'node_modules/expo-sharing/android/src/main/res/xml/sharing_provider_paths.xml',
+      ),
+    ).toMatch(/<cache-path [^>]*path="\."/);
+  });
+
+  it('allows no http:// in a release, as Settings says', () => {
+    expect(manifest()).not.toMatch(/usesCleartextTraffic="true"/);
   });
 
   it('is not backed up', () => {
@@ -122,6 +150,24 @@ describe('iOS', () => {
       'NSLocationWhenInUse',
     ]);
     expect(plist).not.toContain('UIBackgroundModes');
+  });
+
+  it('starts in a scene', () => {
+    expect(read('ios/CrowdCapacity/Info.plist')).toMatch(
+      /UIApplicationSceneManifest[^]*UISceneDelegateClassName/,
+    );
+  });
+
+  it('keeps no request in the system’s cache', () => {
+    expect(read('ios/CrowdCapacity/AppDelegate.swift')).toMatch(
+      /-> Bool \{\s+URLCache.shared = URLCache\(memoryCapacity: 0, diskCapacity: 0\)/,
+    );
+  });
+
+  it('allows no http:// on the internet, as Settings says', () => {
+    expect(read('ios/CrowdCapacity/Info.plist')).toMatch(
+      /NSAllowsArbitraryLoads<\/key>\s*<false\/>/,
+    );
   });
 
   it('asks for the local network in development builds alone', () => {

@@ -58,6 +58,11 @@ test('it sends the query as text, with the language and the app’s name', async
   expect(requests[0].headers['user-agent']).toBe('CrowdCapacity/1');
 });
 
+test('it asks that no cache keep the search', async () => {
+  await quick().search('park');
+  expect(requests[0].headers['cache-control']).toBe('no-store');
+});
+
 test.each([
   [
     'a park’s',

@@ -58,6 +58,11 @@ type Options = Partial<typeof POLICY> & {
 /** One request at a time, a second apart, remembered and never retried. */
 export function createNominatimGeocoder(options: Options): Geocoder {
   const {settings, userAgent, intervalMs, timeoutMs} = {...POLICY, ...options};
+  // Expo's `fetch` ignores `cache`, and Android's disk cache heeds this header.
+  // A browser would first ask the server's leave to send it.
+  const headers = userAgent
+    ? {'User-Agent': userAgent, 'Cache-Control': 'no-store'}
+    : undefined;
   const answers = new Map<string, Promise<Place[]>>();
   let turn: Promise<unknown> = Promise.resolve();
 
@@ -68,7 +73,8 @@ export function createNominatimGeocoder(options: Options): Geocoder {
       const response = await fetch(url, {
         signal: abort.signal,
         credentials: 'omit',
-        headers: userAgent ? {'User-Agent': userAgent} : {},
+        cache: 'no-store',
+        headers,
       });
       if (!response.ok)
         throw new Error(`Search was refused with status ${response.status}`);
