@@ -1,60 +1,82 @@
-import {getDocumentAsync} from 'expo-document-picker';
-import {printToFileAsync} from 'expo-print';
-import {shareAsync} from 'expo-sharing';
 import {Platform} from 'react-native';
 
 import {disk} from '../testing/memoryFileSystem';
 import {files} from './files';
+import {phone} from './testing/nativeSide';
 
-jest.mock('expo-document-picker', () => ({getDocumentAsync: jest.fn()}));
-jest.mock('expo-print', () => ({printToFileAsync: jest.fn()}));
-jest.mock('expo-sharing', () => ({shareAsync: jest.fn()}));
+jest.mock(
+  'expo-document-picker/build/ExpoDocumentPicker',
+  () => require('./testing/nativeSide').DocumentPicker,
+);
+jest.mock(
+  'expo-print/build/ExponentPrint',
+  () => require('./testing/nativeSide').Print,
+);
+jest.mock(
+  'expo-sharing/build/SharingNativeModule',
+  () => require('./testing/nativeSide').Sharing,
+);
 jest.mock('expo-file-system', () => require('../testing/memoryFileSystem'));
 
-beforeEach(() => {
-  disk.clear();
-  jest.resetAllMocks();
-});
+const isAndroid = Platform.OS === 'android';
 
-test('the picker shows every file, and gives the size before the bytes', async () => {
-  disk.set('file:///cache/copy', new Uint8Array([1, 2, 3]));
-  getDocumentAsync.mockResolvedValue({
-    canceled: false,
-    assets: [{name: 'site.kmz', uri: 'file:///cache/copy'}],
+beforeEach(() => disk.clear());
+
+test('a shared file comes back through the picker, which shows every file', async () => {
+  const content = new Uint8Array([1, 2, 3]);
+  await files.share({name: 'site.kmz', mimeType: 'application/zip', content});
+  const picking = files.pick();
+  expect(phone.picker.options).toEqual({
+    type: ['*/*'],
+    multiple: false,
+    copyToCacheDirectory: true,
   });
-  const file = await files.pick();
-  expect(getDocumentAsync).toHaveBeenCalledWith({type: '*/*'});
+  phone.picker.close(phone.shared.uri);
+  const file = await picking;
   expect(file).toMatchObject({name: 'site.kmz', size: 3});
   expect([...(await file.read())]).toEqual([1, 2, 3]);
 });
 
-test('a cancelled picker gives no file', async () => {
-  getDocumentAsync.mockResolvedValue({canceled: true, assets: null});
+test('a cancelled picker gives no file, and nor does a second one over it', async () => {
+  const picking = files.pick();
   expect(await files.pick()).toBeNull();
+  phone.picker.close();
+  expect(await picking).toBeNull();
 });
 
 test('a file replaces its last export, and has a type on Android alone', async () => {
   const mimeType = 'application/json';
   await files.share({name: 'a.json', mimeType, content: 'old'});
   await files.share({name: 'a.json', mimeType, content: 'new'});
-  expect([...disk]).toEqual([['file:///cache/exports/a.json', 'new']]);
-  expect(shareAsync).toHaveBeenLastCalledWith(
-    'file:///cache/exports/a.json',
-    Platform.OS === 'android' ? {mimeType} : {},
+  const uri = 'file:///cache/exports/a.json';
+  expect([...disk]).toEqual([[uri, 'new']]);
+  expect(phone.shared).toEqual(isAndroid ? {uri, mimeType} : {uri});
+});
+
+test('a PDF is shared under its own name', async () => {
+  await files.print('a.pdf', 'old');
+  await files.print('a.pdf', 'new');
+  const uri = 'file:///cache/exports/a.pdf';
+  expect([...disk]).toEqual([[uri, expect.stringMatching(/^new/)]]);
+  expect(phone.shared).toEqual(
+    isAndroid ? {uri, mimeType: 'application/pdf'} : {uri},
   );
 });
 
-test('a PDF is A4, and is shared under its own name', async () => {
-  printToFileAsync.mockImplementation(async ({html}) => {
-    disk.set('file:///cache/Print/1.pdf', html);
-    return {uri: 'file:///cache/Print/1.pdf'};
-  });
-  await files.print('a.pdf', 'old');
-  await files.print('a.pdf', 'new');
-  expect(printToFileAsync.mock.lastCall[0]).toMatchObject({
-    width: 595,
-    height: 842,
-  });
-  expect([...disk]).toEqual([['file:///cache/exports/a.pdf', 'new']]);
-  expect(shareAsync.mock.lastCall[0]).toBe('file:///cache/exports/a.pdf');
-});
+test.each([
+  [undefined, 'A4', 595, 842],
+  ['Letter', 'Letter', 612, 792],
+])(
+  'asked for %s, it prints on %s, whatever the system’s font size',
+  async (paper, size, width, height) => {
+    await files.print('a.pdf', '<p>Plan</p>', paper);
+    expect(phone.printed).toEqual({
+      html: `<p>Plan</p><style>@page { size: ${size} }</style>`,
+      width,
+      height,
+      ...(isAndroid
+        ? {textZoom: 100}
+        : {margins: {top: 42, right: 42, bottom: 42, left: 42}}),
+    });
+  },
+);

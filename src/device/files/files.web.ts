@@ -1,5 +1,6 @@
 import {getDocumentAsync} from 'expo-document-picker';
 
+import {onPaper} from './paper';
 import type {Files, PickedFile} from './types';
 
 const PRINT_FRAME_ID = 'print-frame';
@@ -28,12 +29,12 @@ export const files: Files = {
     setTimeout(() => URL.revokeObjectURL(link.href), DOWNLOAD_GRACE_MS);
   },
 
-  async print(name, html): Promise<void> {
+  async print(name, html, paper = 'A4'): Promise<void> {
     // A frame stays until the next: not every browser waits in `print()`.
     document.getElementById(PRINT_FRAME_ID)?.remove();
     const frame = document.createElement('iframe');
     frame.id = PRINT_FRAME_ID;
-    frame.srcdoc = html;
+    frame.srcdoc = onPaper(html, paper);
     frame.tabIndex = -1;
     frame.setAttribute('aria-hidden', 'true');
     frame.setAttribute('sandbox', 'allow-same-origin allow-modals');

@@ -1,3 +1,5 @@
+import type {PaperSize} from './paper';
+
 export type PickedFile = {
   name: string;
   /** Known before reading, so that a huge file is never loaded. */
@@ -16,6 +18,9 @@ export type Files = {
   pick: () => Promise<PickedFile | null>;
   /** The share sheet on a phone, a download in the browser. */
   share: (file: OutgoingFile) => Promise<void>;
-  /** An A4 PDF in the share sheet on a phone, the print dialogue in the browser. */
-  print: (name: string, html: string) => Promise<void>;
+  /**
+   * A PDF in the share sheet on a phone, the print dialogue in the browser.
+   * The paper is A4 unless given.
+   */
+  print: (name: string, html: string, paper?: PaperSize) => Promise<void>;
 };
