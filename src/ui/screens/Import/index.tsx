@@ -1,4 +1,4 @@
-import {useCallback, useEffect, useState, type ReactElement} from 'react';
+import {useCallback, useState, type ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 
 import {checkFileSize} from '../../../core/formats/fileLimits';
@@ -16,6 +16,7 @@ import {Screen} from '../../components/Screen';
 import type {ScreenProps} from '../../navigation/routes';
 import {ProjectSummary} from './ProjectSummary';
 import {ShapesSummary} from './ShapesSummary';
+import {useOnArrival} from './useOnArrival';
 
 const m = defineMessages({
   title: {id: 'import.start.title', defaultMessage: 'Bring in a plan'},
@@ -58,7 +59,7 @@ export function ImportScreen({
       })
       .catch((error: unknown) => setStep({kind: 'refused', error}));
   }, []);
-  useEffect(choose, [choose]);
+  useOnArrival(choose);
 
   if (step.kind === 'read') {
     const {name, contents} = step;
