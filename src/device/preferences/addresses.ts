@@ -1,4 +1,5 @@
 import {defineMessages} from '@formatjs/intl';
+import {Platform} from 'react-native';
 
 import {PlanProblem} from '../../core/plan/problem';
 
@@ -6,6 +7,11 @@ const m = defineMessages({
   web: {
     id: 'address.web',
     defaultMessage: 'Enter a web address that starts with https://',
+  },
+  unencrypted: {
+    id: 'address.unencrypted',
+    defaultMessage:
+      'Phones block http:// addresses. Enter one that starts with https://',
   },
   template: {
     id: 'address.template',
@@ -16,12 +22,19 @@ const m = defineMessages({
 
 const PLACEHOLDERS = ['{z}', '{x}', '{y}'];
 
-export function checkAddress(address: string): PlanProblem | null {
+function isWebAddress(address: string): boolean {
   try {
     new URL(address);
-    if (/^https?:\/\/[^\s/]\S*$/.test(address)) return null;
-  } catch {}
-  return new PlanProblem(m.web);
+    return /^https?:\/\/[^\s/]\S*$/.test(address);
+  } catch {
+    return false;
+  }
+}
+
+export function checkAddress(address: string): PlanProblem | null {
+  if (!isWebAddress(address)) return new PlanProblem(m.web);
+  const isBlocked = Platform.OS !== 'web' && address.startsWith('http:');
+  return isBlocked ? new PlanProblem(m.unencrypted) : null;
 }
 
 export function checkTileAddress(address: string): PlanProblem | null {
