@@ -2,6 +2,7 @@ import {useFonts} from 'expo-font';
 import {StatusBar} from 'expo-status-bar';
 import {useState, type ReactNode} from 'react';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {KeyboardProvider} from 'react-native-keyboard-controller';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 
 import {createPreferencesStore} from '../device/preferences/preferencesStore';
@@ -25,23 +26,25 @@ export function App(): ReactNode {
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <StatusBar style="dark" />
-        <PreferencesContext value={preferences}>
-          <LanguageProvider>
-            {services ? (
-              <ServicesContext value={services}>
-                <SaveBanner />
-                {/* Under the banner, screens have no status bar to keep clear of. */}
-                <SafeAreaProvider>
-                  <ProjectProvider>
-                    <Navigator />
-                  </ProjectProvider>
-                </SafeAreaProvider>
-              </ServicesContext>
-            ) : (
-              <StartUpScreen error={error} onRetry={retry} />
-            )}
-          </LanguageProvider>
-        </PreferencesContext>
+        <KeyboardProvider>
+          <PreferencesContext value={preferences}>
+            <LanguageProvider>
+              {services ? (
+                <ServicesContext value={services}>
+                  <SaveBanner />
+                  {/* Under the banner, screens have no status bar to keep clear of. */}
+                  <SafeAreaProvider>
+                    <ProjectProvider>
+                      <Navigator />
+                    </ProjectProvider>
+                  </SafeAreaProvider>
+                </ServicesContext>
+              ) : (
+                <StartUpScreen error={error} onRetry={retry} />
+              )}
+            </LanguageProvider>
+          </PreferencesContext>
+        </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

@@ -10,7 +10,10 @@ import {
 
 import {sizes} from '../theme';
 
-/** A scroll view that keeps the focused field in sight as the keyboard opens. */
+/**
+ * For a sheet, which rises whole above the keyboard: keeps the focused field in
+ * sight as it shrinks. `KeyboardAwareScrollView` would scroll by that height again.
+ */
 export function FormScroll({
   children,
   contentContainerStyle,

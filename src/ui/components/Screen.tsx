@@ -1,9 +1,12 @@
-import type {ReactElement, ReactNode} from 'react';
+import {useState, type ReactElement, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {useBottomInset} from '../hooks/useBottomInset';
-import {colours, column, space} from '../theme';
-import {FormScroll} from './FormScroll';
+import {colours, column, sizes, space} from '../theme';
 
 type Props = {
   children: ReactNode;
@@ -23,23 +26,30 @@ export function Screen({
   padded = false,
   testID,
 }: Props): ReactElement {
-  const {keyboard, homeBar} = useBottomInset();
+  const homeBar = useSafeAreaInsets().bottom;
+  const [dockHeight, setDockHeight] = useState(0);
   return (
-    <View
-      testID={testID}
-      style={[styles.screen, {paddingBottom: keyboard + homeBar}]}>
+    <View testID={testID} style={[styles.screen, {paddingBottom: homeBar}]}>
       {scroll ? (
-        <FormScroll
-          contentContainerStyle={[styles.content, padded && styles.padded]}>
-          {children}
-        </FormScroll>
+        <KeyboardAwareScrollView
+          // Leaves room for a field's error, above the dock.
+          bottomOffset={sizes.touch + (dock ? dockHeight : 0)}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.fill}>
+          <View style={[styles.content, padded && styles.padded]}>
+            {children}
+          </View>
+        </KeyboardAwareScrollView>
       ) : (
         <View style={styles.screen}>{children}</View>
       )}
       {dock ? (
-        <View style={styles.rule}>
+        <KeyboardStickyView
+          offset={{opened: homeBar}}
+          style={styles.rule}
+          onLayout={event => setDockHeight(event.nativeEvent.layout.height)}>
           <View style={styles.dock}>{dock}</View>
-        </View>
+        </KeyboardStickyView>
       ) : null}
     </View>
   );
@@ -47,9 +57,11 @@ export function Screen({
 
 const styles = StyleSheet.create({
   screen: {flex: 1, backgroundColor: colours.ground},
+  fill: {flexGrow: 1},
   content: {...column, flexGrow: 1, paddingBottom: space.page},
   padded: {padding: space.page, gap: space.l},
   rule: {
+    backgroundColor: colours.ground,
     borderTopWidth: StyleSheet.hairlineWidth,
     borderColor: colours.hairline,
   },

@@ -1,7 +1,8 @@
 import BottomSheet, {BottomSheetView} from '@gorhom/bottom-sheet';
-import type {ReactElement, ReactNode} from 'react';
+import {useState, type ReactElement, type ReactNode} from 'react';
 import {
   Modal,
+  Platform,
   Pressable,
   StyleSheet,
   useWindowDimensions,
@@ -52,6 +53,8 @@ function OpenSheet({
   const {keyboard, homeBar} = useBottomInset();
   const top = useSafeAreaInsets().top + space.page;
   const maxHeight = useWindowDimensions().height - keyboard - top - space.page;
+  // Android gives no keyboard to a field that is focused before its window shows.
+  const [isShown, setIsShown] = useState(Platform.OS !== 'android');
 
   const content = (
     <View
@@ -78,6 +81,7 @@ function OpenSheet({
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
       aria-label={title}
+      onShow={() => setIsShown(true)}
       onRequestClose={onClose}>
       <GestureHandlerRootView style={[styles.scrim, {paddingBottom: keyboard}]}>
         <View style={styles.host}>
@@ -87,7 +91,7 @@ function OpenSheet({
             style={StyleSheet.absoluteFill}
             onPress={() => holdOpen || onClose()}
           />
-          {isWide ? (
+          {!isShown ? null : isWide ? (
             <View style={[styles.panel, {top}]}>{content}</View>
           ) : (
             <BottomSheet {...SHEET_PROPS} handleComponent={null}>
