@@ -13,6 +13,23 @@ export type Slicer = {
 /** Half a frame, which leaves the other half for drawing. */
 const SLICE_MS = 8;
 
+const holds = new Set<() => void>();
+const waiting = new Set<() => void>();
+
+/**
+ * Until every hold is released, a job gets no slice after its first. It holds
+ * all slicers, as they share one thread with whatever needs it more.
+ */
+export function holdSlicers(): () => void {
+  function release(): void {
+    holds.delete(release);
+    waiting.forEach(schedule => schedule());
+    waiting.clear();
+  }
+  holds.add(release);
+  return release;
+}
+
 export function createSlicer(): Slicer {
   let jobs: Job[] = [];
   let isScheduled = false;
@@ -30,7 +47,8 @@ export function createSlicer(): Slicer {
     isScheduled = true;
     unstable_scheduleCallback(unstable_LowPriority, () => {
       isScheduled = false;
-      slice();
+      if (holds.size > 0) waiting.add(schedule);
+      else slice();
     });
   }
 

@@ -11,6 +11,7 @@ import {updateRecord} from '../../../core/plan/edits';
 import {fixturePlan} from '../../../core/testing/fixturePlan';
 import {createPreferencesStore} from '../../../device/preferences/preferencesStore';
 import {PreferencesContext} from '../../contexts/PreferencesContext';
+import {holdSlicers} from '../../state/slicer';
 import {PlanMap} from '../PlanMap';
 import {platformMap, platformPoint} from '../testing/fakeMaps';
 import {capacityOf, PHONE} from '../testing/scenes';
@@ -22,6 +23,7 @@ jest.mock('expo-constants', () => ({expoConfig: {extra: {}}}));
 jest.mock('expo-file-system', () =>
   require('../../../device/testing/memoryFileSystem'),
 );
+jest.mock('../../state/slicer');
 jest.mock('../../components/Icon', () => ({Icon: () => null}));
 
 const plan = fixturePlan('evacuation/narrow-gap');
@@ -205,4 +207,19 @@ test('with no Google Maps key, only Android falls back to the grid, which still 
   });
   await settle();
   expect(map.viewport().toScreen(ground).x).toBeCloseTo(180);
+});
+
+test.each([
+  ['lifts', ({onFinalize}) => onFinalize()],
+  ['is still down when the map closes', () => screen.unmount()],
+])('the analysis waits for a finger until it %s', async (_name, end) => {
+  const release = jest.fn();
+  holdSlicers.mockReset().mockReturnValue(release);
+  await showMap();
+  const {handlers} = getByGestureTestId('map.gesture');
+  handlers.onBegin();
+  expect(holdSlicers).toHaveBeenCalledTimes(1);
+  expect(release).not.toHaveBeenCalled();
+  end(handlers);
+  expect(release).toHaveBeenCalled();
 });

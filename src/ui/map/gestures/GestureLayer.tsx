@@ -14,6 +14,7 @@ import {
 
 import type {CameraControl} from '../camera/cameraControl';
 import {createTouchTracker, type TouchHandlers} from './touchTracker';
+import {useAnalysisHold} from './useAnalysisHold';
 import {useMouse} from './useMouse';
 
 type Props = {
@@ -32,6 +33,7 @@ export function GestureLayer({
   const tracker = useMemo(() => createTouchTracker(camera), [camera]);
   useLayoutEffect(() => tracker.listen(handlers));
   useMouse(view, camera, tracker);
+  const analysis = useAnalysisHold();
 
   // Pan is here for its raw touches: its own start comes 15 to 20 px late.
   const gesture = useMemo(
@@ -40,6 +42,8 @@ export function GestureLayer({
         .withTestId('map.gesture')
         .runOnJS(true)
         .minDistance(0)
+        .onBegin(analysis.hold)
+        .onFinalize(analysis.release)
         .onTouchesDown(({changedTouches, numberOfTouches, pointerType}) => {
           // A finger whose lift was never reported must not count as held.
           if (numberOfTouches === changedTouches.length) tracker.cancel();
@@ -51,7 +55,7 @@ export function GestureLayer({
         .onTouchesMove(event => tracker.move(event.changedTouches))
         .onTouchesUp(event => tracker.up(event.changedTouches))
         .onTouchesCancelled(tracker.cancel),
-    [tracker],
+    [tracker, analysis],
   );
 
   return (
