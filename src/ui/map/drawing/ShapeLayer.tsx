@@ -4,6 +4,7 @@ import Svg, {Path} from 'react-native-svg';
 
 import type {MapShape} from '../types';
 import {useViewport} from '../ViewportContext';
+import {canvasFor} from './canvas';
 import {svgPaths} from './svgPaths';
 
 type Props = {
@@ -20,12 +21,15 @@ export const ShapeLayer = memo(function ShapeLayer({
   children,
 }: Props): ReactElement | null {
   const view = useViewport();
-  if (shapes.length === 0) return null;
+  const canvas = canvasFor(shapes, view);
+  if (!canvas) return null;
+  const {left, top, width, height} = canvas;
   return (
     <Svg
-      width={view.width}
-      height={view.height}
-      style={styles.layer}
+      width={width}
+      height={height}
+      viewBox={`${left} ${top} ${width} ${height}`}
+      style={[styles.layer, {left, top}]}
       testID={testID}>
       {children}
       {svgPaths(shapes, view).map(({look, d}) => (
@@ -44,5 +48,5 @@ export const ShapeLayer = memo(function ShapeLayer({
 });
 
 const styles = StyleSheet.create({
-  layer: {position: 'absolute', left: 0, top: 0, pointerEvents: 'none'},
+  layer: {position: 'absolute', pointerEvents: 'none'},
 });
