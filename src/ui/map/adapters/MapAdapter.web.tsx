@@ -87,6 +87,13 @@ function LeafletTiles({tiles}: Pick<Basemap, 'tiles'>): ReactElement {
     shown.current = to;
   }, [centre, zoom]);
 
+  // Tiles that failed offline are asked for once more. Leaflet's `redraw` would
+  // put a fractional zoom in their addresses.
+  useEffect(() => {
+    if (!online) return;
+    layers.current.forEach(layer => layer.remove().addTo(map.current!));
+  }, [online]);
+
   useEffect(() => {
     layers.current = tiles.map(({url, opacity}) =>
       new SteadyTileLayer(url, {
@@ -101,11 +108,6 @@ function LeafletTiles({tiles}: Pick<Basemap, 'tiles'>): ReactElement {
     );
     return () => layers.current.forEach(layer => layer.remove());
   }, [tiles]);
-
-  // Tiles that failed offline are asked for once more.
-  useEffect(() => {
-    if (!online) return () => layers.current.forEach(layer => layer.redraw());
-  }, [online]);
 
   return <div ref={host} style={hostStyle} data-testid="map.tiles" />;
 }
