@@ -7,19 +7,30 @@ const {button} = require('./projects');
 /** Where new projects open, and where most fixtures start. */
 const HYDE_PARK = [-0.1657, 51.5073];
 
-/** Runs in the page. Waits for a camera that has been still for some frames. */
+/**
+ * Runs in the page. Waits for a camera that has been still for some frames.
+ * It is read from React's own tree, as the `camera` prop of `GestureLayer`.
+ */
 async function restingCamera() {
+  function read() {
+    const surface = document.querySelector('[data-testid="map.surface"]');
+    if (!surface) return null;
+    const key = Object.keys(surface).find(name => /^__reactFiber/.test(name));
+    let fiber = surface[key];
+    while (!fiber.memoizedProps.camera) fiber = fiber.return;
+    const {viewport, moving} = fiber.memoizedProps.camera.store.getState();
+    const {x, y} = surface.getBoundingClientRect();
+    return moving ? null : JSON.stringify({...viewport, corner: {x, y}});
+  }
+
   let last;
   for (let still = 0; still < 5;) {
     await new Promise(requestAnimationFrame);
-    const now = document.querySelector('[data-camera]')?.dataset.camera;
+    const now = read();
     still = now && now === last ? still + 1 : 0;
     last = now;
   }
-  const {x, y} = document
-    .querySelector('[data-testid="map"]')
-    .getBoundingClientRect();
-  return {...JSON.parse(last), corner: {x, y}};
+  return JSON.parse(last);
 }
 
 /** Runs in the page. Whether a finger there lands on the map, well clear of buttons. */

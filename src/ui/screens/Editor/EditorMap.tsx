@@ -1,5 +1,5 @@
 import {useMemo, useState, type ReactElement} from 'react';
-import {Keyboard, Platform} from 'react-native';
+import {Keyboard} from 'react-native';
 
 import {createCapacityAnalyser} from '../../../core/analysis/capacity';
 import {usePreferences} from '../../contexts/PreferencesContext';
@@ -8,7 +8,6 @@ import {useAnalysis} from '../../hooks/useAnalysis';
 import {PlanMap} from '../../map/PlanMap';
 import type {Insets, MapDrag, MapTouch} from '../../map/types';
 import {GroundMarks} from '../HeatMap/GroundMarks';
-import {CameraReadout} from './overlay/CameraReadout';
 import {DraftOverlay} from './overlay/DraftOverlay';
 import {HandleOverlay} from './overlay/HandleOverlay';
 import {useMarks} from './overlay/useMarks';
@@ -91,7 +90,6 @@ export function EditorMap({insets}: {insets: Insets}): ReactElement {
       onCameraRest={({centre: [lng, lat], zoom}) => setView({lng, lat}, zoom)}>
       {tool && <DraftOverlay tool={tool} />}
       {object && <HandleOverlay object={object} />}
-      {Platform.OS === 'web' && <CameraReadout />}
     </PlanMap>
   );
 }
