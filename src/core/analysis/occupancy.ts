@@ -20,20 +20,31 @@ export function populationUsed(typed: number, multiplier: number): number {
   return roundDecimal(typed * multiplier);
 }
 
+type Use = Pick<Zone, 'type' | 'seats' | 'safeDensity'>;
+type Densities = {safeDensity: number; maxDensity: number};
+
 /** The zone type's policy where there is one, else the standard's own. */
-function densitiesFor(
-  standard: Standard,
-  type: ZoneType,
-): {safeDensity: number; maxDensity: number} {
+export function policyFor(standard: Standard, type: ZoneType): Densities {
   return standard.policies.find(policy => policy.type === type) ?? standard;
 }
 
+function densitiesFor(standard: Standard, zone: Use): Densities {
+  const {safeDensity, maxDensity} = policyFor(standard, zone.type);
+  return {
+    safeDensity: Math.min(zone.safeDensity ?? safeDensity, maxDensity),
+    maxDensity,
+  };
+}
+
+const holds = ({seats}: Use, usableM2: number, density: number): number =>
+  Math.min(floorDecimal(usableM2 * density), seats ?? Infinity);
+
 export function safeCapacityOf(
   standard: Standard,
-  type: ZoneType,
+  zone: Use,
   usableM2: number,
 ): number {
-  return floorDecimal(usableM2 * densitiesFor(standard, type).safeDensity);
+  return holds(zone, usableM2, densitiesFor(standard, zone).safeDensity);
 }
 
 /** A stage adds its people to the site, but no area or capacity. */
@@ -66,8 +77,8 @@ export function zoneCapacity(
   const usableM2 = decimal((netM2 * (100 - scenario.airDeratePct)) / 100);
   const population = populationUsed(zone.population, scenario.popMultiplier);
   const density = densityOf(population, usableM2);
-  const {safeDensity, maxDensity} = densitiesFor(standard, zone.type);
-  const safeCapacity = safeCapacityOf(standard, zone.type, usableM2);
+  const {safeDensity, maxDensity} = densitiesFor(standard, zone);
+  const safeCapacity = holds(zone, usableM2, safeDensity);
   return {
     id: zone.id,
     grossM2: ground.grossM2,
@@ -85,7 +96,7 @@ export function zoneCapacity(
     safeDensity,
     maxDensity,
     safeCapacity,
-    maxCapacity: floorDecimal(usableM2 * maxDensity),
+    maxCapacity: holds(zone, usableM2, maxDensity),
     fullness: safeCapacity > 0 ? population / safeCapacity : null,
     risk: riskOf(density, maxDensity, riskThresholds),
   };
