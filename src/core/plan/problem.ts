@@ -1,10 +1,12 @@
-import {
-  defineMessages,
-  type IntlShape,
-  type MessageDescriptor,
-} from '@formatjs/intl';
+import {defineMessages, type MessageDescriptor} from '@formatjs/intl';
 
 import {english} from '../text/english';
+import {
+  createFormatter,
+  type Formatter,
+  type TextIntl,
+} from '../text/formatter';
+import type {Quantity} from '../text/quantities';
 
 const m = defineMessages({
   inObject: {id: 'problem.inObject', defaultMessage: '{object}: {cause}'},
@@ -12,17 +14,22 @@ const m = defineMessages({
 
 /** A message not yet put in a language. A value may be another phrase. */
 export type Phrase = {descriptor: MessageDescriptor; values?: PhraseValues};
-export type PhraseValues = Record<string, string | number | Phrase>;
+export type PhraseValues = Record<string, string | number | Phrase | Amount>;
 
-type Translator = Pick<IntlShape, 'formatMessage'>;
+/** A stored value, which is said in the user's units: "1 m²" or "10.8 ft²". */
+export type Amount = {quantity: Quantity; value: number};
 
-function say(intl: Translator, {descriptor, values = {}}: Phrase): string {
+function say(format: Formatter, {descriptor, values = {}}: Phrase): string {
   const words: Record<string, string | number> = {};
   for (const [key, value] of Object.entries(values)) {
-    words[key] = typeof value === 'object' ? say(intl, value) : value;
+    if (typeof value !== 'object') words[key] = value;
+    else if ('descriptor' in value) words[key] = say(format, value);
+    else words[key] = format.limit(value.quantity, value.value);
   }
-  return intl.formatMessage(descriptor, words);
+  return format.intl.formatMessage(descriptor, words);
 }
+
+const ENGLISH = createFormatter(english, 'metric');
 
 function naming(object: string | Phrase | undefined, cause: Phrase): Phrase {
   return object ? {descriptor: m.inObject, values: {object, cause}} : cause;
@@ -39,7 +46,7 @@ export class PlanProblem extends Error {
     values: PhraseValues = {},
     objectName?: string | Phrase,
   ) {
-    super(say(english, naming(objectName, {descriptor, values})));
+    super(say(ENGLISH, naming(objectName, {descriptor, values})));
     this.name = 'PlanProblem';
     this.descriptor = descriptor;
     this.values = values;
@@ -52,10 +59,18 @@ export class PlanProblem extends Error {
   }
 }
 
-/** A problem in the user's language; any other error as it describes itself. */
-export function describeProblem(intl: Translator, error: unknown): string {
+/**
+ * A problem in the user's language; any other error as it describes itself.
+ * Given `intl` alone, and no formatter, amounts are metric.
+ */
+export function describeProblem(
+  reader: Formatter | TextIntl,
+  error: unknown,
+): string {
   if (error instanceof PlanProblem) {
-    return say(intl, naming(error.objectName, error));
+    const format =
+      'units' in reader ? reader : createFormatter(reader, 'metric');
+    return say(format, naming(error.objectName, error));
   }
   return error instanceof Error ? error.message : String(error);
 }

@@ -7,7 +7,9 @@ export function describeStandard(
   standard: Standard,
 ): string {
   return [
-    format.density(standard.safeDensity),
+    format.units === 'imperial'
+      ? format.areaEach(standard.safeDensity)
+      : format.density(standard.safeDensity),
     format.flowRate(standard.flowRatePpmPerM),
     format.target(standard.targetClearMin),
   ]

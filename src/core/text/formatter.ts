@@ -1,13 +1,23 @@
-import type {IntlShape} from '@formatjs/intl';
+import {defineMessages, type IntlShape} from '@formatjs/intl';
 
-import {
-  ceilDecimal,
-  decimal,
-  floorDecimal,
-  roundDecimal,
-} from '../analysis/rounding';
+import {roundDecimal} from '../analysis/rounding';
 import {createMemo} from '../memo';
 import {measureOf, type Quantity, type Units} from './quantities';
+import {
+  fieldDigits,
+  isExactly,
+  roundBeside,
+  setNumber,
+  storedValue,
+} from './shownNumbers';
+
+const m = defineMessages({
+  room: {
+    id: 'unit.areaEach',
+    defaultMessage: '{area} a person',
+    description: 'A density turned over: the ground that each person has',
+  },
+});
 
 export const NO_FIGURE = '—';
 
@@ -20,12 +30,11 @@ export type TextIntl = Pick<
 type Figure = number | null | undefined;
 
 export type FigureOptions = {
-  /** A threshold that rounding must not reach or cross. */
+  /** Show the limit itself through `limit`, and the two never disagree. */
   limit?: number | null;
   /** The most decimals, where the quantity's own will not do. */
   digits?: number;
   minDigits?: number;
-  roundUp?: boolean;
 };
 
 type Show = (value: Figure, limit?: number | null) => string;
@@ -41,22 +50,33 @@ export type Formatter = {
   figure: (quantity: Quantity, value: Figure, how?: FigureOptions) => string;
   /** The number and its unit. */
   measure: (quantity: Quantity, value: Figure, how?: FigureOptions) => string;
-  /** As a field shows it, with no thousands marks. */
-  editable: (quantity: Quantity, value: number) => string;
+  /** A target, a threshold or a least width, with its unit: "7.25 min". */
+  limit: (quantity: Quantity, limit: Figure) => string;
+  /** A figure and its limit, for wherever both are shown. */
+  against: (
+    quantity: Quantity,
+    value: Figure,
+    limit: Figure,
+  ) => {value: string; limit: string};
+  /** As a field shows it, with no thousands marks. "20.00" is rounded; "20" is not. */
+  editable: (quantity: Quantity, value: number, isMinimum?: boolean) => string;
   /** To the centimetre: "20 m", "20.25 m". */
   length: Show;
   /** Of an opening or a corridor: "2.0 m", "2.25 m". */
   width: Show;
   /** A width that is needed, so never rounded down. */
-  neededWidth: Show;
+  neededWidth: (value: Figure) => string;
   /** Of a walk: "60.4 m". */
   distance: Show;
   area: Show;
+  /** Never seems to cross a risk threshold. Imperial adds the ft² a person. */
   density: Show;
-  /** Give the target as the limit wherever the time has a verdict. */
-  minutes: Show;
+  /** A density as the ground that each person has: "5.4 ft² a person". */
+  areaEach: (density: Figure) => string;
+  /** A time that was worked out. The target is null only where it has none. */
+  minutes: (value: Figure, target: number | null) => string;
   /** A time that was typed: "10 min", "7.25 min". */
-  target: Show;
+  target: (value: Figure) => string;
   /** The count alone: "1,500". */
   people: Show;
   flow: Show;
@@ -69,20 +89,14 @@ export type Formatter = {
   number: Show;
 };
 
-const side = (value: number, limit: number): number =>
-  Math.sign(decimal(value) - decimal(limit));
+/** Widths and times keep a decimal: "2.0 m", "10.0 min". */
+const MIN_DIGITS: Partial<Record<Quantity, number>> = {length: 1, minutes: 1};
 
-/** Rounds, with one more decimal where the value would seem to change sides. */
-function roundBeside(value: number, limit: number, digits: number): number {
-  const rounded = roundDecimal(value, digits);
-  const trueSide = side(value, limit);
-  const keepsSide = [limit, roundDecimal(limit, digits)].every(
-    mark => side(rounded, mark) === trueSide,
-  );
-  if (keepsSide) return rounded;
-  if (trueSide === 0) return roundDecimal(value, digits + 1);
-  return (trueSide > 0 ? ceilDecimal : floorDecimal)(value, digits + 1);
-}
+/** The most decimals that a limit has beyond its quantity's own. */
+const LIMIT_DIGITS = 2;
+
+const isFigure = (value: Figure): value is number =>
+  value != null && Number.isFinite(value);
 
 const numberFormats = createMemo<Intl.NumberFormat>();
 
@@ -101,62 +115,123 @@ const numberFormat = (
       }),
   );
 
-export function createFormatter(intl: TextIntl, units: Units): Formatter {
+/** Give it the risk thresholds wherever it shows the density of a crowd. */
+export function createFormatter(
+  intl: TextIntl,
+  units: Units,
+  riskThresholds: readonly number[] = [],
+): Formatter {
   function unit(quantity: Quantity): string {
     const {symbol} = measureOf(quantity, units);
     return typeof symbol === 'string' ? symbol : intl.formatMessage(symbol);
   }
 
+  function withUnit(quantity: Quantity, text: string): string {
+    if (text === NO_FIGURE) return text;
+    const symbol = unit(quantity);
+    return quantity === 'angle' ? text + symbol : `${text} ${symbol}`.trim();
+  }
+
+  /** Every limit on a length is a least width. */
+  function limitNumber(quantity: Quantity, limit: number): number {
+    const measure = measureOf(quantity, units);
+    const isMinimum = quantity === 'length';
+    const spare = isMinimum ? 1 : LIMIT_DIGITS;
+    return setNumber(measure, limit, {...measure, spare, isMinimum});
+  }
+
+  function nearestLimit(
+    quantity: Quantity,
+    value: number,
+    {limit, digits}: FigureOptions,
+  ): number | undefined {
+    // A density that asks for its own decimals is a term in a sum, and has no risk.
+    const hasRisk = quantity === 'density' && digits === undefined;
+    return [limit, ...(hasRisk ? riskThresholds : [])]
+      .filter(isFigure)
+      .sort((a, b) => Math.abs(a - value) - Math.abs(b - value))[0];
+  }
+
+  const write = (number: number, digits: number, minDigits = 0): string =>
+    numberFormat(intl.locale, minDigits, digits + LIMIT_DIGITS).format(number);
+
   const figure: Formatter['figure'] = (quantity, value, how = {}) => {
-    if (value == null || !Number.isFinite(value)) return NO_FIGURE;
+    if (!isFigure(value)) return NO_FIGURE;
     const {size, digits: usualDigits} = measureOf(quantity, units);
-    const {limit, digits = usualDigits, minDigits = 0, roundUp} = how;
+    const {digits = usualDigits, minDigits} = how;
+    const limit = nearestLimit(quantity, value, how);
     const rounded =
-      limit == null
-        ? (roundUp ? ceilDecimal : roundDecimal)(value / size, digits)
-        : roundBeside(value / size, limit / size, digits);
-    return numberFormat(intl.locale, minDigits, digits + 1).format(rounded);
+      limit === undefined
+        ? roundDecimal(value / size, digits)
+        : roundBeside(
+            value / size,
+            {exact: limit / size, shown: limitNumber(quantity, limit)},
+            digits,
+          );
+    return write(rounded, Math.max(digits, usualDigits), minDigits);
   };
 
-  const measure: Formatter['measure'] = (quantity, value, how) => {
-    const text = figure(quantity, value, how);
-    const symbol = unit(quantity);
-    if (text === NO_FIGURE) return text;
-    return quantity === 'angle' ? text + symbol : `${text} ${symbol}`.trim();
-  };
+  const measure: Formatter['measure'] = (quantity, value, how) =>
+    withUnit(quantity, figure(quantity, value, how));
+
+  const limit: Formatter['limit'] = (quantity, value) =>
+    measure(quantity, value, {
+      limit: value,
+      minDigits: quantity === 'length' ? MIN_DIGITS.length : 0,
+    });
 
   const show =
     (quantity: Quantity, how?: FigureOptions): Show =>
-    (value, limit = how?.limit) =>
-      measure(quantity, value, {...how, limit});
+    (value, beside = how?.limit) =>
+      measure(quantity, value, {...how, limit: beside});
+
+  const areaEach: Formatter['areaEach'] = density =>
+    density
+      ? intl.formatMessage(m.room, {area: measure('area', 1 / density)})
+      : NO_FIGURE;
 
   return {
     intl,
     units,
     decimalMark: intl.formatNumber(0.5).charAt(1),
     unit,
-    toStored: (quantity, shown) => {
-      const {size} = measureOf(quantity, units);
-      return size === 1 ? shown : decimal(shown * size);
-    },
+    toStored: (quantity, shown) =>
+      storedValue(measureOf(quantity, units), shown),
     figure,
     measure,
-    editable: (quantity, value) => {
-      const {size, digits} = measureOf(quantity, units);
-      const most = Math.max(digits, 2);
-      return intl.formatNumber(roundDecimal(value / size, most), {
-        maximumFractionDigits: most,
+    limit,
+    against: (quantity, value, most) => ({
+      value: measure(quantity, value, {
+        limit: most,
+        minDigits: MIN_DIGITS[quantity],
+      }),
+      limit: limit(quantity, most),
+    }),
+    editable: (quantity, value, isMinimum = false) => {
+      const of = measureOf(quantity, units);
+      const digits = fieldDigits(of);
+      const shown = setNumber(of, value, {digits, spare: 1, isMinimum});
+      return intl.formatNumber(shown, {
+        // Or typing "5" over a rounded "5" would be no change to the field.
+        minimumFractionDigits: isExactly(of, shown, value) ? 0 : digits,
+        maximumFractionDigits: digits + 1,
         useGrouping: false,
       });
     },
     length: show('length'),
-    width: show('length', {minDigits: 1}),
-    neededWidth: show('length', {minDigits: 1, roundUp: true}),
+    width: show('length', {minDigits: MIN_DIGITS.length}),
+    neededWidth: value => limit('length', value),
     distance: show('distance'),
     area: show('area', {digits: 1}),
-    density: show('density'),
-    minutes: show('minutes', {minDigits: 1}),
-    target: show('minutes', {digits: 2}),
+    density: (value, most) => {
+      const text = measure('density', value, {limit: most});
+      return units === 'imperial' && value
+        ? `${text} (${areaEach(value)})`
+        : text;
+    },
+    areaEach,
+    minutes: show('minutes', {minDigits: MIN_DIGITS.minutes}),
+    target: value => limit('minutes', value),
     people: show('people'),
     flow: show('flow'),
     flowRate: show('flowRate'),

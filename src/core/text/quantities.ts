@@ -4,6 +4,8 @@ const m = defineMessages({
   perM2: {id: 'unit.peoplePerM2', defaultMessage: 'people/m²'},
   perFt2: {id: 'unit.peoplePerFt2', defaultMessage: 'people/ft²'},
   perMin: {id: 'unit.peoplePerMin', defaultMessage: 'people/min'},
+  perM: {id: 'unit.peoplePerM', defaultMessage: 'people/m'},
+  perFt: {id: 'unit.peoplePerFt', defaultMessage: 'people/ft'},
   perMMin: {id: 'unit.peoplePerMPerMin', defaultMessage: 'people/m/min'},
   perFtMin: {id: 'unit.peoplePerFtPerMin', defaultMessage: 'people/ft/min'},
 });
@@ -18,7 +20,7 @@ export type Measure = {
   digits: number;
 };
 
-const FOOT = 0.3048;
+export const FOOT = 0.3048;
 
 const unit = (
   symbol: Measure['symbol'],
@@ -30,9 +32,12 @@ const unit = (
 const MEASURES = {
   length: [unit('m', 2), unit('ft', 2, FOOT)],
   distance: [unit('m', 1), unit('ft', 0, FOOT)],
+  span: [unit('km', 1, 1000), unit('mi', 0, 5280 * FOOT)],
   area: [unit('m²', 2), unit('ft²', 1, FOOT ** 2)],
   density: [unit(m.perM2, 2), unit(m.perFt2, 3, FOOT ** -2)],
   flowRate: [unit(m.perMMin, 1), unit(m.perFtMin, 2, 1 / FOOT)],
+  /** People to a metre of exit, however long they take. */
+  perWidth: [unit(m.perM, 2), unit(m.perFt, 2, 1 / FOOT)],
   speed: [unit('m/s', 2), unit('ft/s', 2, FOOT)],
   flow: [unit(m.perMin, 1)],
   minutes: [unit('min', 1)],

@@ -8,5 +8,9 @@ import {usePreferences} from '../contexts/PreferencesContext';
 export function useFormatter(): Formatter {
   const intl = useIntl();
   const units = usePreferences(preferences => preferences.units);
-  return useMemo(() => createFormatter(intl, units), [intl, units]);
+  const thresholds = usePreferences(preferences => preferences.riskThresholds);
+  return useMemo(
+    () => createFormatter(intl, units, thresholds),
+    [intl, units, thresholds],
+  );
 }
