@@ -38,7 +38,8 @@ function isOpenMap({x, y}) {
   return [-16, 16].every(dx =>
     [-16, 16].every(dy =>
       document
-        .elementFromPoint(x + dx, y + dy)
+        .elementsFromPoint(x + dx, y + dy)
+        .find(({dataset}) => dataset.testid !== 'tapShield')
         ?.closest('[data-testid="map.surface"]'),
     ),
   );
@@ -59,6 +60,7 @@ function siteOn(page, touch) {
   let frame = frameAt(HYDE_PARK);
 
   async function tapOn(control) {
+    await touch.unshielded(control);
     await page.evaluate(watchForScroll);
     await control.tap();
     site.gestures += (await page.evaluate(() => window.hasScrolled)) ? 2 : 1;

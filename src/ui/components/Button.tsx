@@ -7,6 +7,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import {usePress} from '../taps/usePress';
 import {colours, radius, sizes, space} from '../theme';
 import {Icon, type IconName} from './Icon';
 import {Text} from './Text';
@@ -18,6 +19,8 @@ type Props = {
   icon?: IconName;
   danger?: boolean;
   disabled?: boolean;
+  /** Meant to be tapped again and again. Any other takes a double tap as one. */
+  repeatable?: boolean;
   busy?: boolean;
   /** Where the label alone does not say what the button acts on. */
   accessibilityLabel?: string;
@@ -32,11 +35,13 @@ export function Button({
   icon,
   danger = false,
   disabled = false,
+  repeatable = false,
   busy = false,
   accessibilityLabel = label,
   style,
   testID,
 }: Props): ReactElement {
+  const press = usePress(onPress, repeatable);
   const isFilled = variant === 'filled';
   const tint = danger ? colours.danger : colours.blue;
   const ink = isFilled ? colours.ground : tint;
@@ -46,7 +51,7 @@ export function Button({
       aria-label={accessibilityLabel}
       aria-busy={busy}
       disabled={disabled || busy}
-      onPress={() => onPress()}
+      onPress={press}
       testID={testID}
       style={({pressed}) => [
         styles.button,

@@ -6,6 +6,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import {usePress} from '../taps/usePress';
 import {colours, radius, shadow, sizes} from '../theme';
 import {Icon, type IconName} from './Icon';
 
@@ -19,6 +20,8 @@ type Props = {
   /** Given for a button that is on or off. */
   selected?: boolean;
   disabled?: boolean;
+  /** Meant to be tapped again and again. Any other takes a double tap as one. */
+  repeatable?: boolean;
   colour?: string;
   style?: StyleProp<ViewStyle>;
   testID?: string;
@@ -31,10 +34,12 @@ export function IconButton({
   floating = false,
   selected,
   disabled = false,
+  repeatable = false,
   colour = colours.text,
   style,
   testID,
 }: Props): ReactElement {
+  const press = usePress(onPress, repeatable);
   const ink = selected ? colours.ground : colour;
   return (
     <Pressable
@@ -42,7 +47,7 @@ export function IconButton({
       aria-label={label}
       aria-checked={selected}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={press}
       testID={testID}
       style={({pressed}) => [
         styles.button,

@@ -1,8 +1,9 @@
-import type {ReactElement, ReactNode} from 'react';
+import {useLayoutEffect, type ReactElement, type ReactNode} from 'react';
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 
 import {actionWords} from '../../core/text/words';
+import {noteRearrangement} from '../taps/lastTap';
 import {space} from '../theme';
 import {IconButton} from './IconButton';
 import {Text} from './Text';
@@ -22,6 +23,11 @@ export function SheetHeader({
   onClose,
 }: Props): ReactElement {
   const {formatMessage} = useIntl();
+  // Every sheet has one header, which comes and goes with it.
+  useLayoutEffect(() => {
+    noteRearrangement();
+    return noteRearrangement;
+  }, []);
   return (
     <View style={styles.header}>
       <Text

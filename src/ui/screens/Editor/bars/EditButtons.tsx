@@ -37,12 +37,14 @@ export function EditButtons(): ReactElement {
       )}
       <View style={styles.pair}>
         <IconButton
+          repeatable
           icon="undo"
           label={formatMessage(actionWords.undo)}
           disabled={!canUndo && !isDrawing}
           onPress={() => undo(editor)}
         />
         <IconButton
+          repeatable
           icon="redo"
           label={formatMessage(m.redo)}
           disabled={!canRedo || isDrawing}
