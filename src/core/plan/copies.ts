@@ -2,15 +2,37 @@ import {defineMessages, type IntlShape} from '@formatjs/intl';
 
 import {clipText} from '../text/clipText';
 import {newId} from './create';
+import {editedNow} from './edits';
 import {LIMITS} from './fieldRules';
+import {PlanProblem} from './problem';
 import {RECORD_LISTS, type Plan, type Standard} from './records';
+import {sameValue} from './sameValue';
+import {SHIPPED_STANDARDS} from './standards';
 
 const m = defineMessages({
   copy: {
     id: 'name.copy',
     defaultMessage: '{name} {count, plural, =1 {(copy)} other {(copy #)}}',
   },
+  imported: {id: 'name.imported', defaultMessage: '{name} (imported)'},
+  taken: {
+    id: 'name.taken',
+    defaultMessage: 'That name is in use. Choose one that tells the two apart.',
+  },
 });
+
+const folded = (name: string): string =>
+  name.normalize().trim().replace(/\s+/g, ' ').toLowerCase();
+
+/** Case and spacing tell no two names apart. */
+export const isNameTaken = (name: string, others: {name: string}[]): boolean =>
+  others.some(other => folded(other.name) === folded(name));
+
+export const checkNameIsFree = (
+  name: string,
+  others: {name: string}[],
+): PlanProblem | null =>
+  isNameTaken(name, others) ? new PlanProblem(m.taken) : null;
 
 /** "Fair (copy)", then "Fair (copy 2)", shortened to fit any name's limit. */
 export function nameOfCopy(
@@ -23,7 +45,7 @@ export function nameOfCopy(
     const room = LIMITS.projectNameLength - suffix.length;
     const name = clipText(original, room);
     const copy = intl.formatMessage(m.copy, {name, count});
-    if (!others.some(other => other.name === copy)) return copy;
+    if (!isNameTaken(copy, others)) return copy;
   }
 }
 
@@ -56,20 +78,18 @@ export function copyOfPlan(plan: Plan, name: string): Plan {
   return plan.standard.projectId ? withOwnStandard(copy) : copy;
 }
 
-function valuesOf(standard: Standard): string {
-  return JSON.stringify([
-    standard.name,
-    standard.safeDensity,
-    standard.maxDensity,
-    standard.flowRatePpmPerM,
-    standard.walkSpeedMps,
-    standard.targetClearMin,
-    standard.maxTravelM,
-    standard.policies
-      .map(p => [p.type, p.safeDensity, p.maxDensity, p.notes])
-      .sort(),
-  ]);
-}
+/** All but whose it is, so that a key added to `Standard` is compared unasked. */
+const valuesOf = ({
+  id: _id,
+  projectId: _owner,
+  ...values
+}: Standard): object => ({
+  ...values,
+  policies: Object.fromEntries(values.policies.map(one => [one.type, one])),
+});
+
+export const hasSameValues = (a: Standard, b: Standard): boolean =>
+  sameValue(valuesOf(a), valuesOf(b));
 
 /**
  * Links the plan to the shared standard that it names if their values agree.
@@ -84,7 +104,7 @@ export function settleStandard(plan: Plan, shared: Standard[]): Plan {
     if (standard.projectId === projectId) return plan;
     return withStandard(plan, {...standard, projectId});
   }
-  return !standard.projectId && valuesOf(named) === valuesOf(standard)
+  return !standard.projectId && hasSameValues(named, standard)
     ? withStandard(plan, named)
     : withOwnStandard(plan);
 }
@@ -101,4 +121,27 @@ export function sharedStandardOf(
 export function followStandard(plan: Plan, shared: Standard[]): Plan {
   const current = sharedStandardOf(plan.standard, shared);
   return current ? withStandard(plan, current) : settleStandard(plan, shared);
+}
+
+/**
+ * A plan from a file, renamed where it could be taken for something on the device:
+ * another project, or one of the user's standards that has other values.
+ */
+export function namedApart(
+  intl: Pick<IntlShape, 'formatMessage'>,
+  plan: Plan,
+  device: {projects: {name: string}[]; standards: Standard[]},
+): Plan {
+  const {project, standard} = plan;
+  const apart = isNameTaken(project.name, device.projects)
+    ? editedNow(plan, {name: nameOfCopy(intl, project.name, device.projects)})
+    : plan;
+  // A shipped name is marked wherever it is shown with other values.
+  if (SHIPPED_STANDARDS.some(({name}) => name === standard.name)) return apart;
+  const unlike = device.standards.filter(one => !hasSameValues(one, standard));
+  if (!isNameTaken(standard.name, unlike)) return apart;
+  const name = intl.formatMessage(m.imported, {
+    name: clipText(standard.name, LIMITS.projectNameLength),
+  });
+  return withStandard(apart, {...standard, name});
 }

@@ -1,9 +1,11 @@
 import {holdsCrowd, safeCapacityOf} from '../analysis/occupancy';
 import type {CapacityAnalysis} from '../analysis/results';
 import {sharedStandardOf} from './copies';
-import type {Plan, Standard, ZoneType} from './records';
+import type {Plan, Standard, Zone} from './records';
 
-export type ZoneGround = [type: ZoneType, usableM2: number];
+export type ZoneGround = Pick<Zone, 'type' | 'seats' | 'safeDensity'> & {
+  usableM2: number;
+};
 
 /** What the project list needs, so that it never has to open a plan. */
 export type ProjectSummary = {
@@ -20,7 +22,12 @@ export function zoneGrounds(
   plan: Plan,
   {zones}: CapacityAnalysis,
 ): ZoneGround[] {
-  return plan.zones.map(({type}, i) => [type, zones[i]!.usableM2]);
+  return plan.zones.map(({type, seats, safeDensity}, i) => ({
+    type,
+    seats,
+    safeDensity,
+    usableM2: zones[i]!.usableM2,
+  }));
 }
 
 export function summarise(
@@ -39,8 +46,11 @@ export function totalCapacity(
   if (!standard || !ground) return null;
   const inForce = sharedStandardOf(standard, shared) ?? standard;
   return ground
-    .filter(([type]) => holdsCrowd(type))
-    .reduce((sum, zone) => sum + safeCapacityOf(inForce, ...zone), 0);
+    .filter(({type}) => holdsCrowd(type))
+    .reduce(
+      (sum, zone) => sum + safeCapacityOf(inForce, zone, zone.usableM2),
+      0,
+    );
 }
 
 export function usesStandard(

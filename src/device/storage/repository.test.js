@@ -41,7 +41,9 @@ describe.each([
   let repository, failWrites;
   beforeEach(async () => {
     ({repository, failWrites} = await create());
-    await repository.savePlan(festival, [['ga', 1000.25]]);
+    await repository.savePlan(festival, [
+      {type: 'ga', usableM2: 1000.25, seats: 400},
+    ]);
   });
 
   it('gives a plan back exactly, in order', async () => {
@@ -56,7 +58,7 @@ describe.each([
         name,
         updatedAt,
         standard: festival.standard,
-        ground: [['ga', 1000.25]],
+        ground: [{type: 'ga', usableM2: 1000.25, seats: 400}],
       },
     ]);
   });

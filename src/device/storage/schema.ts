@@ -1,9 +1,8 @@
 import {inTransaction, type Database} from './database';
 import {StorageUnavailable} from './repository';
+import {toVersion2} from './version2';
 
-/** Entry n takes a database from version n to n + 1. Never edit a released one. */
-const MIGRATIONS = [
-  `CREATE TABLE projects (
+const VERSION_1 = `CREATE TABLE projects (
      id TEXT PRIMARY KEY,
      name TEXT NOT NULL,
      updated_at TEXT NOT NULL,
@@ -26,7 +25,12 @@ const MIGRATIONS = [
      created_at TEXT NOT NULL,
      scenario_id TEXT NOT NULL
    );
-   CREATE INDEX exports_by_project ON exports (project_id);`,
+   CREATE INDEX exports_by_project ON exports (project_id);`;
+
+/** Entry n takes a database from version n to n + 1. Never edit a released one. */
+const MIGRATIONS: ((db: Database) => Promise<void>)[] = [
+  db => db.execAsync(VERSION_1),
+  toVersion2,
 ];
 
 export async function migrate(db: Database): Promise<void> {
@@ -41,7 +45,7 @@ export async function migrate(db: Database): Promise<void> {
   await db.execAsync('PRAGMA foreign_keys = ON');
   if (version === MIGRATIONS.length) return;
   await inTransaction(db, async () => {
-    for (const sql of MIGRATIONS.slice(version)) await db.execAsync(sql);
+    for (const step of MIGRATIONS.slice(version)) await step(db);
     await db.execAsync(`PRAGMA user_version = ${MIGRATIONS.length}`);
   });
 }

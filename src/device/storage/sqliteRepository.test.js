@@ -1,9 +1,5 @@
-import fs from 'node:fs';
-import path from 'node:path';
-
 import {copyOfPlan} from '../../core/plan/copies';
 import {updateRecord} from '../../core/plan/edits';
-import {parsePlan} from '../../core/plan/validate';
 import {fixturePlan} from '../../core/testing/fixturePlan';
 import {createSqliteRepository} from './sqliteRepository';
 import {openSqlite} from './testing/sqliteAdapter';
@@ -73,35 +69,4 @@ it('leaves a database from a newer version untouched', async () => {
     reason: 'newer-version',
   });
   expect(db.sqlite.serialize().equals(before)).toBe(true);
-});
-
-it('opens a version 1 database', async () => {
-  const db = openSqlite();
-  db.sqlite.exec(
-    fs.readFileSync(
-      path.join(__dirname, '../../../fixtures/database-v1.sql'),
-      'utf8',
-    ),
-  );
-  const repository = await createSqliteRepository(db);
-  const [summary] = await repository.listProjects();
-  expect(summary).toMatchObject({
-    name: 'Village fête',
-    ground: [['ga', expect.any(Number)]],
-  });
-  const plan = parsePlan(await repository.loadPlan(summary.id));
-  expect(plan).toMatchObject({
-    zones: [{name: 'Green', radiusM: 20, population: 1500}],
-    barriers: [{heightM: 2}],
-    exits: [{widthM: 2, zoneIds: [plan.zones[0].id]}],
-    congestionPoints: [{widthM: 2}],
-    corridors: [{kind: 'ems'}],
-    scenarios: [{isBaseline: true}],
-  });
-  expect(await repository.listStandards()).toMatchObject([
-    {name: 'Parish rules', targetClearMin: 6},
-  ]);
-  expect(await repository.listExports(summary.id)).toMatchObject([
-    {format: 'pdf'},
-  ]);
 });

@@ -6,24 +6,21 @@ import {inTransaction, type Database} from './database';
 import {readPlanRows, writePlanRows} from './planRows';
 import type {ExportRecord, ProjectRepository} from './repository';
 import {migrate} from './schema';
+import {unlessDamaged} from './unlessDamaged';
 
 type ProjectRow = Record<
   'id' | 'name' | 'updatedAt' | 'standard' | 'ground',
   string
 >;
 
-const groundSchema = v.array(v.tuple([v.picklist(ZONE_TYPES), v.number()]));
-
-function unlessDamaged<Value>(
-  schema: v.GenericSchema<unknown, Value>,
-  json: string,
-): Value | null {
-  try {
-    return v.parse(schema, JSON.parse(json));
-  } catch {
-    return null;
-  }
-}
+const groundSchema = v.array(
+  v.object({
+    type: v.picklist(ZONE_TYPES),
+    usableM2: v.number(),
+    seats: v.optional(v.number()),
+    safeDensity: v.optional(v.number()),
+  }),
+);
 
 export async function createSqliteRepository(
   db: Database,

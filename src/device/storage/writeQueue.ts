@@ -12,6 +12,8 @@ export type WriteQueue = {
   /** Drops the subject's writes and goes first, as it may free a full disk. */
   addRemoval(write: Write): void;
   retry(): void;
+  /** Waits until everything is written, or the user is told that it is not. */
+  settled(): Promise<void>;
 };
 
 const RETRY_MS = 2000;
@@ -62,5 +64,15 @@ export function createWriteQueue(): WriteQueue {
       drain();
     },
     retry: () => void drain(),
+    settled: () =>
+      new Promise(resolve => {
+        const stop = status.subscribe(check);
+        function check(): void {
+          if (status.getState().saveState === 'saving') return;
+          stop();
+          resolve();
+        }
+        check();
+      }),
   };
 }
