@@ -14,7 +14,7 @@ test('three of four scenarios are compared side by side', async ({
   await openPlan(page, 'capacity/clearance');
   await site.goTo('Scenarios');
   const box = name => page.getByRole('checkbox', {name});
-  await addScenario(site, 'Rain', () => site.type('Air derate', 20));
+  await addScenario(site, 'Rain', () => site.type('Air derate', '20%'));
   await addScenario(site, 'Sold out', () =>
     site.type('Population multiplier', 2),
   );

@@ -38,7 +38,7 @@ test('editing a standard, or its policy, recalculates the projects that use it',
   await expect(row).toContainText('1,500 people');
 
   await button(page, 'Settings').tap();
-  await button(page, 'Edit Planning default').tap();
+  await button(page, 'Edit Planning default (modified)').tap();
   await page.getByRole('switch', {name: 'General admission'}).tap();
   await field(page.getByTestId('policy.ga'), 'Safe density').fill('3');
   await expect(page.getByTestId('policy.ga')).toContainText('denser crowd');
@@ -47,7 +47,7 @@ test('editing a standard, or its policy, recalculates the projects that use it',
   await expect(row).toContainText('3,000 people');
 
   await button(page, 'Settings').tap();
-  await button(page, 'Edit Planning default').tap();
+  await button(page, 'Edit Planning default (modified)').tap();
   await page.getByRole('button', {name: /^Reset/}).tap();
   await button(page, 'Reset').tap();
   await expect(field(page, 'Safe density').first()).toHaveValue('2');
@@ -120,4 +120,32 @@ test('the language changes at once, numbers included', async ({page}) => {
   await option(page, 'Español').tap();
   await expect(field(page, spanish['settings.highAbove'])).toHaveValue('3,5');
   await expect(page.locator('html')).toHaveAttribute('lang', 'es');
+});
+
+test('two densities are saved in whichever order they are typed', async ({
+  page,
+}) => {
+  await button(page, 'Settings').tap();
+  await button(page, 'Edit Planning default').tap();
+  await field(page, 'Safe density').first().fill('6');
+  await expect(text(page, 'no more than maximum density')).toBeVisible();
+  await field(page, 'Maximum density').first().fill('7');
+  await expect(text(page, 'no more than maximum density')).toBeHidden();
+  await goBack(page);
+  await expect(option(page, 'Planning default (modified)')).toContainText(
+    /6\speople\/m²/,
+  );
+});
+
+test('large text hides no digit behind a long unit', async ({page}) => {
+  await button(page, 'Settings').tap();
+  await button(page, 'Edit Planning default').tap();
+  const flow = field(page, 'Flow rate');
+  await flow.fill('60.5');
+  await page.evaluate(() => {
+    const all = [...document.querySelectorAll('[dir="auto"], input')];
+    const sizes = all.map(one => parseFloat(getComputedStyle(one).fontSize));
+    all.forEach((one, i) => (one.style.fontSize = `${2 * sizes[i]}px`));
+  });
+  expect(await flow.evaluate(one => one.scrollWidth - one.clientWidth)).toBe(0);
 });

@@ -103,3 +103,57 @@ test('a congestion point is flagged once its flow is more than it can pass', asy
   await expect(page.getByTestId('congestion-ratio')).toContainText('Ratio1.01');
   await expect(page.getByText('Flagged', {exact: true})).toBeVisible();
 });
+
+test('20 typed over a side that shows as 20 makes it exact', async ({
+  page,
+  site,
+}) => {
+  await openPlan(page, 'capacity/rectangle');
+  await site.tap(FIELD);
+  await site.type('Width', '19.9961');
+  await site.field('Width').blur();
+  await expect(site.field('Width')).toHaveValue('20.00');
+  await expect(site.sheet).toContainText('1,999');
+  await site.type('Width', 20);
+  await expect(site.sheet).toContainText('2,000');
+});
+
+test('in feet, the minimum width that is shown passes', async ({
+  page,
+  site,
+}) => {
+  await openPlan(page, 'capacity/rectangle');
+  await site.goTo('Settings');
+  await site.choose('Imperial');
+  await goBack(page);
+  await site.draw('Corridor', [-5, 5], [-5, 45]);
+  await site.type('Width', `10'6"`);
+  await expect(site.sheet).toContainText('Fail');
+  await site.type('Width', await site.field('Minimum width').inputValue());
+  await expect(site.sheet).toContainText('Pass');
+});
+
+test('a refusal shows over a raised sheet', async ({page, site, touch}) => {
+  const plan = fixturePlan('capacity/rectangle');
+  await openPlan(page, plan);
+  await site.tap(FIELD);
+  await site.press('Fence this zone');
+  await site.closeSheet();
+  await site.tap(FIELD);
+  await site.view();
+  const {y} = await button(page, 'Close').boundingBox();
+  await touch.drag({x: 150, y: y + 20}, {x: 150, y: 110});
+  await site.press('Fence this zone');
+
+  const toast = page.getByTestId('editor.toast');
+  await expect(toast).toBeInViewport({ratio: 1});
+  // It takes no touches, so it is told to for a moment, to see what is on top.
+  const isOnTop = await toast.evaluate(element => {
+    element.style.setProperty('pointer-events', 'auto', 'important');
+    const {x, y, width, height} = element.getBoundingClientRect();
+    return element.contains(
+      document.elementFromPoint(x + width / 2, y + height / 2),
+    );
+  });
+  expect(isOnTop).toBe(true);
+});

@@ -17,3 +17,12 @@ test('a name that the user typed stays as it is', () => {
   const renamed = {...DEFAULT_STANDARD, name: 'Borough rules'};
   expect(standardName(spanish, renamed)).toBe('Borough rules');
 });
+
+test.each([{targetClearMin: 30}, {loseWorstExit: false}, {policies: []}])(
+  'a shipped name with %j says that it is modified',
+  changes => {
+    expect(standardName(english, {...DEFAULT_STANDARD, ...changes})).toBe(
+      'Planning default (modified)',
+    );
+  },
+);

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {Pressable, StyleSheet, View} from 'react-native';
 
+import {noteFormChange} from '../hooks/formChanges';
 import {colours, radius, sizes, space} from '../theme';
 import {Icon} from './Icon';
 import {Text} from './Text';
@@ -33,7 +34,11 @@ export function Choice<Value extends string>({
               role="radio"
               aria-label={option.label}
               aria-checked={isChosen}
-              onPress={() => isChosen || onChange(option.value)}
+              onPress={() => {
+                if (isChosen) return;
+                onChange(option.value);
+                noteFormChange();
+              }}
               style={({pressed}) => [
                 styles.option,
                 (isChosen || pressed) && styles.chosen,

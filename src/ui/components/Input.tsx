@@ -1,21 +1,51 @@
-import {useState, type ReactElement, type Ref} from 'react';
-import {StyleSheet, TextInput, View, type TextInputProps} from 'react-native';
+import {useImperativeHandle, useRef, useState} from 'react';
+import type {ReactElement, Ref} from 'react';
+import {
+  Platform,
+  Pressable,
+  StyleSheet,
+  TextInput,
+  useWindowDimensions,
+  View,
+  type TextInputProps,
+  type TextStyle,
+} from 'react-native';
 
+import {allowRepeat} from '../taps/lastTap';
 import {colours, radius, sizes, space, typography} from '../theme';
 import {Text} from './Text';
 
 type Props = TextInputProps & {
   label: string;
   unit?: string;
+  /** Makes the unit a button, as well as a way into the field. */
+  onUnitPress?: () => void;
   hint?: string;
   error?: string;
   ref?: Ref<TextInput>;
 };
 
+const PADDING = space.m + space.xs;
+
+/** Room for a whole number, so that a long unit goes under it and hides none. */
+function roomFor(text: string, fontScale: number): TextStyle {
+  const count = Math.min(Math.max(text.length, 2), 10);
+  const digit = 0.62 * typography.title.fontSize * Math.min(fontScale, 2);
+  // A browser can enlarge text without telling us.
+  return {
+    minWidth:
+      Platform.OS === 'web'
+        ? `min(100%, ${count}ch + ${PADDING}px)`
+        : count * digit + PADDING,
+  } as TextStyle;
+}
+
 /** How every field looks. `TextField` and `NumberField` add the rules. */
 export function Input({
   label,
   unit,
+  onUnitPress,
+  ref,
   hint,
   error,
   onFocus,
@@ -23,6 +53,9 @@ export function Input({
   ...input
 }: Props): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
+  const {fontScale} = useWindowDimensions();
+  const field = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => field.current!);
   return (
     <View style={styles.field}>
       <Text variant="label" aria-hidden>
@@ -35,6 +68,7 @@ export function Input({
           !!error && styles.wrong,
         ]}>
         <TextInput
+          ref={field}
           aria-label={label}
           aria-invalid={!!error}
           accessibilityHint={error ?? unit}
@@ -42,7 +76,12 @@ export function Input({
           maxFontSizeMultiplier={2}
           placeholderTextColor={colours.quiet}
           returnKeyType="done"
-          style={styles.input}
+          style={[
+            styles.input,
+            !!unit && roomFor(input.value ?? '', fontScale),
+          ]}
+          // A double tap selects a word.
+          onPressIn={allowRepeat}
           onFocus={event => {
             setIsFocused(true);
             onFocus?.(event);
@@ -54,9 +93,20 @@ export function Input({
           {...input}
         />
         {unit ? (
-          <Text variant="note" aria-hidden style={styles.unit}>
-            {unit}
-          </Text>
+          // Only for a keypad: keyboards and screen readers have letters already.
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            testID="field.unit"
+            style={styles.unit}
+            onPress={() => {
+              onUnitPress?.();
+              field.current?.focus();
+            }}>
+            <Text variant="note" colour={onUnitPress && colours.blue}>
+              {unit}
+            </Text>
+          </Pressable>
         ) : null}
       </View>
       {error ? (
@@ -74,7 +124,8 @@ const styles = StyleSheet.create({
   field: {gap: space.xs},
   box: {
     flexDirection: 'row',
-    alignItems: 'center',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     borderWidth: 1,
     borderColor: colours.outline,
     borderRadius: radius.field,
@@ -99,5 +150,10 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  unit: {paddingRight: 10},
+  unit: {
+    maxWidth: '100%',
+    justifyContent: 'center',
+    paddingRight: 10,
+    paddingVertical: space.xs,
+  },
 });

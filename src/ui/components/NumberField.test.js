@@ -2,7 +2,9 @@ import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {IntlProvider} from 'react-intl';
 import {createStore, useStore} from 'zustand';
 
+import {createPreferencesStore} from '../../device/preferences/preferencesStore';
 import {PreferencesContext} from '../contexts/PreferencesContext';
+import {RiskThresholdFields} from '../screens/Settings/RiskThresholdFields';
 import {NumberField} from './NumberField';
 
 beforeEach(() => jest.useFakeTimers());
@@ -97,7 +99,7 @@ test('a value that comes back changed does not disturb the typing', async () => 
   expect(field.text()).toBe('315');
 });
 
-test('other units, or retyping what is shown, change no stored value', async () => {
+test('other units, or retyping a round figure as shown, change no stored value', async () => {
   const field = start(2, {quantity: 'length', rule: 'widthM'});
   act(() => field.preferences.setState({units: 'imperial'}));
   expect(field.text()).toBe('6.56');
@@ -107,3 +109,49 @@ test('other units, or retyping what is shown, change no stored value', async () 
   await field.type('10');
   expect(field.saved()).toBe(3.048);
 });
+
+test.each(['20', '20.00'])(
+  'typing %s over a rounded side saves it',
+  async text => {
+    const field = start(19.9963, {quantity: 'length', rule: 'widthM'});
+    expect(field.text()).toBe('20.00');
+    await field.type(text);
+    await field.blur();
+    expect(field.saved()).toBe(20);
+    expect(field.text()).toBe('20');
+  },
+);
+
+test('a length is typed in another unit, and then shown in its own', async () => {
+  const field = start(2, {quantity: 'length', rule: 'widthM'});
+  await field.type('150 cm');
+  await field.blur();
+  expect(field.saved()).toBe(1.5);
+  expect(field.text()).toBe('1.5');
+});
+
+test.each([[[4, 4.5, 6]], [[6, 7, 8]]])(
+  'thresholds %j are all saved when typed from the top',
+  async wanted => {
+    const preferences = createPreferencesStore();
+    preferences.getState().set({riskThresholds: [2, 3.5, 5]});
+    render(
+      <IntlProvider locale="en">
+        <PreferencesContext value={preferences}>
+          <RiskThresholdFields />
+        </PreferencesContext>
+      </IntlProvider>,
+    );
+    const labels = ['Moderate from', 'High above', 'Critical above'];
+    for (const [i, label] of labels.entries()) {
+      const input = screen.getByLabelText(label);
+      await act(async () => fireEvent.changeText(input, String(wanted[i])));
+      await act(async () => fireEvent(input, 'blur'));
+      await act(async () => jest.runOnlyPendingTimers());
+      if (i === 0) expect(screen.getByRole('alert')).toBeTruthy();
+    }
+    await act(async () => jest.runOnlyPendingTimers());
+    expect(preferences.getState().riskThresholds).toEqual(wanted);
+    expect(screen.queryByRole('alert')).toBeNull();
+  },
+);

@@ -1,9 +1,10 @@
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {Platform} from 'react-native';
 
 import type {FieldName} from '../../core/plan/fieldRules';
 import type {Quantity} from '../../core/text/quantities';
 import {readNumber} from '../../core/text/readNumber';
+import {takesOtherUnits} from '../../core/text/typedUnits';
 import {useFormatter} from '../hooks/useFormatter';
 import {useLiveField, type LiveFieldProps} from '../hooks/useLiveField';
 import {Input} from './Input';
@@ -26,30 +27,48 @@ type Props = {
 export function NumberField(props: Props): ReactElement {
   const {label, quantity, rule, optional} = props;
   const format = useFormatter();
+  const [wantsLetters, setWantsLetters] = useState(false);
   const input = useLiveField(
     props as LiveFieldProps<number | null>,
-    value => (value === null ? '' : format.editable(quantity, value)),
+    value =>
+      value === null
+        ? ''
+        : format.editable(quantity, value, rule === 'minWidthM'),
     text =>
       optional && !text.trim()
         ? {value: null}
         : readNumber(format, text, quantity, rule),
   );
+  const isTurnedOver = quantity === 'density' && format.units === 'imperial';
+  const areaEach =
+    isTurnedOver && props.value ? format.areaEach(props.value) : undefined;
   return (
     <Input
       {...input}
       label={label}
       unit={format.unit(quantity)}
-      hint={props.hint}
+      onUnitPress={
+        takesOtherUnits(quantity)
+          ? () => setWantsLetters(!wantsLetters)
+          : undefined
+      }
+      hint={[areaEach, props.hint].filter(Boolean).join(' · ')}
       placeholder={props.placeholder}
       autoFocus={props.autoFocus}
       onSubmitEditing={props.onSubmit}
       testID={props.testID}
-      keyboardType={KEYPADS[quantity] ?? 'decimal-pad'}
+      keyboardType={
+        wantsLetters ? LETTERS : (KEYPADS[quantity] ?? 'decimal-pad')
+      }
+      autoCapitalize="none"
       autoCorrect={false}
       selectTextOnFocus
     />
   );
 }
+
+/** A keypad has no way to type `72 in` or `5'8"`. */
+const LETTERS = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'default';
 
 const KEYPADS: Partial<
   Record<Quantity, 'number-pad' | 'numbers-and-punctuation' | 'numeric'>

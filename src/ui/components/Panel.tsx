@@ -8,6 +8,7 @@ import {useIsWide} from '../hooks/useIsWide';
 import {colours, radius, shadow, sizes, space} from '../theme';
 import {FormScroll} from './FormScroll';
 import {noFling} from './noFling';
+import {NoticeSlot} from './NoticeSlot';
 import {CLIP, SHEET_PROPS} from './sheetParts';
 
 /** How much of the right of a wide screen the panel covers. */
@@ -109,6 +110,10 @@ export function Panel({
           </HeaderContext>
         )
       )}
+      {/* Raised, it covers the place where the screen behind it says things. */}
+      {isRaised && !isWide && (
+        <NoticeSlot style={[styles.notices, {bottom: homeBar + space.m}]} />
+      )}
     </View>
   );
 }
@@ -119,6 +124,7 @@ const styles = StyleSheet.create({
     ...CLIP,
     pointerEvents: 'box-none',
   },
+  notices: {position: 'absolute', left: space.m, right: space.m},
   grip: {
     position: 'absolute',
     top: 6,

@@ -6,6 +6,7 @@ import {Pressable, StyleSheet} from 'react-native';
 import {scenarioOf} from '../../core/plan/edits';
 import {activateScenario} from '../../core/plan/scenarios';
 import {describeScenario} from '../../core/text/describeScenario';
+import {scenarioName} from '../../core/text/scenarioName';
 import {useProject} from '../contexts/ProjectContext';
 import {useFormatter} from '../hooks/useFormatter';
 import {colours, radius, shadow, sizes, space} from '../theme';
@@ -34,6 +35,7 @@ export function ScenarioChip({
   const active = useProject(({plan}) => scenarioOf(plan));
   const edit = useProject(state => state.edit);
   const [isOpen, setIsOpen] = useState(false);
+  const name = scenarioName(format.intl, scenarios, active);
 
   function manage(): void {
     setIsOpen(false);
@@ -44,7 +46,7 @@ export function ScenarioChip({
     <>
       <Pressable
         role="button"
-        aria-label={formatMessage(m.label, {name: active.name})}
+        aria-label={formatMessage(m.label, {name})}
         testID="scenario-chip"
         onPress={() => setIsOpen(true)}
         style={({pressed}) => [
@@ -58,7 +60,7 @@ export function ScenarioChip({
           colour={colours.darkBlue}
           numberOfLines={1}
           style={styles.name}>
-          {active.name}
+          {name}
         </Text>
         <Icon name="arrow-drop-down" size={20} colour={colours.darkBlue} />
       </Pressable>
@@ -78,7 +80,7 @@ export function ScenarioChip({
             <ListRow
               key={scenario.id}
               compact
-              title={scenario.name}
+              title={scenarioName(format.intl, scenarios, scenario)}
               subtitle={describeScenario(format, scenario)}
               selected={scenario === active}
               onPress={() => {

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {Pressable, StyleSheet, Switch, View} from 'react-native';
 
+import {noteFormChange} from '../hooks/formChanges';
 import {colours, space} from '../theme';
 import {Icon} from './Icon';
 import {Text} from './Text';
@@ -39,7 +40,10 @@ export function SwitchRow({
       accessibilityHint={note}
       aria-checked={value}
       disabled={disabled}
-      onPress={() => onChange(!value)}
+      onPress={() => {
+        onChange(!value);
+        noteFormChange();
+      }}
       testID={testID}
       style={({pressed}) => [
         styles.row,

@@ -7,15 +7,23 @@ import {useServices} from '../contexts/ServicesContext';
 import type {AnalysisState} from '../state/analysisRunner';
 import type {PlanAnalysis} from '../state/planAnalysis';
 
-/** `capacity` is always of the plan as it is now. */
-export type Figures = AnalysisState & {capacity: CapacityAnalysis};
+export type Figures = AnalysisState & {
+  /** Always of the plan as it is now. */
+  capacity: CapacityAnalysis;
+  /** Read it with `useProgress`, so that a tick does not draw the whole screen. */
+  progress: PlanAnalysis['progress'];
+};
 
 function useFigures(source: PlanAnalysis): Figures {
   // Either store can change the capacity.
   useStore(useServices().preferences, state => state.riskThresholds);
   const capacity = useStore(useOpenProject().store, () => source.capacity());
   const results = useStore(source.results);
-  return useMemo(() => ({...results, capacity}), [results, capacity]);
+  const {progress} = source;
+  return useMemo(
+    () => ({...results, capacity, progress}),
+    [results, capacity, progress],
+  );
 }
 
 /** The active scenario's figures, from the one run that all screens share. */

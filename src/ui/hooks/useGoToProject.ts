@@ -1,9 +1,11 @@
-import {useNavigation} from '@react-navigation/native';
+import {useNavigation, usePreventRemoveContext} from '@react-navigation/native';
 
 import {useServices} from '../contexts/ServicesContext';
 
-/** Opens a project in the editor. Rejects if the project is damaged. */
-export function useGoToProject(): (projectId: string) => Promise<void> {
+type Go = (projectId: string) => Promise<void>;
+
+/** For the editor alone, once it has nothing unfinished. Others use `useGoToProject`. */
+export function useReplaceProject(): Go {
   const {openProject} = useServices();
   const navigation = useNavigation();
   return async projectId => {
@@ -14,4 +16,21 @@ export function useGoToProject(): (projectId: string) => Promise<void> {
       routes: [{name: 'ProjectList', key: list?.key}, {name: 'Editor'}],
     });
   };
+}
+
+/**
+ * Opens a project in the editor. Rejects if the project is damaged. While the editor
+ * holds unfinished work, its project stays open, and it asks the user first.
+ */
+export function useGoToProject(): Go {
+  const replaceProject = useReplaceProject();
+  const navigation = useNavigation();
+  const {preventedRoutes} = usePreventRemoveContext();
+  const isHeld = Object.values(preventedRoutes).some(
+    route => route.preventRemove,
+  );
+  return async nextProjectId =>
+    isHeld
+      ? navigation.navigate('Editor', {nextProjectId}, {pop: true})
+      : replaceProject(nextProjectId);
 }

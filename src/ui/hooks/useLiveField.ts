@@ -1,22 +1,21 @@
-import {useEffect, useRef} from 'react';
+import {useEffect, useEffectEvent, useRef} from 'react';
 import {useController, useForm} from 'react-hook-form';
-import {useIntl} from 'react-intl';
 
 import {newId} from '../../core/plan/create';
 import {describeProblem, type PlanProblem} from '../../core/plan/problem';
+import type {EditStep} from '../state/projectStore';
+import {noteFormChange, useFormChanges} from './formChanges';
+import {useFormatter} from './useFormatter';
 
 export type Reading<Value> = {value: Value} | {error: string};
 
 export type LiveFieldProps<Value> = {
   value: Value;
   /**
-   * Called as the user types. Pass `{mergeKey}` on to `edit`, so that what is
+   * Called as the user types. Pass `step` on to `edit`, so that what is
    * typed is one undo step, and return its refusal to show it at the field.
    */
-  onChange: (
-    value: Value,
-    step: {mergeKey: string},
-  ) => PlanProblem | null | void;
+  onChange: (value: Value, step: EditStep) => PlanProblem | null | void;
   /** For a field that feeds a button: whether its text is in order. */
   onValidity?: (isValid: boolean) => void;
 };
@@ -34,15 +33,17 @@ const MESSAGE_DELAY_MS = 600;
 /**
  * A field that saves on every keystroke. While its text is refused, the value
  * from before the typing is put back, so that no half-typed number stays saved.
+ * Text that only clashes with other fields is offered again as they change.
  */
 export function useLiveField<Value>(
   {value, onChange, onValidity}: LiveFieldProps<Value>,
   show: (value: Value) => string,
   read: (text: string) => Reading<Value>,
 ): InputProps {
-  const intl = useIntl();
+  const format = useFormatter();
   const shown = show(value);
   const lastShown = useRef(shown);
+  const isFocused = useRef(false);
   const hasJustSaved = useRef(false);
   const refusal = useRef<string | null>(null);
   const typing = useRef<{before: Value; saved: Value; mergeKey: string}>(null);
@@ -70,29 +71,44 @@ export function useLiveField<Value>(
     reset({text: shown});
   });
 
-  function save(next: Value): string | null {
+  function save(next: Value, isTakenBack = false): string | null {
     const step = typing.current!;
     if (next === step.saved) return null;
-    const problem = onChange(next, {mergeKey: step.mergeKey});
-    if (problem) return describeProblem(intl, problem);
+    const problem = onChange(next, {mergeKey: step.mergeKey, isTakenBack});
+    if (problem) return describeProblem(format, problem);
     step.saved = next;
     hasJustSaved.current = true;
+    noteFormChange();
     return null;
   }
 
-  function onChangeText(text: string): void {
-    typing.current ??= {before: value, saved: value, mergeKey: newId()};
-    const {before} = typing.current;
-    // The text that was shown stands for the exact value, not its rounding.
-    const reading =
-      text && text === show(before) ? {value: before} : read(text);
+  function offer(text: string): void {
+    const reading = read(text);
     refusal.current = 'error' in reading ? reading.error : save(reading.value);
-    if (refusal.current) save(before);
     onValidity?.(!refusal.current);
+  }
+
+  function onChangeText(text: string): void {
+    isFocused.current = true;
+    typing.current ??= {before: value, saved: value, mergeKey: newId()};
+    offer(text);
+    if (refusal.current) save(typing.current.before, true);
     field.onChange(text);
   }
 
+  const offerAgain = useEffectEvent(() => {
+    if (!refusal.current) return;
+    offer(field.value);
+    if (refusal.current) return;
+    // Also drops a message that is still waiting for its pause.
+    reset({text: field.value});
+    if (!isFocused.current) typing.current = null;
+  });
+  const formChanges = useFormChanges();
+  useEffect(() => offerAgain(), [formChanges]);
+
   function onBlur(): void {
+    isFocused.current = false;
     field.onBlur();
     if (refusal.current) return;
     typing.current = null;

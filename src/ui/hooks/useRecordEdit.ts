@@ -2,15 +2,13 @@ import {updateRecord} from '../../core/plan/edits';
 import type {PlanProblem} from '../../core/plan/problem';
 import type {RecordList, RecordOf} from '../../core/plan/records';
 import {useProject} from '../contexts/ProjectContext';
+import type {EditStep} from '../state/projectStore';
 
 type Bind<Record> = <Key extends keyof Record>(
   key: Key,
 ) => {
   value: Record[Key];
-  onChange: (
-    value: Record[Key],
-    step?: {mergeKey: string},
-  ) => PlanProblem | null;
+  onChange: (value: Record[Key], step?: EditStep) => PlanProblem | null;
 };
 
 /** Ties fields to one record: `<NumberField {...bind('widthM')} />`. */

@@ -1,8 +1,13 @@
 import {Component, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
+import {NoticeSlot} from '../components/NoticeSlot';
 import {CrashScreen} from '../screens/Crash';
+import {sizes, space} from '../theme';
 import type {Routes} from './routes';
+
+/** Clear of a screen's main action, and of the home bar under it. */
+const ABOVE_DOCK = 120;
 
 type Props = {name: keyof Routes; children: ReactNode};
 type State = {crash: {error: unknown} | null};
@@ -28,9 +33,21 @@ export class ScreenFrame extends Component<Props, State> {
         ) : (
           children
         )}
+        {/* The editor has a place of its own for them, above its buttons. */}
+        {name !== 'Editor' && <NoticeSlot style={styles.notices} />}
       </View>
     );
   }
 }
 
-const styles = StyleSheet.create({frame: {flex: 1}});
+const styles = StyleSheet.create({
+  frame: {flex: 1},
+  notices: {
+    position: 'absolute',
+    bottom: ABOVE_DOCK,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: sizes.column,
+    paddingHorizontal: space.m,
+  },
+});

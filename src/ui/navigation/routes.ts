@@ -16,6 +16,8 @@ export type Routes = {
         findingId?: string;
         /** Offers this width for the gap at `focus`. */
         gapWidthM?: number;
+        /** To open in this one's place, if the user gives up a half-drawn shape. */
+        nextProjectId?: string;
       }
     | undefined;
   Objects: undefined;

@@ -1,6 +1,6 @@
 import {createStore, type StoreApi} from 'zustand';
 
-import type {Analysis} from '../../core/analysis/results';
+import type {Analysis, Progress} from '../../core/analysis/results';
 import type {Steps} from '../../core/steps';
 import type {Job, Slicer} from './slicer';
 
@@ -10,9 +10,16 @@ export type AnalysisState = {
   status: 'current' | 'stale' | 'failed';
 };
 
+type Start = (onProgress: (progress: Progress) => void) => Steps<Analysis>;
+
+/** Finer steps than this would not show on a bar. */
+const LEAST_SHARE = 0.02;
+
 export type AnalysisRunner = StoreApi<AnalysisState> & {
+  /** Apart from the results, which every screen reads. Null unless a run is going. */
+  progress: StoreApi<Progress | null>;
   /** Cancels the run before it. */
-  run(start: () => Steps<Analysis>): void;
+  run(start: Start): void;
   cancel(): void;
 };
 
@@ -21,19 +28,28 @@ export function createAnalysisRunner(slicer: Slicer): AnalysisRunner {
     analysis: null,
     status: 'stale',
   }));
+  const progress = createStore<Progress | null>(() => null);
   let job: Job | undefined;
 
   function cancel(): void {
     if (job) slicer.remove(job);
+    progress.setState(null, true);
   }
 
-  function run(start: () => Steps<Analysis>): void {
+  function report({share, site}: Progress): void {
+    const shown = progress.getState();
+    const isNews =
+      !shown || share - shown.share >= LEAST_SHARE || (site && !shown.site);
+    if (isNews) progress.setState({share, site: site ?? shown?.site}, true);
+  }
+
+  function run(start: Start): void {
     let isDone = false;
     let steps: Steps<Analysis> | undefined;
 
     function advance(): AnalysisState | null {
       try {
-        const step = (steps ??= start()).next();
+        const step = (steps ??= start(report)).next();
         return step.done ? {analysis: step.value, status: 'current'} : null;
       } catch (error) {
         console.error(error);
@@ -56,5 +72,5 @@ export function createAnalysisRunner(slicer: Slicer): AnalysisRunner {
     }
   }
 
-  return {...store, run, cancel};
+  return {...store, progress, run, cancel};
 }

@@ -5,6 +5,10 @@ import {totalCapacity} from '../../core/plan/summary';
 import {fixturePlan} from '../../core/testing/fixturePlan';
 import {startServices} from './testing/startServices';
 
+jest.mock('scheduler', () => ({
+  unstable_scheduleCallback: (_priority, task) => setTimeout(task),
+}));
+
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
@@ -27,8 +31,8 @@ it.each([
 
 it('applies an edited standard to every project that uses it, and to no own copy', async () => {
   const {services, library, analysis, saved} = await startServices(rectangle);
-  const closed = library().addProject(rectangle);
-  library().addProject(withOwnStandard(rectangle));
+  const closed = await library().addProject(rectangle);
+  await library().addProject(withOwnStandard(rectangle));
   await saved();
   const loadPlan = jest.spyOn(services.repository, 'loadPlan');
 
@@ -65,7 +69,7 @@ it('gives a project its own copy when it changes a value', async () => {
 
 it('takes in a project and a standard whose ids are taken as copies', async () => {
   const {library, saved, stored} = await startServices(rectangle);
-  const added = library().addProject(withStandard(rectangle, stricter));
+  const added = await library().addProject(withStandard(rectangle, stricter));
   await saved();
   expect(added.project.id).not.toBe(rectangle.project.id);
   expect(added.standard.id).not.toBe(DEFAULT_STANDARD.id);
@@ -79,4 +83,73 @@ it('does not let a late save bring back a deleted project', async () => {
   project().setView({lat: 0, lng: 0}, 3);
   await saved();
   expect(await services.repository.listProjects()).toEqual([]);
+});
+
+it('counts seats and a zone’s own density in the list', async () => {
+  const {library, project} = await startServices(rectangle);
+  const change = changes =>
+    project().edit(plan =>
+      updateRecord(plan, 'zones', plan.zones[0].id, changes),
+    );
+  change({safeDensity: 1});
+  expect(totals(library())).toEqual([1000]);
+  change({seats: 640});
+  expect(totals(library())).toEqual([640]);
+});
+
+it('keeps a rule for exits that only an imported standard has', async () => {
+  const {library} = await startServices(rectangle);
+  const wider = {...DEFAULT_STANDARD, minExitWidthM: 2};
+  const added = await library().addProject(withStandard(rectangle, wider));
+  expect(added.standard.minExitWidthM).toBe(2);
+});
+
+/** Holds each save until the returned function is called. */
+function slowStorage({repository}) {
+  const {savePlan} = repository;
+  let finish;
+  const turn = new Promise(resolve => (finish = resolve));
+  repository.savePlan = (...values) => turn.then(() => savePlan(...values));
+  return finish;
+}
+
+it('neither lists nor gives a new project before it is stored', async () => {
+  const {services, library} = await startServices(rectangle);
+  const finish = slowStorage(services);
+  const given = jest.fn();
+  const adding = library().addProject(rectangle).then(given);
+  await jest.advanceTimersByTimeAsync(1000);
+  expect(given).not.toHaveBeenCalled();
+  expect(library().projects).toHaveLength(1);
+  finish();
+  await adding;
+  expect(library().projects).toHaveLength(2);
+  expect(await services.repository.listProjects()).toHaveLength(2);
+});
+
+it('still gives a new project when storage fails, and says so', async () => {
+  const {services, library} = await startServices(rectangle);
+  services.repository.failing = true;
+  const {project} = await library().addProject(rectangle);
+  expect(services.queue.status.getState().saveState).toBe('failed');
+  expect((await library().loadPlan(project.id)).zones).toHaveLength(1);
+});
+
+it('saves an edit before it goes on with the analysis', async () => {
+  const {services, project, analysis, saved} = await startServices(rectangle);
+  const finish = slowStorage(services);
+  let steps = 0;
+  services.current.getState().project.analyser.steps = function* () {
+    // A step fills a slice.
+    for (; steps < 5; steps++) yield jest.advanceTimersByTime(10);
+  };
+  project().edit(plan =>
+    updateRecord(plan, 'zones', plan.zones[0].id, {population: 1}),
+  );
+  await jest.advanceTimersByTimeAsync(1000);
+  expect(steps).toBe(0);
+  finish();
+  await saved();
+  await jest.advanceTimersByTimeAsync(1000);
+  expect(analysis.results.getState().status).toBe('current');
 });

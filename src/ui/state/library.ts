@@ -20,14 +20,17 @@ import type {
 } from '../../device/storage/repository';
 import type {WriteQueue} from '../../device/storage/writeQueue';
 
-/** Every change shows at once, and is written by the queue behind it. */
+/** A change shows at once, and is written by the queue behind it. */
 export type Library = {
   projects: ProjectSummary[];
   /** The shared ones: those that ship, then the user's. */
   standards: Standard[];
   loadPlan(projectId: string): Promise<Plan>;
-  /** Changes nothing that is there: what clashes comes in as a copy. */
-  addProject(plan: Plan): Plan;
+  /**
+   * Lists it only once it is stored, or "Could not save" is up. Changes nothing
+   * that is there: what clashes comes in as a copy.
+   */
+  addProject(plan: Plan): Promise<Plan>;
   savePlan(plan: Plan): void;
   deleteProject(projectId: string): void;
   saveStandard(standard: Standard): void;
@@ -56,7 +59,7 @@ export async function loadLibrary(
     const has = (projectId: string): boolean =>
       get().projects.some(({id}) => id === projectId);
 
-    function write(plan: Plan): void {
+    function write(plan: Plan): ProjectSummary {
       const {id} = plan.project;
       const ground = measure(plan);
       unsaved.set(id, plan);
@@ -68,8 +71,11 @@ export async function loadLibrary(
           if (unsaved.get(id) === plan) unsaved.delete(id);
         },
       });
-      set({projects: put(get().projects, summarise(plan, ground))});
+      return summarise(plan, ground);
     }
+
+    const list = (summary: ProjectSummary): void =>
+      set({projects: put(get().projects, summary)});
 
     return {
       projects,
@@ -82,16 +88,19 @@ export async function loadLibrary(
         return followStandard(plan, get().standards);
       },
 
-      addProject(plan) {
+      async addProject(plan) {
         const {id, name} = plan.project;
-        const unique = has(id) ? copyOfPlan(plan, name) : plan;
+        const unique =
+          has(id) || unsaved.has(id) ? copyOfPlan(plan, name) : plan;
         const added = settleStandard(unique, get().standards);
-        write(added);
+        const summary = write(added);
+        await queue.settled();
+        list(summary);
         return added;
       },
 
       savePlan(plan) {
-        if (has(plan.project.id)) write(plan);
+        if (has(plan.project.id)) list(write(plan));
       },
 
       deleteProject(id) {

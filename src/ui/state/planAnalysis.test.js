@@ -16,13 +16,17 @@ const type = population =>
     plan: updateRecord(plan, 'zones', plan.zones[0].id, {population}),
   }));
 
+const SITE = {tClearMin: 4, evacuation: 'pass'};
+
 // Ten steps of 5 ms each, and a fault on the last for 13 people.
 const slowAnalyser = {
   capacity: plan => ({population: population(plan)}),
-  *steps(plan, {riskThresholds}) {
+  *steps(plan, {riskThresholds, onProgress}) {
     for (let step = 0; step < 10; step++) {
       stepsRun++;
       performance.now.mockReturnValue(stepsRun * 5);
+      onProgress({share: step / 10, ...(step === 1 && {site: SITE})});
+      onProgress({share: step / 10 + 0.001});
       yield;
     }
     if (population(plan) === 13) throw new Error('Fault in the analysis');
@@ -73,6 +77,25 @@ it.each([0, 1, 2, 3, 4])(
     expect(stepsRun).toBe(2 * (slices + 1) + 10);
   },
 );
+
+it('gives progress apart from the results, and none of an overtaken run', () => {
+  const [onResults, onProgress] = [jest.fn(), jest.fn()];
+  type(1);
+  expect(analysis.progress.getState()).toEqual({share: 0.1, site: SITE});
+  analysis.results.subscribe(onResults);
+  jest.runOnlyPendingTimers();
+  expect(analysis.progress.getState()).toEqual({share: 0.3, site: SITE});
+  expect(analysis.results.getState().status).toBe('stale');
+  expect(onResults).not.toHaveBeenCalled();
+
+  analysis.progress.subscribe(onProgress);
+  type(2);
+  jest.runAllTimers();
+  const ticks = onProgress.mock.calls.map(([progress]) => progress);
+  expect(ticks.slice(0, 2)).toEqual([null, {share: 0}]);
+  expect(ticks).toHaveLength(12);
+  expect(ticks.at(-1)).toBeNull();
+});
 
 it('finishes one scenario before it starts the next', () => {
   const other = createPlanAnalysis(slowAnalyser, slicer, project, preferences);

@@ -1,7 +1,7 @@
 import type {StoreApi} from 'zustand';
 
 import type {createAnalyser} from '../../core/analysis/analyser';
-import type {CapacityAnalysis} from '../../core/analysis/results';
+import type {CapacityAnalysis, Progress} from '../../core/analysis/results';
 import {sameItems} from '../../core/memo';
 import {scenarioOf} from '../../core/plan/edits';
 import {
@@ -17,6 +17,7 @@ export type Analyser = ReturnType<typeof createAnalyser>;
 
 export type PlanAnalysis = {
   results: StoreApi<AnalysisState>;
+  progress: StoreApi<Progress | null>;
   /** The same object for as long as nothing that it depends on changes. */
   capacity(): CapacityAnalysis;
   /** Keeps `results` up to date until the returned function is called. */
@@ -69,6 +70,7 @@ export function createPlanAnalysis(
 
   return {
     results: runner,
+    progress: runner.progress,
 
     capacity() {
       const now = inputs();
@@ -84,7 +86,10 @@ export function createPlanAnalysis(
         const now = inputs();
         if (analysed && sameInputs(now, analysed)) return;
         analysed = now;
-        runner.run(() => analyser.steps(...request()));
+        const [plan, options] = request();
+        runner.run(onProgress =>
+          analyser.steps(plan, {...options, onProgress}),
+        );
       }
       const stops = [
         project.subscribe(refresh),

@@ -41,6 +41,30 @@ it('makes one step of a typed number, but not across an undo', async () => {
   expect(populationIn(project().plan)).toBe(7);
 });
 
+it('leaves no step for an entry that is taken back, and keeps Redo', async () => {
+  const {project, saved, stored} = await startServices(rectangle);
+  project().edit(people(7));
+  project().undo();
+  const before = project().plan;
+  for (const n of [2, 25]) project().edit(people(n), {mergeKey: 'typing'});
+  // As a size does, it comes back a little off.
+  project().edit(people(1499), {mergeKey: 'typing', isTakenBack: true});
+  expect(project()).toMatchObject({canUndo: false, canRedo: true});
+  await saved();
+  expect(await stored()).toEqual(before);
+  project().redo();
+  expect(populationIn(project().plan)).toBe(7);
+});
+
+it('leaves no step for an edit that changes nothing, or ends where it began', async () => {
+  const {project} = await startServices(rectangle);
+  project().edit(people(7));
+  project().undo();
+  project().edit(people(1500));
+  for (const n of [150, 1500]) project().edit(people(n), {mergeKey: 'typing'});
+  expect(project()).toMatchObject({canUndo: false, canRedo: true});
+});
+
 it('refuses an invalid edit with its reason, and changes nothing', async () => {
   const {project} = await startServices(rectangle);
   const before = project();

@@ -1,5 +1,6 @@
 import {createStore, type StoreApi} from 'zustand';
 
+import {isSamePlan} from '../../core/plan/changes';
 import {followStandard, settleStandard} from '../../core/plan/copies';
 import {editedNow, type Edit} from '../../core/plan/edits';
 import type {PlanProblem} from '../../core/plan/problem';
@@ -10,16 +11,27 @@ import type {Library} from './library';
 
 export const UNDO_DEPTH = 100;
 
+/** Edits in a row that share a `mergeKey` are one undo step. */
+export type EditStep = {
+  mergeKey: string;
+  /** What was typed is refused: the step goes, as if it had never begun. */
+  isTakenBack?: boolean;
+};
+
+export type PlanChange = {
+  by: 'edit' | 'undo' | 'redo';
+  before: Plan;
+  after: Plan;
+};
+
 export type ProjectState = {
   plan: Plan;
+  lastChange: PlanChange | null;
   canUndo: boolean;
   canRedo: boolean;
   saveState: SaveState;
-  /**
-   * Saves the edit, or refuses it and returns why. Edits in a row that share a
-   * `mergeKey` are one undo step.
-   */
-  edit(change: Edit, options?: {mergeKey?: string}): PlanProblem | null;
+  /** Saves the edit, or refuses it and returns why. One that changes nothing is no step. */
+  edit(change: Edit, step?: EditStep): PlanProblem | null;
   undo(): void;
   redo(): void;
   /** Saved, but neither an undo step nor an edit date. */
@@ -33,51 +45,75 @@ export function createProjectStore(
   library: StoreApi<Library>,
   queue: WriteQueue,
 ): ProjectStore {
-  const past: Plan[] = [];
-  const future: Plan[] = [];
-  let lastMergeKey: string | undefined;
+  let past: Plan[] = [];
+  let future: Plan[] = [];
+  /** The newest step, while more can be merged into it, and what it pushed out. */
+  let open: {mergeKey?: string; past: Plan[]; future: Plan[]} | null = null;
 
   const store = createStore<ProjectState>((set, get) => {
-    function save(plan: Plan): void {
+    function save(plan: Plan, by?: PlanChange['by']): void {
       library.getState().savePlan(plan);
-      set({plan, canUndo: past.length > 0, canRedo: future.length > 0});
+      set({
+        plan,
+        canUndo: past.length > 0,
+        canRedo: future.length > 0,
+        ...(by && {lastChange: {by, before: get().plan, after: plan}}),
+      });
     }
 
-    function travel(from: Plan[], to: Plan[]): void {
-      const restored = from.pop();
-      if (!restored) return;
-      const {plan} = get();
-      const {centre, zoom} = plan.project;
-      to.push(plan);
-      lastMergeKey = undefined;
-      const {standards} = library.getState();
-      save(editedNow(followStandard(restored, standards), {centre, zoom}));
+    /** An earlier plan, with the map where it is and shared standards as they are. */
+    function restored(earlier: Plan): Plan {
+      const {centre, zoom} = get().plan.project;
+      const plan = followStandard(earlier, library.getState().standards);
+      return {...plan, project: {...plan.project, centre, zoom}};
+    }
+
+    function travel(by: 'undo' | 'redo'): void {
+      const [from, to] = by === 'undo' ? [past, future] : [future, past];
+      const earlier = from.pop();
+      if (!earlier) return;
+      to.push(get().plan);
+      open = null;
+      save(editedNow(restored(earlier)), by);
+    }
+
+    function dropStep(step: NonNullable<typeof open>): null {
+      const start = past.at(-1)!;
+      ({past, future} = step);
+      open = null;
+      save(restored(start), 'edit');
+      return null;
     }
 
     return {
       plan: opened,
+      lastChange: null,
       canUndo: false,
       canRedo: false,
       ...queue.status.getState(),
 
-      edit(change, {mergeKey} = {}) {
+      edit(change, step) {
+        const merged = step && open?.mergeKey === step.mergeKey ? open : null;
+        if (merged && step?.isTakenBack) return dropStep(merged);
         const before = get().plan;
-        const after = change(before);
-        if (after === before) return null;
-        const problem = checkEdit(before, after);
+        const changed = change(before);
+        if (changed === before) return null;
+        const problem = checkEdit(before, changed);
         if (problem) return problem;
-        if (mergeKey === undefined || mergeKey !== lastMergeKey) {
-          past.push(before);
-          if (past.length > UNDO_DEPTH) past.shift();
+        const after = settleStandard(changed, library.getState().standards);
+        if (isSamePlan(before, after)) return null;
+        if (merged && isSamePlan(past.at(-1)!, after)) return dropStep(merged);
+        if (!merged) {
+          open = {mergeKey: step?.mergeKey, past, future};
+          past = [...past, before].slice(-UNDO_DEPTH);
+          future = [];
         }
-        lastMergeKey = mergeKey;
-        future.length = 0;
-        save(editedNow(settleStandard(after, library.getState().standards)));
+        save(editedNow(after), 'edit');
         return null;
       },
 
-      undo: () => travel(past, future),
-      redo: () => travel(future, past),
+      undo: () => travel('undo'),
+      redo: () => travel('redo'),
 
       setView(centre, zoom) {
         const {plan} = get();

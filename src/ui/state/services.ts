@@ -18,7 +18,7 @@ import {
   type PlanAnalysis,
 } from './planAnalysis';
 import {createProjectStore, type ProjectStore} from './projectStore';
-import {createSlicer} from './slicer';
+import {createSlicer, holdSlicers} from './slicer';
 
 export type OpenProject = {
   store: ProjectStore;
@@ -38,6 +38,15 @@ export type Services = {
   current: StoreApi<{project: OpenProject | null}>;
   openProject(projectId: string): Promise<void>;
 };
+
+/** A write is many turns of the JS thread, and each would wait behind a slice. */
+function holdAnalysisWhileSaving({status}: WriteQueue): void {
+  let release: (() => void) | undefined;
+  status.subscribe(({saveState}) => {
+    release?.();
+    if (saveState === 'saving') release = holdSlicers();
+  });
+}
 
 export async function createServices(
   repository: ProjectRepository,
@@ -61,6 +70,7 @@ export async function createServices(
   }
 
   const queue = createWriteQueue();
+  holdAnalysisWhileSaving(queue);
   const library = await loadLibrary(repository, queue, measure);
 
   async function openProject(projectId: string): Promise<void> {

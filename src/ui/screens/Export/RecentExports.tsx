@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 
 import {EXPORT_FORMATS} from '../../../core/formats/exporting/registry';
+import {scenarioName} from '../../../core/text/scenarioName';
 import type {ExportRecord} from '../../../device/storage/repository';
 import {ListRow} from '../../components/ListRow';
 import {Section} from '../../components/Section';
@@ -17,7 +18,8 @@ const MOST_SHOWN = 10;
 type Props = {records: ExportRecord[]};
 
 export function RecentExports({records}: Props): ReactElement | null {
-  const {formatMessage, locale} = useIntl();
+  const intl = useIntl();
+  const {formatMessage, locale} = intl;
   const scenarios = useProject(state => state.plan.scenarios);
   if (records.length === 0) return null;
   return (
@@ -34,7 +36,11 @@ export function RecentExports({records}: Props): ReactElement | null {
             compact
             icon="history"
             title={format ? formatMessage(format.title) : record.format}
-            subtitle={scenario ? `${date} · ${scenario.name}` : date}
+            subtitle={
+              scenario
+                ? `${date} · ${scenarioName(intl, scenarios, scenario)}`
+                : date
+            }
           />
         );
       })}

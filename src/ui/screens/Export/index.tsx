@@ -5,6 +5,7 @@ import {ActivityIndicator, Platform} from 'react-native';
 import {PDF, type ExportFormat} from '../../../core/formats/exporting/format';
 import {EXPORT_FORMATS} from '../../../core/formats/exporting/registry';
 import {scenarioOf} from '../../../core/plan/edits';
+import {scenarioName} from '../../../core/text/scenarioName';
 import {terms} from '../../../core/text/words';
 import type {ExportRecord} from '../../../device/storage/repository';
 import {Badge} from '../../components/Badge';
@@ -37,7 +38,8 @@ const IS_WEB = Platform.OS === 'web';
 const SEND_ICON: IconName = IS_WEB ? 'download' : 'ios-share';
 
 export function ExportScreen(): ReactElement {
-  const {formatMessage} = useIntl();
+  const intl = useIntl();
+  const {formatMessage} = intl;
   const plan = useProject(state => state.plan);
   const {analysis, status} = useAnalysis();
   const {run, running, error, clearError} = useExport();
@@ -81,7 +83,7 @@ export function ExportScreen(): ReactElement {
       <Section>
         <FigureRow
           label={formatMessage(terms.scenario)}
-          value={scenarioOf(plan).name}
+          value={scenarioName(intl, plan.scenarios, scenarioOf(plan))}
         />
         <FigureRow label={formatMessage(terms.verdict)}>
           <Badge

@@ -1,7 +1,11 @@
 import {useState, type ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 
-import {copyOfPlan, nameOfCopy} from '../../../core/plan/copies';
+import {
+  checkNameIsFree,
+  copyOfPlan,
+  nameOfCopy,
+} from '../../../core/plan/copies';
 import {editedNow} from '../../../core/plan/edits';
 import type {ProjectSummary} from '../../../core/plan/summary';
 import {actionWords} from '../../../core/text/words';
@@ -38,6 +42,9 @@ export function ProjectMenu({
   const [step, setStep] = useState<'menu' | 'rename' | 'delete'>('menu');
 
   async function rename(newName: string): Promise<void> {
+    const others = library.projects.filter(other => other.id !== id);
+    const problem = checkNameIsFree(newName, others);
+    if (problem) throw problem;
     const plan = await library.loadPlan(id);
     library.savePlan(editedNow(plan, {name: newName}));
     onClose();
@@ -47,7 +54,9 @@ export function ProjectMenu({
     onClose();
     const plan = await library.loadPlan(id);
     const copy = copyOfPlan(plan, nameOfCopy(intl, name, library.projects));
-    library.addProject(editedNow(copy, {createdAt: new Date().toISOString()}));
+    await library.addProject(
+      editedNow(copy, {createdAt: new Date().toISOString()}),
+    );
   }
 
   if (step === 'rename') {

@@ -1,6 +1,7 @@
 import {useState, type ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 
+import {scenarioName} from '../../../core/text/scenarioName';
 import {Button} from '../../components/Button';
 import {Sheet} from '../../components/Sheet';
 import {SwitchRow} from '../../components/SwitchRow';
@@ -16,7 +17,8 @@ export const MOST_COMPARED = 3;
 type Props = {onCompare: (ids: string[]) => void; onClose: () => void};
 
 export function ComparePicker({onCompare, onClose}: Props): ReactElement {
-  const {formatMessage} = useIntl();
+  const intl = useIntl();
+  const {formatMessage} = intl;
   const {scenarios, project} = useProject(state => state.plan);
   const [picked, setPicked] = useState(() =>
     scenarios
@@ -38,11 +40,11 @@ export function ComparePicker({onCompare, onClose}: Props): ReactElement {
           onPress={() => onCompare(inOrder)}
         />
       }>
-      {scenarios.map(({id, name}) => (
+      {scenarios.map(({id}, index) => (
         <SwitchRow
           key={id}
           checkbox
-          label={name}
+          label={scenarioName(intl, scenarios, scenarios[index]!)}
           value={picked.includes(id)}
           disabled={!picked.includes(id) && picked.length >= MOST_COMPARED}
           onChange={isOn =>

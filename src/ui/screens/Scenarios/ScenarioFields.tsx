@@ -2,9 +2,11 @@ import type {ReactElement} from 'react';
 import {defineMessages} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 
+import {checkNameIsFree} from '../../../core/plan/copies';
 import type {Scenario} from '../../../core/plan/records';
 import {setExitClosed} from '../../../core/plan/scenarios';
 import {objectName} from '../../../core/text/objectName';
+import {plainScenarioName} from '../../../core/text/scenarioName';
 import {terms} from '../../../core/text/words';
 import {Badge, verdictToShow} from '../../components/Badge';
 import {Dated} from '../../components/Dated';
@@ -41,12 +43,19 @@ export function ScenarioFields({scenario}: {scenario: Scenario}): ReactElement {
   const edit = useProject(state => state.edit);
   const bind = useRecordEdit('scenarios', scenario);
   const {capacity, analysis, status} = useScenarioAnalysis(scenario.id);
+  const otherNames = plan.scenarios
+    .filter(({id}) => id !== scenario.id)
+    .flatMap(other => [other, {name: plainScenarioName(format.intl, other)}]);
 
   return (
     <>
       <View style={styles.fields}>
         <TextField
-          {...bind('name')}
+          value={plainScenarioName(format.intl, scenario)}
+          onChange={(name, step) =>
+            (step.isTakenBack ? null : checkNameIsFree(name, otherNames)) ??
+            bind('name').onChange(name, step)
+          }
           label={formatMessage(terms.name)}
           rule="name"
           selectTextOnFocus

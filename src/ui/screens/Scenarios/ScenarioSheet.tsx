@@ -26,10 +26,16 @@ const m = defineMessages({
   },
 });
 
-type Props = {scenario: Scenario; onClone: () => void; onClose: () => void};
+type Props = {
+  scenario: Scenario;
+  name: string;
+  onClone: () => void;
+  onClose: () => void;
+};
 
 export function ScenarioSheet({
   scenario,
+  name,
   onClone,
   onClose,
 }: Props): ReactElement {
@@ -41,7 +47,7 @@ export function ScenarioSheet({
     return (
       <ConfirmSheet
         danger
-        title={formatMessage(m.deleteTitle, {name: scenario.name})}
+        title={formatMessage(m.deleteTitle, {name})}
         message={formatMessage(m.deleteMessage)}
         confirmLabel={formatMessage(actionWords.delete)}
         onConfirm={() =>
@@ -77,7 +83,7 @@ export function ScenarioSheet({
   return (
     <Sheet
       flush
-      title={scenario.name}
+      title={name}
       onClose={onClose}
       dock={dock}
       testID="scenario-sheet">

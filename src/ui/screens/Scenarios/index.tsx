@@ -5,6 +5,7 @@ import {newId} from '../../../core/plan/create';
 import type {Scenario} from '../../../core/plan/records';
 import {activateScenario, cloneScenario} from '../../../core/plan/scenarios';
 import {describeScenario} from '../../../core/text/describeScenario';
+import {scenarioName} from '../../../core/text/scenarioName';
 import {Button} from '../../components/Button';
 import {IconButton} from '../../components/IconButton';
 import {ListRow} from '../../components/ListRow';
@@ -27,7 +28,6 @@ const m = defineMessages({
   add: {id: 'scenarios.add', defaultMessage: 'Clone baseline'},
   compare: {id: 'scenarios.compare', defaultMessage: 'Compare'},
   edit: {id: 'scenarios.edit', defaultMessage: 'Edit {name}'},
-  name: {id: 'scenarios.newName', defaultMessage: 'Scenario {number}'},
 });
 
 export function ScenariosScreen({
@@ -44,12 +44,12 @@ export function ScenariosScreen({
   const baseline =
     scenarios.find(({isBaseline}) => isBaseline) ?? scenarios[0]!;
 
+  const nameOf = (scenario: Scenario): string =>
+    scenarioName(format.intl, scenarios, scenario);
+
   function clone(source: Scenario): void {
     const id = newId();
-    const nameOf = (number: number): string => formatMessage(m.name, {number});
-    let number = scenarios.length + 1;
-    while (scenarios.some(({name}) => name === nameOf(number))) number++;
-    edit(plan => cloneScenario(plan, source, {id, name: nameOf(number)}));
+    edit(plan => cloneScenario(plan, source, id));
     setEditingId(id);
   }
 
@@ -81,7 +81,7 @@ export function ScenariosScreen({
           <ListRow
             key={scenario.id}
             testID="scenario"
-            title={scenario.name}
+            title={nameOf(scenario)}
             subtitle={describeScenario(format, scenario)}
             selected={scenario.id === activeId}
             onPress={() => edit(plan => activateScenario(plan, scenario.id))}
@@ -89,7 +89,7 @@ export function ScenariosScreen({
               <IconButton
                 icon="edit"
                 colour={colours.blue}
-                label={formatMessage(m.edit, {name: scenario.name})}
+                label={formatMessage(m.edit, {name: nameOf(scenario)})}
                 onPress={() => setEditingId(scenario.id)}
               />
             }
@@ -99,6 +99,7 @@ export function ScenariosScreen({
       {editing && (
         <ScenarioSheet
           scenario={editing}
+          name={nameOf(editing)}
           onClone={() => clone(editing)}
           onClose={() => setEditingId(null)}
         />

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 
 import {checkRiskThresholds} from '../../../core/plan/fieldRules';
@@ -29,6 +29,8 @@ const m = defineMessages({
 export function RiskThresholdFields(): ReactElement {
   const {formatMessage} = useIntl();
   const {riskThresholds, set} = usePreferences(preferences => preferences);
+  // New fields after a reset, with no refused text left in them.
+  const [resets, setResets] = useState(0);
   const isChanged = riskThresholds.some(
     (value, i) => value !== DEFAULT_RISK_THRESHOLDS[i],
   );
@@ -43,7 +45,7 @@ export function RiskThresholdFields(): ReactElement {
 
   return (
     <Section title={formatMessage(m.title)} note={formatMessage(m.note)}>
-      <Row minWidth={160}>
+      <Row key={resets} minWidth={160}>
         {[m.moderate, m.high, m.critical].map((label, index) => (
           <NumberField
             key={index}
@@ -59,7 +61,10 @@ export function RiskThresholdFields(): ReactElement {
         <Button
           variant="outlined"
           label={formatMessage(m.reset)}
-          onPress={() => set({riskThresholds: DEFAULT_RISK_THRESHOLDS})}
+          onPress={() => {
+            set({riskThresholds: DEFAULT_RISK_THRESHOLDS});
+            setResets(resets + 1);
+          }}
         />
       )}
     </Section>

@@ -2,10 +2,12 @@ import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
 import {defineMessages} from 'react-intl';
 
+import {checkNameIsFree} from '../../../core/plan/copies';
 import {newId} from '../../../core/plan/create';
+import type {Standard} from '../../../core/plan/records';
 import {DEFAULT_STANDARD} from '../../../core/plan/standards';
 import {describeStandard} from '../../../core/text/describeStandard';
-import {standardName} from '../../../core/text/standardName';
+import {reservedNames, standardName} from '../../../core/text/standardName';
 import {IconButton} from '../../components/IconButton';
 import {ListRow} from '../../components/ListRow';
 import {NameSheet} from '../../components/NameSheet';
@@ -14,6 +16,7 @@ import {usePreferences} from '../../contexts/PreferencesContext';
 import {useDefaultStandard} from '../../hooks/useDefaultStandard';
 import {useFormatter} from '../../hooks/useFormatter';
 import {useLibrary} from '../../hooks/useLibrary';
+import {useOwnStandard} from '../../hooks/useOwnStandard';
 
 const m = defineMessages({
   title: {id: 'settings.standards', defaultMessage: 'Occupancy standards'},
@@ -22,6 +25,10 @@ const m = defineMessages({
     defaultMessage: 'Choose the one that new projects start with.',
   },
   edit: {id: 'settings.editStandard', defaultMessage: 'Edit {name}'},
+  own: {
+    id: 'settings.ownStandard',
+    defaultMessage: 'Only for the open project',
+  },
   add: {id: 'settings.addStandard', defaultMessage: 'Add a standard'},
 });
 
@@ -31,15 +38,29 @@ export function StandardList(): ReactElement {
   const {navigate} = useNavigation();
   const {standards, saveStandard} = useLibrary();
   const set = usePreferences(preferences => preferences.set);
+  const own = useOwnStandard();
   const chosen = useDefaultStandard();
   const [isAdding, setIsAdding] = useState(false);
 
   function add(name: string): void {
+    const problem = checkNameIsFree(
+      name,
+      reservedNames(format.intl, standards),
+    );
+    if (problem) throw problem;
     const id = newId();
     saveStandard({...DEFAULT_STANDARD, id, name});
     setIsAdding(false);
     navigate('Standard', {standardId: id});
   }
+
+  const editButton = (standard: Standard): ReactElement => (
+    <IconButton
+      icon="edit"
+      label={formatMessage(m.edit, {name: standardName(format.intl, standard)})}
+      onPress={() => navigate('Standard', {standardId: standard.id})}
+    />
+  );
 
   return (
     <Section flush title={formatMessage(m.title)} note={formatMessage(m.note)}>
@@ -51,17 +72,18 @@ export function StandardList(): ReactElement {
           subtitle={describeStandard(format, standard)}
           selected={standard === chosen}
           onPress={() => set({defaultStandardId: standard.id})}
-          trailing={
-            <IconButton
-              icon="edit"
-              label={formatMessage(m.edit, {
-                name: standardName(format.intl, standard),
-              })}
-              onPress={() => navigate('Standard', {standardId: standard.id})}
-            />
-          }
+          trailing={editButton(standard)}
         />
       ))}
+      {own && (
+        <ListRow
+          compact
+          icon="map"
+          title={standardName(format.intl, own)}
+          subtitle={`${describeStandard(format, own)}\n${formatMessage(m.own)}`}
+          trailing={editButton(own)}
+        />
+      )}
       <ListRow
         compact
         icon="add"

@@ -2,16 +2,16 @@ import type {ReactElement} from 'react';
 import {useIntl} from 'react-intl';
 
 import {FIELD_LABELS} from '../../../core/plan/fieldLabels';
-import type {PlanProblem} from '../../../core/plan/problem';
 import {NumberField} from '../../components/NumberField';
 import {Row} from '../../components/Row';
+import type {ChangeOf} from './useStandardEdit';
 
 export const DENSITIES = ['safeDensity', 'maxDensity'] as const;
 type Densities = Record<(typeof DENSITIES)[number], number>;
 
 type Props = {
   densities: Densities;
-  onChange: (changes: Partial<Densities>) => PlanProblem | null;
+  onChange: ChangeOf<Partial<Densities>>;
 };
 
 export function DensityFields({densities, onChange}: Props): ReactElement {
@@ -25,7 +25,7 @@ export function DensityFields({densities, onChange}: Props): ReactElement {
           quantity="density"
           rule={key}
           value={densities[key]}
-          onChange={(value: number) => onChange({[key]: value})}
+          onChange={(value: number, step) => onChange({[key]: value}, step)}
         />
       ))}
     </Row>

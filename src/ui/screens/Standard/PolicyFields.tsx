@@ -2,7 +2,6 @@ import type {ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 
-import type {PlanProblem} from '../../../core/plan/problem';
 import type {Standard, ZonePolicy, ZoneType} from '../../../core/plan/records';
 import {zoneTypeWords} from '../../../core/text/words';
 import {Notice} from '../../components/Notice';
@@ -10,6 +9,7 @@ import {SwitchRow} from '../../components/SwitchRow';
 import {TextField} from '../../components/TextField';
 import {space} from '../../theme';
 import {DENSITIES, DensityFields} from './DensityFields';
+import type {ChangeOf} from './useStandardEdit';
 
 const m = defineMessages({
   none: {id: 'standard.noPolicy', defaultMessage: 'Uses the densities above'},
@@ -23,7 +23,7 @@ const m = defineMessages({
 type Props = {
   type: ZoneType;
   standard: Standard;
-  onChange: (policies: ZonePolicy[]) => PlanProblem | null;
+  onChange: ChangeOf<ZonePolicy[]>;
 };
 
 export function PolicyFields({type, standard, onChange}: Props): ReactElement {
@@ -31,8 +31,11 @@ export function PolicyFields({type, standard, onChange}: Props): ReactElement {
   const {policies, safeDensity, maxDensity} = standard;
   const policy = policies.find(other => other.type === type);
 
-  const change = (changes: Partial<ZonePolicy>): PlanProblem | null =>
-    onChange(policies.map(p => (p === policy ? {...p, ...changes} : p)));
+  const change: ChangeOf<Partial<ZonePolicy>> = (changes, step) =>
+    onChange(
+      policies.map(p => (p === policy ? {...p, ...changes} : p)),
+      step,
+    );
 
   return (
     <View testID={`policy.${type}`}>
@@ -57,7 +60,7 @@ export function PolicyFields({type, standard, onChange}: Props): ReactElement {
           <TextField
             label={formatMessage(m.notes)}
             value={policy.notes}
-            onChange={notes => change({notes})}
+            onChange={(notes, step) => change({notes}, step)}
           />
         </View>
       )}

@@ -6,7 +6,11 @@ import {nameOfCopy} from '../../../core/plan/copies';
 import {newId} from '../../../core/plan/create';
 import type {Standard} from '../../../core/plan/records';
 import {SHIPPED_STANDARDS} from '../../../core/plan/standards';
-import {standardName} from '../../../core/text/standardName';
+import {
+  plainStandardName,
+  reservedNames,
+  standardName,
+} from '../../../core/text/standardName';
 import {actionWords} from '../../../core/text/words';
 import {ConfirmSheet} from '../../components/ConfirmSheet';
 import {ListRow} from '../../components/ListRow';
@@ -31,7 +35,7 @@ const m = defineMessages({
 
 type Props = {standard: Standard; isInUse: boolean};
 
-/** A standard that ships can be reset; one of the user's can be deleted. */
+/** A standard that ships can be reset; one of the user's can be deleted, but not a project's own. */
 export function StandardActions({standard, isInUse}: Props): ReactElement {
   const intl = useIntl();
   const {formatMessage} = intl;
@@ -43,8 +47,13 @@ export function StandardActions({standard, isInUse}: Props): ReactElement {
   const note = shipped ? m.resetNote : isInUse && m.inUse;
 
   function duplicate(): void {
-    const name = nameOfCopy(intl, standardName(intl, standard), standards);
-    const copy = {...standard, id: newId(), name};
+    const name = nameOfCopy(
+      intl,
+      plainStandardName(intl, standard),
+      reservedNames(intl, standards),
+    );
+    const {projectId: _owner, ...values} = standard;
+    const copy = {...values, id: newId(), name};
     saveStandard(copy);
     navigation.navigate('Standard', {standardId: copy.id});
   }
@@ -64,15 +73,17 @@ export function StandardActions({standard, isInUse}: Props): ReactElement {
         title={formatMessage(actionWords.duplicate)}
         onPress={duplicate}
       />
-      <ListRow
-        compact
-        danger
-        icon={shipped ? 'restore' : 'delete'}
-        title={action}
-        subtitle={note ? formatMessage(note) : undefined}
-        disabled={!shipped && isInUse}
-        onPress={() => setIsAsking(true)}
-      />
+      {!standard.projectId && (
+        <ListRow
+          compact
+          danger
+          icon={shipped ? 'restore' : 'delete'}
+          title={action}
+          subtitle={note ? formatMessage(note) : undefined}
+          disabled={!shipped && isInUse}
+          onPress={() => setIsAsking(true)}
+        />
+      )}
       <ConfirmSheet
         danger
         visible={isAsking}

@@ -1,11 +1,13 @@
 import type {ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 
-import type {PlanProblem} from '../../../core/plan/problem';
-import {ZONE_TYPES, type Standard} from '../../../core/plan/records';
+import {checkNameIsFree} from '../../../core/plan/copies';
+import {ZONE_TYPES} from '../../../core/plan/records';
 import {usesStandard} from '../../../core/plan/summary';
-import {checkStandard} from '../../../core/plan/validate';
-import {standardName} from '../../../core/text/standardName';
+import {
+  plainStandardName,
+  reservedNames,
+} from '../../../core/text/standardName';
 import {terms} from '../../../core/text/words';
 import {EvacuationFields} from '../../components/EvacuationFields';
 import {Notice} from '../../components/Notice';
@@ -17,12 +19,18 @@ import type {ScreenProps} from '../../navigation/routes';
 import {DensityFields} from './DensityFields';
 import {PolicyFields} from './PolicyFields';
 import {StandardActions} from './StandardActions';
+import {useStandardEdit} from './useStandardEdit';
 
 const m = defineMessages({
   users: {
     id: 'standard.users',
     defaultMessage:
       '{count, plural, =0 {No project uses this standard yet.} one {A change here recalculates the project that uses this standard.} other {A change here recalculates all # projects that use this standard.}}',
+  },
+  own: {
+    id: 'standard.own',
+    defaultMessage:
+      'This is the open project’s own standard. A change here recalculates that project alone. Duplicate it to use it in others.',
   },
   policies: {id: 'standard.policies', defaultMessage: 'Zone policies'},
   policiesNote: {
@@ -36,30 +44,33 @@ export function StandardScreen({
 }: ScreenProps<'Standard'>): ReactElement | null {
   const intl = useIntl();
   const {formatMessage} = intl;
-  const {standards, projects, saveStandard} = useLibrary();
-  const standard = standards.find(({id}) => id === route.params.standardId);
+  const {standards, projects} = useLibrary();
+  const {standard, change} = useStandardEdit(route.params.standardId);
   // It has just been deleted, and the screen is closing.
   if (!standard) return null;
 
   const count = projects.filter(project =>
     usesStandard(project, standard),
   ).length;
-  const change = (changes: Partial<Standard>): PlanProblem | null => {
-    const changed = {...standard, ...changes};
-    const problem = checkStandard(changed);
-    if (!problem) saveStandard(changed);
-    return problem;
-  };
+  // A project's own standard is marked as such wherever it is listed with others.
+  const reserved = standard.projectId
+    ? []
+    : reservedNames(intl, standards, standard);
 
   return (
     <Screen key={standard.id}>
       <Section>
-        <Notice message={formatMessage(m.users, {count})} />
+        <Notice
+          message={formatMessage(standard.projectId ? m.own : m.users, {count})}
+        />
         <TextField
           label={formatMessage(terms.name)}
           rule="name"
-          value={standardName(intl, standard)}
-          onChange={name => change({name})}
+          value={plainStandardName(intl, standard)}
+          onChange={(name, step) =>
+            (step.isTakenBack ? null : checkNameIsFree(name, reserved)) ??
+            change({name}, step)
+          }
         />
         <DensityFields densities={standard} onChange={change} />
       </Section>
@@ -75,7 +86,7 @@ export function StandardScreen({
             key={type}
             type={type}
             standard={standard}
-            onChange={policies => change({policies})}
+            onChange={(policies, step) => change({policies}, step)}
           />
         ))}
       </Section>

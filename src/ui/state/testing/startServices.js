@@ -15,7 +15,7 @@ export async function startServices(
       status.subscribe(check);
       check();
     });
-  const {id} = services.library.getState().addProject(plan).project;
+  const {id} = (await services.library.getState().addProject(plan)).project;
   await services.openProject(id);
   await reach('saved');
   const {store, analysis} = services.current.getState().project;

@@ -1,11 +1,12 @@
-import {useEffect, type ReactElement} from 'react';
-import {defineMessages, useIntl} from 'react-intl';
-import {AccessibilityInfo, StyleSheet, View} from 'react-native';
+import {useEffect, useEffectEvent, type ReactElement} from 'react';
+import {defineMessages} from 'react-intl';
 
 import {describeProblem} from '../../../../core/plan/problem';
-import {Notice} from '../../../components/Notice';
-import {radius, shadow} from '../../../theme';
-import {useEditor, useEditorState} from '../state/EditorContext';
+import {hideNotice, showNotice} from '../../../components/notices';
+import {NoticeSlot} from '../../../components/NoticeSlot';
+import {useFormatter} from '../../../hooks/useFormatter';
+import {useEditorState} from '../state/EditorContext';
+import type {Toast as Words} from '../state/editorStore';
 
 const m = defineMessages({
   deleted: {
@@ -14,34 +15,30 @@ const m = defineMessages({
   },
 });
 
-const SHOWN_MS = 6000;
+const topic = 'editor.toast';
 
-/** Why an edit was refused, or what was deleted. It takes no touches. */
-export function Toast(): ReactElement | null {
-  const intl = useIntl();
-  const {store} = useEditor();
+/** Why an edit was refused or what was deleted, with any other passing notice. */
+export function Toast(): ReactElement {
+  const format = useFormatter();
   const toast = useEditorState(state => state.toast);
-  const message =
-    toast &&
-    ('problem' in toast
-      ? describeProblem(intl, toast.problem)
-      : intl.formatMessage(m.deleted, {name: toast.deleted}));
+
+  const say = useEffectEvent((words: Words) => {
+    if ('problem' in words) {
+      const message = describeProblem(format, words.problem);
+      showNotice({topic, message, tone: 'danger'});
+    } else {
+      const name = words.deleted;
+      showNotice({
+        topic,
+        message: format.intl.formatMessage(m.deleted, {name}),
+      });
+    }
+  });
 
   useEffect(() => {
-    if (!message) return;
-    AccessibilityInfo.announceForAccessibility(message);
-    const timer = setTimeout(() => store.setState({toast: null}), SHOWN_MS);
-    return () => clearTimeout(timer);
-  }, [store, toast, message]);
+    if (toast) say(toast);
+    return () => hideNotice(topic);
+  }, [toast]);
 
-  if (!toast || !message) return null;
-  return (
-    <View role="alert" style={styles.toast} testID="editor.toast">
-      <Notice message={message} tone={'problem' in toast ? 'danger' : 'info'} />
-    </View>
-  );
+  return <NoticeSlot />;
 }
-
-const styles = StyleSheet.create({
-  toast: {pointerEvents: 'none', borderRadius: radius.field, ...shadow},
-});

@@ -1,5 +1,4 @@
 import {useState, type ReactElement} from 'react';
-import {useIntl} from 'react-intl';
 
 import type {LengthQuestion} from '../../../../core/editing/outcome';
 import {describeProblem, PlanProblem} from '../../../../core/plan/problem';
@@ -7,6 +6,7 @@ import {Button} from '../../../components/Button';
 import {Notice} from '../../../components/Notice';
 import {NumberField} from '../../../components/NumberField';
 import {Sheet} from '../../../components/Sheet';
+import {useFormatter} from '../../../hooks/useFormatter';
 import {useEditor} from '../state/EditorContext';
 import {carryOut} from '../state/outcomes';
 
@@ -14,7 +14,8 @@ type Props = {question: LengthQuestion; onClose: () => void};
 
 /** Asks for one length, and stays open with the reason if it will not do. */
 export function LengthSheet({question, onClose}: Props): ReactElement {
-  const intl = useIntl();
+  const format = useFormatter();
+  const {intl} = format;
   const editor = useEditor();
   const [metres, setMetres] = useState(question.metres);
   const [isValid, setValid] = useState(true);
@@ -57,7 +58,7 @@ export function LengthSheet({question, onClose}: Props): ReactElement {
         autoFocus
       />
       {problem && (
-        <Notice tone="danger" message={describeProblem(intl, problem)} />
+        <Notice tone="danger" message={describeProblem(format, problem)} />
       )}
     </Sheet>
   );

@@ -19,6 +19,7 @@ import type {PlanProblem} from '../../../../core/plan/problem';
 import {terms} from '../../../../core/text/words';
 import {NumberField} from '../../../components/NumberField';
 import {Row} from '../../../components/Row';
+import type {EditStep} from '../../../state/projectStore';
 import {useEditor} from '../state/EditorContext';
 import {selectedObject} from '../state/selecting';
 
@@ -28,7 +29,7 @@ const m = defineMessages({
 
 const FIRST_EDGE = {path: 0, index: 0};
 
-type Typed = (value: number, step: {mergeKey: string}) => PlanProblem | null;
+type Typed = (value: number, step: EditStep) => PlanProblem | null;
 
 /** The sizes that can be typed: a rectangle's, a circle's or a straight line's. */
 export function ShapeFields({
