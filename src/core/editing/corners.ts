@@ -2,7 +2,7 @@ import {defineMessages} from '@formatjs/intl';
 
 import {PlanProblem} from '../plan/problem';
 import type {Position} from '../plan/records';
-import {isCircle, isZone, pathsOf, withPaths, type MapObject} from './objects';
+import {isCircle, isArea, pathsOf, withPaths, type MapObject} from './objects';
 import {edgesOf, towards} from './paths';
 import {dragRectangleCorner, rectangleSize, resizeRectangle} from './rectangle';
 
@@ -28,7 +28,7 @@ function splice(
   paths[path] = {...paths[path]!, corners};
   const changed = withPaths(object, paths);
   // Only a file's "rectangle" that was never square is edited this way.
-  return isZone(changed) && changed.shape === 'rectangle'
+  return isArea(changed) && changed.shape === 'rectangle'
     ? {...changed, shape: 'polygon'}
     : changed;
 }

@@ -6,7 +6,7 @@ import {newId} from '../plan/create';
 import {checkField} from '../plan/fieldRules';
 import type {ObjectList, Plan} from '../plan/records';
 import type {TextIntl} from '../text/formatter';
-import {centreOf, cornersOf, isZone, type MapObject} from './objects';
+import {centreOf, cornersOf, isArea, isZone, type MapObject} from './objects';
 import {added, type Change} from './outcome';
 import {moveObject} from './transform';
 
@@ -15,8 +15,8 @@ const m = defineMessages({
 });
 
 /**
- * A zone's copy goes beside it, where it takes none of its ground, and keeps
- * its exits. Anything else moves by `offsetM`, just enough to be seen.
+ * An area's copy goes beside it, where it takes none of its ground, and a zone's
+ * keeps its exits. Anything else moves by `offsetM`, just enough to be seen.
  */
 export function duplicateObject(
   plan: Plan,
@@ -27,7 +27,7 @@ export function duplicateObject(
 ): Change {
   const frame = frameAt(centreOf(object));
   const box = boxOf(cornersOf(object).map(frame.toPoint));
-  const shift = isZone(object)
+  const shift = isArea(object)
     ? {x: box.maxX - box.minX + offsetM / 2, y: 0}
     : {x: offsetM, y: -offsetM};
   const copy = {

@@ -2,7 +2,7 @@ import {frameAt, type Point} from '../geometry/frame';
 import {between, boxOf, distance, signedArea} from '../geometry/planar';
 import type {Position} from '../plan/records';
 import {isFreeForm, type CornerRef} from './corners';
-import {centreOf, isCircle, isZone, pathsOf, type MapObject} from './objects';
+import {centreOf, isCircle, isArea, pathsOf, type MapObject} from './objects';
 import {edgesOf} from './paths';
 import {heading, least, leftOf, ORIGIN, step} from '../geometry/vectors';
 
@@ -10,7 +10,13 @@ export type Handle = {at: Position} & (
   | {kind: 'move' | 'turn' | 'radius'}
   | {kind: 'corner' | 'midpoint'; corner: CornerRef}
   /** An edge's length, or a circle's radius, which a tap lets the user type. */
-  | {kind: 'length'; corner: CornerRef; metres: number}
+  | {
+      kind: 'length';
+      corner: CornerRef;
+      metres: number;
+      /** Where else it may stand if `at` is taken, best first. */
+      elsewhere: Position[];
+    }
 );
 
 // In pixels. A handle only shows where a thumb can tell it from its neighbours.
@@ -18,6 +24,8 @@ const CORNER_SPACING = 22;
 const MIDPOINT_EDGE = 72;
 const LENGTH_EDGE = 48;
 const LENGTH_OFFSET = {x: 44, y: 26};
+/** How far along its edge a length may stand, as shares of the edge. */
+const LENGTH_SHARES = [0.5, 0.7, 0.3, 0.85, 0.15];
 const KNOB_OFFSET = 64;
 const ROOMY = 130;
 
@@ -39,7 +47,7 @@ export function handlesOf(object: MapObject, metresPerPixel: number): Handle[] {
   // The knobs keep clear of the zone's label, and of a small shape's corners.
   const box = boxOf(paths[0]!.corners);
   const roomy =
-    isZone(object) && Math.min(box.maxX - box.minX, -2 * box.minY) > ROOMY;
+    isArea(object) && Math.min(box.maxX - box.minX, -2 * box.minY) > ROOMY;
   const moveY = roomy ? -42 : box.minY - KNOB_OFFSET;
   const handles: Handle[] = [{kind: 'move', at: at({x: 0, y: moveY})}];
 
@@ -52,6 +60,10 @@ export function handlesOf(object: MapObject, metresPerPixel: number): Handle[] {
         at: at({x: box.maxX + LENGTH_OFFSET.x + 8, y: 0}),
         corner: {path: 0, index: 0},
         metres: object.radiusM,
+        elsewhere: [
+          at({x: box.maxX - LENGTH_OFFSET.x - 8, y: 0}),
+          at({x: 0, y: box.maxY + LENGTH_OFFSET.y}),
+        ],
       },
     ];
   }
@@ -76,9 +88,13 @@ export function handlesOf(object: MapObject, metresPerPixel: number): Handle[] {
       if (length < LENGTH_EDGE) return;
       const out = step(ORIGIN, leftOf(heading(a, b)), outward);
       const aside = {x: out.x * LENGTH_OFFSET.x, y: out.y * LENGTH_OFFSET.y};
+      const [first, ...elsewhere] = [1, -1].flatMap(side =>
+        LENGTH_SHARES.map(share => at(step(between(a, b, share), aside, side))),
+      );
       handles.push({
         kind: 'length',
-        at: at(step(middle, aside, 1)),
+        at: first!,
+        elsewhere,
         corner,
         metres: length * metresPerPixel,
       });

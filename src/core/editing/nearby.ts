@@ -5,8 +5,10 @@ import {
   ringsContain,
   signedArea,
 } from '../geometry/planar';
+import {halfWidthOf} from '../objects/footprint';
+import {kindOf} from '../objects/registry';
 import type {ObjectList, ObjectRef, Plan, Position} from '../plan/records';
-import {centreOf, halfWidthOf, pathsOf, type MapObject} from './objects';
+import {centreOf, isArea, pathsOf, type MapObject} from './objects';
 import {edgesOf, type Path} from './paths';
 import {least, ORIGIN} from '../geometry/vectors';
 
@@ -18,7 +20,7 @@ type Extent = {centre: Position; radiusM: number; paths: Path[]};
 const METRES_PER_DEGREE_AT_LEAST = 110_000;
 const extents = new WeakMap<MapObject, Extent>();
 
-function extentOf(object: MapObject): Extent {
+function extentOf(list: ObjectList, object: MapObject): Extent {
   let extent = extents.get(object);
   if (!extent) {
     const centre = centreOf(object);
@@ -28,7 +30,8 @@ function extentOf(object: MapObject): Extent {
       (most, corner) => Math.max(most, distance(ORIGIN, toPoint(corner))),
       0,
     );
-    extent = {centre, radiusM: farthest + halfWidthOf(object), paths};
+    const footprint = kindOf(list).footprint(object);
+    extent = {centre, radiusM: farthest + halfWidthOf(footprint), paths};
     extents.set(object, extent);
   }
   return extent;
@@ -44,7 +47,7 @@ export function outlinesNear(
   const outlines: Outline[] = [];
   for (const list of lists) {
     for (const object of plan[list]) {
-      const {centre, radiusM, paths} = extentOf(object);
+      const {centre, radiusM, paths} = extentOf(list, object);
       const limitM = radiusM + reachM;
       const northM = (centre[1] - frame.origin[1]) * METRES_PER_DEGREE_AT_LEAST;
       if (Math.abs(northM) > limitM) continue;
@@ -65,7 +68,10 @@ export function outlinesNear(
 export type EdgePlace = {at: Point; edge: [Point, Point]; awayM: number};
 
 /** The nearest place on the outline's own lines. */
-export function nearestPlace({paths}: Outline, to: Point = ORIGIN): EdgePlace {
+export function nearestPlace(
+  {paths}: Pick<Outline, 'paths'>,
+  to: Point = ORIGIN,
+): EdgePlace {
   const first = paths[0]!.corners[0]!;
   const places = paths.flatMap(edgesOf).map((edge): EdgePlace => {
     const at = nearestOnSegment(to, edge[0], edge[1]);
@@ -80,13 +86,16 @@ export function nearestPlace({paths}: Outline, to: Point = ORIGIN): EdgePlace {
   );
 }
 
-export function covers({ref, paths}: Outline, point: Point = ORIGIN): boolean {
+export function covers(
+  {object, paths}: Outline,
+  point: Point = ORIGIN,
+): boolean {
   const rings = paths.map(path => path.corners);
-  return ref.list === 'zones' && ringsContain(rings, point);
+  return isArea(object) && ringsContain(rings, point);
 }
 
-export function sizeOf({ref, paths}: Outline): number {
-  return ref.list === 'zones' ? Math.abs(signedArea(paths[0]!.corners)) : 0;
+export function sizeOf({object, paths}: Outline): number {
+  return isArea(object) ? Math.abs(signedArea(paths[0]!.corners)) : 0;
 }
 
 /** The smallest zone over a point: the one that owns the ground there. */

@@ -6,17 +6,23 @@ import {toCoordinates, toPath, type Path} from './paths';
 
 /** Anything drawn on the map. */
 export type MapObject = RecordOf<ObjectList>;
-export type CircleZone = Extract<Zone, {shape: 'circle'}>;
+/** Anything with a polygon or a circle. */
+export type AreaObject = Extract<MapObject, {shape: string}>;
+type Circle = Extract<AreaObject, {shape: 'circle'}>;
 
-export const isZone = (object: MapObject): object is Zone => 'shape' in object;
+export const isArea = (object: MapObject): object is AreaObject =>
+  'shape' in object;
 
-export const isCircle = (object: MapObject): object is CircleZone =>
+export const isZone = (object: MapObject): object is Zone =>
+  'population' in object;
+
+export const isCircle = (object: MapObject): object is Circle =>
   'radiusM' in object;
 
-/** A zone's outline and holes, a line, or the one corner of a point. */
+/** An area's outline and holes, a line, or the one corner of a point. */
 export function pathsOf(object: MapObject): Path[] {
   if ('point' in object) return [toPath([object.point.coordinates])];
-  if (isZone(object)) return zonePositions(object).map(toPath);
+  if (isArea(object)) return zonePositions(object).map(toPath);
   return [toPath(object.geometry.coordinates)];
 }
 
@@ -27,7 +33,7 @@ export function withPaths(object: MapObject, paths: Path[]): MapObject {
     return {...object, point: {type: 'Point', coordinates: lines[0]![0]!}};
   }
   if (isCircle(object)) return object;
-  if (isZone(object)) {
+  if (isArea(object)) {
     return {...object, geometry: {type: 'Polygon', coordinates: lines}};
   }
   return {...object, geometry: {type: 'LineString', coordinates: lines[0]!}};
@@ -42,7 +48,7 @@ export function centreOf(object: MapObject): Position {
   if (isCircle(object)) return [object.centre.lng, object.centre.lat];
   const corners = cornersOf(object);
   const frame = frameAt(corners[0]!);
-  if (isZone(object)) {
+  if (isArea(object)) {
     return frame.toPosition(centreOfMass(zoneRings(object, frame)));
   }
   const box = boxOf(corners.map(frame.toPoint));
@@ -50,10 +56,4 @@ export function centreOf(object: MapObject): Position {
     x: (box.minX + box.maxX) / 2,
     y: (box.minY + box.maxY) / 2,
   });
-}
-
-/** How far the object reaches to each side of its paths. */
-export function halfWidthOf(object: MapObject): number {
-  if ('thicknessM' in object) return object.thicknessM / 2;
-  return 'widthM' in object ? object.widthM / 2 : 0;
 }

@@ -1,7 +1,7 @@
 import {frameAt, type Frame, type Point} from '../geometry/frame';
 import {distance} from '../geometry/planar';
 import type {Position} from '../plan/records';
-import {isZone, pathsOf, withPaths, type MapObject} from './objects';
+import {isArea, pathsOf, withPaths, type MapObject} from './objects';
 import {turnObject} from './transform';
 import {
   bearing,
@@ -27,7 +27,7 @@ type Axes = {frame: Frame; across: Point; along: Point; points: Point[]};
 const OUT_OF_SQUARE = 0.002;
 
 function axesOf(object: MapObject): Axes | null {
-  if (!isZone(object) || object.shape !== 'rectangle') return null;
+  if (!isArea(object) || object.shape !== 'rectangle') return null;
   const [outline, ...holes] = pathsOf(object);
   if (holes.length > 0 || outline!.corners.length !== 4) return null;
   const frame = frameAt(outline!.corners[0]!);

@@ -1,7 +1,6 @@
 import type {Frame, Point} from '../geometry/frame';
 import {distance, nearestOnSegment} from '../geometry/planar';
 import type {Position} from '../plan/records';
-import type {Candidate} from './snapping';
 import {
   dot,
   heading,
@@ -11,6 +10,9 @@ import {
   ORIGIN,
   step,
 } from '../geometry/vectors';
+
+/** A place to snap to, and the lines that show why. */
+export type Candidate = {at: Point; guides: [Point, Point][]};
 
 /** An edge whose end, the pivot, is joined to the point being placed. */
 export type Leg = [from: Position, pivot: Position];

@@ -1,9 +1,10 @@
-import {frameAt, type Frame, type Point} from '../geometry/frame';
+import {frameAt, type Frame} from '../geometry/frame';
 import {between, distance} from '../geometry/planar';
+import {kindOf, OBJECT_LISTS} from '../objects/registry';
 import type {ObjectList, Plan, Position} from '../plan/records';
 import {nearestPlace, outlinesNear, type Outline} from './nearby';
 import {isCircle} from './objects';
-import {squarePlaces, type Leg} from './rightAngles';
+import {squarePlaces, type Candidate, type Leg} from './rightAngles';
 import {least, ORIGIN} from '../geometry/vectors';
 
 export type SnapKind = 'corner' | 'edge' | 'right-angle' | 'gap';
@@ -28,9 +29,9 @@ export type SnapOptions = {
   legs?: Leg[];
 };
 
-export type Candidate = {at: Point; guides: [Point, Point][]};
-
-const LINED: ObjectList[] = ['barriers', 'zones', 'corridors'];
+const LINED = OBJECT_LISTS.filter(
+  list => kindOf(list).gis.shapeType !== 'Point',
+);
 const WIDEST_GAP_M = 30;
 
 export const unsnapped = (at: Position): Snap => ({at, kind: null, guides: []});

@@ -23,10 +23,13 @@ function relay(
     const [lng, lat] = carry(centreOf(object));
     return {...object, centre: {lng, lat}};
   }
-  return withPaths(
+  const laid = withPaths(
     object,
     pathsOf(object).map(path => ({...path, corners: path.corners.map(carry)})),
   );
+  return 'gaps' in laid && laid.gaps
+    ? {...laid, gaps: laid.gaps.map(gap => ({...gap, at: carry(gap.at)}))}
+    : laid;
 }
 
 /** Keeps every size on the ground, however far north or south it goes. */

@@ -1,3 +1,4 @@
+import {DEFAULT_STANDARD} from '../plan/standards';
 import {fixtureText} from '../testing/cases';
 import {readProjectFile, writeProjectFile} from './projectFile';
 import {AWKWARD_NAME} from './testing/samples';
@@ -9,7 +10,11 @@ test('a version 1 file opens with every value as it was saved', () => {
   const {format, version, ...saved} = JSON.parse(text);
   const plan = readProjectFile(text);
   expect([format, version]).toEqual(['crowd-capacity-plan', 1]);
-  expect(plan).toEqual(saved);
+  expect(plan).toEqual({
+    ...saved,
+    standard: {...DEFAULT_STANDARD, ...saved.standard},
+    structures: [],
+  });
   expect(plan.zones[2]).toMatchObject({name: AWKWARD_NAME, radiusM: 10});
 });
 
@@ -31,7 +36,7 @@ test('a date may have a space before its time', () => {
 });
 
 test.each([
-  [changed({version: 2}), 'Unknown project file version (2)'],
+  [changed({version: 3}), 'Unknown project file version (3)'],
   [changed({version: undefined}), 'Unknown project file version (?)'],
   [changed({format: 'other'}), 'not a project file'],
   ['null', 'not a project file'],

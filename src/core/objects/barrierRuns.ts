@@ -1,10 +1,11 @@
 import {frameAt, type Point} from '../geometry/frame';
 import {between, distance, nearestOnSegment} from '../geometry/planar';
+import type {LineGeometry, Position} from '../geometry/shapes';
 import {samePosition} from '../geometry/tidy';
 import {stationsOf} from '../geometry/vectors';
 import {createMemo} from '../memo';
-import type {Barrier, BarrierGap, Position} from '../plan/records';
 
+type Gap = {at: Position; widthM: number};
 /** Distances along a line, in metres from its first point. */
 type Stretch = [from: number, to: number];
 
@@ -35,7 +36,7 @@ function stretchesLeft(lengthM: number, openings: Stretch[]): Stretch[] {
   return left.filter(([start, end]) => end - start >= SHORTEST_RUN_M);
 }
 
-function runsOf(coordinates: Position[], gaps: BarrierGap[]): Position[][] {
+function runsOf(coordinates: Position[], gaps: Gap[]): Position[][] {
   const frame = frameAt(coordinates[0]!);
   const line = coordinates.map(frame.toPoint);
   const stations = stationsOf(line);
@@ -89,7 +90,10 @@ const known = createMemo<Position[][]>();
 export function barrierRuns({
   geometry: {coordinates},
   gaps,
-}: Pick<Barrier, 'geometry' | 'gaps'>): Position[][] {
+}: {
+  geometry: LineGeometry;
+  gaps?: Gap[];
+}): Position[][] {
   return known.get([coordinates, gaps], () =>
     gaps?.length ? runsOf(coordinates, gaps) : [coordinates],
   );

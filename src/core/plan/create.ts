@@ -1,24 +1,14 @@
-import {nanoid} from 'nanoid';
+import {byList} from '../objects/registry';
+import {newId} from './keys';
+import type {Plan, Scenario, Standard} from './records';
 
-import type {
-  Barrier,
-  CongestionPoint,
-  Corridor,
-  Exit,
-  Plan,
-  Position,
-  Scenario,
-  Standard,
-  Zone,
-  ZoneShape,
-} from './records';
-
-export const newId = (): string => nanoid();
-
-const keysIn = (plan: Plan): {id: string; projectId: string} => ({
-  id: newId(),
-  projectId: plan.project.id,
-});
+export {newBarrier} from '../objects/barrier';
+export {newCongestionPoint} from '../objects/congestionPoint';
+export {newCorridor} from '../objects/corridor';
+export {newExit} from '../objects/exit';
+export {newStructure} from '../objects/structure';
+export {newZone} from '../objects/zone';
+export {newId};
 
 export function newPlan(
   name: string,
@@ -48,74 +38,7 @@ export function newPlan(
       activeScenarioId: baseline.id,
     },
     standard,
-    zones: [],
-    structures: [],
-    barriers: [],
-    exits: [],
-    congestionPoints: [],
-    corridors: [],
+    ...byList(() => []),
     scenarios: [baseline],
-  };
-}
-
-export function newZone(plan: Plan, name: string, shape: ZoneShape): Zone {
-  return {
-    ...keysIn(plan),
-    name,
-    type: 'ga',
-    ...shape,
-    exclusionM2: 0,
-    population: 0,
-  };
-}
-
-export function newBarrier(plan: Plan, coordinates: Position[]): Barrier {
-  return {
-    ...keysIn(plan),
-    geometry: {type: 'LineString', coordinates},
-    heightM: 2,
-    thicknessM: 0.5,
-    blocksFlow: true,
-  };
-}
-
-export function newExit(plan: Plan, at: Position, zoneIds: string[]): Exit {
-  return {
-    ...keysIn(plan),
-    point: {type: 'Point', coordinates: at},
-    widthM: 2,
-    zoneIds,
-    enabled: true,
-  };
-}
-
-export function newCongestionPoint(
-  plan: Plan,
-  at: Position,
-  widthM: number = 2,
-): CongestionPoint {
-  return {
-    ...keysIn(plan),
-    point: {type: 'Point', coordinates: at},
-    widthM,
-    expectedFlowPpm: 0,
-  };
-}
-
-export const CORRIDOR_DEFAULTS = {
-  ems: {widthM: 4, minWidthM: 3.5},
-  egress: {widthM: 2, minWidthM: 1.2},
-} as const;
-
-export function newCorridor(
-  plan: Plan,
-  coordinates: Position[],
-  kind: Corridor['kind'] = 'ems',
-): Corridor {
-  return {
-    ...keysIn(plan),
-    kind,
-    geometry: {type: 'LineString', coordinates},
-    ...CORRIDOR_DEFAULTS[kind],
   };
 }

@@ -1,3 +1,4 @@
+import {market} from '../objects/testing/market';
 import {planOf, rectangle} from '../testing/sites';
 import {putRecord, removeRecord, scenarioOf, updateRecord} from './edits';
 
@@ -41,6 +42,11 @@ test('removing a zone unlinks it from exits', () => {
   const {exits} = removeRecord(plan, 'zones', 'zones0');
   expect(exits[0].zoneIds).toEqual(['zones1']);
   expect(exits[1]).toBe(plan.exits[1]);
+});
+
+test('removing a zone detaches the fence that follows it', () => {
+  const {barriers} = removeRecord(market(), 'zones', 'zones0');
+  expect(barriers[0].followsZoneId).toBeNull();
 });
 
 test('removing an exit unlinks it from scenarios', () => {

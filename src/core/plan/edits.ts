@@ -1,4 +1,13 @@
-import type {Plan, Project, RecordList, RecordOf, Scenario} from './records';
+import {byList, kindOf, type ObjectLists} from '../objects/registry';
+import {withoutObject} from './numbering';
+import type {
+  ObjectList,
+  Plan,
+  Project,
+  RecordList,
+  RecordOf,
+  Scenario,
+} from './records';
 
 export type Edit = (plan: Plan) => Plan;
 
@@ -42,36 +51,50 @@ export function updateRecord<L extends RecordList>(
   return record ? putRecord(plan, list, {...record, ...changes}) : plan;
 }
 
-function unlink<K extends string, R extends Record<K, string[]>>(
-  records: R[],
-  key: K,
-  id: string,
-): R[] {
-  return records.map(record =>
-    record[key].includes(id)
-      ? {...record, [key]: record[key].filter(other => other !== id)}
-      : record,
-  );
+const others = (ids: string[], id: string): string[] =>
+  ids.filter(other => other !== id);
+
+function withoutLinksTo(plan: Plan, zoneId: string): Plan {
+  const lists = byList(list => {
+    const links = kindOf(list).zoneLinks;
+    const isLinked = (record: RecordOf<ObjectList>): boolean =>
+      !!links?.of(record).includes(zoneId);
+    if (!links || !plan[list].some(isLinked)) return plan[list];
+    return plan[list].map(record =>
+      isLinked(record)
+        ? links.set(record, others(links.of(record), zoneId))
+        : record,
+    );
+  });
+  return {...plan, ...(lists as ObjectLists)};
 }
 
-/** Removes the record and every link to it. */
+function removeScenario(plan: Plan, id: string): Plan {
+  const scenarios = plan.scenarios.filter(scenario => scenario.id !== id);
+  const baseline = scenarios.find(scenario => scenario.isBaseline);
+  if (!baseline) return plan;
+  const project =
+    plan.project.activeScenarioId === id
+      ? {...plan.project, activeScenarioId: baseline.id}
+      : plan.project;
+  return {...plan, project, scenarios};
+}
+
+/** Removes the record and every link to it. The others keep their numbers. */
 export function removeRecord(plan: Plan, list: RecordList, id: string): Plan {
+  if (list === 'scenarios') return removeScenario(plan, id);
   const next: Plan = {
     ...plan,
-    [list]: plan[list].filter(record => record.id !== id),
+    [list]: withoutObject<RecordOf<ObjectList>>(plan[list], id),
   };
-  if (list === 'zones') next.exits = unlink(plan.exits, 'zoneIds', id);
   if (list === 'exits') {
-    next.scenarios = unlink(plan.scenarios, 'disabledExitIds', id);
+    next.scenarios = plan.scenarios.map(scenario =>
+      scenario.disabledExitIds.includes(id)
+        ? {...scenario, disabledExitIds: others(scenario.disabledExitIds, id)}
+        : scenario,
+    );
   }
-  if (list === 'scenarios') {
-    const baseline = next.scenarios.find(scenario => scenario.isBaseline);
-    if (!baseline) return plan;
-    if (plan.project.activeScenarioId === id) {
-      next.project = {...plan.project, activeScenarioId: baseline.id};
-    }
-  }
-  return next;
+  return list === 'zones' ? withoutLinksTo(next, id) : next;
 }
 
 /** Sets the project's last-edited date, with any other changes to it. */

@@ -1,7 +1,14 @@
 import {defineMessages} from '@formatjs/intl';
 
+import {kindOf} from '../objects/registry';
 import {PlanProblem} from './problem';
-import {RECORD_LISTS, type Plan} from './records';
+import {
+  OBJECT_LISTS,
+  RECORD_LISTS,
+  type Plan,
+  type RecordList,
+  type RecordOf,
+} from './records';
 import {quoted, subjectOf, THE_PROJECT, THE_STANDARD} from './subjects';
 
 const m = defineMessages({
@@ -48,18 +55,27 @@ function checkKeys(plan: Plan): PlanProblem | null {
   return null;
 }
 
-function checkTargets(
+function checkTargets<L extends RecordList>(
   plan: Plan,
-  from: 'exits' | 'scenarios',
+  from: L,
   to: 'zones' | 'exits',
+  linksOf: (record: RecordOf<L>) => string[],
 ): PlanProblem | null {
   const ids = new Set(plan[to].map(({id}) => id));
   for (const [index, record] of plan[from].entries()) {
-    const links = 'zoneIds' in record ? record.zoneIds : record.disabledExitIds;
-    const missing = links.find(id => !ids.has(id));
+    const missing = linksOf(record).find(id => !ids.has(id));
     if (missing !== undefined) {
       return about(to, missing).in(subjectOf(from, record, index));
     }
+  }
+  return null;
+}
+
+function checkZoneLinks(plan: Plan): PlanProblem | null {
+  for (const list of OBJECT_LISTS) {
+    const links = kindOf(list).zoneLinks;
+    const problem = links && checkTargets(plan, list, 'zones', links.of);
+    if (problem) return problem;
   }
   return null;
 }
@@ -87,8 +103,8 @@ function checkProject({
 export function checkLinks(plan: Plan): PlanProblem | null {
   return (
     checkKeys(plan) ??
-    checkTargets(plan, 'exits', 'zones') ??
-    checkTargets(plan, 'scenarios', 'exits') ??
+    checkZoneLinks(plan) ??
+    checkTargets(plan, 'scenarios', 'exits', one => one.disabledExitIds) ??
     checkProject(plan)
   );
 }

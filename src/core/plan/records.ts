@@ -1,15 +1,19 @@
-import type {
-  LatLng,
-  LineGeometry,
-  PointGeometry,
-  Position,
-  ZoneShape,
-} from '../geometry/shapes';
+import type {LatLng} from '../geometry/shapes';
+import {
+  OBJECT_LISTS,
+  type ObjectList,
+  type ObjectLists,
+} from '../objects/registry';
+import type {ZoneType} from '../objects/zone';
 
 export type * from '../geometry/shapes';
-
-export const ZONE_TYPES = ['ga', 'vip', 'queue', 'stage', 'other'] as const;
-export type ZoneType = (typeof ZONE_TYPES)[number];
+export type {Barrier, BarrierGap} from '../objects/barrier';
+export type {CongestionPoint} from '../objects/congestionPoint';
+export type {Corridor} from '../objects/corridor';
+export type {Exit} from '../objects/exit';
+export {STRUCTURE_KINDS, type Structure} from '../objects/structure';
+export {ZONE_TYPES, type Zone, type ZoneType} from '../objects/zone';
+export {OBJECT_LISTS, type ObjectList};
 
 export type Project = {
   id: string;
@@ -58,72 +62,9 @@ export type Standard = {
   projectId?: string;
 };
 
-type PlanRecord = {id: string; projectId: string};
-
-export type Zone = PlanRecord &
-  ZoneShape & {
-    name: string;
-    type: ZoneType;
-    exclusionM2: number;
-    population: number;
-    seats?: number;
-    safeDensity?: number;
-  };
-
-export const STRUCTURE_KINDS = [
-  'stall',
-  'building',
-  'water',
-  'no-public',
-] as const;
-
-export type Structure = PlanRecord &
-  ZoneShape & {name?: string; kind: (typeof STRUCTURE_KINDS)[number]};
-
-/** An opening in a barrier, centred on the nearest point of its line. */
-export type BarrierGap = {id: string; at: Position; widthM: number};
-
-export type Barrier = PlanRecord & {
-  name?: string;
-  geometry: LineGeometry;
-  heightM: number;
-  thicknessM: number;
-  blocksFlow: boolean;
-  gaps?: BarrierGap[];
-  /** The zone whose outline it stays on; null once the user has detached it. */
-  followsZoneId?: string | null;
-};
-
-export type Exit = PlanRecord & {
-  name?: string;
-  point: PointGeometry;
-  widthM: number;
-  zoneIds: string[];
-  enabled: boolean;
-  /** For the public unless given. */
-  use?: 'public' | 'vehicles';
-  flowRatePpmPerM?: number;
-};
-
-export type CongestionPoint = PlanRecord & {
-  name?: string;
-  point: PointGeometry;
-  widthM: number;
-  expectedFlowPpm: number;
-  lanes?: number;
-  laneRatePpm?: number;
-  peakMin?: number;
-};
-
-export type Corridor = PlanRecord & {
-  name?: string;
-  kind: 'ems' | 'egress';
-  geometry: LineGeometry;
-  widthM: number;
-  minWidthM: number;
-};
-
-export type Scenario = PlanRecord & {
+export type Scenario = {
+  id: string;
+  projectId: string;
   name: string;
   popMultiplier: number;
   airDeratePct: number;
@@ -135,28 +76,12 @@ export type Scenario = PlanRecord & {
  * A whole project. Never mutated: an edit returns a new plan that shares every
  * record it left alone, so that caches and storage can compare by identity.
  */
-export type Plan = {
+export type Plan = ObjectLists & {
   project: Project;
   standard: Standard;
-  zones: Zone[];
-  structures: Structure[];
-  barriers: Barrier[];
-  exits: Exit[];
-  congestionPoints: CongestionPoint[];
-  corridors: Corridor[];
   scenarios: Scenario[];
 };
 
-export const OBJECT_LISTS = [
-  'zones',
-  'structures',
-  'barriers',
-  'exits',
-  'congestionPoints',
-  'corridors',
-] as const;
-/** The lists whose records are drawn on the map. */
-export type ObjectList = (typeof OBJECT_LISTS)[number];
 export const RECORD_LISTS = [...OBJECT_LISTS, 'scenarios'] as const;
 export type RecordList = (typeof RECORD_LISTS)[number];
 export type RecordOf<L extends RecordList> = Plan[L][number];

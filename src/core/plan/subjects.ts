@@ -1,5 +1,6 @@
 import {defineMessages} from '@formatjs/intl';
 
+import {kindOf} from '../objects/registry';
 import {clipText} from '../text/clipText';
 import {LIMITS} from './fieldRules';
 import type {Phrase} from './problem';
@@ -8,15 +9,6 @@ import type {RecordList} from './records';
 const m = defineMessages({
   project: {id: 'subject.project', defaultMessage: 'Project'},
   standard: {id: 'subject.standard', defaultMessage: 'Standard'},
-  zones: {id: 'subject.zone', defaultMessage: 'Zone {name}'},
-  structures: {id: 'subject.structure', defaultMessage: 'Structure {name}'},
-  barriers: {id: 'subject.barrier', defaultMessage: 'Barrier {name}'},
-  exits: {id: 'subject.exit', defaultMessage: 'Exit {name}'},
-  congestionPoints: {
-    id: 'subject.congestionPoint',
-    defaultMessage: 'Congestion point {name}',
-  },
-  corridors: {id: 'subject.corridor', defaultMessage: 'Corridor {name}'},
   scenarios: {id: 'subject.scenario', defaultMessage: 'Scenario {name}'},
   quoted: {id: 'subject.quoted', defaultMessage: '“{text}”'},
 });
@@ -41,7 +33,7 @@ export function subjectOf(
   const name = (record as {name?: unknown} | null)?.name;
   const named = typeof name === 'string' && name.trim() !== '';
   return {
-    descriptor: m[list],
+    descriptor: list === 'scenarios' ? m.scenarios : kindOf(list).words.subject,
     values: {name: named ? quoted(name) : String(index + 1)},
   };
 }

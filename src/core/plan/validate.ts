@@ -1,8 +1,10 @@
 import {defineMessages} from '@formatjs/intl';
 import * as v from 'valibot';
 
-import {checkCounts, checkLimits} from './limits';
+import {byList, kindOf, type ObjectLists} from '../objects/registry';
+import {checkCounts} from './limits';
 import {checkLinks} from './links';
+import {checkLimits} from './planSize';
 import {PlanProblem, type Phrase} from './problem';
 import {
   OBJECT_LISTS,
@@ -12,7 +14,7 @@ import {
   type RecordOf,
   type Standard,
 } from './records';
-import {projectSchema, recordSchemas, standardSchema} from './schemas';
+import {projectSchema, recordSchema, standardSchema} from './schemas';
 import {quoted, subjectOf, THE_PROJECT, THE_STANDARD} from './subjects';
 
 const m = defineMessages({
@@ -28,8 +30,8 @@ const list = v.custom<unknown[]>(Array.isArray);
 const partsSchema = v.object({
   project: v.unknown(),
   standard: v.unknown(),
-  ...v.entriesFromList(RECORD_LISTS, list),
-  structures: v.nullish(list, []),
+  ...byList(name => (kindOf(name).since > 1 ? v.nullish(list, []) : list)),
+  scenarios: list,
 });
 
 function refuse(problem: PlanProblem | null): void {
@@ -69,7 +71,7 @@ function parseList<L extends RecordList>(
   records: unknown[],
 ): RecordOf<L>[] {
   return records.map((record, index) =>
-    parse(recordSchemas[name], record, subjectOf(name, record, index)),
+    parse(recordSchema(name), record, subjectOf(name, record, index)),
   );
 }
 
@@ -101,12 +103,7 @@ export function parsePlan(data: unknown): Plan {
   const plan: Plan = {
     project: parse(projectSchema, parts.project, THE_PROJECT),
     standard: parse(standardSchema, parts.standard, THE_STANDARD),
-    zones: parseList('zones', parts.zones),
-    structures: parseList('structures', parts.structures),
-    barriers: parseList('barriers', parts.barriers),
-    exits: parseList('exits', parts.exits),
-    congestionPoints: parseList('congestionPoints', parts.congestionPoints),
-    corridors: parseList('corridors', parts.corridors),
+    ...(byList(name => parseList(name, parts[name])) as ObjectLists),
     scenarios: parseList('scenarios', parts.scenarios),
   };
   refuse(checkLinks(plan) ?? checkLimits(plan));
@@ -118,7 +115,15 @@ export function parseRecord<L extends RecordList>(
   name: L,
   data: unknown,
 ): RecordOf<L> {
-  return parse(recordSchemas[name], data);
+  return parse(recordSchema(name), data);
+}
+
+/** Why one record is not valid by itself, as while it is being dragged. */
+export function checkRecord(
+  name: RecordList,
+  record: unknown,
+): PlanProblem | null {
+  return problemOf(() => parseRecord(name, record));
 }
 
 type AnyRecord = RecordOf<RecordList>;
@@ -152,8 +157,7 @@ function checkChanged(
   const olds = new Map(before.map(record => [record.id, record]));
   for (const record of after) {
     const old = olds.get(record.id);
-    if (record !== old)
-      parse<unknown>(recordSchemas[name], worthChecking(record, old));
+    if (record !== old) parse(recordSchema(name), worthChecking(record, old));
   }
 }
 

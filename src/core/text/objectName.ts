@@ -1,8 +1,10 @@
 import {defineMessages} from '@formatjs/intl';
 
-import type {ObjectRef, Plan} from '../plan/records';
+import {createMemo} from '../memo';
+import {kindOf} from '../objects/registry';
+import {numbersOf} from '../plan/numbering';
+import type {ObjectList, ObjectRef, Plan, RecordOf} from '../plan/records';
 import type {TextIntl} from './formatter';
-import {objectWords} from './words';
 
 const m = defineMessages({
   pair: {id: 'list.pair', defaultMessage: '{first} and {last}'},
@@ -10,16 +12,7 @@ const m = defineMessages({
 });
 
 // Long lists ask for every name, so each list is indexed once.
-const indexes = new WeakMap<{id: string}[], Map<string, number>>();
-
-function indexIn(records: {id: string}[], id: string): number {
-  let index = indexes.get(records);
-  if (!index) {
-    index = new Map(records.map((record, at) => [record.id, at]));
-    indexes.set(records, index);
-  }
-  return index.get(id) ?? -1;
-}
+const indexes = createMemo<Map<string, RecordOf<ObjectList>>>();
 
 /** The object's own name, or "Exit 1" and so on. */
 export function objectName(
@@ -27,12 +20,16 @@ export function objectName(
   plan: Plan,
   {list, id}: ObjectRef,
 ): string {
-  const index = indexIn(plan[list], id);
-  const name = plan[list][index]?.name;
-  if (name?.trim()) return name;
-  const kind = intl.formatMessage(objectWords[list]);
+  const records = plan[list];
+  const record = indexes
+    .get([records], () => new Map(records.map(one => [one.id, one])))
+    .get(id);
+  const {words, noun} = kindOf(list);
   // An analysis that is being redone may still hold a deleted object.
-  return index < 0 ? kind : `${kind} ${index + 1}`;
+  if (!record) return intl.formatMessage(words.one);
+  if (record.name?.trim()) return record.name;
+  const word = intl.formatMessage(noun?.(record) ?? words.one);
+  return `${word} ${numbersOf(records).get(id)}`;
 }
 
 /** "A, B and C"; past `most` names, "A, B and 5 more". */

@@ -1,11 +1,10 @@
 import {defineMessages} from '@formatjs/intl';
 
-export const riskWords = defineMessages({
-  low: {id: 'risk.low', defaultMessage: 'Low'},
-  moderate: {id: 'risk.moderate', defaultMessage: 'Moderate'},
-  high: {id: 'risk.high', defaultMessage: 'High'},
-  critical: {id: 'risk.critical', defaultMessage: 'Critical'},
-});
+import {byList, kindOf} from '../objects/registry';
+
+export {corridorKindWords} from '../objects/corridor';
+export {exitStateWords} from '../objects/exit';
+export {riskWords, zoneTypeWords} from '../objects/zone';
 
 /** For a plan's verdict, and for a zone's evacuation. */
 export const verdictWords = defineMessages({
@@ -36,46 +35,50 @@ export const statusWords = defineMessages({
   },
 });
 
-export const zoneTypeWords = defineMessages({
-  ga: {id: 'zoneType.ga', defaultMessage: 'General admission'},
-  vip: {id: 'zoneType.vip', defaultMessage: 'VIP'},
-  queue: {id: 'zoneType.queue', defaultMessage: 'Queue'},
-  stage: {id: 'zoneType.stage', defaultMessage: 'Stage'},
-  other: {id: 'zoneType.other', defaultMessage: 'Other'},
-});
-
-export const corridorKindWords = defineMessages({
-  ems: {id: 'corridorKind.ems', defaultMessage: 'EMS'},
-  egress: {id: 'corridorKind.egress', defaultMessage: 'Egress'},
-});
-
-export const exitStateWords = defineMessages({
-  open: {id: 'exitState.open', defaultMessage: 'Open'},
-  closed: {id: 'exitState.closed', defaultMessage: 'Closed'},
-  'fenced-in': {id: 'exitState.fencedIn', defaultMessage: 'Fenced in'},
-});
-
 /** What sets a permitted occupancy. */
 export const limitWords = defineMessages({
   ground: {id: 'limit.ground', defaultMessage: 'Limited by ground'},
+  seats: {id: 'limit.seats', defaultMessage: 'Limited by seats'},
+  crew: {
+    id: 'limit.crew',
+    description: 'A stage is permitted only the people entered for it',
+    defaultMessage: 'Limited to its crew',
+  },
+  'no-way-out': {
+    id: 'limit.noWayOut',
+    description: 'No exit, cut off from its exits, or too far from them',
+    defaultMessage: 'No way out that counts',
+  },
   exits: {id: 'limit.exits', defaultMessage: 'Limited by exits'},
+  'too-few-exits': {
+    id: 'limit.tooFewExits',
+    description: 'More people would need more separate exits',
+    defaultMessage: 'Limited by the number of exits',
+  },
+  'one-way-out': {
+    id: 'limit.oneWayOut',
+    description: 'Closing one exit or opening would trap these people',
+    defaultMessage: 'Limited by having one way out',
+  },
+  'narrow-way-out': {
+    id: 'limit.narrowWayOut',
+    description: 'Every way out is somewhere under the least exit width',
+    defaultMessage: 'Limited by a narrow way out',
+  },
+  'exit-width': {
+    id: 'limit.exitWidth',
+    description: 'The standard allows so many people to each metre of exit',
+    defaultMessage: 'Limited by exit width',
+  },
+  'exit-lost': {
+    id: 'limit.exitLost',
+    description: 'The site must still clear in time with its worst exit closed',
+    defaultMessage: 'Limited by the loss of an exit',
+  },
 });
 
-export const objectWords = defineMessages({
-  zones: {id: 'object.zone', defaultMessage: 'Zone'},
-  barriers: {id: 'object.barrier', defaultMessage: 'Barrier'},
-  exits: {id: 'object.exit', defaultMessage: 'Exit'},
-  congestionPoints: {id: 'object.point', defaultMessage: 'Congestion point'},
-  corridors: {id: 'object.corridor', defaultMessage: 'Corridor'},
-});
-
-export const objectListWords = defineMessages({
-  zones: {id: 'objects.zones', defaultMessage: 'Zones'},
-  barriers: {id: 'objects.barriers', defaultMessage: 'Barriers'},
-  exits: {id: 'objects.exits', defaultMessage: 'Exits'},
-  congestionPoints: {id: 'objects.points', defaultMessage: 'Congestion points'},
-  corridors: {id: 'objects.corridors', defaultMessage: 'Corridors'},
-});
+export const objectWords = byList(list => kindOf(list).words.one);
+export const objectListWords = byList(list => kindOf(list).words.many);
 
 /** The names of figures and fields, the same on screen and on paper. */
 export const terms = defineMessages({

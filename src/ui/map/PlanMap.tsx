@@ -12,13 +12,11 @@ import {ShapeLayer} from './drawing/ShapeLayer';
 import {usePlanDrawing} from './drawing/usePlanDrawing';
 import {GestureLayer} from './gestures/GestureLayer';
 import {LabelLayer} from './labels/LabelLayer';
+import {PlanLabelLayer} from './labels/PlanLabelLayer';
 import {MapFooter} from './MapFooter';
 import {looks} from './palette';
 import type {PlanMapProps, Size} from './types';
 import {MovingContext, ViewportContext} from './ViewportContext';
-
-/** So few are placed afresh on each frame of a zoom; more are scaled in steps. */
-const FEW_LABELS = 30;
 
 /** Alone renders when the camera moves, along with whatever reads the viewport. */
 function FollowCamera({
@@ -74,9 +72,7 @@ export function PlanMap(props: PlanMapProps): ReactElement {
             </Anchored>
             {props.underLabels}
             <ShapeLayer shapes={drawing.movingShapes} testID="map.moving" />
-            <Anchored stretch={drawing.labels.length > FEW_LABELS}>
-              <LabelLayer labels={drawing.labels} />
-            </Anchored>
+            <PlanLabelLayer labels={drawing.labels} />
             <LabelLayer labels={drawing.movingLabels} />
             {props.children}
           </View>

@@ -5,8 +5,9 @@ import type {
   CapacityAnalysis,
   ZoneCapacity,
 } from '../../core/analysis/results';
+import type {Box} from '../../core/geometry/planar';
 import type {ObjectRef, Plan, Position} from '../../core/plan/records';
-import type {Label} from './labels/placeLabels';
+import type {IconName} from '../components/Icon';
 
 /** Pixels right of and below the map's top left corner. */
 export type ScreenPoint = {x: number; y: number};
@@ -54,6 +55,34 @@ export type MapShape = {
   | {kind: 'area'; rings: Position[][]; fill?: string}
   | {kind: 'line'; points: Position[]}
 );
+
+/** An icon, a title, a second line, or any of them, on a small plate. */
+export type Tag = {
+  icon?: IconName;
+  title?: string;
+  detail?: string;
+  /** Cuts a long title short, at about the width of a density. */
+  narrow?: boolean;
+  /** No plate without it. */
+  fill?: string;
+  ink: string;
+};
+export type Placement = {tag: Tag; centre: ScreenPoint};
+/** What a label is laid out in. */
+export type Room = {
+  view: Viewport;
+  /** The part of the view that the user can see. */
+  open: Box;
+  sizeOf: (tag: Tag) => Size;
+};
+
+/** Offers its placements best first; it is left out when none is free. */
+export type Label = {
+  key: string;
+  placements: (room: Room) => Iterable<Placement>;
+  /** Room that later labels leave free, for something drawn over them. */
+  reserves?: (view: Viewport) => Box[];
+};
 
 export type PlanMapHandle = {
   /** Null until the map has been laid out. */

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {defineMessages} from 'react-intl';
 
-import {CORRIDOR_DEFAULTS} from '../../core/plan/create';
+import {CORRIDOR_DEFAULTS} from '../../core/objects/corridor';
 import {updateRecord} from '../../core/plan/edits';
 import type {Corridor} from '../../core/plan/records';
 import {describeFinding} from '../../core/text/describeFinding';

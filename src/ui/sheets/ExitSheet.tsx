@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 import {defineMessages} from 'react-intl';
 
+import {isVehicleGate, type Exit} from '../../core/objects/exit';
 import {scenarioOf} from '../../core/plan/edits';
-import type {Exit} from '../../core/plan/records';
 import {exitStateWords, terms} from '../../core/text/words';
 import {Badge} from '../components/Badge';
 import {Notice} from '../components/Notice';
@@ -28,6 +28,11 @@ const m = defineMessages({
     id: 'exit.fencedIn',
     defaultMessage: 'This exit is itself fenced in, so it does not count.',
   },
+  forVehicles: {
+    id: 'exit.forVehicles',
+    description: 'Of a gate that only vehicles use',
+    defaultMessage: 'The crowd does not leave by it, so it counts for no zone.',
+  },
   unlinked: {
     id: 'exit.unlinked',
     defaultMessage: 'No zone uses this exit. Link one below.',
@@ -40,6 +45,8 @@ export function ExitSheet({record, frame}: SheetProps<Exit>): ReactElement {
   const scenario = useProject(({plan}) => scenarioOf(plan));
   const {figures, status} = useSheetFigures('exits', frame);
   const current = status === 'current' ? figures : undefined;
+  const forVehicles = isVehicleGate(record);
+  const use = bind('use');
 
   const lead = (
     <>
@@ -61,7 +68,7 @@ export function ExitSheet({record, frame}: SheetProps<Exit>): ReactElement {
           message={formatMessage(m.closedIn, {scenario: scenario.name})}
         />
       )}
-      {record.zoneIds.length === 0 && (
+      {!forVehicles && record.zoneIds.length === 0 && (
         <Notice tone="warning" message={formatMessage(m.unlinked)} />
       )}
     </>
@@ -81,11 +88,22 @@ export function ExitSheet({record, frame}: SheetProps<Exit>): ReactElement {
       fields={
         <>
           <SwitchRow {...bind('enabled')} label={formatMessage(m.enabled)} />
-          <Links list="zones" ownerId={record.id} />
+          <SwitchRow
+            label={formatMessage(exitStateWords.vehicles)}
+            note={forVehicles ? formatMessage(m.forVehicles) : undefined}
+            value={forVehicles}
+            onChange={isOn => use.onChange(isOn ? 'vehicles' : undefined)}
+          />
+          {!forVehicles && <Links list="zones" ownerId={record.id} />}
         </>
       }
     />
   );
 }
 
-const LOOKS = {open: 'pass', closed: 'empty', 'fenced-in': 'fail'} as const;
+const LOOKS = {
+  open: 'pass',
+  closed: 'empty',
+  'fenced-in': 'fail',
+  vehicles: 'empty',
+} as const;

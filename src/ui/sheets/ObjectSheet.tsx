@@ -1,13 +1,14 @@
-import type {ReactElement} from 'react';
+import type {ComponentType, ReactElement} from 'react';
 
 import {findRecord} from '../../core/plan/edits';
-import type {ObjectRef} from '../../core/plan/records';
+import type {ObjectList, ObjectRef, RecordOf} from '../../core/plan/records';
 import {useProject} from '../contexts/ProjectContext';
 import {BarrierSheet} from './BarrierSheet';
 import {CongestionSheet} from './CongestionSheet';
 import {CorridorSheet} from './CorridorSheet';
 import {ExitSheet} from './ExitSheet';
-import type {FrameProps} from './SheetFrame';
+import type {FrameProps, SheetProps} from './SheetFrame';
+import {StructureSheet} from './StructureSheet';
 import {ZoneSheet} from './ZoneSheet';
 
 /** Any object's fields and live figures, with the map still in use. */
@@ -21,8 +22,9 @@ export function ObjectSheet(frame: FrameProps): ReactElement | null {
   return <Body key={id} record={record as never} frame={frame} />;
 }
 
-const SHEETS = {
+const SHEETS: {[L in ObjectList]: ComponentType<SheetProps<RecordOf<L>>>} = {
   zones: ZoneSheet,
+  structures: StructureSheet,
   barriers: BarrierSheet,
   exits: ExitSheet,
   congestionPoints: CongestionSheet,

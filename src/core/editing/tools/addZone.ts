@@ -3,6 +3,7 @@ import {defineMessages} from '@formatjs/intl';
 import {tidyRing} from '../../geometry/tidy';
 import {checkZoneShape} from '../../geometry/validity';
 import {newZone} from '../../plan/create';
+import {nextNumber} from '../../plan/numbering';
 import type {
   Plan,
   PolygonGeometry,
@@ -18,7 +19,7 @@ const m = defineMessages({
 
 function freeName(plan: Plan, intl: TextIntl): string {
   const taken = new Set(plan.zones.map(zone => zone.name));
-  for (let number = plan.zones.length + 1; ; number++) {
+  for (let number = nextNumber(plan.zones); ; number++) {
     const name = intl.formatMessage(m.name, {number});
     if (!taken.has(name)) return name;
   }

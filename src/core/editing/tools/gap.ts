@@ -5,7 +5,6 @@ import {PlanProblem} from '../../plan/problem';
 import type {Barrier} from '../../plan/records';
 import {askGapWidth} from '../gap';
 import {nearestPlace, outlinesNear} from '../nearby';
-import {halfWidthOf} from '../objects';
 import {askNewGapWidth, gapNear} from '../resizeGap';
 import {least} from '../../geometry/vectors';
 import {lineSketch, type Tool} from './tool';
@@ -39,7 +38,9 @@ export const gap: Tool = {
     const near = outlinesNear(plan, ['barriers'], frameAt(at!), reachM).map(
       outline => ({
         barrier: outline.object as Barrier,
-        awayM: nearestPlace(outline).awayM - halfWidthOf(outline.object),
+        awayM:
+          nearestPlace(outline).awayM -
+          (outline.object as Barrier).thicknessM / 2,
       }),
     );
     const hit = least(near, ({awayM}) => awayM);

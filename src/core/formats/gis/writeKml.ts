@@ -1,44 +1,22 @@
-import {OBJECT_LISTS, type Position} from '../../plan/records';
-import {PAPER, RISK_COLOURS, VERDICT_COLOURS} from '../../text/colours';
+import {drawingOf} from '../../objects/drawing';
+import type {Attributes} from '../../objects/kind';
+import type {Look} from '../../objects/look';
+import {OBJECT_LISTS, type ObjectList, type Position} from '../../plan/records';
 import {objectListWords} from '../../text/words';
 import {markup, type Markup} from '../markup';
 import {disclaimer} from '../report/document';
 import type {ReportSource} from '../report/model';
 import {SETTINGS_KEY} from './attributes';
 import type {GisGeometry} from './gisGeometry';
-import {
-  planFeatures,
-  planSettings,
-  type Attributes,
-  type PlanFeature,
-} from './planFeatures';
-
-const COLOURS: Record<string, string> = {
-  ...RISK_COLOURS,
-  barriers: PAPER.text,
-  exits: VERDICT_COLOURS.pass,
-  congestionPoints: PAPER.darkBlue,
-  corridors: PAPER.blue,
-  failing: VERDICT_COLOURS.fail,
-};
+import {planFeatures, planSettings, type PlanFeature} from './planFeatures';
 
 /** KML orders a colour's bytes as opacity, blue, green, red. */
 const kmlColour = (opacity: string, hex: string): string =>
   (opacity + hex.slice(5, 7) + hex.slice(3, 5) + hex.slice(1, 3)).toLowerCase();
 
 /** No IconStyle: one without an icon crashes GDAL, and an icon needs a host. */
-const style = ([id, colour]: [string, string]): Markup =>
-  markup`<Style id="${id}"><LineStyle><color>${kmlColour('ff', colour)}</color><width>3</width></LineStyle><PolyStyle><color>${kmlColour('66', colour)}</color></PolyStyle></Style>\n`;
-
-function styleOf({
-  list,
-  attributes: {risk, passes, flagged, state},
-}: PlanFeature): string {
-  if (typeof risk === 'string') return risk;
-  return passes === false || flagged || (state && state !== 'open')
-    ? 'failing'
-    : list;
-}
+const style = ({key, colour}: Look): Markup =>
+  markup`<Style id="${key}"><LineStyle><color>${kmlColour('ff', colour)}</color><width>3</width></LineStyle><PolyStyle><color>${kmlColour('66', colour)}</color></PolyStyle></Style>\n`;
 
 /** In full, but never as "1e-7", which some readers do not take. */
 const degrees = (value: number): string =>
@@ -81,23 +59,32 @@ function extendedData(attributes: Attributes): Markup {
   })}</ExtendedData>`;
 }
 
-const placemark = (feature: PlanFeature): Markup =>
-  markup`<Placemark><name>${feature.attributes.name}</name><styleUrl>#${styleOf(feature)}</styleUrl>${extendedData(feature.attributes)}${shape(feature.geometry)}</Placemark>\n`;
+const placemark = (feature: PlanFeature, look: Look): Markup =>
+  markup`<Placemark><name>${feature.attributes.name}</name><styleUrl>#${look.key}</styleUrl>${extendedData(feature.attributes)}${shape(feature.geometry)}</Placemark>\n`;
 
 /** KML 2.2, with a folder for each kind of object. */
 export function writeKml(source: ReportSource): string {
-  const {plan} = source;
+  const {plan, analysis} = source;
   const {formatMessage} = source.format.intl;
   const features = planFeatures(source);
+  const looks = new Map(
+    drawingOf(plan, analysis, {scenarioId: analysis.scenarioId}).map(
+      ({list, record, look}) => [`${list} ${record.id}`, look],
+    ),
+  );
+  const placemarksOf = (list: ObjectList): Markup[] =>
+    features
+      .filter(feature => feature.list === list)
+      .map(one => placemark(one, looks.get(`${list} ${one.attributes.id}`)!));
   const folders = OBJECT_LISTS.filter(list => plan[list].length > 0).map(
     list =>
-      markup`<Folder><name>${formatMessage(objectListWords[list])}</name>\n${features.filter(one => one.list === list).map(placemark)}</Folder>\n`,
+      markup`<Folder><name>${formatMessage(objectListWords[list])}</name>\n${placemarksOf(list)}</Folder>\n`,
   );
   return markup`<?xml version="1.0" encoding="UTF-8"?>
 <kml xmlns="http://www.opengis.net/kml/2.2"><Document>
 <name>${plan.project.name}</name>
 <description>${formatMessage(disclaimer)}</description>
-${Object.entries(COLOURS).map(style)}${extendedData({[SETTINGS_KEY]: JSON.stringify(planSettings(plan))})}
+${[...new Set(looks.values())].map(style)}${extendedData({[SETTINGS_KEY]: JSON.stringify(planSettings(plan))})}
 ${folders}</Document></kml>
 `.source;
 }

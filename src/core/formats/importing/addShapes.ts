@@ -1,7 +1,9 @@
 import {defineMessages} from '@formatjs/intl';
 
+import {byList, kindOf} from '../../objects/registry';
 import {newId} from '../../plan/create';
-import {checkLimits} from '../../plan/limits';
+import {numbersOf} from '../../plan/numbering';
+import {checkLimits} from '../../plan/planSize';
 import {
   OBJECT_LISTS,
   type Exit,
@@ -30,7 +32,7 @@ export type ShapeImport = {
 };
 
 const listsOf = (records: (list: ObjectList) => unknown[]): Lists =>
-  Object.fromEntries(OBJECT_LISTS.map(list => [list, records(list)])) as Lists;
+  byList(records) as Lists;
 
 /** A record keeps the id from its file, unless that is taken. */
 function withFreeIds(objects: FoundObject[], plan: Plan): FoundObject[] {
@@ -45,23 +47,31 @@ function withFreeIds(objects: FoundObject[], plan: Plan): FoundObject[] {
   });
 }
 
-/** Points each exit's links at the zones as they came in. */
-function linkedExits(objects: FoundObject[], site: Plan): Exit[] {
+/** Points each link at the zones as they came in. */
+function relinked(objects: FoundObject[]): FoundObject[] {
   const zoneIds = new Map<string, string[]>();
   for (const {list, fileId, record} of objects) {
     if (list !== 'zones' || !fileId) continue;
     if (!zoneIds.has(fileId)) zoneIds.set(fileId, []);
     zoneIds.get(fileId)!.push(record.id);
   }
+  return objects.map(object => {
+    const links = kindOf(object.list).zoneLinks;
+    if (!links?.of(object.record).length) return object;
+    const ids = links.of(object.record).flatMap(id => zoneIds.get(id) ?? []);
+    return {...object, record: links.set(object.record, ids)};
+  });
+}
+
+/** A bare point becomes an exit of its nearest zone. */
+function linkedExits(objects: FoundObject[], site: Plan): Exit[] {
   const nearestZone = nearestZoneFinder(site);
   return objects
     .filter(({list}) => list === 'exits')
     .map(({record, isBarePoint}) => {
       const exit = record as Exit;
-      const links = isBarePoint
-        ? [nearestZone(exit.point.coordinates)?.id ?? []].flat()
-        : exit.zoneIds.flatMap(id => zoneIds.get(id) ?? []);
-      return {...exit, zoneIds: links};
+      const zone = isBarePoint && nearestZone(exit.point.coordinates);
+      return zone ? {...exit, zoneIds: [zone.id]} : exit;
     });
 }
 
@@ -76,13 +86,14 @@ export function addShapes(
 ): ShapeImport {
   const {objects: all, skipped} = readObjects(file.features, plan, intl);
   const wanted = all.filter(object => pointsAsExits || !object.isBarePoint);
-  const objects = withFreeIds(wanted, plan);
+  const objects = relinked(withFreeIds(wanted, plan));
 
   const added = listsOf(list =>
     objects.filter(object => object.list === list).map(({record}) => record),
   );
-  added.zones = added.zones.map((zone, i) => {
-    const number = plan.zones.length + i + 1;
+  const numbers = numbersOf([...plan.zones, ...added.zones]);
+  added.zones = added.zones.map(zone => {
+    const number = numbers.get(zone.id);
     if (zone.name.trim()) return zone;
     return {...zone, name: intl.formatMessage(m.zoneName, {number})};
   });

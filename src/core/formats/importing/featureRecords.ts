@@ -2,13 +2,7 @@ import {
   recordGeometry,
   type PlainGeometry,
 } from '../../geometry/objectGeometry';
-import {
-  newBarrier,
-  newCongestionPoint,
-  newCorridor,
-  newExit,
-  newZone,
-} from '../../plan/create';
+import {kindOf} from '../../objects/registry';
 import {LIMITS} from '../../plan/fieldRules';
 import {
   OBJECT_LISTS,
@@ -18,20 +12,14 @@ import {
 } from '../../plan/records';
 import {parseRecord} from '../../plan/validate';
 import {clipText} from '../../text/clipText';
-import {drawnShape, GIS_OBJECTS} from '../gis/attributes';
+import {columnsOf, drawnShape, fromAttribute, textOf} from '../gis/attributes';
 import {isExportOf} from '../gis/gisGeometry';
-import {numberIfNumeric, parseJson} from '../json';
+import {parseJson} from '../json';
 import type {SourceFeature} from './sourceFeatures';
 
 const NAME_KEYS = ['name', 'title', 'label'];
 /** A layer that has been a shapefile comes back with its names cut to this. */
 const SHAPEFILE_KEY_LENGTH = 10;
-
-export function textOf(value: unknown): string {
-  return typeof value === 'string' || typeof value === 'number'
-    ? String(value)
-    : '';
-}
 
 export function featureName({attributes}: SourceFeature): string {
   return NAME_KEYS.map(key => textOf(attributes.get(key))).find(Boolean) ?? '';
@@ -41,46 +29,23 @@ export function featureName({attributes}: SourceFeature): string {
 export function markedList(feature: SourceFeature): ObjectList | undefined {
   const object = textOf(feature.attributes.get('object')).toLowerCase();
   return OBJECT_LISTS.find(
-    list => GIS_OBJECTS[list].object.toLowerCase() === object.trim(),
+    list => kindOf(list).gis.object.toLowerCase() === object.trim(),
   );
 }
 
-/** Written as JSON, as "a, b", or as GDAL's "(2:a,b)". */
-function listIn(text: string): unknown {
-  if (text.startsWith('[')) return parseJson(text);
-  const items = text.replace(/^\(\d+:(.*)\)$/, '$1').split(',');
-  return items.map(item => item.trim()).filter(Boolean);
-}
-
-/** KML holds only text, and many GIS formats have no true and false. */
-function likeDefault(value: unknown, usual: unknown): unknown {
-  if (typeof usual === 'number') return numberIfNumeric(value);
-  const text = textOf(value).trim().toLowerCase();
-  if (typeof usual === 'string') return text;
-  if (Array.isArray(usual)) return text ? listIn(textOf(value).trim()) : value;
-  if (text === 'true' || text === '1') return true;
-  return text === 'false' || text === '0' ? false : value;
-}
-
-function withDefaults(
-  plan: Plan,
+/** The values that a marked feature gives for its list's fields. */
+function givenFields(
   list: ObjectList,
   {attributes}: SourceFeature,
-  part: PlainGeometry,
-): RecordOf<ObjectList> {
-  if (part.type === 'Polygon') {
-    const shape =
-      attributes.get('shape') === 'freehand' ? 'freehand' : 'polygon';
-    return newZone(plan, '', {shape, geometry: part});
+): Record<string, unknown> {
+  const given: Record<string, unknown> = {};
+  for (const [field, type] of columnsOf(list)) {
+    const key = field.toLowerCase();
+    const value =
+      attributes.get(key) ?? attributes.get(key.slice(0, SHAPEFILE_KEY_LENGTH));
+    if (value !== undefined) given[field] = fromAttribute(value, type);
   }
-  if (part.type === 'Point') {
-    return list === 'exits'
-      ? newExit(plan, part.coordinates, [])
-      : newCongestionPoint(plan, part.coordinates);
-  }
-  if (list === 'barriers') return newBarrier(plan, part.coordinates);
-  const egress = likeDefault(attributes.get('kind'), '') === 'egress';
-  return newCorridor(plan, part.coordinates, egress ? 'egress' : 'ems');
+  return given;
 }
 
 /**
@@ -94,19 +59,14 @@ export function draftRecord(
   part: PlainGeometry,
   name: string,
 ): Record<string, unknown> {
-  const draft: Record<string, unknown> = withDefaults(
-    plan,
-    list,
-    feature,
-    part,
-  );
+  const given = markedList(feature) ? givenFields(list, feature) : {};
+  const draft: Record<string, unknown> = {
+    ...kindOf(list).create(plan, part, given),
+    ...given,
+  };
   if (name) draft.name = clipText(name, LIMITS.nameLength);
-  for (const field of markedList(feature) ? GIS_OBJECTS[list].fields : []) {
-    const key = field.toLowerCase();
-    const value =
-      feature.attributes.get(key) ??
-      feature.attributes.get(key.slice(0, SHAPEFILE_KEY_LENGTH));
-    if (value !== undefined) draft[field] = likeDefault(value, draft[field]);
+  if (draft.shape && feature.attributes.get('shape') === 'freehand') {
+    draft.shape = 'freehand';
   }
   return draft;
 }

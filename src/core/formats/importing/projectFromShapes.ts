@@ -1,10 +1,11 @@
 import {defineMessages} from '@formatjs/intl';
 
 import {RADIANS} from '../../geometry/frame';
+import {byList} from '../../objects/registry';
 import {newPlan} from '../../plan/create';
 import {LIMITS} from '../../plan/fieldRules';
 import {PlanProblem} from '../../plan/problem';
-import {OBJECT_LISTS, type Plan, type Standard} from '../../plan/records';
+import type {Plan, Standard} from '../../plan/records';
 import {parsePlan, parseRecord} from '../../plan/validate';
 import {clipText} from '../../text/clipText';
 import {siteExtent} from '../gis/siteExtent';
@@ -54,7 +55,7 @@ function restored(file: ShapeFile, options: ShapeOptions): ShapeImport {
 
   const bare = parsePlan({
     ...settings,
-    ...Object.fromEntries(OBJECT_LISTS.map(list => [list, []])),
+    ...byList(() => []),
     scenarios: closingOnly(new Set()),
   });
   const result = addShapes(file, bare, options);

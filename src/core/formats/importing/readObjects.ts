@@ -1,18 +1,19 @@
 import {defineMessages} from '@formatjs/intl';
 
+import type {PlainGeometry} from '../../geometry/objectGeometry';
+import {kindOf} from '../../objects/registry';
 import {LIMITS} from '../../plan/fieldRules';
 import {PlanProblem} from '../../plan/problem';
 import type {ObjectList, Plan, RecordOf} from '../../plan/records';
 import {parseRecord} from '../../plan/validate';
 import {clipText} from '../../text/clipText';
 import type {TextIntl} from '../../text/formatter';
-import {GIS_OBJECTS, type ShapeType} from '../gis/attributes';
+import {textOf} from '../gis/attributes';
 import {
   draftRecord,
   featureName,
   markedList,
   recordAsDrawn,
-  textOf,
 } from './featureRecords';
 import type {SourceFeature} from './sourceFeatures';
 
@@ -28,7 +29,7 @@ const m = defineMessages({
   },
 });
 
-const USUAL_LIST: Record<ShapeType, ObjectList> = {
+const USUAL_LIST: Record<PlainGeometry['type'], ObjectList> = {
   Polygon: 'zones',
   LineString: 'barriers',
   Point: 'exits',
@@ -75,7 +76,7 @@ export function readObjects(
       const list = marked ?? USUAL_LIST[part.type];
       const partName = name && place > 0 ? `${name} (${place + 1})` : name;
       try {
-        if (GIS_OBJECTS[list].shapeType !== part.type) {
+        if (kindOf(list).gis.shapeType !== part.type) {
           throw new PlanProblem(m.otherShape);
         }
         const draft = draftRecord(plan, list, feature, part, partName);

@@ -1,6 +1,7 @@
 import {defineMessages} from '@formatjs/intl';
 
 import type {CorridorFigures, ExitFigures} from '../../analysis/results';
+import {isVehicleGate} from '../../objects/exit';
 import {objectName} from '../../text/objectName';
 import {
   exitStateWords,
@@ -80,7 +81,10 @@ export function accessibilityStatement(source: ReportSource): Report {
     blocks.length > 0 ? blocks : [{kind: 'text', text: t(m.noneDrawn)}];
 
   const exit = columnMakers<ExitFigures>(format);
-  const exits = objectTable(source, 'exits', analysis.exits, [
+  const publicExits = analysis.exits.filter(
+    (_, i) => !isVehicleGate(plan.exits[i]!),
+  );
+  const exits = objectTable(source, 'exits', publicExits, [
     exit.figures(
       usableWidth,
       'length',

@@ -5,7 +5,7 @@ import type {Report, ReportSource} from './model';
 import {assumptionsSection} from './sections/assumptions';
 import {leftOutSection} from './sections/method';
 import {exitsSection} from './sections/openings';
-import {keyFigures} from './sections/site';
+import {keyFigures, summaryBlocks} from './sections/site';
 import {exitLostBlocks, findingBlocks, verdictBlock} from './sections/verdict';
 import {zoneColumns} from './sections/zoneColumns';
 import {objectTable} from './tables';
@@ -80,6 +80,7 @@ export function certificate(source: ReportSource): Report {
           c.permitted,
           c.limitedBy,
         ]),
+        ...summaryBlocks(source),
       ],
     },
     exitsSection(source),

@@ -1,24 +1,20 @@
 import type {MessageDescriptor} from '@formatjs/intl';
 
 import type {Risk} from '../../analysis/results';
-import type {ObjectList} from '../../plan/records';
+import {kindOf} from '../../objects/registry';
+import {numbersOf} from '../../plan/numbering';
+import type {ObjectList, ObjectRef, Plan} from '../../plan/records';
 import type {FigureOptions, Formatter} from '../../text/formatter';
 import {objectName} from '../../text/objectName';
 import {measureOf, type Quantity} from '../../text/quantities';
 import {objectWords, riskWords, verdictWords} from '../../text/words';
 import type {Block, Cell, Column, ReportSource} from './model';
 
-const KEY_LETTERS: Record<ObjectList, string> = {
-  zones: 'Z',
-  barriers: 'B',
-  exits: 'E',
-  congestionPoints: 'P',
-  corridors: 'C',
-};
-
-/** Ties a table's row to its place on the site plan: "Z3", "E1". */
-export const planKey = (list: ObjectList, index: number): string =>
-  KEY_LETTERS[list] + (index + 1);
+/** Ties a table's row to its place on the site plan: "E3" is "Exit 3". */
+export function planKey(plan: Plan, {list, id}: ObjectRef): string | undefined {
+  const {keyLetter} = kindOf(list);
+  return keyLetter && keyLetter + numbersOf(plan[list]).get(id);
+}
 
 /** A column, with how to fill it from an item and its place in the list. */
 export type ColumnOf<Item> = Column & {cell: (item: Item, i: number) => Cell};
@@ -76,8 +72,8 @@ export function objectTable<Item extends {id: string}>(
   items: Item[],
   columns: ColumnOf<Item>[],
 ): Block[] {
-  const heading = ({id}: Item, i: number): {key: string; name: string} => ({
-    key: planKey(list, i),
+  const heading = ({id}: Item): {key?: string; name: string} => ({
+    key: planKey(plan, {list, id}),
     name: objectName(intl, plan, {list, id}),
   });
   return table(intl.formatMessage(objectWords[list]), items, heading, columns);

@@ -1,5 +1,10 @@
 import {wrapLongitude, type Point} from '../../../core/geometry/frame';
-import {boxOf, signedArea, type Box} from '../../../core/geometry/planar';
+import {
+  boxOf,
+  ringsContain,
+  signedArea,
+  type Box,
+} from '../../../core/geometry/planar';
 import type {Position} from '../../../core/plan/records';
 import type {MapShape, Viewport} from '../types';
 import {northing, worldPixels} from '../viewport';
@@ -51,6 +56,24 @@ export function screenPaths(shape: MapShape, view: Viewport): Point[][] {
   return paths.map(path =>
     path.map(point => ({x: x + point.x * world, y: y + point.y * world})),
   );
+}
+
+export function shapeCovers(shape: MapShape, [lng, lat]: Position): boolean {
+  const {origin, paths} = flatten(shape);
+  return ringsContain(paths, {
+    x: wrapLongitude(lng - origin[0]) / 360,
+    y: northing(origin[1]) - northing(lat),
+  });
+}
+
+/** The part of the map that no bar or sheet covers. */
+export function openBox({width, height, insets}: Viewport): Box {
+  return {
+    minX: insets.left,
+    minY: insets.top,
+    maxX: width - insets.right,
+    maxY: height - insets.bottom,
+  };
 }
 
 export const viewBox = (view: Viewport, margin: number): Box => ({

@@ -1,10 +1,11 @@
 import {frameAt} from '../../../core/geometry/frame';
+import {EXIT_LOOKS} from '../../../core/objects/exit';
+import {market, place, withStalls} from '../../../core/objects/testing/market';
 import {newBarrier, newCorridor, newExit} from '../../../core/plan/create';
 import {updateRecord} from '../../../core/plan/edits';
 import {fixturePlan} from '../../../core/testing/fixturePlan';
-import {looks} from '../palette';
 import {sceneOf, viewOf} from '../testing/scenes';
-import {screenBox} from './flatten';
+import {screenBox, shapeCovers} from './flatten';
 import {planShapes, selectionShapes} from './planShapes';
 import {changedIds} from './scene';
 import {svgPaths} from './svgPaths';
@@ -55,9 +56,9 @@ test('an exit is drawn closed when it is off, or closed in the scenario', () => 
     plan.project.activeScenarioId,
     {disabledExitIds: [id]},
   );
-  expect(shapesOf(plan, id)[0]).toMatchObject(looks.openExit);
-  expect(shapesOf(off, id)[0]).toMatchObject(looks.closedExit);
-  expect(shapesOf(closed, id)[0]).toMatchObject(looks.closedExit);
+  expect(shapesOf(plan, id)[0]).toMatchObject(EXIT_LOOKS.open.area);
+  expect(shapesOf(off, id)[0]).toMatchObject(EXIT_LOOKS.closed.area);
+  expect(shapesOf(closed, id)[0]).toMatchObject(EXIT_LOOKS.closed.area);
 });
 
 test('a selected exit lights up its own zones and no others', () => {
@@ -95,4 +96,34 @@ test('close up, a large site is cut down to what is near the view', () => {
   expect(numbers.length).toBeGreaterThan(0);
   expect(numbers.length).toBeLessThan(500);
   expect(Math.max(...numbers.map(Math.abs))).toBeLessThan(5000);
+});
+
+test('a fence is drawn as its runs, with nothing in its gaps', () => {
+  const site = market();
+  const [fence] = site.barriers;
+  const gaps = [...fence.gaps, {id: 'west', at: place(0, 20), widthM: 2}];
+  const shapes = shapesOf(
+    updateRecord(site, 'barriers', fence.id, {gaps}),
+    fence.id,
+  );
+  const isDrawn = (x, y) =>
+    shapes.some(shape => shapeCovers(shape, place(x, y)));
+  expect(new Set(shapes.map(({key}) => key)).size).toBe(2);
+  expect([36.9, 37.1, 42.9, 43.1].map(y => isDrawn(60, y))).toEqual([
+    true,
+    false,
+    false,
+    true,
+  ]);
+  expect(isDrawn(0, 20)).toBe(false);
+});
+
+test('5,000 stalls are one path to paint', () => {
+  const plan = withStalls(
+    {...market(), zones: [], barriers: [], exits: []},
+    5000,
+  );
+  const shapes = planShapes(sceneOf(plan));
+  expect(shapes).toHaveLength(5000);
+  expect(svgPaths(shapes, viewOf(plan))).toHaveLength(1);
 });

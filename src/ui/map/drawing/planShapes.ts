@@ -1,111 +1,80 @@
+import {byLook, type Drawn} from '../../../core/objects/drawing';
+import type {Cover} from '../../../core/objects/footprint';
+import type {Paint} from '../../../core/objects/look';
+import {kindOf} from '../../../core/objects/registry';
 import {findRecord} from '../../../core/plan/edits';
-import type {
-  Barrier,
-  Corridor,
-  ObjectRef,
-  Zone,
-} from '../../../core/plan/records';
-import {looks, zoneLook, type AreaLook} from '../palette';
+import type {ObjectRef} from '../../../core/plan/records';
+import {looks} from '../palette';
 import type {MapShape} from '../types';
-import {footprintOf, type Footprint, type MapRecord} from './footprints';
 import type {Scene} from './scene';
 
-const EXIT_LOOKS = {
-  open: 'openExit',
-  closed: 'closedExit',
-  'fenced-in': 'fencedInExit',
-} as const;
+const known = new WeakMap<Cover, Map<string, MapShape[]>>();
 
-const drawn = new WeakMap<Footprint, Map<string, MapShape>>();
-
-/** The same object until the record's shape or look changes, so adapters can skip it. */
+/** The same objects until the record's shape or look changes, so adapters can skip them. */
 function remember(
-  record: MapRecord,
-  key: string,
-  make: (footprint: Footprint) => MapShape,
-): MapShape {
-  const footprint = footprintOf(record);
-  const shapes = drawn.get(footprint) ?? new Map<string, MapShape>();
-  const shape = shapes.get(key) ?? make(footprint);
-  drawn.set(footprint, shapes.set(key, shape));
-  return shape;
-}
-
-function area(record: MapRecord, role: string, look: () => AreaLook): MapShape {
-  const key = `${role}:${record.id}`;
-  return remember(record, key, ({rings}) => ({
-    key,
-    kind: 'area',
-    rings,
-    ...look(),
-  }));
-}
-
-function centreLine(
-  record: Barrier | Corridor,
+  {record, cover}: Drawn,
   role: string,
-  look: AreaLook,
-): MapShape {
-  const key = `${role}-line:${record.id}`;
-  const points = record.geometry.coordinates;
-  return remember(record, key, () => ({key, kind: 'line', points, ...look}));
-}
-
-export function zoneShape(zone: Zone, {figuresOf, emphasis}: Scene): MapShape {
-  const risk = figuresOf(zone.id)?.risk ?? 'low';
-  // A stage is an obstacle, and takes a risk colour only as a warning.
-  return zone.type === 'stage' && risk === 'low'
-    ? area(zone, 'stage', () => looks.stage)
-    : area(zone, `${emphasis}-${risk}`, () => zoneLook(risk, emphasis));
-}
-
-/** Lowest first. A smaller zone lies over a larger, as it owns their shared ground. */
-export function planShapes(scene: Scene): MapShape[] {
-  const {zones, corridors, barriers, exits, congestionPoints} = scene.shown;
-  const passable = barriers.filter(barrier => !barrier.blocksFlow);
-  return [
-    ...[...zones]
-      .reverse()
-      .sort((a, b) => footprintOf(b).areaM2 - footprintOf(a).areaM2)
-      .map(zone => zoneShape(zone, scene)),
-    ...corridors.flatMap(corridor => {
-      const role = scene.corridorFails(corridor.id) ? 'failing' : corridor.kind;
-      const {strip, line} = looks[role];
-      return [
-        area(corridor, role, () => strip),
-        centreLine(corridor, role, line),
-      ];
-    }),
-    ...passable.map(rope => area(rope, 'passable', () => looks.passable.strip)),
-    ...passable.map(rope => centreLine(rope, 'passable', looks.passable.line)),
-    ...barriers
-      .filter(barrier => barrier.blocksFlow)
-      .map(barrier => area(barrier, 'barrier', () => looks.barrier)),
-    ...congestionPoints.map(point =>
-      area(point, 'congestion', () => looks.congestionPoint),
-    ),
-    ...exits.map(exit => {
-      const role = EXIT_LOOKS[scene.exitState(exit)];
-      return area(exit, role, () => looks[role]);
-    }),
-  ];
-}
-
-/** An outline round the selected object, and a dashed one round an exit's zones. */
-export function selectionShapes(
-  {plan, shown}: Scene,
-  selection: ObjectRef,
+  make: (keyOf: (part: number) => string) => MapShape[],
 ): MapShape[] {
-  const record = findRecord(plan, selection.list, selection.id);
+  const key = `${role}:${record.id}`;
+  let roles = known.get(cover);
+  if (!roles) known.set(cover, (roles = new Map()));
+  let shapes = roles.get(key);
+  if (!shapes) {
+    shapes = make(part => (part === 0 ? key : `${part}.${key}`));
+    roles.set(key, shapes);
+  }
+  return shapes;
+}
+
+const areas = (drawn: Drawn, role: string, paint: Paint): MapShape[] =>
+  remember(drawn, role, keyOf =>
+    drawn.cover.polygons.map((rings, i) => ({
+      key: keyOf(i),
+      kind: 'area',
+      rings,
+      ...paint,
+    })),
+  );
+
+/** The ground that an object covers. A fence has a shape for each of its runs. */
+export const groundShapes = (drawn: Drawn): MapShape[] =>
+  areas(drawn, drawn.look.key, drawn.look.area);
+
+const lineShapes = (drawn: Drawn): MapShape[] =>
+  remember(drawn, `${drawn.look.key}-line`, keyOf =>
+    drawn.cover.lines.map((points, i) => ({
+      key: keyOf(i),
+      kind: 'line',
+      points,
+      ...drawn.look.line,
+    })),
+  );
+
+/** Lowest first. Shapes that look alike stay together, to be drawn as one. */
+export function planShapes({drawing}: Scene): MapShape[] {
+  return byLook(drawing).flatMap(({look, objects}) => [
+    ...objects.flatMap(groundShapes),
+    ...(look.line ? objects.flatMap(lineShapes) : []),
+  ]);
+}
+
+/** An outline round the selected object, and a dashed one round its zones. */
+export function selectionShapes(
+  {plan, drawing}: Scene,
+  {list, id}: ObjectRef,
+): MapShape[] {
+  const record = findRecord(plan, list, id);
   if (!record) return [];
-  const linked = new Set('zoneIds' in record ? record.zoneIds : []);
-  const isShown = (shown[selection.list] as MapRecord[]).includes(record);
-  const zones = shown.zones.filter(zone => linked.has(zone.id));
+  const linked = new Set(kindOf(list).zoneLinks?.of(record));
+  const own = drawing.filter(one => one.list === list && one.record.id === id);
+  const zones = drawing.filter(
+    one => one.list === 'zones' && linked.has(one.record.id),
+  );
   const outline = (
-    records: MapRecord[],
+    objects: Drawn[],
     role: 'casing' | 'linked' | 'selected',
-  ): MapShape[] => records.map(one => area(one, role, () => looks[role]));
-  const own = isShown ? [record] : [];
+  ): MapShape[] => objects.flatMap(one => areas(one, role, looks[role]));
   return [
     ...outline([...zones, ...own], 'casing'),
     ...outline(zones, 'linked'),

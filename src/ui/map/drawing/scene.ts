@@ -1,68 +1,23 @@
-import type {
-  Analysis,
-  ExitFigures,
-  ZoneCapacity,
-} from '../../../core/analysis/results';
-import {scenarioOf} from '../../../core/plan/edits';
+import {
+  drawingOf,
+  type DrawingOptions,
+  type Drawn,
+} from '../../../core/objects/drawing';
+import type {FigureLists} from '../../../core/objects/registry';
 import {
   OBJECT_LISTS,
-  type Exit,
   type ObjectList,
   type Plan,
 } from '../../../core/plan/records';
-import type {Emphasis} from '../palette';
 
-/** A plan, the records of it to draw, and what decides their colours. */
-export type Scene = {
-  plan: Plan;
-  shown: Pick<Plan, ObjectList>;
-  emphasis: Emphasis;
-  figuresOf: (zoneId: string) => ZoneCapacity | undefined;
-  exitState: (exit: Exit) => ExitFigures['state'];
-  corridorFails: (corridorId: string) => boolean;
-};
+/** A plan, and those of its objects that are to be drawn. */
+export type Scene = {plan: Plan; drawing: Drawn[]};
 
-export type SceneSources = {
-  zones: ZoneCapacity[];
-  analysis: Analysis | null | undefined;
-  emphasis: Emphasis;
-};
-
-export function createScene(
+export const createScene = (
   plan: Plan,
-  isShown: (list: ObjectList, id: string) => boolean,
-  {zones, analysis, emphasis}: SceneSources,
-): Scene {
-  const figures = new Map(zones.map(zone => [zone.id, zone]));
-  const closed = new Set(scenarioOf(plan).disabledExitIds);
-  const shown = Object.fromEntries(
-    OBJECT_LISTS.map(list => [
-      list,
-      plan[list].filter(({id}) => isShown(list, id)),
-    ]),
-  ) as Scene['shown'];
-  const fencedIn = new Set(
-    analysis?.exits
-      .filter(({state}) => state === 'fenced-in')
-      .map(({id}) => id),
-  );
-  const failing = new Set(
-    analysis?.corridors.filter(({passes}) => !passes).map(({id}) => id),
-  );
-  return {
-    plan,
-    shown,
-    emphasis,
-    figuresOf: id => figures.get(id),
-    exitState: ({id, enabled}) =>
-      !enabled || closed.has(id)
-        ? 'closed'
-        : fencedIn.has(id)
-          ? 'fenced-in'
-          : 'open',
-    corridorFails: id => failing.has(id),
-  };
-}
+  figures: FigureLists,
+  options?: DrawingOptions,
+): Scene => ({plan, drawing: drawingOf(plan, figures, options)});
 
 export type ChangedIds = Partial<Record<ObjectList, string[]>>;
 

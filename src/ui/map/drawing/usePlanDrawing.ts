@@ -4,9 +4,8 @@ import {sameItems} from '../../../core/memo';
 import {scenarioOf} from '../../../core/plan/edits';
 import {OBJECT_LISTS, type Plan} from '../../../core/plan/records';
 import {useFormatter} from '../../hooks/useFormatter';
-import type {Label} from '../labels/placeLabels';
 import {planLabels} from '../labels/planLabels';
-import type {MapShape, PlanMapProps} from '../types';
+import type {Label, MapShape, PlanMapProps} from '../types';
 import {planShapes, selectionShapes} from './planShapes';
 import {changedIds, createScene, type ChangedIds} from './scene';
 
@@ -52,11 +51,15 @@ export function usePlanDrawing(props: PlanMapProps): PlanDrawing {
 
   const still = useMemo(
     () =>
-      createScene(plan, (list, id) => !moving[list]?.includes(id), {
-        zones: capacity.zones,
-        analysis,
-        emphasis: heat ? 'heat' : 'plan',
-      }),
+      createScene(
+        plan,
+        // Capacity is of this very plan, while the analysis may be of an older one.
+        {...analysis, zones: capacity.zones},
+        {
+          emphasis: heat ? 'heat' : 'plan',
+          includes: (list, id) => !moving[list]?.includes(id),
+        },
+      ),
     [plan, moving, capacity, analysis, heat],
   );
   const shapes = useSameList(useMemo(() => planShapes(still), [still]));
@@ -71,16 +74,13 @@ export function usePlanDrawing(props: PlanMapProps): PlanDrawing {
 
   const live = useMemo(() => {
     if (!preview) return {movingShapes: draft ?? [], movingLabels: []};
-    const before = (moving.zones ?? []).flatMap(
-      id => still.figuresOf(id) ?? [],
-    );
+    const before = capacity.zones.filter(({id}) => moving.zones?.includes(id));
     const scene = createScene(
       preview,
-      (list, id) => !!moving[list]?.includes(id),
+      {zones: previewFigures ? [...before, previewFigures] : before},
       {
-        zones: previewFigures ? [...before, previewFigures] : before,
-        analysis: null,
         emphasis: 'moving',
+        includes: (list, id) => !!moving[list]?.includes(id),
       },
     );
     return {
@@ -91,7 +91,7 @@ export function usePlanDrawing(props: PlanMapProps): PlanDrawing {
       ],
       movingLabels: planLabels(scene, format),
     };
-  }, [preview, previewFigures, moving, still, selection, draft, format]);
+  }, [preview, previewFigures, moving, capacity, selection, draft, format]);
 
   return {shapes, highlights, labels, ...live};
 }

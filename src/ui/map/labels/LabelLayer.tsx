@@ -1,10 +1,13 @@
 import {memo, type ReactElement} from 'react';
 import {StyleSheet, Text, useWindowDimensions, View} from 'react-native';
 
+import {boxOf, type Box} from '../../../core/geometry/planar';
 import {Icon} from '../../components/Icon';
 import {colours, fonts} from '../../theme';
+import {openBox} from '../drawing/flatten';
+import type {Label, Tag, Viewport} from '../types';
 import {useViewport} from '../ViewportContext';
-import {placeLabels, TAG, type Label, type Tag} from './placeLabels';
+import {placeLabels, TAG} from './placeLabels';
 
 /** Larger type would leave room for no label; the object list has it in full. */
 const MOST_FONT_SCALE = 1.4;
@@ -29,8 +32,13 @@ export const TagPlate = memo(function TagPlate({
       </Text>
     ) : null;
   return (
-    <View style={[styles.plate, icon && styles.badge, {backgroundColor: fill}]}>
-      {icon && <Icon name={icon} size={14} colour={ink} />}
+    <View
+      style={[
+        styles.plate,
+        icon && !!fill && styles.badge,
+        {backgroundColor: fill},
+      ]}>
+      {icon && <Icon name={icon} size={fill ? 14 : 18} colour={ink} />}
       {title || detail ? (
         <View style={[styles.lines, icon && styles.afterIcon]}>
           {line(title, fonts.medium)}
@@ -41,14 +49,31 @@ export const TagPlate = memo(function TagPlate({
   );
 });
 
+/** Where the open part of the screen lies on a sheet that is drawn at the same zoom. */
+function openPart(screen: Viewport, sheet: Viewport): Box | undefined {
+  if (screen.zoom !== sheet.zoom) return undefined;
+  const {minX, minY, maxX, maxY} = openBox(screen);
+  const corners = [
+    {x: minX, y: minY},
+    {x: maxX, y: maxY},
+  ];
+  return boxOf(corners.map(screen.toPosition).map(sheet.toScreen));
+}
+
+type Props = {
+  labels: Label[];
+  /** What the screen shows, where the layer is drawn on a larger sheet. */
+  screen?: Viewport;
+};
+
 export const LabelLayer = memo(function LabelLayer({
   labels,
-}: {
-  labels: Label[];
-}): ReactElement[] {
+  screen,
+}: Props): ReactElement[] {
   const view = useViewport();
   const fontScale = Math.min(useWindowDimensions().fontScale, MOST_FONT_SCALE);
-  return placeLabels(labels, view, fontScale).map(({key, tag, box}) => (
+  const open = openPart(screen ?? view, view);
+  return placeLabels(labels, view, fontScale, open).map(({key, tag, box}) => (
     <View
       key={key}
       testID={`map.label.${key}`}

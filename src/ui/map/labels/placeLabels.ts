@@ -1,29 +1,9 @@
+import {boxWithin} from '../../../core/geometry/boxWithin';
 import {boxesMeet} from '../../../core/geometry/nearby';
 import type {Box} from '../../../core/geometry/planar';
-import type {IconName} from '../../components/Icon';
 import {viewBox} from '../drawing/flatten';
-import type {ScreenPoint, Size, Viewport} from '../types';
+import type {Label, Size, Tag, Viewport} from '../types';
 
-/** An icon, a title, a second line, or any of them, on a small plate. */
-export type Tag = {
-  icon?: IconName;
-  title?: string;
-  detail?: string;
-  /** Cuts a long title short, at about the width of a density. */
-  narrow?: boolean;
-  fill: string;
-  ink: string;
-};
-export type Placement = {tag: Tag; centre: ScreenPoint};
-export type SizeOf = (tag: Tag) => Size;
-
-/** Offers its placements best first; it is left out when none is free. */
-export type Label = {
-  key: string;
-  placements: (view: Viewport, sizeOf: SizeOf) => Iterable<Placement>;
-  /** Room that later labels leave free, for something drawn over them. */
-  reserves?: (view: Viewport) => Box[];
-};
 export type PlacedLabel = {key: string; tag: Tag; box: Box};
 
 export const TAG = {
@@ -69,20 +49,21 @@ function tagSize(tag: Tag, fontScale: number): Size {
   };
 }
 
-/** Earlier labels take their pick, and no two overlap. */
+/** Earlier labels take their pick, no two overlap, and the edge of `open` cuts no words. */
 export function placeLabels(
   labels: Label[],
   view: Viewport,
   fontScale: number = 1,
+  open: Box = viewBox(view, 0),
 ): PlacedLabel[] {
-  const sizeOf: SizeOf = tag => tagSize(tag, fontScale);
+  const sizeOf = (tag: Tag): Size => tagSize(tag, fontScale);
   const seen = viewBox(view, 0);
   const placed: PlacedLabel[] = [];
   const reserved: Box[] = [];
   for (const {key, placements, reserves} of labels) {
     if (reserves) reserved.push(...reserves(view));
     if (placed.length === MOST_LABELS) break;
-    for (const {tag, centre} of placements(view, sizeOf)) {
+    for (const {tag, centre} of placements({view, open, sizeOf})) {
       const {width, height} = sizeOf(tag);
       const around = (gap: number): Box => ({
         minX: centre.x - width / 2 - gap,
@@ -97,6 +78,8 @@ export function placeLabels(
       )
         continue;
       if (reserved.some(box => boxesMeet(box, room))) continue;
+      const isCut = boxesMeet(around(0), open) && !boxWithin(around(0), open);
+      if (isCut && (tag.title || tag.detail)) continue;
       placed.push({key, tag, box: around(0)});
       break;
     }

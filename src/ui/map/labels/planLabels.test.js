@@ -1,11 +1,19 @@
+import MaterialIcons from '@expo/vector-icons/MaterialIcons';
+
+import {boxWithin} from '../../../core/geometry/boxWithin';
 import {boxesMeet} from '../../../core/geometry/nearby';
 import {ringsContain} from '../../../core/geometry/planar';
 import {zonePositions} from '../../../core/geometry/zoneRings';
+import {kindOf} from '../../../core/objects/registry';
+import {market, place, structureAt} from '../../../core/objects/testing/market';
 import {newZone} from '../../../core/plan/create';
 import {fixturePlan} from '../../../core/testing/fixturePlan';
+import {planOf, rectangle} from '../../../core/testing/sites';
 import {english as intl} from '../../../core/text/english';
 import {createFormatter} from '../../../core/text/formatter';
-import {sceneOf, viewOf} from '../testing/scenes';
+import {viewBox} from '../drawing/flatten';
+import {PHONE, sceneOf, viewOf} from '../testing/scenes';
+import {createViewport} from '../viewport';
 import {placeLabels} from './placeLabels';
 import {planLabels} from './planLabels';
 
@@ -58,4 +66,80 @@ test('a field with a pen in its middle is labelled on its own ground', () => {
   expect(isOn(pen, label(pen), view)).toBe(true);
   expect(isOn(field, label(field), view)).toBe(true);
   expect(isOn(pen, label(field), view)).toBe(false);
+});
+
+const tagOf = (plan, view, key) =>
+  labelsOf(plan, view).find(label => label.key === key)?.tag;
+
+test.each([17, 18, 19])(
+  'an empty zone shows its name at zoom %d, never a 0',
+  zoom => {
+    const plan = planOf({
+      zones: [0, 1, 2, 3, 4].map(i => ({
+        rings: [rectangle(0, i * 40, 50, 40)],
+        name: 'Lawn',
+      })),
+    });
+    const tag = tagOf(plan, viewOf(plan, zoom), 'zone.zones2');
+    expect([tag.title, tag.detail]).toEqual(['Lawn', undefined]);
+  },
+);
+
+test('no words are cut by the edge of the screen, wherever the site is panned to', () => {
+  const plan = market();
+  for (let x = -10; x <= 70; x += 3) {
+    const view = createViewport({centre: place(x, 40), zoom: 19}, PHONE);
+    const worded = labelsOf(plan, view).filter(({tag}) => tag.title);
+    const cut = worded.filter(({box}) => !boxWithin(box, viewBox(view, 0)));
+    expect(cut).toEqual([]);
+    expect(worded.map(({key}) => key)).toContain('zone.zones0');
+  }
+});
+
+test('an exit at the edge of the screen keeps its name', () => {
+  const view = createViewport({centre: place(35, 40), zoom: 19}, PHONE);
+  expect(view.toScreen(place(0, 40)).x).toBeLessThan(10);
+  expect(tagOf(market(), view, 'name.exit.exits1').title).toBe('Exit 2');
+});
+
+test('a vehicle gate has its own mark and words', () => {
+  const plan = market();
+  const view = viewOf(plan);
+  expect(tagOf(plan, view, 'exit.exits2').icon).toBe('local-shipping');
+  expect(tagOf(plan, view, 'name.exit.exits2').title).toBe('Vehicle gate 3');
+});
+
+test('a stall shows nothing from afar, then its icon, then its name', () => {
+  const plan = market();
+  const at = zoom =>
+    tagOf(
+      plan,
+      createViewport({centre: place(11, 11), zoom}, PHONE),
+      `structure.${plan.structures[0].id}`,
+    );
+  expect(at(19)).toBeUndefined();
+  expect(at(20)).toMatchObject({icon: 'storefront'});
+  expect(at(21.5)).toMatchObject({title: 'Stall 1'});
+});
+
+test("a zone's label keeps off a building in its middle", () => {
+  const site = market();
+  const hall = structureAt(site, 'building', 20, 34, 20, 12);
+  const plan = {...site, structures: [hall]};
+  const view = viewOf(plan);
+  const label = labelsOf(plan, view).find(({key}) => key === 'zone.zones0');
+  expect(isOn(plan.zones[0], label, view)).toBe(true);
+  expect(isOn(hall, label, view)).toBe(false);
+});
+
+test.each([
+  ['market', market()],
+  ['festival', fixturePlan('evacuation/festival-site')],
+])('every icon that the objects of a %s ask for exists', (_, plan) => {
+  const icons = sceneOf(plan).drawing.flatMap(({list, record, look}) => [
+    kindOf(list).icon(record),
+    ...(look.marker ? [look.marker.icon] : []),
+  ]);
+  expect(icons.length).toBeGreaterThan(10);
+  expect(icons.filter(icon => !(icon in MaterialIcons.glyphMap))).toEqual([]);
 });

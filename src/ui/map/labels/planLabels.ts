@@ -1,139 +1,78 @@
-import {defineMessages} from 'react-intl';
-
 import {wrapLongitude} from '../../../core/geometry/frame';
 import {nearby, type Boxed} from '../../../core/geometry/nearby';
-import type {Box} from '../../../core/geometry/planar';
+import {boxOf} from '../../../core/geometry/planar';
 import {createMemo} from '../../../core/memo';
-import type {Corridor, Exit, Position, Zone} from '../../../core/plan/records';
+import type {Drawn} from '../../../core/objects/drawing';
+import {kindOf} from '../../../core/objects/registry';
+import {numbersOf} from '../../../core/plan/numbering';
+import type {ObjectRef, Position} from '../../../core/plan/records';
 import type {Formatter} from '../../../core/text/formatter';
 import {objectName} from '../../../core/text/objectName';
-import {
-  corridorKindWords,
-  exitStateWords,
-  riskWords,
-} from '../../../core/text/words';
-import {screenBox} from '../drawing/flatten';
-import {footprintOf} from '../drawing/footprints';
-import {zoneShape} from '../drawing/planShapes';
+import {screenBox, shapeCovers} from '../drawing/flatten';
+import {groundShapes} from '../drawing/planShapes';
 import type {Scene} from '../drawing/scene';
-import type {MapShape} from '../types';
+import type {Label, Tag, Viewport} from '../types';
 import {createViewport} from '../viewport';
-import type {Label, Tag} from './placeLabels';
+import {areaLabel} from './areaLabel';
 import {pointLabel} from './pointLabel';
-import {ALERT, BARE, CONGESTION_TAG, EXIT_TAGS, PLATE, STAGE_TAG} from './tags';
-import {zoneLabel} from './zoneLabel';
+import {captionTag, markerTag} from './tags';
 
-const m = defineMessages({
-  density: {id: 'map.densityPerArea', defaultMessage: '{density}/{area}'},
-});
-
-/** Metres to a pixel, past which these would bury the plan. */
-const COARSEST = {exit: 2.5, congestion: 1.2, caption: 0.75};
+/** Metres to a pixel, past which captions would bury the plan. */
+const COARSEST_CAPTION = 0.75;
 /** In a plan this small there is room to name every zone in full. */
 const FEW_ZONES = 4;
 
-/** An edit to one zone words and measures no other zone's label again. */
-const knownTags = createMemo<Tag[]>();
+/** Of an object's own label. A mark with this key takes its place. */
+export const labelKey = ({list, id}: ObjectRef): string =>
+  `${kindOf(list).gis.object}.${id}`;
 
-function zoneTags(
-  zone: Zone,
-  {figuresOf, emphasis}: Scene,
-  format: Formatter,
-): Tag[] {
-  const figures = figuresOf(zone.id);
-  const title = zone.name;
-  if (!figures) return [{title, ...PLATE}];
-  if (zone.type === 'stage' && figures.population === 0) {
-    return [{title, ...PLATE}, STAGE_TAG];
-  }
-  const look = figures.risk === 'critical' ? ALERT : PLATE;
-  const risk = format.intl.formatMessage(riskWords[figures.risk]);
-  if (figures.density === null) return [{title, detail: risk, ...look}];
-  const figure = format.figure('density', figures.density);
-  const density = format.intl.formatMessage(m.density, {
-    density: figure,
-    area: format.unit('area'),
-  });
-  // Where both do not fit, a warning's word matters more than the zone's name.
-  const warns = emphasis === 'heat' || figures.risk === 'critical';
-  const middling = warns
-    ? [{title: risk, detail: density}, {title: risk}]
-    : [
-        {title, detail: density},
-        {title, detail: density, narrow: true},
-        {detail: density},
-      ];
-  return [
-    {title, detail: `${density} · ${risk}`, ...look},
-    ...middling.map(words => ({...words, ...look})),
-    {title: figure, ...(look === ALERT ? ALERT : BARE)},
-  ];
-}
-
-/** Finds the smaller zones over a zone. It indexes them when first asked. */
-function zonesAboveIn(scene: Scene): (zone: Zone) => MapShape[] {
-  const {zones} = scene.shown;
-  let boxes: Boxed[] | undefined;
-  return zone => {
-    const view = createViewport(
-      {centre: footprintOf(zones[0]!).rings[0]![0]!, zoom: 18},
-      {width: 0, height: 0},
-    );
-    const boxOf = (one: Zone): Box => screenBox(zoneShape(one, scene), view);
-    boxes ??= zones.map(one => ({box: boxOf(one)}));
-    return nearby(boxes, boxOf(zone))
-      .map(index => zones[index]!)
-      .filter(other => footprintOf(other).areaM2 < footprintOf(zone).areaM2)
-      .map(other => zoneShape(other, scene));
-  };
-}
-
-function exitCaption(
-  exit: Exit,
-  {plan, exitState}: Scene,
-  format: Formatter,
-  middleLat: number,
-): Label {
-  const state = exitState(exit);
-  const title = objectName(format.intl, plan, {list: 'exits', id: exit.id});
-  const detail =
-    state === 'open'
-      ? format.width(exit.widthM)
-      : format.intl.formatMessage(exitStateWords[state]);
-  return pointLabel({
-    key: `exitName.${exit.id}`,
-    at: exit.point.coordinates,
-    tag: {title, detail, ...PLATE},
-    where: 'beside',
-    // Away from the site's middle, where a gate has free ground.
-    north: exit.point.coordinates[1] > middleLat,
-    coarsest: COARSEST.caption,
-  });
-}
+const keyOf = ({list, record: {id}}: Drawn): string => labelKey({list, id});
 
 /** Halfway along the middle leg. */
-export function middleOf({geometry: {coordinates}}: Corridor): Position {
-  const leg = Math.floor(coordinates.length / 2);
-  const [a, b] = [coordinates[leg - 1] ?? coordinates[leg]!, coordinates[leg]!];
+export function middleOf(line: Position[]): Position {
+  const leg = Math.floor(line.length / 2);
+  const [a, b] = [line[leg - 1] ?? line[leg]!, line[leg]!];
   return [a[0] + wrapLongitude(b[0] - a[0]) / 2, (a[1] + b[1]) / 2];
 }
 
-function corridorCaption(
-  corridor: Corridor,
-  scene: Scene,
+/** An edit to one object words and measures no other object's label again. */
+const knownTags = createMemo<Tag[]>();
+
+function tagsOf(
+  {list, record, shown}: Drawn,
+  {plan}: Scene,
   format: Formatter,
-): Label {
-  const kind = format.intl.formatMessage(corridorKindWords[corridor.kind]);
-  return pointLabel({
-    key: `corridor.${corridor.id}`,
-    at: middleOf(corridor),
-    tag: {
-      title: `${kind} · ${format.width(corridor.widthM)}`,
-      ...(scene.corridorFails(corridor.id) ? ALERT : PLATE),
+): Tag[] {
+  const {id} = record;
+  const number = numbersOf(plan[list]).get(id);
+  return knownTags.get(
+    [record, format, number, ...Object.values(shown)],
+    () => {
+      const name = objectName(format.intl, plan, {list, id});
+      return kindOf(list).captions(record, shown, name, format).map(captionTag);
     },
-    where: 'on',
-    coarsest: COARSEST.caption,
-  });
+  );
+}
+
+/** Finds the topmost area at a place. It indexes them when first asked. */
+function topmostAmong(areas: Drawn[]): (at: Position) => Drawn | undefined {
+  let index: {view: Viewport; boxes: Boxed[]} | undefined;
+  return at => {
+    if (!index) {
+      const view = createViewport(
+        {centre: at, zoom: 18},
+        {width: 0, height: 0},
+      );
+      const boxes = areas.map(area => ({
+        box: screenBox(groundShapes(area)[0]!, view),
+      }));
+      index = {view, boxes};
+    }
+    return nearby(index.boxes, boxOf([index.view.toScreen(at)]))
+      .reverse()
+      .map(i => areas[i]!)
+      .find(area => shapeCovers(groundShapes(area)[0]!, at));
+  };
 }
 
 /** Most needed first. A mark takes the place of the plan's label with its key. */
@@ -142,56 +81,94 @@ export function planLabels(
   format: Formatter,
   marks: Label[] = [],
 ): Label[] {
-  const {zones, exits, congestionPoints, corridors} = scene.shown;
-  const icon = (key: string, at: Position, tag: Tag, coarsest: number): Label =>
-    pointLabel({key, at, tag, where: 'on', coarsest});
-  const isCritical = (zone: Zone): boolean =>
-    scene.figuresOf(zone.id)?.risk === 'critical';
+  const {drawing} = scene;
+  const areas = drawing.filter(({footprint}) => footprint.form === 'area');
+  const topmostAt = topmostAmong(areas);
+  const isGround = ({list}: Drawn): boolean => kindOf(list).layer === 'ground';
+  const zones = areas.filter(isGround).reverse();
   const middleLat =
-    zones.reduce((sum, zone) => sum + footprintOf(zone).rings[0]![0]![1], 0) /
+    zones.reduce((sum, {cover}) => sum + cover.lines[0]![0]![1], 0) /
     zones.length;
-  const zonesAbove = zonesAboveIn(scene);
+
+  const onArea = (drawn: Drawn): Label =>
+    areaLabel({
+      key: keyOf(drawn),
+      shape: groundShapes(drawn)[0]!,
+      tags: () => tagsOf(drawn, scene, format),
+      groundAt(at) {
+        const top = topmostAt(at);
+        if (!top || top === drawn) return 'own';
+        return top.list === drawn.list ? 'taken' : 'built on';
+      },
+      effort: !isGround(drawn)
+        ? 'fit'
+        : zones.length <= FEW_ZONES
+          ? 'insist'
+          : 'overhang',
+    });
+
+  function marker(drawn: Drawn): Label[] {
+    const {footprint, look} = drawn;
+    if (footprint.form !== 'disc' || !look.marker) return [];
+    const {coarsest} = look.marker;
+    return [
+      pointLabel({
+        key: keyOf(drawn),
+        at: footprint.at,
+        tag: markerTag(look),
+        where: 'on',
+        coarsest,
+      }),
+    ];
+  }
+
+  function caption(drawn: Drawn): Label[] {
+    const {footprint} = drawn;
+    const words = {
+      tag: () => tagsOf(drawn, scene, format)[0],
+      coarsest: COARSEST_CAPTION,
+    };
+    if (footprint.form === 'disc') {
+      const {at} = footprint;
+      // Away from the site's middle, where a gate has free ground.
+      const north = at[1] > middleLat;
+      return [
+        pointLabel({
+          ...words,
+          key: `name.${keyOf(drawn)}`,
+          at,
+          where: 'beside',
+          north,
+        }),
+      ];
+    }
+    const line = footprint.form === 'strip' && footprint.lines[0];
+    return line
+      ? [
+          pointLabel({
+            ...words,
+            key: keyOf(drawn),
+            at: middleOf(line),
+            where: 'on',
+          }),
+        ]
+      : [];
+  }
+
+  const isExit = ({list}: Drawn): boolean => kindOf(list).layer === 'exits';
+  const isCritical = ({shown: {figures}}: Drawn): boolean =>
+    'risk' in figures && figures.risk === 'critical';
+  const topmostFirst = [...drawing].reverse();
   const marked = new Set(marks.map(mark => mark.key));
   const own = [
-    ...congestionPoints.map(({id, point}) =>
-      icon(
-        `congestion.${id}`,
-        point.coordinates,
-        CONGESTION_TAG,
-        COARSEST.congestion,
-      ),
-    ),
-    ...[...zones]
-      .sort(
-        (a, b) =>
-          +isCritical(b) - +isCritical(a) ||
-          footprintOf(a).areaM2 - footprintOf(b).areaM2,
-      )
-      .map(zone =>
-        zoneLabel({
-          key: `zone.${zone.id}`,
-          shape: zoneShape(zone, scene),
-          tags: () =>
-            knownTags.get(
-              [zone, scene.figuresOf(zone.id), format, scene.emphasis],
-              () => zoneTags(zone, scene, format),
-            ),
-          above: () => zonesAbove(zone),
-          insist: zones.length <= FEW_ZONES,
-        }),
-      ),
-    ...exits.map(exit => exitCaption(exit, scene, format, middleLat)),
-    ...corridors.map(corridor => corridorCaption(corridor, scene, format)),
+    ...drawing.filter(one => !isExit(one)).flatMap(marker),
+    ...zones.sort((a, b) => +isCritical(b) - +isCritical(a)).map(onArea),
+    ...topmostFirst.flatMap(caption),
+    ...areas.filter(one => !isGround(one)).map(onArea),
   ];
   return [
-    ...exits.map(exit =>
-      icon(
-        `exit.${exit.id}`,
-        exit.point.coordinates,
-        EXIT_TAGS[scene.exitState(exit)],
-        COARSEST.exit,
-      ),
-    ),
+    // Nothing may hide an exit.
+    ...drawing.filter(isExit).flatMap(marker),
     ...marks,
     ...own.filter(label => !marked.has(label.key)),
   ];

@@ -1,14 +1,10 @@
-import {boxesMeet} from '../../../core/geometry/nearby';
+import {boxWithin} from '../../../core/geometry/boxWithin';
+import {boxOf, type Box} from '../../../core/geometry/planar';
 import type {Position} from '../../../core/plan/records';
 import {viewBox} from '../drawing/flatten';
-import type {Viewport} from '../types';
-import {
-  TAG,
-  type Label,
-  type Placement,
-  type SizeOf,
-  type Tag,
-} from './placeLabels';
+import type {Label, Placement, Room, Tag} from '../types';
+import {clamp} from '../viewport';
+import {TAG} from './placeLabels';
 
 const SIDES = [
   [0, 1],
@@ -20,7 +16,8 @@ const SIDES = [
 type PointLabel = {
   key: string;
   at: Position;
-  tag: Tag;
+  /** Worded only once the place is in view. */
+  tag: Tag | (() => Tag | undefined);
   /** On the spot, beside it, or whichever of the two is free. */
   where: 'on' | 'beside' | 'either';
   /** Shown only while a pixel is no more than this many metres. */
@@ -32,30 +29,43 @@ type PointLabel = {
 export function pointLabel({
   key,
   at,
-  tag,
+  tag: wording,
   where,
   coarsest = Infinity,
   north = false,
 }: PointLabel): Label {
-  function* placements(view: Viewport, sizeOf: SizeOf): Iterable<Placement> {
+  function* placements({view, open, sizeOf}: Room): Iterable<Placement> {
+    if (view.metresPerPixel > coarsest) return;
     const {x, y} = view.toScreen(at);
-    const isInView = boxesMeet(
-      {minX: x, minY: y, maxX: x, maxY: y},
-      viewBox(view, 0),
-    );
-    if (!isInView || view.metresPerPixel > coarsest) return;
-    if (where !== 'beside') yield {tag, centre: {x, y}};
-    if (where === 'on') return;
+    const isIn = (box: Box): boolean => boxWithin(boxOf([{x, y}]), box);
+    if (!isIn(viewBox(view, 0))) return;
+    const tag = typeof wording === 'function' ? wording() : wording;
+    if (!tag) return;
     const {width, height} = sizeOf(tag);
+    // Words slide to stay on the screen. An icon alone keeps to its spot.
+    const slid =
+      isIn(open) && (tag.title || tag.detail)
+        ? {
+            x: clamp(
+              x,
+              open.minX + width / 2 + TAG.gap,
+              open.maxX - width / 2 - TAG.gap,
+            ),
+            y: clamp(
+              y,
+              open.minY + height / 2 + TAG.gap,
+              open.maxY - height / 2 - TAG.gap,
+            ),
+          }
+        : {x, y};
+    if (where !== 'beside') yield {tag, centre: slid};
+    if (where === 'on') return;
     const clear = TAG.icon + 2 * TAG.gap + 1;
     for (const [across, down] of SIDES) {
-      yield {
-        tag,
-        centre: {
-          x: x + (across * (width + clear)) / 2,
-          y: y + ((north ? -down : down) * (height + clear)) / 2,
-        },
-      };
+      const centre = across
+        ? {x: x + (across * (width + clear)) / 2, y: slid.y}
+        : {x: slid.x, y: y + ((north ? -down : down) * (height + clear)) / 2};
+      if (isIn(open) === boxWithin(boxOf([centre]), open)) yield {tag, centre};
     }
   }
   return {key, placements};

@@ -1,21 +1,29 @@
-import type {ExitFigures} from '../../../core/analysis/results';
+import {CONGESTION_LOOK} from '../../../core/objects/congestionPoint';
+import type {Caption, Look} from '../../../core/objects/look';
+import type {IconName} from '../../components/Icon';
 import {colours} from '../../theme';
 import {looks} from '../palette';
-import type {Tag} from './placeLabels';
+import type {Tag} from '../types';
 
-export const PLATE = {fill: looks.plate, ink: colours.text};
-export const BARE = {fill: 'transparent', ink: colours.text};
 const solid = (fill: string): Tag => ({fill, ink: colours.ground});
 export const ALERT = solid(colours.danger);
 
-export const EXIT_TAGS: Record<ExitFigures['state'], Tag> = {
-  open: {icon: 'logout', ...solid(colours.pass)},
-  closed: {icon: 'block', ...solid(colours.quiet)},
-  'fenced-in': {icon: 'lock', ...ALERT},
-};
-export const CONGESTION_TAG: Tag = {
-  icon: 'compress',
-  ...solid(colours.darkBlue),
+const TONES: Record<NonNullable<Caption['tone']> | 'plate', Tag> = {
+  plate: {fill: looks.plate, ink: colours.text},
+  bare: {ink: colours.text},
+  quiet: solid(colours.quiet),
+  alert: ALERT,
 };
 
-export const STAGE_TAG: Tag = {icon: 'theater-comedy', ...solid(colours.quiet)};
+export const captionTag = ({tone, icon, ...words}: Caption): Tag => ({
+  ...words,
+  icon: icon as IconName | undefined,
+  ...TONES[tone ?? 'plate'],
+});
+
+export const markerTag = ({marker, colour}: Look): Tag => ({
+  icon: marker?.icon as IconName | undefined,
+  ...solid(colour),
+});
+
+export const CONGESTION_TAG = markerTag(CONGESTION_LOOK);

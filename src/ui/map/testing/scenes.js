@@ -9,11 +9,7 @@ export const PHONE = {width: 390, height: 844};
 export const capacityOf = plan => createCapacityAnalyser().site(plan);
 
 export const sceneOf = plan =>
-  createScene(plan, () => true, {
-    zones: capacityOf(plan).zones,
-    analysis: null,
-    emphasis: 'plan',
-  });
+  createScene(plan, {zones: capacityOf(plan).zones});
 
 /** The whole plan on a phone, or its middle at a given zoom. */
 export function viewOf(plan, zoom) {

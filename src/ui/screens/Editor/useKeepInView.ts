@@ -4,11 +4,11 @@ import {cornersOf} from '../../../core/editing/objects';
 import {boxOf, type Box} from '../../../core/geometry/planar';
 import type {Position} from '../../../core/plan/records';
 import {cameraFitting, cameraRevealing} from '../../map/camera/framing';
+import {openBox} from '../../map/drawing/flatten';
 import type {Insets, Viewport} from '../../map/types';
 import {createViewport} from '../../map/viewport';
 import {useEditor, useEditorState} from './state/EditorContext';
 import {selectedObject} from './state/selecting';
-import {openBox} from './state/visibleHandles';
 
 // In pixels.
 /** With less map than this above a keyboard, zooming out to fit helps nobody. */

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {defineMessages} from 'react-intl';
 
 import type {ExitFigures} from '../../../core/analysis/results';
-import type {Exit} from '../../../core/plan/records';
+import {isVehicleGate, type Exit} from '../../../core/objects/exit';
 import {objectName, objectNames} from '../../../core/text/objectName';
 import {exitStateWords, objectListWords} from '../../../core/text/words';
 import {ListRow} from '../../components/ListRow';
@@ -32,7 +32,9 @@ export function Exits({figures}: {figures?: ExitFigures[]}): ReactElement {
   const plan = useProject(state => state.plan);
   const showOnMap = useShowOnMap();
 
-  function describe({id, widthM, zoneIds}: Exit): string {
+  function describe(record: Exit): string {
+    if (isVehicleGate(record)) return formatMessage(exitStateWords.vehicles);
+    const {id, widthM, zoneIds} = record;
     const found = figures?.find(exit => exit.id === id);
     const width = format.width(found?.widthM ?? widthM);
     const servesAll =

@@ -4,13 +4,13 @@ import {StyleSheet, View} from 'react-native';
 import Svg, {Rect} from 'react-native-svg';
 
 import type {Analysis, Risk} from '../../../core/analysis/results';
+import {FAILING_CORRIDOR_LOOK} from '../../../core/objects/corridor';
 import {riskWords} from '../../../core/text/words';
 import {Text} from '../../components/Text';
 import {usePreferences} from '../../contexts/PreferencesContext';
 import {useFormatter} from '../../hooks/useFormatter';
 import {TagPlate} from '../../map/labels/LabelLayer';
 import {CONGESTION_TAG} from '../../map/labels/tags';
-import {looks} from '../../map/palette';
 import {colours, space} from '../../theme';
 import {Hatch} from './GroundMarks';
 import {BOTTLENECK_TAG} from './heatMarks';
@@ -110,7 +110,7 @@ export function Legend({analysis}: {analysis: Analysis | null}): ReactElement {
                   y={7}
                   width={20}
                   height={8}
-                  {...looks.failing.strip}
+                  {...FAILING_CORRIDOR_LOOK.area}
                 />
               </Svg>
             </Key>

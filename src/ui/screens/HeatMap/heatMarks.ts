@@ -9,10 +9,10 @@ import {findRecord} from '../../../core/plan/edits';
 import type {Corridor, Plan, Position} from '../../../core/plan/records';
 import type {Formatter} from '../../../core/text/formatter';
 import {corridorKindWords, verdictWords} from '../../../core/text/words';
-import type {Label, Tag} from '../../map/labels/placeLabels';
 import {pointLabel} from '../../map/labels/pointLabel';
-import {middleOf} from '../../map/labels/planLabels';
+import {labelKey, middleOf} from '../../map/labels/planLabels';
 import {ALERT, CONGESTION_TAG} from '../../map/labels/tags';
+import type {Label, Tag} from '../../map/types';
 import {colours} from '../../theme';
 
 const m = defineMessages({
@@ -63,8 +63,8 @@ function corridorMarks(
     );
   }
   const caption = pointLabel({
-    key: `corridor.${id}`,
-    at: middleOf(corridor),
+    key: labelKey({list: 'corridors', id}),
+    at: middleOf(corridor.geometry.coordinates),
     where: 'beside',
     tag: {
       title: `${formatMessage(corridorKindWords[kind])} · ${format.width(widthM, minWidthM)}`,
@@ -115,7 +115,14 @@ export function heatMarks(
   }
   for (const {id, ratio, flagged} of analysis.congestionPoints) {
     const at = findRecord(plan, 'congestionPoints', id)?.point.coordinates;
-    if (at) addRatio(`congestion.${id}`, at, CONGESTION_TAG, ratio, flagged);
+    if (at)
+      addRatio(
+        labelKey({list: 'congestionPoints', id}),
+        at,
+        CONGESTION_TAG,
+        ratio,
+        flagged,
+      );
   }
   // An opening in several queues shows the longest, which comes first.
   const marked = new Set<string>();

@@ -1,15 +1,12 @@
 import type {ReactElement} from 'react';
-import {defineMessages, useIntl} from 'react-intl';
+import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 
 import type {Analysis} from '../../../core/analysis/results';
-import {isZone, pathsOf, type MapObject} from '../../../core/editing/objects';
-import {lengthOf} from '../../../core/editing/paths';
+import {figuresIn, kindOf} from '../../../core/objects/registry';
 import {findRecord} from '../../../core/plan/edits';
-import type {ObjectList, ObjectRef} from '../../../core/plan/records';
-import type {Formatter} from '../../../core/text/formatter';
+import type {ObjectRef} from '../../../core/plan/records';
 import {objectName} from '../../../core/text/objectName';
-import {corridorKindWords, zoneTypeWords} from '../../../core/text/words';
 import {Badge} from '../../components/Badge';
 import type {IconName} from '../../components/Icon';
 import {ListRow} from '../../components/ListRow';
@@ -17,42 +14,6 @@ import {useProject} from '../../contexts/ProjectContext';
 import {useAnalysis} from '../../hooks/useAnalysis';
 import {useFormatter} from '../../hooks/useFormatter';
 import {space} from '../../theme';
-
-const m = defineMessages({
-  long: {id: 'objects.long', defaultMessage: '{length} long'},
-  wide: {id: 'objects.wide', defaultMessage: '{width} wide'},
-  zones: {
-    id: 'objects.zoneCount',
-    defaultMessage:
-      '{count, plural, =0 {no zones} one {# zone} other {# zones}}',
-  },
-  off: {id: 'objects.off', defaultMessage: 'switched off'},
-});
-
-const ICONS: Record<ObjectList, IconName> = {
-  zones: 'crop-5-4',
-  barriers: 'fence',
-  exits: 'directions-run',
-  congestionPoints: 'compress',
-  corridors: 'add-road',
-};
-
-function factsOf(format: Formatter, object: MapObject): (string | false)[] {
-  const {formatMessage} = format.intl;
-  if (isZone(object)) return [formatMessage(zoneTypeWords[object.type])];
-  return [
-    'kind' in object && formatMessage(corridorKindWords[object.kind]),
-    'geometry' in object &&
-      formatMessage(m.long, {
-        length: format.distance(lengthOf(pathsOf(object)[0]!)),
-      }),
-    'widthM' in object &&
-      formatMessage(m.wide, {width: format.width(object.widthM)}),
-    'zoneIds' in object &&
-      formatMessage(m.zones, {count: object.zoneIds.length}),
-    'enabled' in object && !object.enabled && formatMessage(m.off),
-  ];
-}
 
 /** Whether some finding is about this object. */
 function isAtFault({findings}: Analysis, id: string): boolean {
@@ -77,22 +38,22 @@ export function ObjectRow({
   const format = useFormatter();
   const plan = useProject(state => state.plan);
   const {capacity, analysis} = useAnalysis();
-  const figures = capacity.zones.find(({id}) => id === target.id);
-  const object = findRecord(plan, target.list, target.id);
+  const {list, id} = target;
+  const object = findRecord(plan, list, id);
   if (!object) return null;
-  const facts = [
-    ...factsOf(format, object),
-    figures && format.area(figures.grossM2),
-  ];
+  const kind = kindOf(list);
+  const figures = figuresIn({...analysis, zones: capacity.zones}, list, id);
+  const facts = kind.facts(object, format, figures ?? {});
+  const zone = list === 'zones' ? figuresIn(capacity, list, id) : undefined;
   return (
     <ListRow
       compact={compact}
-      icon={ICONS[target.list]}
+      icon={kind.icon(object) as IconName}
       title={objectName(intl, plan, target)}
-      subtitle={facts.filter(Boolean).join(' · ')}
+      subtitle={facts.join(' · ')}
       trailing={
         <View style={styles.badges}>
-          {figures && figures.population > 0 && <Badge risk={figures.risk} />}
+          {zone?.risk && zone.population ? <Badge risk={zone.risk} /> : null}
           {analysis && isAtFault(analysis, target.id) && (
             <Badge verdict="fail" />
           )}

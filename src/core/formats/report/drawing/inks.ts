@@ -1,53 +1,32 @@
-import type {Risk} from '../../../analysis/results';
-import {PAPER, RISK_COLOURS, VERDICT_COLOURS} from '../../../text/colours';
+import type {Point} from '../../../geometry/frame';
+import type {Look, Marker, Paint} from '../../../objects/look';
+import {PAPER} from '../../../text/colours';
 import type {Mark} from '../model';
 
 type Ink = Mark['attributes'];
 
-const {fail, pass} = VERDICT_COLOURS;
-const line = (stroke: string): Ink => ({fill: 'none', stroke});
-const dot = (fill: string): Ink => ({
-  fill,
-  stroke: PAPER.ground,
-  strokeWidth: 1,
-});
+/** Paper holds finer lines than a screen. */
+const LINE_SCALE = 0.6;
 
-export const zoneInk = (risk: Risk): Ink => ({
-  fill: RISK_COLOURS[risk],
-  fillOpacity: risk === 'critical' ? 0.55 : 0.3,
-  fillRule: 'evenodd',
-  stroke: RISK_COLOURS[risk],
-  strokeWidth: 0.8,
-});
-
-/** How each thing is drawn, on the plan and in its legend. */
-export const INKS = {
-  stage: {
-    ...zoneInk('low'),
-    fill: PAPER.hairline,
-    fillOpacity: 1,
-    stroke: PAPER.quiet,
-  },
-  cutOff: {
-    fill: PAPER.text,
-    fillOpacity: 0.4,
-    fillRule: 'evenodd',
-    stroke: fail,
-    strokeDasharray: '3 2',
-  },
-  barrier: line(PAPER.text),
-  openBarrier: {...line(PAPER.quiet), strokeDasharray: '3 2'},
-  ems: {...line(PAPER.blue), strokeOpacity: 0.5},
-  egress: {...line(PAPER.darkBlue), strokeOpacity: 0.35},
-  failingCorridor: {...line(fail), strokeOpacity: 0.75},
-  exit: dot(pass),
-  closedExit: {...dot(PAPER.ground), stroke: PAPER.quiet, strokeWidth: 1.5},
-  point: dot(PAPER.darkBlue),
-  flaggedPoint: dot(fail),
-  bottleneck: {...line(fail), strokeWidth: 1.6},
-} satisfies Record<string, Ink>;
-
-export type InkName = keyof typeof INKS;
+export function inkOf({
+  fill = 'none',
+  stroke,
+  strokeWidth = 1,
+  dash,
+}: Paint): Ink {
+  if (!stroke) return {fill};
+  const ink: Ink = {
+    fill,
+    stroke,
+    strokeWidth: rounded(strokeWidth * LINE_SCALE),
+    strokeLinejoin: 'round',
+  };
+  if (dash)
+    ink.strokeDasharray = dash
+      .map(length => rounded(length * LINE_SCALE))
+      .join(' ');
+  return ink;
+}
 
 /** Two decimals of a unit are finer than any printer. */
 export const rounded = (value: number): number => Math.round(value * 100) / 100;
@@ -66,6 +45,38 @@ export const circleMark = (
   tag: 'circle',
   attributes: {cx: rounded(x), cy: rounded(y), r, ...ink},
 });
+
+/** Half the width of a marker's symbol. */
+export const MARKER_RADIUS = 5;
+
+/** Symbols differ in shape as well as colour, for black and white printers. */
+export function markerMark(
+  {x, y}: Point,
+  {symbol}: Marker,
+  {colour}: Look,
+): Mark {
+  const ink = {fill: colour, stroke: PAPER.ground, strokeWidth: 1};
+  const r = MARKER_RADIUS;
+  const from = (dx: number, dy: number): string =>
+    `M${rounded(x + dx)} ${rounded(y + dy)}`;
+  switch (symbol) {
+    case 'disc':
+      return circleMark(x, y, r - 0.5, ink);
+    case 'ring':
+      return circleMark(x, y, r - 1.5, {
+        fill: PAPER.ground,
+        stroke: colour,
+        strokeWidth: 1.5,
+      });
+    case 'square':
+      return pathMark(
+        `${from(1 - r, 1 - r)}h${2 * r - 2}v${2 * r - 2}h${2 - 2 * r}z`,
+        ink,
+      );
+    case 'diamond':
+      return pathMark(`${from(0, -r)}l${r} ${r}l${-r} ${r}l${-r} ${-r}z`, ink);
+  }
+}
 
 export const FONT_SIZE = 10;
 

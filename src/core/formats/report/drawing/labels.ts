@@ -1,56 +1,146 @@
-import {boxesMeet} from '../../../geometry/nearby';
 import type {Point} from '../../../geometry/frame';
-import type {Box} from '../../../geometry/planar';
+import {boxWithin} from '../../../geometry/boxWithin';
+import {boxesMeet} from '../../../geometry/nearby';
+import {
+  between,
+  boxOf,
+  centreOfMass,
+  ringsContain,
+  type Box,
+} from '../../../geometry/planar';
+import type {Drawn} from '../../../objects/drawing';
+import {kindOf} from '../../../objects/registry';
 import {PAPER} from '../../../text/colours';
-import type {Mark} from '../model';
-import {FONT_SIZE, pathMark, rounded, textMark} from './inks';
+import {objectName} from '../../../text/objectName';
+import type {Mark, ReportSource} from '../model';
+import {planKey} from '../tables';
+import {FONT_SIZE, MARKER_RADIUS, pathMark, rounded, textMark} from './inks';
+import type {Sheet} from './sheet';
 
 /** One way to write a label, centred on a place. */
-export type Placing = {text: string; at: Point};
+type Placing = {text: string; at: Point};
 
 const HEIGHT = FONT_SIZE + 2;
+/** In rows from an area's centre. */
+const ROWS = [0, -1, 1, -2, 2];
 
 /** A generous guess: the font is whichever the printer has. */
-export const labelWidth = (text: string): number =>
-  text.length * FONT_SIZE * 0.56 + 4;
+const widthOf = (text: string): number => text.length * FONT_SIZE * 0.56 + 4;
 
-/** Writes each label in its first free place, and drops one that has none. */
-export function placeLabels(labels: Placing[][], sheet: Box): Mark[] {
-  const taken: Box[] = [];
-  return labels.flatMap(placings => {
-    for (const {text, at} of placings) {
-      const width = rounded(labelWidth(text));
-      const minX = rounded(at.x - width / 2);
-      const minY = rounded(at.y - HEIGHT / 2);
-      const box = {minX, minY, maxX: minX + width, maxY: minY + HEIGHT};
-      if (minX < sheet.minX || box.maxX > sheet.maxX) continue;
-      if (taken.some(other => boxesMeet(box, other))) continue;
-      taken.push(box);
-      return [
-        pathMark(`M${minX} ${minY}h${width}v${HEIGHT}h${-width}z`, {
-          fill: PAPER.ground,
-          fillOpacity: 0.8,
-        }),
-        textMark(at.x, at.y + FONT_SIZE * 0.35, text),
-      ];
-    }
-    return [];
-  });
-}
+const boxAt = ({text, at: {x, y}}: Placing): Box => ({
+  minX: x - widthOf(text) / 2,
+  minY: y - HEIGHT / 2,
+  maxX: x + widthOf(text) / 2,
+  maxY: y + HEIGHT / 2,
+});
 
-/** Places beside a marker: first the side that faces away from the middle. */
-export function beside(text: string, at: Point, middle: Point): Placing[] {
-  const dx = labelWidth(text) / 2 + 6;
-  const dy = HEIGHT / 2 + 6;
+/** Places round a marker: first the side that faces away from the middle. */
+function beside(text: string, at: Point, middle: Point): Placing[] {
+  const dx = widthOf(text) / 2 + MARKER_RADIUS + 2;
+  const dy = HEIGHT / 2 + MARKER_RADIUS + 2;
   const outward = ({x, y}: Point): number =>
     (Math.sign(x) * (at.x - middle.x)) / middle.x +
     (Math.sign(y) * (at.y - middle.y)) / middle.y;
-  return [
+  const sides = [
     {x: dx, y: 0},
     {x: -dx, y: 0},
     {x: 0, y: -dy},
     {x: 0, y: dy},
-  ]
-    .sort((a, b) => outward(b) - outward(a))
+  ];
+  const corners = [dx, -dx].flatMap(x => [dy, -dy].map(y => ({x, y})));
+  return [sides, corners]
+    .flatMap(offsets => offsets.sort((a, b) => outward(b) - outward(a)))
     .map(({x, y}) => ({text, at: {x: at.x + x, y: at.y + y}}));
+}
+
+/** An area's name where it fits. Its key is written even where it does not. */
+function within(
+  rings: Point[][],
+  name: string,
+  key: string | undefined,
+  middle: Point,
+): Placing[] {
+  const outline = rings[0]!;
+  const box = boxOf(outline);
+  const centre = centreOfMass([outline]);
+  const places = ROWS.map(row => ({
+    x: centre.x,
+    y: centre.y + row * (HEIGHT + 2),
+  })).filter(at => ringsContain(rings, at));
+  const placings = (text: string): Placing[] => places.map(at => ({text, at}));
+  const fitting = placings(key ? `${key} ${name}` : name).filter(placing =>
+    boxWithin(boxAt(placing), box),
+  );
+  return key
+    ? [
+        ...fitting,
+        ...placings(key),
+        ...beside(key, places[0] ?? outline[0]!, middle),
+      ]
+    : fitting;
+}
+
+function placingsOf(
+  {plan, format}: ReportSource,
+  {list, record: {id}, footprint, cover}: Drawn,
+  {toSheet, middle}: Sheet,
+): Placing[] {
+  const key = planKey(plan, {list, id});
+  if (footprint.form === 'area') {
+    const rings = cover.lines.map(ring => ring.map(toSheet));
+    return within(
+      rings,
+      objectName(format.intl, plan, {list, id}),
+      key,
+      middle,
+    );
+  }
+  if (!key) return [];
+  if (footprint.form === 'disc')
+    return beside(key, toSheet(footprint.at), middle);
+  return cover.lines.flatMap(([from, to]) =>
+    [0.5, 0.3, 0.7, 0.1, 0.9].map(share => ({
+      text: key,
+      at: between(toSheet(from!), toSheet(to!), share),
+    })),
+  );
+}
+
+/**
+ * Writes each label in its first free place on the page, and drops one that has
+ * none. No label covers a marker, and those that a table refers to choose first.
+ */
+export function labelMarks(
+  source: ReportSource,
+  drawing: Drawn[],
+  sheet: Sheet,
+  page: Box,
+): Mark[] {
+  const taken = drawing.flatMap(({footprint}) =>
+    footprint.form === 'disc'
+      ? boxOf([sheet.toSheet(footprint.at)], MARKER_RADIUS)
+      : [],
+  );
+  const isFree = (box: Box): boolean =>
+    boxWithin(box, page) && !taken.some(other => boxesMeet(box, other));
+  const topmostFirst = [...drawing].reverse();
+  const hasKey = ({list}: Drawn): boolean => !!kindOf(list).keyLetter;
+
+  return [
+    ...topmostFirst.filter(hasKey),
+    ...topmostFirst.filter(one => !hasKey(one)),
+  ].flatMap(drawn => {
+    const placing = placingsOf(source, drawn, sheet).find(one =>
+      isFree(boxAt(one)),
+    );
+    if (!placing) return [];
+    const {text, at} = placing;
+    const box = boxAt(placing);
+    const width = rounded(widthOf(text));
+    taken.push(box);
+    const words = textMark(at.x, at.y + FONT_SIZE * 0.35, text);
+    if (!hasKey(drawn)) return [words];
+    const plate = `M${rounded(box.minX)} ${rounded(box.minY)}h${width}v${HEIGHT}h${-width}z`;
+    return [pathMark(plate, {fill: PAPER.ground, fillOpacity: 0.8}), words];
+  });
 }

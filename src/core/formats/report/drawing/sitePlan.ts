@@ -1,14 +1,17 @@
 import {defineMessages} from '@formatjs/intl';
 
+import {drawingOf} from '../../../objects/drawing';
 import {PAPER} from '../../../text/colours';
 import type {Formatter} from '../../../text/formatter';
 import {roundLength} from '../../../text/roundLength';
 import {siteExtent} from '../../gis/siteExtent';
 import type {Mark, ReportSource, Section} from '../model';
+import {bottleneckMarks, cutOffMarks} from './findingMarks';
 import {pathMark, rounded, textMark} from './inks';
-import {placeLabels} from './labels';
+import {labelMarks} from './labels';
 import {legend} from './legend';
-import {objectMarks, type Sheet} from './objectMarks';
+import {groundMarks, markerMarks} from './objectMarks';
+import type {Sheet} from './sheet';
 
 const m = defineMessages({
   title: {id: 'report.sitePlan', defaultMessage: 'Site plan'},
@@ -69,15 +72,15 @@ function northArrow(letter: string, x: number, y: number): Mark[] {
 
 /** Drawn from the plan's own shapes: map imagery may not be copied. */
 export function sitePlanSection(source: ReportSource): Section {
-  const {format, planWidth: width = PAGE_WIDTH} = source;
+  const {plan, analysis, format, planWidth: width = PAGE_WIDTH} = source;
   const {formatMessage} = format.intl;
-  const extent = siteExtent(source.plan);
+  const extent = siteExtent(plan);
   if (!extent) return {blocks: []};
 
   const {frame, box} = extent;
   const tallM = Math.max(box.maxY - box.minY, SMALLEST_SITE_M);
   const wideM = Math.max(box.maxX - box.minX, SMALLEST_SITE_M);
-  const isLarge = source.plan.zones.length >= LARGE_FROM_ZONES;
+  const isLarge = plan.zones.length >= LARGE_FROM_ZONES;
   const unitsPerMetre = Math.min(
     (width - 2 * MARGIN) / wideM,
     TALLEST_SITE[isLarge ? 'large' : 'usual'] / tallM,
@@ -85,7 +88,6 @@ export function sitePlanSection(source: ReportSource): Section {
   const siteHeight = Math.round(tallM * unitsPerMetre) + 2 * MARGIN;
   const middle = {x: width / 2, y: siteHeight / 2};
   const sheet: Sheet = {
-    unitsPerMetre,
     middle,
     toSheet(position) {
       const {x, y} = frame.toPoint(position);
@@ -93,21 +95,36 @@ export function sitePlanSection(source: ReportSource): Section {
     },
   };
 
-  const {marks, labels, used} = objectMarks(source, sheet);
+  const objects = drawingOf(plan, analysis, {scenarioId: analysis.scenarioId});
+  const cutOff = cutOffMarks(analysis, sheet);
+  const bottlenecks = bottleneckMarks(analysis, sheet);
+  const page = {minX: 0, minY: 0, maxX: width, maxY: siteHeight};
   const height = siteHeight + FOOT;
   const drawing = {
     width,
     height,
     description: formatMessage(m.description),
     marks: [
-      ...marks,
-      ...placeLabels(labels, {minX: 0, minY: 0, maxX: width, maxY: siteHeight}),
+      ...groundMarks(objects, sheet),
+      ...cutOff,
+      ...markerMarks(objects, sheet),
+      ...bottlenecks,
+      ...labelMarks(source, objects, sheet, page),
       ...scaleBar(format, unitsPerMetre, width, height - 20),
       ...northArrow(formatMessage(m.north), width - MARGIN, height - 20),
     ],
   };
   return {
     title: formatMessage(m.title),
-    blocks: [{kind: 'sitePlan', drawing, legend: legend(format.intl, used)}],
+    blocks: [
+      {
+        kind: 'sitePlan',
+        drawing,
+        legend: legend(format.intl, objects, {
+          cutOffGround: cutOff.length > 0,
+          bottlenecks: bottlenecks.length > 0,
+        }),
+      },
+    ],
   };
 }

@@ -6,7 +6,7 @@ import type {
   CorridorFigures,
   ExitFigures,
 } from '../../../analysis/results';
-import type {Exit} from '../../../plan/records';
+import {isVehicleGate, type Exit} from '../../../objects/exit';
 import {openingNames} from '../../../text/bottleneck';
 import {NO_FIGURE} from '../../../text/formatter';
 import {objectNames} from '../../../text/objectName';
@@ -38,10 +38,9 @@ export const {usableWidth} = m;
 const MOST_NAMES = 4;
 
 /** Names the zones, or on a large site the few that are left out. */
-function linkedZones(
-  {plan, format: {intl}}: ReportSource,
-  {zoneIds}: Exit,
-): string {
+function linkedZones({plan, format: {intl}}: ReportSource, exit: Exit): string {
+  if (isVehicleGate(exit)) return NO_FIGURE;
+  const {zoneIds} = exit;
   const names = (ids: string[]): string =>
     objectNames(intl, plan, 'zones', ids, MOST_NAMES);
   const unlinked = plan.zones.length - zoneIds.length;

@@ -1,5 +1,6 @@
 import {defineMessages} from '@formatjs/intl';
 
+import {kindOf, OBJECT_LISTS} from '../../../objects/registry';
 import {limitWords, terms} from '../../../text/words';
 import type {Block, ReportSource, Section} from '../model';
 import {verdictCell} from '../tables';
@@ -13,6 +14,7 @@ const m = defineMessages({
   },
   time: {id: 'report.site.time', defaultMessage: 'T_clear, everyone leaving'},
   target: {id: 'report.site.target', defaultMessage: 'Target {time}'},
+  summary: {id: 'report.site.summary', defaultMessage: '{kind}: {counts}.'},
   stages: {
     id: 'report.site.stages',
     defaultMessage:
@@ -47,6 +49,19 @@ export function keyFigures({plan, analysis, format}: ReportSource): Block {
   };
 }
 
+/** One line for each kind of object that has no table. */
+export function summaryBlocks({plan, format: {intl}}: ReportSource): Block[] {
+  return OBJECT_LISTS.flatMap((list): Block[] => {
+    const {words, summary} = kindOf(list);
+    if (!summary || plan[list].length === 0) return [];
+    const kind = intl.formatMessage(words.many);
+    const counts = summary(plan[list], intl);
+    return [
+      {kind: 'text', text: intl.formatMessage(m.summary, {kind, counts})},
+    ];
+  });
+}
+
 export function siteSection(source: ReportSource): Section {
   const {format, analysis} = source;
   const {formatMessage} = format.intl;
@@ -68,6 +83,7 @@ export function siteSection(source: ReportSource): Section {
           [formatMessage(terms.verdict), verdictCell(format, site.verdict)],
         ],
       },
+      ...summaryBlocks(source),
       {kind: 'note', text: formatMessage(m.stages)},
       ...exitLostBlocks(source),
     ],

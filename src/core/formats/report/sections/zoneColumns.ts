@@ -12,7 +12,38 @@ const m = defineMessages({
 
 const limits = defineMessages({
   ground: {id: 'report.limit.ground', defaultMessage: 'Ground'},
+  seats: {id: 'report.limit.seats', defaultMessage: 'Seats'},
+  crew: {
+    id: 'report.limit.crew',
+    description: 'The people who work on a stage',
+    defaultMessage: 'Crew',
+  },
+  'no-way-out': {
+    id: 'report.limit.noWayOut',
+    description: 'No exit, cut off from its exits, or too far from them',
+    defaultMessage: 'No way out',
+  },
   exits: {id: 'report.limit.exits', defaultMessage: 'Exits'},
+  'too-few-exits': {
+    id: 'report.limit.tooFewExits',
+    defaultMessage: 'Number of exits',
+  },
+  'one-way-out': {
+    id: 'report.limit.oneWayOut',
+    description: 'Closing one exit or opening would trap these people',
+    defaultMessage: 'One way out',
+  },
+  'narrow-way-out': {
+    id: 'report.limit.narrowWayOut',
+    description: 'Every way out is somewhere under the least exit width',
+    defaultMessage: 'Narrow way out',
+  },
+  'exit-width': {id: 'report.limit.exitWidth', defaultMessage: 'Exit width'},
+  'exit-lost': {
+    id: 'report.limit.exitLost',
+    description: 'The site must still clear in time with its worst exit closed',
+    defaultMessage: 'Loss of an exit',
+  },
 });
 
 export type ZoneColumn = ColumnOf<ZoneFigures>;

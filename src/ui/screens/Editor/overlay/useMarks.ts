@@ -5,12 +5,12 @@ import type {Finding} from '../../../../core/analysis/results';
 import type {MapObject} from '../../../../core/editing/objects';
 import {findingTitles} from '../../../../core/text/describeFinding';
 import {useProject} from '../../../contexts/ProjectContext';
-import type {Label} from '../../../map/labels/placeLabels';
+import {labelKey} from '../../../map/labels/planLabels';
 import {pointLabel} from '../../../map/labels/pointLabel';
 import {ALERT} from '../../../map/labels/tags';
-import type {PlanMapHandle} from '../../../map/types';
+import type {Label, PlanMapHandle} from '../../../map/types';
 import {useEditor, useEditorState} from '../state/EditorContext';
-import {visibleHandles} from '../state/visibleHandles';
+import {LENGTH_REACH, visibleHandles} from '../state/visibleHandles';
 
 /** With more findings than this, or while editing, only the one on show is named. */
 const FEW_FINDINGS = 3;
@@ -22,9 +22,8 @@ const REACH = {
   midpoint: 10,
   move: 18,
   turn: 18,
-  length: 12,
+  length: LENGTH_REACH.y,
 };
-const LENGTH_REACH_X = 30;
 
 /** Keeps the map's labels from under the selection's handles. */
 function roomForHandles(
@@ -39,7 +38,7 @@ function roomForHandles(
       visibleHandles(object, map.current?.viewport() ?? sheet).map(handle => {
         const {x, y} = sheet.toScreen(handle.at);
         const dy = REACH[handle.kind];
-        const dx = handle.kind === 'length' ? LENGTH_REACH_X : dy;
+        const dx = handle.kind === 'length' ? LENGTH_REACH.x : dy;
         return {minX: x - dx, minY: y - dy, maxX: x + dx, maxY: y + dy};
       }),
   };
@@ -74,7 +73,7 @@ export function useMarks(
         // On the spot, a flagged point's mark takes the place of its icon.
         key:
           'pointId' in finding && !isNamed
-            ? `congestion.${finding.pointId}`
+            ? labelKey({list: 'congestionPoints', id: finding.pointId})
             : id,
         at,
         tag: {icon: 'priority-high', title, ...ALERT},

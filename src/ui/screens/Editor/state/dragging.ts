@@ -1,8 +1,7 @@
 import {dragHandle} from '../../../../core/editing/dragHandle';
 import {handleAt} from '../../../../core/editing/handles';
-import {isZone} from '../../../../core/editing/objects';
-import {checkZoneShape} from '../../../../core/geometry/validity';
 import {putRecord} from '../../../../core/plan/edits';
+import {checkRecord} from '../../../../core/plan/validate';
 import type {MapDrag, MapTouch} from '../../../map/types';
 import type {Editor} from './editorStore';
 import {HANDLE_PIXELS, SNAP_PIXELS} from './reach';
@@ -48,9 +47,7 @@ export function dragToReshape(editor: Editor, down: MapTouch): MapDrag | null {
     move(touch) {
       if (!isLive()) return cancel();
       const dragged = dragTo(touch);
-      const problem = isZone(dragged.object)
-        ? checkZoneShape(dragged.object)
-        : null;
+      const problem = checkRecord(list, dragged.object);
       const preview = problem
         ? (store.getState().drag?.preview ?? null)
         : putRecord(plan, list, dragged.object);

@@ -1,9 +1,12 @@
 import {handlesOf, type Handle} from '../../../../core/editing/handles';
 import {cornersOf, type MapObject} from '../../../../core/editing/objects';
+import {boxWithin} from '../../../../core/geometry/boxWithin';
 import {least} from '../../../../core/geometry/vectors';
 import type {Point} from '../../../../core/geometry/frame';
 import {boxesMeet} from '../../../../core/geometry/nearby';
 import {boxOf, distance, type Box} from '../../../../core/geometry/planar';
+import type {Position} from '../../../../core/plan/records';
+import {openBox, viewBox} from '../../../map/drawing/flatten';
 import type {Viewport} from '../../../map/types';
 import {clamp} from '../../../map/viewport';
 
@@ -14,14 +17,43 @@ const CLEARANCE = 54;
 // prettier-ignore
 const NUDGES = [[0, 0], [0, -1], [1, 0], [-1, 0], [0, 1], [2, 0], [-2, 0]] as const;
 
-/** The part of the map that no bar or sheet covers. */
-export function openBox({width, height, insets}: Viewport): Box {
-  return {
-    minX: insets.left,
-    minY: insets.top,
-    maxX: width - insets.right,
-    maxY: height - insets.bottom,
-  };
+/** Half the room that a length's tag takes, and a corner's knob. */
+export const LENGTH_REACH = {x: 34, y: 13};
+const CORNER_REACH = 6;
+
+type Length = Extract<Handle, {kind: 'length'}>;
+
+const tagBox = ({x, y}: Point): Box => ({
+  minX: x - LENGTH_REACH.x,
+  minY: y - LENGTH_REACH.y,
+  maxX: x + LENGTH_REACH.x,
+  maxY: y + LENGTH_REACH.y,
+});
+
+/** Each length, shortest first, in its first place that is wholly in view and free. */
+function placeLengths(
+  lengths: Length[],
+  others: Handle[],
+  view: Viewport,
+): Length[] {
+  const open = openBox(view);
+  const taken = others.map(({at}) => boxOf([view.toScreen(at)], CORNER_REACH));
+  const places = new Map<Length, Position>();
+  for (const length of [...lengths].sort((a, b) => a.metres - b.metres)) {
+    const at = [length.at, ...length.elsewhere].find(place => {
+      const box = tagBox(view.toScreen(place));
+      return (
+        boxWithin(box, open) && !taken.some(other => boxesMeet(box, other))
+      );
+    });
+    if (!at) continue;
+    places.set(length, at);
+    taken.push(tagBox(view.toScreen(at)));
+  }
+  return lengths.flatMap(length => {
+    const at = places.get(length);
+    return at ? {...length, at} : [];
+  });
 }
 
 /** The nearest spot in the open where a knob lies on no other handle. */
@@ -48,12 +80,14 @@ export function visibleHandles(object: MapObject, view: Viewport): Handle[] {
 
   const isKnob = ({kind}: Handle): boolean =>
     kind === 'move' || kind === 'turn';
-  const shown = all.filter(handle => {
-    const {x, y} = view.toScreen(handle.at);
-    return (
-      !isKnob(handle) && x >= 0 && y >= 0 && x <= view.width && y <= view.height
-    );
-  });
+  const shown = all.filter(
+    handle =>
+      !isKnob(handle) &&
+      handle.kind !== 'length' &&
+      boxWithin(boxOf([view.toScreen(handle.at)]), viewBox(view, 0)),
+  );
+  const lengths = all.filter(handle => handle.kind === 'length');
+  shown.push(...placeLengths(lengths, shown, view));
   for (const knob of all.filter(isKnob)) {
     const taken = shown.map(({at}) => view.toScreen(at));
     const spot = freeSpot(view.toScreen(knob.at), open, taken);

@@ -1,0 +1,140 @@
+import {boxWithin} from '../../../core/geometry/boxWithin';
+import type {Point} from '../../../core/geometry/frame';
+import {boxesMeet} from '../../../core/geometry/nearby';
+import type {Box} from '../../../core/geometry/planar';
+import type {Position} from '../../../core/plan/records';
+import {screenBox, screenPaths, viewBox} from '../drawing/flatten';
+import type {Label, MapShape, Placement, Room, Tag} from '../types';
+import {clamp} from '../viewport';
+import {TAG} from './placeLabels';
+
+/** Heights at which a label is tried, as shares of the area's own. */
+const ROWS = [0.5, 0.36, 0.64, 0.22, 0.78, 0.1, 0.9];
+/** An area that shows smaller than this gets no label, in pixels. */
+const SMALLEST = 14;
+
+/** Where the ground under a label is looked at, in half widths and heights. */
+const PROBES = [-1, 0, 1].flatMap(dx =>
+  [-1, 0, 1].map(dy => [dx, dy] as const),
+);
+
+type Span = {y: number; from: number; to: number};
+
+/** The stretches of one row that lie inside the rings. */
+function spansAt(rings: Point[][], y: number): Span[] {
+  const crossings: number[] = [];
+  for (const ring of rings) {
+    ring.forEach((b, i) => {
+      const a = ring[i === 0 ? ring.length - 1 : i - 1]!;
+      if (a.y > y !== b.y > y)
+        crossings.push(a.x + ((y - a.y) / (b.y - a.y)) * (b.x - a.x));
+    });
+  }
+  return crossings
+    .sort((a, b) => a - b)
+    .flatMap((from, i) => (i % 2 ? [] : [{y, from, to: crossings[i + 1]!}]));
+}
+
+const overlap = (a: Box, b: Box): Box => ({
+  minX: Math.max(a.minX, b.minX),
+  minY: Math.max(a.minY, b.minY),
+  maxX: Math.min(a.maxX, b.maxX),
+  maxY: Math.min(a.maxY, b.maxY),
+});
+
+/** The two longest stretches of each row through a part of the rings. */
+function spansIn(rings: Point[][], part: Box): Span[] {
+  return ROWS.flatMap(share =>
+    spansAt(rings, part.minY + share * (part.maxY - part.minY))
+      .map(({y, from, to}) => ({
+        y,
+        from: Math.max(from, part.minX),
+        to: Math.min(to, part.maxX),
+      }))
+      .filter(({from, to}) => from < to)
+      .sort((a, b) => b.to - b.from - (a.to - a.from))
+      .slice(0, 2),
+  );
+}
+
+type AreaLabel = {
+  key: string;
+  shape: MapShape;
+  /** Fullest first. Asked for only once the area is in view. */
+  tags: () => Tag[];
+  /** A label on ground that another has taken would seem to be theirs. */
+  groundAt: (at: Position) => 'own' | 'built on' | 'taken';
+  /** Where no tag fits: show none, let the shortest hang over, or put the fullest beside it. */
+  effort: 'fit' | 'overhang' | 'insist';
+};
+
+export function areaLabel({
+  key,
+  shape,
+  tags,
+  groundAt,
+  effort,
+}: AreaLabel): Label {
+  function* placements({view, open, sizeOf}: Room): Iterable<Placement> {
+    const whole = screenBox(shape, view);
+    if (!boxesMeet(whole, viewBox(view, 0))) return;
+    const isCut = boxesMeet(whole, open) && !boxWithin(whole, open);
+    const box = isCut ? overlap(whole, open) : whole;
+    const [across, down] = [box.maxX - box.minX, box.maxY - box.minY];
+    if (Math.max(across, down) < (effort === 'fit' ? TAG.icon : SMALLEST))
+      return;
+    let spans: Span[] | undefined;
+
+    function* inside(tag: Tag, overhang: number): Iterable<Placement> {
+      const {width, height} = sizeOf(tag);
+      if (width > across + overhang || height > down + overhang) return;
+      const margin = Math.min(height, down) / 2 - 0.5;
+      const lastResorts: Placement[] = [];
+      for (const {y, from, to} of (spans ??= spansIn(
+        screenPaths(shape, view),
+        box,
+      ))) {
+        if (width > to - from + overhang) continue;
+        if (y < box.minY + margin || y > box.maxY - margin) continue;
+        const centre = {x: (from + to) / 2, y};
+        const under = (dx: number, dy: number): string =>
+          groundAt(
+            view.toPosition({
+              x: centre.x + (dx * width) / 2,
+              y: y + (dy * height) / 2,
+            }),
+          );
+        if (under(0, 0) === 'taken') continue;
+        if (PROBES.some(([dx, dy]) => under(dx, dy) === 'built on'))
+          lastResorts.push({tag, centre});
+        else yield {tag, centre};
+      }
+      yield* lastResorts;
+    }
+
+    const [fullest, ...shorter] = tags();
+    if (!fullest) return;
+    yield* inside(fullest, -2);
+    if (effort === 'insist') {
+      // Against the area's edge, so that its colour still shows.
+      const {width, height} = sizeOf(fullest);
+      const middle = (box.minX + box.maxX) / 2;
+      const half = width / 2 + TAG.gap;
+      const x = boxesMeet(box, open)
+        ? clamp(middle, open.minX + half, open.maxX - half)
+        : middle;
+      const clear = height / 2 + 3;
+      if (down > 4 * clear) yield* inside(fullest, Infinity);
+      for (const y of [box.maxY + clear, box.minY - clear]) {
+        const isSeen = y > open.minY && y < open.maxY;
+        if (isSeen || !boxesMeet(box, open))
+          yield {tag: fullest, centre: {x, y}};
+      }
+    }
+    for (const tag of shorter) yield* inside(tag, -2);
+    // The shortest is mostly padding, which may hang over.
+    if (effort !== 'fit')
+      yield* inside(shorter.at(-1) ?? fullest, 2 * TAG.padding);
+  }
+  return {key, placements};
+}
