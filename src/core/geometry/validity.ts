@@ -32,7 +32,7 @@ const m = defineMessages({
   },
   tooSmall: {
     id: 'shape.tooSmall',
-    defaultMessage: 'A shape must cover at least {area, number} m²',
+    defaultMessage: 'A shape must cover at least {area}',
   },
 });
 
@@ -82,7 +82,9 @@ function checkRings(rings: Region): PlanProblem | null {
   if (rings.some(ringMeetsItself)) return new PlanProblem(m.crosses);
   if (hasStrayHole(rings)) return new PlanProblem(m.strayHole);
   return regionArea(rings) < LIMITS.minZoneM2 - AREA_SLACK_M2
-    ? new PlanProblem(m.tooSmall, {area: LIMITS.minZoneM2})
+    ? new PlanProblem(m.tooSmall, {
+        area: {quantity: 'area', value: LIMITS.minZoneM2},
+      })
     : null;
 }
 

@@ -16,7 +16,7 @@ const m = defineMessages({
   },
   across: {
     id: 'limit.across',
-    defaultMessage: 'A project can be at most {limit, number} km across',
+    defaultMessage: 'A project can be at most {limit} across',
   },
 });
 
@@ -75,5 +75,7 @@ export function checkAcross(
         LIMITS.acrossM);
   return fits
     ? null
-    : new PlanProblem(m.across, {limit: LIMITS.acrossM / 1000});
+    : new PlanProblem(m.across, {
+        limit: {quantity: 'span', value: LIMITS.acrossM},
+      });
 }
