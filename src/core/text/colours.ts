@@ -1,4 +1,5 @@
-import type {Risk, Verdict} from '../analysis/results';
+import type {Risk} from '../analysis/capacityFigures';
+import type {Verdict} from '../analysis/evacuation/figures';
 
 /** Shared by the screens, the map and the reports. */
 export const RISK_COLOURS: Record<Risk, string> = {

@@ -1,11 +1,10 @@
-import {boxWithin} from '../../../core/geometry/boxWithin';
 import type {Point} from '../../../core/geometry/frame';
 import {boxesMeet} from '../../../core/geometry/nearby';
 import type {Box} from '../../../core/geometry/planar';
 import type {Position} from '../../../core/plan/records';
-import {screenBox, screenPaths, viewBox} from '../drawing/flatten';
+import {flatten, screenBox, screenPaths, viewBox} from '../drawing/flatten';
 import type {Label, MapShape, Placement, Room, Tag} from '../types';
-import {clamp} from '../viewport';
+import {clamp, worldPixels} from '../viewport';
 import {TAG} from './placeLabels';
 
 /** Heights at which a label is tried, as shares of the area's own. */
@@ -68,73 +67,80 @@ type AreaLabel = {
   effort: 'fit' | 'overhang' | 'insist';
 };
 
-export function areaLabel({
-  key,
-  shape,
-  tags,
-  groundAt,
-  effort,
-}: AreaLabel): Label {
-  function* placements({view, open, sizeOf}: Room): Iterable<Placement> {
-    const whole = screenBox(shape, view);
-    if (!boxesMeet(whole, viewBox(view, 0))) return;
-    const isCut = boxesMeet(whole, open) && !boxWithin(whole, open);
-    const box = isCut ? overlap(whole, open) : whole;
-    const [across, down] = [box.maxX - box.minX, box.maxY - box.minY];
-    if (Math.max(across, down) < (effort === 'fit' ? TAG.icon : SMALLEST))
-      return;
-    let spans: Span[] | undefined;
+/** In `box`: the part of the area that is in view. */
+function* placementsIn(
+  box: Box,
+  {shape, tags, groundAt, effort}: AreaLabel,
+  {view, open, sizeOf}: Room,
+): Iterable<Placement> {
+  const [across, down] = [box.maxX - box.minX, box.maxY - box.minY];
+  let spans: Span[] | undefined;
 
-    function* inside(tag: Tag, overhang: number): Iterable<Placement> {
-      const {width, height} = sizeOf(tag);
-      if (width > across + overhang || height > down + overhang) return;
-      const margin = Math.min(height, down) / 2 - 0.5;
-      const lastResorts: Placement[] = [];
-      for (const {y, from, to} of (spans ??= spansIn(
-        screenPaths(shape, view),
-        box,
-      ))) {
-        if (width > to - from + overhang) continue;
-        if (y < box.minY + margin || y > box.maxY - margin) continue;
-        const centre = {x: (from + to) / 2, y};
-        const under = (dx: number, dy: number): string =>
-          groundAt(
-            view.toPosition({
-              x: centre.x + (dx * width) / 2,
-              y: y + (dy * height) / 2,
-            }),
-          );
-        if (under(0, 0) === 'taken') continue;
-        if (PROBES.some(([dx, dy]) => under(dx, dy) === 'built on'))
-          lastResorts.push({tag, centre});
-        else yield {tag, centre};
-      }
-      yield* lastResorts;
+  function* inside(tag: Tag, overhang: number): Iterable<Placement> {
+    const {width, height} = sizeOf(tag);
+    if (width > across + overhang || height > down + overhang) return;
+    const margin = Math.min(height, down) / 2 - 0.5;
+    const lastResorts: Placement[] = [];
+    for (const {y, from, to} of (spans ??= spansIn(
+      screenPaths(shape, view),
+      box,
+    ))) {
+      if (width > to - from + overhang) continue;
+      if (y < box.minY + margin || y > box.maxY - margin) continue;
+      const centre = {x: (from + to) / 2, y};
+      const under = (dx: number, dy: number): string =>
+        groundAt(
+          view.toPosition({
+            x: centre.x + (dx * width) / 2,
+            y: y + (dy * height) / 2,
+          }),
+        );
+      if (under(0, 0) === 'taken') continue;
+      if (PROBES.some(([dx, dy]) => under(dx, dy) === 'built on'))
+        lastResorts.push({tag, centre});
+      else yield {tag, centre};
     }
-
-    const [fullest, ...shorter] = tags();
-    if (!fullest) return;
-    yield* inside(fullest, -2);
-    if (effort === 'insist') {
-      // Against the area's edge, so that its colour still shows.
-      const {width, height} = sizeOf(fullest);
-      const middle = (box.minX + box.maxX) / 2;
-      const half = width / 2 + TAG.gap;
-      const x = boxesMeet(box, open)
-        ? clamp(middle, open.minX + half, open.maxX - half)
-        : middle;
-      const clear = height / 2 + 3;
-      if (down > 4 * clear) yield* inside(fullest, Infinity);
-      for (const y of [box.maxY + clear, box.minY - clear]) {
-        const isSeen = y > open.minY && y < open.maxY;
-        if (isSeen || !boxesMeet(box, open))
-          yield {tag: fullest, centre: {x, y}};
-      }
-    }
-    for (const tag of shorter) yield* inside(tag, -2);
-    // The shortest is mostly padding, which may hang over.
-    if (effort !== 'fit')
-      yield* inside(shorter.at(-1) ?? fullest, 2 * TAG.padding);
+    yield* lastResorts;
   }
-  return {key, placements};
+
+  const [fullest, ...shorter] = tags();
+  if (!fullest) return;
+  yield* inside(fullest, -2);
+  if (effort === 'insist') {
+    // Against the area's edge, so that its colour still shows.
+    const {width, height} = sizeOf(fullest);
+    const middle = (box.minX + box.maxX) / 2;
+    const half = width / 2 + TAG.gap;
+    const x = boxesMeet(box, open)
+      ? clamp(middle, open.minX + half, open.maxX - half)
+      : middle;
+    const clear = height / 2 + 3;
+    if (down > 4 * clear) yield* inside(fullest, Infinity);
+    for (const y of [box.maxY + clear, box.minY - clear]) {
+      const isSeen = y > open.minY && y < open.maxY;
+      if (isSeen || !boxesMeet(box, open)) yield {tag: fullest, centre: {x, y}};
+    }
+  }
+  for (const tag of shorter) yield* inside(tag, -2);
+  // The shortest is mostly padding, which may hang over.
+  if (effort !== 'fit')
+    yield* inside(shorter.at(-1) ?? fullest, 2 * TAG.padding);
+}
+
+export function areaLabel(label: AreaLabel): Label {
+  const smallest = label.effort === 'fit' ? TAG.icon : SMALLEST;
+  return {
+    key: label.key,
+    // Most of a large site is too small or out of view, and is passed over here.
+    placements(room) {
+      const {view, open} = room;
+      const own = flatten(label.shape).box;
+      const size = Math.max(own.maxX - own.minX, own.maxY - own.minY);
+      if (size * worldPixels(view.zoom) < smallest) return [];
+      const whole = screenBox(label.shape, view);
+      if (!boxesMeet(whole, viewBox(view, 0))) return [];
+      const box = boxesMeet(whole, open) ? overlap(whole, open) : whole;
+      return placementsIn(box, label, room);
+    },
+  };
 }

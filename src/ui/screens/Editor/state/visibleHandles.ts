@@ -10,8 +10,10 @@ import {openBox, viewBox} from '../../../map/drawing/flatten';
 import type {Viewport} from '../../../map/types';
 import {clamp} from '../../../map/viewport';
 
-/** Leaves room for a knob, and at the foot for the scale bar and undo. */
-const KNOB_MARGIN = {side: 28, foot: 86};
+/** The scale bar and undo lie over this much of the map's foot. */
+const FOOT = 58;
+/** Leaves room for a knob. */
+const KNOB_MARGIN = {side: 28, foot: FOOT + 28};
 const KNOB_SIZE = 37;
 const CLEARANCE = 54;
 // prettier-ignore
@@ -36,19 +38,22 @@ function placeLengths(
   others: Handle[],
   view: Viewport,
 ): Length[] {
-  const open = openBox(view);
+  const whole = openBox(view);
+  const open = {...whole, maxY: whole.maxY - FOOT};
   const taken = others.map(({at}) => boxOf([view.toScreen(at)], CORNER_REACH));
   const places = new Map<Length, Position>();
   for (const length of [...lengths].sort((a, b) => a.metres - b.metres)) {
-    const at = [length.at, ...length.elsewhere].find(place => {
-      const box = tagBox(view.toScreen(place));
-      return (
-        boxWithin(box, open) && !taken.some(other => boxesMeet(box, other))
-      );
-    });
-    if (!at) continue;
-    places.set(length, at);
-    taken.push(tagBox(view.toScreen(at)));
+    const spot = [length.at, ...length.elsewhere]
+      .map(view.toScreen)
+      .filter(point => boxWithin(boxOf([point]), open))
+      .map(({x, y}) => ({
+        x: clamp(x, open.minX + LENGTH_REACH.x, open.maxX - LENGTH_REACH.x),
+        y: clamp(y, open.minY + LENGTH_REACH.y, open.maxY - LENGTH_REACH.y),
+      }))
+      .find(point => !taken.some(other => boxesMeet(tagBox(point), other)));
+    if (!spot) continue;
+    places.set(length, view.toPosition(spot));
+    taken.push(tagBox(spot));
   }
   return lengths.flatMap(length => {
     const at = places.get(length);
