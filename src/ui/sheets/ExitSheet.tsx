@@ -12,6 +12,7 @@ import {SwitchRow} from '../components/SwitchRow';
 import {useProject} from '../contexts/ProjectContext';
 import {useFormatter} from '../hooks/useFormatter';
 import {useRecordEdit} from '../hooks/useRecordEdit';
+import {useScenarioName} from '../hooks/useScenarioName';
 import {GapNotice} from './GapNotice';
 import {Links} from './Links';
 import {OptionalName} from './OptionalName';
@@ -42,6 +43,7 @@ const m = defineMessages({
 export function ExitSheet({record, frame}: SheetProps<Exit>): ReactElement {
   const {formatMessage} = useFormatter().intl;
   const bind = useRecordEdit('exits', record);
+  const nameOf = useScenarioName();
   const scenario = useProject(({plan}) => scenarioOf(plan));
   const {figures, status} = useSheetFigures('exits', frame);
   const current = status === 'current' ? figures : undefined;
@@ -65,7 +67,7 @@ export function ExitSheet({record, frame}: SheetProps<Exit>): ReactElement {
       )}
       {scenario.disabledExitIds.includes(record.id) && (
         <Notice
-          message={formatMessage(m.closedIn, {scenario: scenario.name})}
+          message={formatMessage(m.closedIn, {scenario: nameOf(scenario)})}
         />
       )}
       {!forVehicles && record.zoneIds.length === 0 && (

@@ -14,6 +14,7 @@ import {useProject} from '../contexts/ProjectContext';
 import {useAnalysis} from '../hooks/useAnalysis';
 import {useFormatter} from '../hooks/useFormatter';
 import {useRecordEdit} from '../hooks/useRecordEdit';
+import {useScenarioName} from '../hooks/useScenarioName';
 import {SheetFrame, type SheetProps} from './SheetFrame';
 import {useSheetFigures} from './useSheetFigures';
 import {ZoneDensity} from './ZoneDensity';
@@ -45,13 +46,14 @@ export function ZoneSheet({record, frame}: SheetProps<Zone>): ReactElement {
   const format = useFormatter();
   const {formatMessage} = format.intl;
   const bind = useRecordEdit('zones', record);
+  const nameOf = useScenarioName();
   const scenario = useProject(({plan}) => scenarioOf(plan));
   const capacity = useCapacity(record.id, frame.preview);
   const {figures, status} = useSheetFigures('zones', frame);
 
   const inScenario = formatMessage(m.inScenario, {
     people: format.people(capacity.population),
-    scenario: scenario.name,
+    scenario: nameOf(scenario),
   });
   const lead = (
     <>

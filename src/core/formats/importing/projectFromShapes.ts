@@ -6,6 +6,7 @@ import {newPlan} from '../../plan/create';
 import {LIMITS} from '../../plan/fieldRules';
 import {PlanProblem} from '../../plan/problem';
 import type {Plan, Standard} from '../../plan/records';
+import {BASELINE_NAME} from '../../plan/scenarios';
 import {parsePlan, parseRecord} from '../../plan/validate';
 import {clipText} from '../../text/clipText';
 import {siteExtent} from '../gis/siteExtent';
@@ -14,7 +15,6 @@ import {addShapes, type ShapeImport, type ShapeOptions} from './addShapes';
 import type {ShapeFile} from './readFile';
 
 const m = defineMessages({
-  baseline: {id: 'import.baseline', defaultMessage: 'Baseline'},
   untitled: {id: 'import.untitled', defaultMessage: 'Imported site'},
   settings: {
     id: 'import.settings',
@@ -74,7 +74,7 @@ export function projectFromShapes(
   const stem = fileName.replace(/\.\w+$/, '').trim();
   const name =
     clipText(stem, LIMITS.projectNameLength) || intl.formatMessage(m.untitled);
-  const plan = newPlan(name, standard, intl.formatMessage(m.baseline));
+  const plan = newPlan(name, standard, BASELINE_NAME);
   const result = addShapes(file, plan, options);
   return {...result, plan: fitted(result.plan)};
 }

@@ -2,6 +2,7 @@ import {defineMessages, type MessageDescriptor} from '@formatjs/intl';
 import {DateTime} from 'luxon';
 
 import {scenarioOf} from '../../plan/edits';
+import {scenarioName} from '../../text/scenarioName';
 import {standardName} from '../../text/standardName';
 import {terms} from '../../text/words';
 import {siteExtent} from '../gis/siteExtent';
@@ -28,7 +29,10 @@ export function reportDocument(
 ): Report {
   const {formatMessage, locale} = intl;
   const particulars: Report['particulars'] = [
-    [formatMessage(terms.scenario), scenarioOf(plan, analysis.scenarioId).name],
+    [
+      formatMessage(terms.scenario),
+      scenarioName(intl, plan.scenarios, scenarioOf(plan, analysis.scenarioId)),
+    ],
     [formatMessage(terms.standard), standardName(intl, plan.standard)],
     [
       formatMessage(m.date),

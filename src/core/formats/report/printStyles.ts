@@ -80,7 +80,6 @@ export function printStyles(runningHead: string, runningFoot: string): Markup {
   const margin = `font: 7pt ${FONT}; color: ${PAPER.quiet}`;
   return new Markup(`
 @page {
-  size: A4;
   margin: 17mm 15mm 18mm;
   @top-left { content: ${cssString(runningHead)}; ${margin} }
   @bottom-left { content: ${cssString(runningFoot)}; ${margin}; width: 165mm }

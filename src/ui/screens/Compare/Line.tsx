@@ -5,6 +5,7 @@ import type {Scenario} from '../../../core/plan/records';
 import {Dated} from '../../components/Dated';
 import {Text} from '../../components/Text';
 import type {Figures} from '../../hooks/useAnalysis';
+import {useScenarioName} from '../../hooks/useScenarioName';
 import {colours, space} from '../../theme';
 
 export type Column = Figures & {scenario: Scenario};
@@ -18,6 +19,7 @@ type Props = {
 
 /** One figure across the scenarios. Its name goes above, to leave them room. */
 export function Line({label, columns, cell, testID}: Props): ReactElement {
+  const nameOf = useScenarioName();
   return (
     <View style={styles.line} testID={testID}>
       {label ? <Text variant="note">{label}</Text> : null}
@@ -28,7 +30,7 @@ export function Line({label, columns, cell, testID}: Props): ReactElement {
             <View
               key={column.scenario.id}
               role="group"
-              aria-label={column.scenario.name}
+              aria-label={nameOf(column.scenario)}
               style={styles.cell}>
               <Dated status={column.status} style={styles.content}>
                 {typeof content === 'string' ? (

@@ -9,6 +9,7 @@ import {
 
 import {Text} from '../../components/Text';
 import {useProject} from '../../contexts/ProjectContext';
+import {useScenarioName} from '../../hooks/useScenarioName';
 import {colours, column} from '../../theme';
 import {Line, type Column} from './Line';
 import {SiteLines} from './SiteLines';
@@ -17,6 +18,7 @@ import {ZoneLine} from './ZoneLine';
 const COLUMN_WIDTH = 84;
 
 export function Table({columns}: {columns: Column[]}): ReactElement {
+  const nameOf = useScenarioName();
   const zones = useProject(({plan}) => plan.zones);
   // With large text the columns keep their room, and the table scrolls sideways.
   const {width, fontScale} = useWindowDimensions();
@@ -32,7 +34,7 @@ export function Table({columns}: {columns: Column[]}): ReactElement {
                 variant="strong"
                 colour={colours.darkBlue}
                 numberOfLines={2}>
-                {scenario.name}
+                {nameOf(scenario)}
               </Text>
             )}
           />

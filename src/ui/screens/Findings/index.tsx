@@ -40,7 +40,7 @@ export function FindingsScreen(): ReactElement {
     const problem = store.getState().edit(current => applyFix(current, fix));
     setOutcome({
       plan: store.getState().plan,
-      message: problem ? describeProblem(intl, problem) : done,
+      message: problem ? describeProblem(format, problem) : done,
       isApplied: !problem,
     });
   }

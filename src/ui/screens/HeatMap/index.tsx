@@ -15,6 +15,7 @@ import {useProject} from '../../contexts/ProjectContext';
 import {useAnalysis} from '../../hooks/useAnalysis';
 import {useFormatter} from '../../hooks/useFormatter';
 import {useIsWide} from '../../hooks/useIsWide';
+import {useScenarioName} from '../../hooks/useScenarioName';
 import {LayerButton} from '../../map/controls/LayerButton';
 import {PlanMap} from '../../map/PlanMap';
 import type {MapTouch, PlanMapHandle} from '../../map/types';
@@ -51,6 +52,7 @@ const TAP_REACH_PX = 14;
 const LEGEND_WIDTH = 340;
 
 export function HeatMapScreen(): ReactElement {
+  const nameOf = useScenarioName();
   const format = useFormatter();
   const {formatMessage} = format.intl;
   const plan = useProject(state => state.plan);
@@ -137,7 +139,9 @@ export function HeatMapScreen(): ReactElement {
         }>
         {plan.zones.length === 0 && <Notice message={formatMessage(m.empty)} />}
         {!scenario.isBaseline && (
-          <Notice message={formatMessage(m.scenario, {name: scenario.name})} />
+          <Notice
+            message={formatMessage(m.scenario, {name: nameOf(scenario)})}
+          />
         )}
         {status !== 'current' && (
           <Notice

@@ -54,7 +54,8 @@ export function ShapesSummary({
   const format = useFormatter();
   const navigation = useNavigation();
   const saveProject = useSaveProject();
-  const {project} = useServices().current.getState();
+  const {current, queue} = useServices();
+  const {project} = current.getState();
   const store = projectIsOpen ? project?.store : undefined;
   const openPlan = store?.getState().plan ?? null;
   const [choices, setChoices] = useState<Choices>({
@@ -69,6 +70,8 @@ export function ShapesSummary({
     if (!store || !choices.into) return saveProject(plan);
     const problem = store.getState().edit(() => plan);
     if (problem) throw problem;
+    // Nothing is shown as imported before it is stored.
+    await queue.settled();
     const focus = siteExtent(added)?.frame.origin;
     navigation.dispatch(StackActions.popTo('Editor', {focus}));
   }
@@ -95,7 +98,7 @@ export function ShapesSummary({
         {outcome && !result && (
           <Notice
             tone="danger"
-            message={describeProblem(intl, outcome.error)}
+            message={describeProblem(format, outcome.error)}
           />
         )}
         {result && !hasObjects && (

@@ -1,11 +1,12 @@
 import type {ReactElement} from 'react';
-import {defineMessages, useIntl} from 'react-intl';
+import {defineMessages} from 'react-intl';
 
 import type {Skipped} from '../../../core/formats/importing/readObjects';
 import {describeProblem} from '../../../core/plan/problem';
 import {listNames} from '../../../core/text/objectName';
 import {ListRow} from '../../components/ListRow';
 import {Section} from '../../components/Section';
+import {useFormatter} from '../../hooks/useFormatter';
 
 const m = defineMessages({
   title: {id: 'import.skipped', defaultMessage: 'Skipped ({count, number})'},
@@ -26,7 +27,8 @@ type Props = {skipped: Skipped[]; points: number};
 
 /** One row for each reason, so that a thousand bad shapes stay readable. */
 export function SkippedList({skipped, points}: Props): ReactElement | null {
-  const intl = useIntl();
+  const format = useFormatter();
+  const {intl} = format;
   const count = skipped.length + points;
   if (count === 0) return null;
 
@@ -37,7 +39,7 @@ export function SkippedList({skipped, points}: Props): ReactElement | null {
     ]);
   }
   for (const {name, problem} of skipped) {
-    const reason = describeProblem(intl, problem);
+    const reason = describeProblem(format, problem);
     if (!byReason.has(reason)) byReason.set(reason, []);
     byReason.get(reason)!.push(name);
   }

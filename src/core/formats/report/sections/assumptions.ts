@@ -7,6 +7,7 @@ import {SHIPPED_STANDARDS} from '../../../plan/standards';
 import {NO_FIGURE} from '../../../text/formatter';
 import {objectNames} from '../../../text/objectName';
 import type {Quantity} from '../../../text/quantities';
+import {scenarioName} from '../../../text/scenarioName';
 import {standardName} from '../../../text/standardName';
 import {terms, zoneTypeWords} from '../../../text/words';
 import type {Block, ReportSource, Section} from '../model';
@@ -114,7 +115,10 @@ export function assumptionsSection(source: ReportSource): Section {
               ? t(m.none)
               : format.length(standard.maxTravelM),
           ],
-          [t(terms.scenario), scenario.name],
+          [
+            t(terms.scenario),
+            scenarioName(format.intl, plan.scenarios, scenario),
+          ],
           [t(terms.multiplier), stated('factor', scenario.popMultiplier)],
           [t(terms.airDerate), stated('percent', scenario.airDeratePct)],
           [

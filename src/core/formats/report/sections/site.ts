@@ -43,7 +43,7 @@ export function keyFigures({plan, analysis, format}: ReportSource): Block {
       {
         label: formatMessage(m.time),
         value: format.minutes(site.tClearMin, targetClearMin),
-        note: formatMessage(m.target, {time: format.minutes(targetClearMin)}),
+        note: formatMessage(m.target, {time: format.target(targetClearMin)}),
       },
     ],
   };

@@ -61,7 +61,7 @@ export function verdictBlock({plan, analysis, format}: ReportSource): Block {
     verdict,
     title: formatMessage(titles[verdict]),
     text: formatMessage(reasons[verdict], {
-      target: format.minutes(plan.standard.targetClearMin),
+      target: format.target(plan.standard.targetClearMin),
       count: analysis.findings.length,
     }),
   };
@@ -87,7 +87,7 @@ export function exitLostBlocks({
   const values = {
     exit: objectName(format.intl, plan, {list: 'exits', id: lost.exitId}),
     time: format.minutes(lost.tClearMin, targetClearMin),
-    target: format.minutes(targetClearMin),
+    target: format.target(targetClearMin),
   };
   if (lost.evacuation === 'pass') {
     return [

@@ -35,12 +35,14 @@ export function MapButtons({isCramped}: {isCramped: boolean}): ReactElement {
           <IconButton
             floating
             icon="add"
+            repeatable
             label={formatMessage(m.zoomIn)}
             onPress={() => map.current?.zoomBy(1)}
           />
           <IconButton
             floating
             icon="remove"
+            repeatable
             label={formatMessage(m.zoomOut)}
             onPress={() => map.current?.zoomBy(-1)}
           />

@@ -60,6 +60,7 @@ export function ToolPanel({tool}: {tool: Tool}): ReactElement {
           {tool.maxPoints !== 1 && (
             <IconButton
               icon="backspace"
+              repeatable
               label={formatMessage(m.takeBack)}
               disabled={count === 0}
               onPress={() => takeBack(editor)}
@@ -75,6 +76,7 @@ export function ToolPanel({tool}: {tool: Tool}): ReactElement {
           )}
           <Button
             variant={isOpenEnded ? 'outlined' : 'filled'}
+            repeatable
             label={formatMessage(m.addPoint)}
             onPress={() => placeAtCrosshair(editor)}
             style={styles.button}

@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import {useIntl} from 'react-intl';
 
 import type {Handle} from '../../../../core/editing/handles';
 import {pathsOf, type MapObject} from '../../../../core/editing/objects';
@@ -22,7 +21,6 @@ const keyOf = (handle: Handle): string =>
 
 /** The selected object's handles. In a drag, only the one in hand and the lengths. */
 export function HandleOverlay({object}: {object: MapObject}): ReactElement {
-  const intl = useIntl();
   const format = useFormatter();
   const view = useViewport();
   const drag = useEditorState(state => state.drag);
@@ -60,7 +58,7 @@ export function HandleOverlay({object}: {object: MapObject}): ReactElement {
       ))}
       {drag?.problem && (
         <Pin at={{x: view.focus.x, y: view.insets.top + 20}}>
-          <Tag text={describeProblem(intl, drag.problem)} tone="danger" />
+          <Tag text={describeProblem(format, drag.problem)} tone="danger" />
         </Pin>
       )}
     </>
