@@ -52,7 +52,9 @@ const ACTIONS = {
   },
 
   async delete({page}, state) {
-    await button(page, 'Options for Imported').first().tap();
+    await button(page, /^Options for Imported/)
+      .first()
+      .tap();
     await button(page, 'Delete').tap();
     await expect(button(page, 'Cancel')).toBeVisible();
     return [

@@ -128,32 +128,37 @@ test('in feet, the minimum width that is shown passes', async ({
   await goBack(page);
   await site.draw('Corridor', [-5, 5], [-5, 45]);
   await site.type('Width', `10'6"`);
-  await expect(site.sheet).toContainText('Fail');
+  await expect(site.sheet).toContainText('is 10.5 ft wide. It needs 11.48 ft');
   await site.type('Width', await site.field('Minimum width').inputValue());
-  await expect(site.sheet).toContainText('Pass');
+  await expect(site.sheet).toContainText('Clear width11.48 ft');
+  await expect(site.sheet).not.toContainText('It needs');
 });
 
 test('a refusal shows over a raised sheet', async ({page, site, touch}) => {
-  const plan = fixturePlan('capacity/rectangle');
-  await openPlan(page, plan);
+  await openPlan(page, 'capacity/rectangle');
   await site.tap(FIELD);
   await site.press('Fence this zone');
-  await site.closeSheet();
-  await site.tap(FIELD);
-  await site.view();
-  const {y} = await button(page, 'Close').boundingBox();
-  await touch.drag({x: 150, y: y + 20}, {x: 150, y: 110});
+  await site.goTo('Objects');
+  await page.getByTestId('screen.Objects').getByText('Field').tap();
+  const top = async () => (await button(page, 'Close').boundingBox()).y;
+  await expect(async () => {
+    await button(page, 'Close').tap({trial: true});
+    await touch.drag({x: 150, y: (await top()) + 20}, {x: 150, y: 110});
+    await button(page, 'Close').tap({trial: true});
+    expect(await top()).toBeLessThan(150);
+  }).toPass();
   await site.press('Fence this zone');
 
   const toast = page.getByTestId('editor.toast');
   await expect(toast).toBeInViewport({ratio: 1});
   // It takes no touches, so it is told to for a moment, to see what is on top.
-  const isOnTop = await toast.evaluate(element => {
-    element.style.setProperty('pointer-events', 'auto', 'important');
-    const {x, y, width, height} = element.getBoundingClientRect();
-    return element.contains(
-      document.elementFromPoint(x + width / 2, y + height / 2),
-    );
-  });
-  expect(isOnTop).toBe(true);
+  const isOnTop = () =>
+    toast.evaluate(element => {
+      element.style.setProperty('pointer-events', 'auto', 'important');
+      const {x, y, width, height} = element.getBoundingClientRect();
+      return element.contains(
+        document.elementFromPoint(x + width / 2, y + height / 2),
+      );
+    });
+  await expect.poll(isOnTop).toBe(true);
 });

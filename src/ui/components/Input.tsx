@@ -29,7 +29,8 @@ const PADDING = space.m + space.xs;
 
 /** Room for a whole number, so that a long unit goes under it and hides none. */
 function roomFor(text: string, fontScale: number): TextStyle {
-  const count = Math.min(Math.max(text.length, 2), 10);
+  const marks = text.replace(/[^.,]/g, '').length;
+  const count = Math.min(Math.max(text.length - marks / 2, 2), 10);
   const digit = 0.62 * typography.title.fontSize * Math.min(fontScale, 2);
   // A browser can enlarge text without telling us.
   return {

@@ -37,5 +37,5 @@ export function showNotice(notice: PassingNotice): void {
     setTimeout(() => hideNotice(topic), shownMs(message)),
   );
   AccessibilityInfo.announceForAccessibility(message);
-  useNotices.setState(({notices}) => ({notices: [...notices, notice]}));
+  useNotices.setState(({notices}) => ({notices: [notice, ...notices]}));
 }

@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useEffectEvent, type ReactElement} from 'react';
 import {defineMessages} from 'react-intl';
 
@@ -5,7 +6,7 @@ import {describeProblem} from '../../../../core/plan/problem';
 import {hideNotice, showNotice} from '../../../components/notices';
 import {NoticeSlot} from '../../../components/NoticeSlot';
 import {useFormatter} from '../../../hooks/useFormatter';
-import {useEditorState} from '../state/EditorContext';
+import {useEditor, useEditorState} from '../state/EditorContext';
 import type {Toast as Words} from '../state/editorStore';
 
 const m = defineMessages({
@@ -20,7 +21,9 @@ const topic = 'editor.toast';
 /** Why an edit was refused or what was deleted, with any other passing notice. */
 export function Toast(): ReactElement {
   const format = useFormatter();
+  const {store} = useEditor();
   const toast = useEditorState(state => state.toast);
+  const isFocused = useIsFocused();
 
   const say = useEffectEvent((words: Words) => {
     if ('problem' in words) {
@@ -39,6 +42,11 @@ export function Toast(): ReactElement {
     if (toast) say(toast);
     return () => hideNotice(topic);
   }, [toast]);
+
+  // It is about the map, so it does not follow the user to another screen.
+  useEffect(() => {
+    if (!isFocused) store.setState({toast: null});
+  }, [isFocused, store]);
 
   return <NoticeSlot />;
 }
