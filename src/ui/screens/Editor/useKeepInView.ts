@@ -14,7 +14,7 @@ import {selectedObject} from './state/selecting';
 /** With less map than this above a keyboard, zooming out to fit helps nobody. */
 const LEAST_ROOM = 120;
 /** Round the shape, for its lengths and for the buttons at the map's foot. */
-const SPARE = {x: 44, above: 8, below: 40};
+const SPARE = {x: 44, above: 8, below: 66};
 
 /** How far the map was zoomed out to make room, and for what. */
 type Loan = {fromZoom: number; toZoom: number; corners: Position[]};

@@ -23,6 +23,8 @@ const NUDGES = [[0, 0], [0, -1], [1, 0], [-1, 0], [0, 1], [2, 0], [-2, 0]] as co
 export const LENGTH_REACH = {x: 34, y: 13};
 const CORNER_REACH = 6;
 
+const isKnob = ({kind}: Handle): boolean => kind === 'move' || kind === 'turn';
+
 type Length = Extract<Handle, {kind: 'length'}>;
 
 const tagBox = ({x, y}: Point): Box => ({
@@ -40,7 +42,12 @@ function placeLengths(
 ): Length[] {
   const whole = openBox(view);
   const open = {...whole, maxY: whole.maxY - FOOT};
-  const taken = others.map(({at}) => boxOf([view.toScreen(at)], CORNER_REACH));
+  const taken = others.map(other =>
+    boxOf(
+      [view.toScreen(other.at)],
+      isKnob(other) ? KNOB_SIZE / 2 : CORNER_REACH,
+    ),
+  );
   const places = new Map<Length, Position>();
   for (const length of [...lengths].sort((a, b) => a.metres - b.metres)) {
     const spot = [length.at, ...length.elsewhere]
@@ -83,8 +90,6 @@ export function visibleHandles(object: MapObject, view: Viewport): Handle[] {
   const all = handlesOf(object, view.metresPerPixel);
   if ('point' in object) return all;
 
-  const isKnob = ({kind}: Handle): boolean =>
-    kind === 'move' || kind === 'turn';
   const shown = all.filter(
     handle =>
       !isKnob(handle) &&
@@ -92,11 +97,10 @@ export function visibleHandles(object: MapObject, view: Viewport): Handle[] {
       boxWithin(boxOf([view.toScreen(handle.at)]), viewBox(view, 0)),
   );
   const lengths = all.filter(handle => handle.kind === 'length');
-  shown.push(...placeLengths(lengths, shown, view));
   for (const knob of all.filter(isKnob)) {
-    const taken = shown.map(({at}) => view.toScreen(at));
+    const taken = [...shown, ...lengths].map(({at}) => view.toScreen(at));
     const spot = freeSpot(view.toScreen(knob.at), open, taken);
     shown.push({...knob, at: view.toPosition(spot)});
   }
-  return shown;
+  return [...shown, ...placeLengths(lengths, shown, view)];
 }
