@@ -1,4 +1,4 @@
-import type {Position} from '../plan/records';
+import type {Position} from './shapes';
 
 /** Metres east and north of a frame's origin. */
 export type Point = {x: number; y: number};

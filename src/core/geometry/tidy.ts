@@ -1,4 +1,4 @@
-import type {Position, ZoneShape} from '../plan/records';
+import type {Position, ZoneShape} from './shapes';
 
 export const samePosition = (a: Position, b: Position): boolean =>
   a[0] === b[0] && a[1] === b[1];

@@ -3,7 +3,7 @@ import {defineMessages} from '@formatjs/intl';
 import {checkField, LIMITS} from '../plan/fieldRules';
 import {checkAcross, checkCounts} from '../plan/limits';
 import {PlanProblem} from '../plan/problem';
-import type {Position, ZoneShape} from '../plan/records';
+import type {Position, ZoneShape} from './shapes';
 import {difference, regionArea, type Region} from './clip';
 import {ringMeetsItself} from './crossings';
 import {frameAt} from './frame';
@@ -78,25 +78,28 @@ function hasStrayHole(rings: Region): boolean {
   return regionArea(left) - regionArea(rings) > AREA_SLACK_M2;
 }
 
-function checkRings(rings: Region): PlanProblem | null {
+function checkRings(rings: Region, leastM2: number): PlanProblem | null {
   if (rings.some(ringMeetsItself)) return new PlanProblem(m.crosses);
   if (hasStrayHole(rings)) return new PlanProblem(m.strayHole);
-  return regionArea(rings) < LIMITS.minZoneM2 - AREA_SLACK_M2
+  return regionArea(rings) < leastM2 - AREA_SLACK_M2
     ? new PlanProblem(m.tooSmall, {
-        area: {quantity: 'area', value: LIMITS.minZoneM2},
+        area: {quantity: 'area', value: leastM2},
       })
     : null;
 }
 
 /** Judges the shape as `tidyShape` leaves it, which is how to store it. */
-export function checkZoneShape(shape: ZoneShape): PlanProblem | null {
+export function checkZoneShape(
+  shape: ZoneShape,
+  leastM2: number = LIMITS.minZoneM2,
+): PlanProblem | null {
   if (shape.shape === 'circle') {
     const centre: Position = [shape.centre.lng, shape.centre.lat];
     return (
       checkPositions([centre]) ??
       checkField('radiusM', shape.radiusM) ??
       checkAcross([centre], [shape.radiusM]) ??
-      checkRings(zoneRings(shape, frameAt(centre)))
+      checkRings(zoneRings(shape, frameAt(centre)), leastM2)
     );
   }
   const problem = checkPlace(shape.geometry.coordinates.flat());
@@ -106,5 +109,5 @@ export function checkZoneShape(shape: ZoneShape): PlanProblem | null {
   if (rings.length === 0 || rings.some(ring => ring.length < 4)) {
     return new PlanProblem(m.threePoints);
   }
-  return checkRings(zoneRings(tidy, frameAt(rings[0]![0]!)));
+  return checkRings(zoneRings(tidy, frameAt(rings[0]![0]!)), leastM2);
 }

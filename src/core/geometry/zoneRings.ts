@@ -1,4 +1,4 @@
-import type {Position, ZoneShape} from '../plan/records';
+import type {Position, ZoneShape} from './shapes';
 import {frameAt, type Frame, type Point} from './frame';
 import {signedArea} from './planar';
 

@@ -1,4 +1,4 @@
-import type {Position} from '../../plan/records';
+import type {Position} from '../../geometry/shapes';
 
 export type CorridorFigures = {
   id: string;

@@ -1,5 +1,5 @@
 import type {Point} from '../../geometry/frame';
-import type {Position} from '../../plan/records';
+import type {Position} from '../../geometry/shapes';
 
 export type Verdict = 'pass' | 'fail' | 'empty';
 
