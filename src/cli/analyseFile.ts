@@ -23,16 +23,18 @@ const format = createFormatter(intl, 'metric');
 /** Adds names and sentences, and leaves out what is only drawn on the map. */
 function forScripts(plan: Plan, analysis: Analysis): object {
   const named = (list: ObjectList, items: {id: string}[]): object[] =>
-    items.map(({id, ...figures}) => ({
+    items.map(({id, ...own}) => ({
       id,
       name: objectName(intl, plan, {list, id}),
-      ...figures,
+      ...own,
     }));
   const zones = analysis.zones.map(
-    ({route: _route, cutOffGround: _ground, ...figures}) => figures,
+    ({route: _route, cutOffGround: _ground, ...own}) => own,
   );
+  const {routes: _routes, origin: _origin, nearestExit, ...figures} = analysis;
   return {
-    ...analysis,
+    ...figures,
+    nearestExit: {bottlenecks: nearestExit.bottlenecks},
     zones: named('zones', zones),
     exits: named('exits', analysis.exits),
     congestionPoints: named('congestionPoints', analysis.congestionPoints),

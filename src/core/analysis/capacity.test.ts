@@ -12,7 +12,7 @@ import {
 import {casesOf, expectFigures, readCase} from '../testing/cases';
 import {pairs, planOf, rectangle} from '../testing/sites';
 import {createCapacityAnalyser} from './capacity';
-import {createSiteShapes} from './siteShapes';
+import {createSiteShapes} from './ground/shapes';
 
 const analyse = (plan, options) => createCapacityAnalyser().site(plan, options);
 

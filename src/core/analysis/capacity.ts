@@ -1,11 +1,11 @@
 import {scenarioOf} from '../plan/edits';
 import {DEFAULT_RISK_THRESHOLDS, type Plan, type Zone} from '../plan/records';
 import {finish, type Steps} from '../steps';
-import {groundOf, type Ground} from './ground';
+import {groundOf, type Ground} from './ground/area';
 import {siteCapacity, zoneCapacity, type Conditions} from './occupancy';
 import type {AnalysisOptions, CapacityAnalysis, ZoneCapacity} from './results';
 import {sameItems} from '../memo';
-import {createSiteShapes, type SiteShapes, type Strip} from './siteShapes';
+import {createSiteShapes, type SiteShapes} from './ground/shapes';
 
 export type CapacityAnalyser = {
   site: (plan: Plan, options?: AnalysisOptions) => CapacityAnalysis;
@@ -16,7 +16,6 @@ export type CapacityAnalyser = {
 
 type Survey = {
   shapes: SiteShapes;
-  emsStrips: Strip[];
   /** Filled in as zones are asked for. */
   grounds: (Ground | undefined)[];
 };
@@ -38,24 +37,17 @@ export function createCapacityAnalyser(
 
   function surveyOf(plan: Plan): Survey {
     const shapes = shapesOf(plan);
-    const emsStrips = shapes.corridors.filter(
-      (_, i) => plan.corridors[i]!.kind === 'ems',
-    );
-    if (!last || !sameItems(last.emsStrips, emsStrips)) {
-      last = {shapes, emsStrips, grounds: []};
-    } else if (last.shapes !== shapes) {
-      last = {...last, shapes, grounds: []};
-    }
+    if (last?.shapes !== shapes) last = {shapes, grounds: []};
     return last;
   }
 
   function figuresOf(
     zone: Zone,
     index: number,
-    {shapes, emsStrips, grounds}: Survey,
+    {shapes, grounds}: Survey,
     conditions: Conditions,
   ): ZoneCapacity {
-    const ground = (grounds[index] ??= groundOf(shapes, emsStrips, index));
+    const ground = (grounds[index] ??= groundOf(shapes, index));
     const {standard, scenario, riskThresholds} = conditions;
     const inputs = [ground, standard, scenario, riskThresholds];
     const before = known.get(zone);

@@ -6,6 +6,8 @@ export type ZoneCapacity = {
   /** No ground is in two lines; each is 0 where it does not apply. */
   deductions: {
     smallerZonesM2: number;
+    stagesM2: number;
+    structuresM2: number;
     barriersM2: number;
     emsCorridorsM2: number;
     exclusionM2: number;

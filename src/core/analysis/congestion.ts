@@ -1,22 +1,30 @@
-import type {Frame} from '../geometry/frame';
+import {itemsNear} from '../geometry/nearby';
+import {boxOf} from '../geometry/planar';
+import type {Frame, Point} from '../geometry/frame';
 import type {Plan, Position} from '../plan/records';
 import {finish} from '../steps';
+import {obstaclesOf, type Obstacles} from './ground/obstacles';
+import {createSiteShapes} from './ground/shapes';
+import {gapsAt} from './paths/gaps';
+import {walledMesh} from './paths/layout';
+import type {Mesh} from './paths/mesh';
 import type {CongestionFigures} from './results';
 import {decimal} from './rounding';
-import {createSiteShapes} from './siteShapes';
-import {gapWidthIn, layOut, obstaclesOf, type Layout} from './walking/layout';
-import {MAX_GAP_M} from './walking/gaps';
-import {boxOf} from '../geometry/planar';
-import {boxesMeet, type Boxed} from '../geometry/nearby';
+
+/** A new object starts as wide as the gap that it stands in, up to this. */
+export const MAX_GAP_M = 30;
+
+const gapWidthIn = (mesh: Mesh, point: Point, widestM: number): number | null =>
+  gapsAt(mesh, point, widestM)[0]?.widthM ?? null;
 
 export function congestionFigures(
   {congestionPoints, standard}: Plan,
   frame: Frame,
-  layout: Layout,
+  mesh: Mesh,
 ): CongestionFigures[] {
   return congestionPoints.map(({id, point, expectedFlowPpm, ...typed}) => {
-    const gapM = gapWidthIn(layout, frame.toPoint(point.coordinates));
-    const widthM = Math.min(typed.widthM, gapM ?? Infinity);
+    const at = frame.toPoint(point.coordinates);
+    const widthM = gapWidthIn(mesh, at, typed.widthM) ?? typed.widthM;
     const capacityPpm = decimal(widthM * standard.flowRatePpmPerM);
     const ratio = decimal(expectedFlowPpm / capacityPpm);
     return {id, widthM, capacityPpm, ratio, flagged: ratio > 1};
@@ -28,10 +36,11 @@ export function gapWidthAt(plan: Plan, position: Position): number | null {
   const shapes = createSiteShapes()(plan);
   const point = shapes.frame.toPoint(position);
   const around = boxOf([point], 2 * MAX_GAP_M);
-  const isNear = ({box}: Boxed): boolean => boxesMeet(box, around);
-  const {barriers, stages} = obstaclesOf(plan, shapes);
-  const layout = finish(
-    layOut({barriers: barriers.filter(isNear), stages: stages.filter(isNear)}),
-  );
-  return gapWidthIn(layout, point);
+  const {barriers, solids, stages} = obstaclesOf(shapes);
+  const near: Obstacles = {
+    barriers: itemsNear(barriers, around),
+    solids: itemsNear(solids, around),
+    stages: itemsNear(stages, around),
+  };
+  return gapWidthIn(finish(walledMesh(near)), point, MAX_GAP_M);
 }

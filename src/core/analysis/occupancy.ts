@@ -5,7 +5,7 @@ import type {
   Zone,
   ZoneType,
 } from '../plan/records';
-import type {Ground} from './ground';
+import type {Ground} from './ground/area';
 import type {Risk, SiteCapacity, ZoneCapacity} from './results';
 import {decimal, floorDecimal, roundDecimal} from './rounding';
 
@@ -83,9 +83,7 @@ export function zoneCapacity(
     id: zone.id,
     grossM2: ground.grossM2,
     deductions: {
-      smallerZonesM2: ground.smallerZonesM2,
-      barriersM2: ground.barriersM2,
-      emsCorridorsM2: ground.emsCorridorsM2,
+      ...ground.taken,
       exclusionM2: roundDecimal(ground.leftM2 - netM2, 2),
       airDerateM2: decimal((netM2 * scenario.airDeratePct) / 100),
     },
@@ -116,7 +114,7 @@ export function siteCapacity(
   figures.forEach((zone, i) => {
     site.population += zone.population;
     if (!holdsCrowd(zones[i]!.type)) return;
-    site.grossM2 += zone.grossM2;
+    site.grossM2 += zone.grossM2 - zone.deductions.smallerZonesM2;
     site.usableM2 += zone.usableM2;
     site.safeCapacity += zone.safeCapacity;
     site.maxCapacity += zone.maxCapacity;

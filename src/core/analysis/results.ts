@@ -4,6 +4,7 @@ import type {SiteCapacity, ZoneCapacity} from './capacityFigures';
 import type {CongestionFigures} from './congestionFigures';
 import type {CorridorFigures} from './corridors/figures';
 import type {
+  Clearance,
   ExitFigures,
   Leaving,
   Permitted,
@@ -21,12 +22,14 @@ export type * from './congestionFigures';
 export type * from './corridors/figures';
 export type * from './evacuation/figures';
 
-/** What is known while the analysis runs. It is no verdict. */
+/** What is known while the analysis runs. */
 export type Progress = {
   /** From 0 to 1. */
   share: number;
   /** The site's time comes first. */
-  site?: Pick<SiteEvacuation, 'tClearMin' | 'evacuation'>;
+  site?: Clearance;
+  /** Once every check is done. Only permitted occupancy is still to come. */
+  settled?: {verdict: Verdict; conditions: number};
 };
 
 export type AnalysisOptions = {
@@ -58,12 +61,16 @@ export type Figures = Leaving & {
 
 export type ZoneFigures = CheckedZone &
   ZonePermitted & {emsReachM: number | null};
-export type SiteFigures = Figures['site'] & Permitted & {verdict: Verdict};
-
-export type Analysis = Omit<Figures, 'zones' | 'site'> & {
-  zones: ZoneFigures[];
-  site: SiteFigures;
+export type CheckedPlan = Figures & {
+  site: {verdict: Verdict};
   /** Worst first. Empty unless the plan fails. */
   findings: Finding[];
   conditions: Condition[];
+};
+
+export type SiteFigures = CheckedPlan['site'] & Permitted;
+
+export type Analysis = Omit<CheckedPlan, 'zones' | 'site'> & {
+  zones: ZoneFigures[];
+  site: SiteFigures;
 };

@@ -40,6 +40,7 @@ function placed(plan, {origin, turn, mirror, reversed}) {
     zones: each(plan.zones, zone =>
       zone.shape === 'circle' ? circle(zone) : polygon(zone),
     ),
+    structures: each(plan.structures, polygon),
     barriers: each(plan.barriers, line),
     corridors: each(plan.corridors, line),
     exits: each(plan.exits, point),
@@ -47,22 +48,26 @@ function placed(plan, {origin, turn, mirror, reversed}) {
   };
 }
 
-describe.each(['capacity', 'corridors', 'evacuation'])('%s', group => {
-  test.each(casesOf(group))(
-    '%s keeps its figures when moved, turned, mirrored and reordered',
-    (file, wanted) => {
-      const plan = fixturePlan(`${group}/${file.replace('.json', '')}`);
-      const {worstExitLost, ...site} = wanted.site ?? {};
-      for (const placing of PLACINGS) {
-        const got = analyse(placed(plan, placing));
-        expectFigures(got.site, site);
-        expectFigures(got.site.worstExitLost, worstExitLost);
-        for (const list of ['zones', 'corridors', 'congestionPoints']) {
-          for (const figures of got[list]) {
-            expectFigures(figures, wanted[list]?.[figures.id]);
+describe.each(['capacity', 'corridors', 'evacuation', 'flows', 'structures'])(
+  '%s',
+  group => {
+    test.each(casesOf(group))(
+      '%s keeps its figures when moved, turned, mirrored and reordered',
+      (file, wanted) => {
+        const plan = fixturePlan(`${group}/${file.replace('.json', '')}`);
+        const {worstExitLost, ...site} = wanted.site ?? {};
+        for (const placing of PLACINGS) {
+          const got = analyse(placed(plan, placing));
+          expectFigures(got.site, site);
+          if (worstExitLost)
+            expectFigures(got.site.worstExitLost, worstExitLost);
+          for (const list of ['zones', 'corridors', 'congestionPoints']) {
+            for (const figures of got[list]) {
+              expectFigures(figures, wanted[list]?.[figures.id]);
+            }
           }
         }
-      }
-    },
-  );
-});
+      },
+    );
+  },
+);

@@ -1,7 +1,7 @@
 import {defineMessages} from '@formatjs/intl';
 
-import {GATE_M} from '../analysis/walking/gates';
-import {IN_GAP_M} from '../analysis/walking/layout';
+import {GATE_M} from '../analysis/ground/gates';
+import {IN_GAP_M} from '../analysis/paths/gaps';
 import {holdsCrowd} from '../analysis/occupancy';
 import {frameAt, type Frame} from '../geometry/frame';
 import {distance, nearestOnSegment} from '../geometry/planar';

@@ -1,8 +1,8 @@
 import {defineMessages} from '@formatjs/intl';
 
 import {gapWidthAt} from '../analysis/congestion';
-import {MAX_GAP_M} from '../analysis/walking/gaps';
-import {IN_GAP_M} from '../analysis/walking/layout';
+import {MAX_GAP_M} from '../analysis/congestion';
+import {IN_GAP_M} from '../analysis/paths/gaps';
 import {frameAt, type Point} from '../geometry/frame';
 import {between, distance, nearestOnSegment} from '../geometry/planar';
 import {findRecord, putRecord} from '../plan/edits';

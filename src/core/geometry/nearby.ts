@@ -43,3 +43,9 @@ export function nearby(items: readonly Boxed[], box: Box): number[] {
   }
   return found;
 }
+
+/** The items themselves, in their order. */
+export const itemsNear = <Item extends Boxed>(
+  items: readonly Item[],
+  box: Box,
+): Item[] => nearby(items, box).map(index => items[index]!);

@@ -11,10 +11,10 @@ export const readCase = (group, file) =>
 export const casesOf = group =>
   Object.entries(readCase(group, 'expected.json'));
 
-/** Checks each expected figure that `got` has. A pair of numbers is a range. */
+/** Checks each expected figure. A pair of numbers is a range. */
 export function expectFigures(got, wanted = {}) {
   for (const [key, want] of Object.entries(wanted)) {
-    if (!(key in got)) continue;
+    expect(got).toHaveProperty([key]);
     const fits =
       Array.isArray(want) && got[key] >= want[0] && got[key] <= want[1];
     expect({[key]: fits ? want : got[key]}).toEqual({[key]: want});

@@ -4,6 +4,7 @@ import {
   newCorridor,
   newExit,
   newPlan,
+  newStructure,
   newZone,
 } from '../plan/create';
 import {DEFAULT_STANDARD} from '../plan/standards';
@@ -18,7 +19,7 @@ export const rectangle = (x, y, width, length) => [
 ];
 
 /**
- * A plan from records drawn in metres: each zone has `rings`, each barrier and
+ * A plan from records drawn in metres: each zone and structure has `rings`, each barrier and
  * corridor a `line`, each exit an `at`. Ids are "zones0", "barriers1" and so on.
  */
 export function planOf(drawn, {origin = LONDON, turn = 0} = {}) {
@@ -29,12 +30,22 @@ export function planOf(drawn, {origin = LONDON, turn = 0} = {}) {
       y: x * Math.sin(turn) + y * Math.cos(turn),
     });
   const plan = newPlan('Test site', DEFAULT_STANDARD, 'Baseline');
-  const makers = {
-    zones: ({rings, ...rest}) => {
-      const coordinates = rings.map(ring => [...ring, ring[0]].map(place));
-      const geometry = {type: 'Polygon', coordinates};
-      return {...newZone(plan, 'Field', {shape: 'polygon', geometry}), ...rest};
+  const shapeOf = rings => ({
+    shape: 'polygon',
+    geometry: {
+      type: 'Polygon',
+      coordinates: rings.map(ring => [...ring, ring[0]].map(place)),
     },
+  });
+  const makers = {
+    zones: ({rings, ...rest}) => ({
+      ...newZone(plan, 'Field', shapeOf(rings)),
+      ...rest,
+    }),
+    structures: ({rings, ...rest}) => ({
+      ...newStructure(plan, shapeOf(rings), 'stall'),
+      ...rest,
+    }),
     barriers: ({line, ...rest}) => ({
       ...newBarrier(plan, line.map(place)),
       ...rest,

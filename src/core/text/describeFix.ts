@@ -1,6 +1,6 @@
 import {defineMessages} from '@formatjs/intl';
 
-import {narrowGapOf} from '../analysis/findings/narrowGap';
+import {narrowGapOf} from '../checks/narrowGap';
 import type {Finding, Fix} from '../analysis/results';
 import {findRecord} from '../plan/edits';
 import type {Plan} from '../plan/records';

@@ -5,7 +5,7 @@ import {updateRecord} from '../../plan/edits';
 import {between, holds, placements} from '../../testing/arbitraries';
 import {casesOf, expectFigures, readCase} from '../../testing/cases';
 import {LONDON, pairs, planOf, rectangle} from '../../testing/sites';
-import {createSiteShapes} from '../siteShapes';
+import {createSiteShapes} from '../ground/shapes';
 import {createCorridorAnalyser} from '.';
 import {discPasses} from './testing/discPasses';
 

@@ -4,7 +4,7 @@ import type {Plan} from '../../plan/records';
 import type {CorridorFigures} from '../results';
 import {roundDecimal} from '../rounding';
 import {sameItems} from '../../memo';
-import {type SiteShapes, type Strip} from '../siteShapes';
+import {type SiteShapes, type Strip} from '../ground/shapes';
 import {splitAtHairpins, withoutEnds} from './centreLine';
 import {crossingFinder} from './crossing';
 import {narrowestOpening, type Obstacles, type Opening} from './narrowest';
@@ -62,7 +62,7 @@ export function createCorridorAnalyser(): (
       const {toPosition} = shapes.frame;
       const crossings = crossedAt.flatMap((at, i) =>
         at
-          ? [{barrierId: plan.barriers[near[i]!]!.id, at: toPosition(at)}]
+          ? [{barrierId: shapes.barriers[near[i]!]!.id, at: toPosition(at)}]
           : [],
       );
       const clearWidthM = roundDecimal(narrowest.widthM, 2);

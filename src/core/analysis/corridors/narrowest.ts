@@ -12,10 +12,10 @@ import {
   signedArea,
   type Box,
 } from '../../geometry/planar';
-import {piecesNear, type Strip, type ZoneOutline} from '../siteShapes';
+import {piecesNear, type Outline, type Strip} from '../ground/shapes';
 import {laneAlong, type Lane, type Side} from './lane';
 
-export type Obstacles = {barriers: Strip[]; stages: ZoneOutline[]};
+export type Obstacles = {barriers: Strip[]; stages: Outline[]};
 /** No place while nothing is narrower than the corridor itself. */
 export type Opening = {widthM: number; at: Point | null};
 

@@ -66,6 +66,8 @@ export type ZoneEvacuation = {
   /** The exits that count for the zone, and their true widths together. */
   exitIds: string[];
   exitWidthM: number;
+  /** Σ width × flow rate. */
+  exitsPpm: number;
   travelM: number | null;
   /** The formula's time: `queueMin` + `walkMin`. */
   tClearMin: number | null;
@@ -110,11 +112,14 @@ export type ExitLost = {
   bottleneck: Bottleneck | null;
 };
 
-export type SiteEvacuation = {
+export type Clearance = {
   /** "Everyone leaving"; null while empty or when someone cannot get out. */
   tClearMin: number | null;
   evacuation: Verdict;
-  /** The same when nobody directs the crowd. */
+};
+
+export type SiteEvacuation = Clearance & {
+  /** The site's time when nobody directs the crowd. */
   nearestExitMin: number | null;
   /** Null while the site has no time. */
   worstExitLost: ExitLost | null;
@@ -125,7 +130,9 @@ export type ExitFigures = {
   state: 'open' | 'closed' | 'fenced-in' | 'vehicles';
   /** What people can use of it. */
   widthM: number;
-  /** Why that is less than was typed. */
+  /** The same, with no overlap taken off. */
+  ownWidthM: number;
+  /** Why `widthM` is less than was typed. */
   narrowedBy: 'obstacle' | 'barrier-end' | 'other-exit' | null;
   /** The line that it spans, for drawing it at its width. */
   span: Position[];

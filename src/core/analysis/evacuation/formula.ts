@@ -1,57 +1,59 @@
-import type {ExitPlace} from '../walking/exitPlace';
-import type {ZoneWalks} from '../walking/zoneWalks';
-import {SAME_MIN, type Crowd, type Network} from './network';
+import type {Standard} from '../../plan/records';
+import {roundDecimal} from '../rounding';
+import type {ZoneWalks} from './zoneWalks';
 
-/** A zone's times as if it had its exits to itself. */
-export type Alone = {
+/** To a millionth of a minute, so that a time which equals the target passes. */
+export const tidyTime = (minutes: number): number => roundDecimal(minutes, 6);
+
+export const minutesToWalk = (
+  {walkSpeedMps}: Standard,
+  lengthM: number,
+): number => lengthM / (60 * walkSpeedMps);
+
+/** The time that the target leaves for moving. */
+export const movingMin = ({targetClearMin, startDelayMin}: Standard): number =>
+  targetClearMin - startDelayMin;
+
+export const isInTime = (
+  {targetClearMin}: Standard,
+  minutes: number,
+): boolean => minutes <= targetClearMin;
+
+export const isPastLimit = (
+  {maxTravelM}: Standard,
+  {farthest}: ZoneWalks,
+): boolean =>
+  maxTravelM !== null && roundDecimal(farthest.lengthM, 2) > maxTravelM;
+
+/** Past this many people, one way out is not enough. */
+export const oneExitLimit = ({exitsNeeded}: Standard): number =>
+  exitsNeeded[0]?.[0] ?? Infinity;
+
+export type TimesAlone = {
   queueMin: number;
   walkMin: number;
+  /** T_clear = P / (Σ exit width × flow rate) + travel distance / (walking speed × 60). */
   tClearMin: number;
   farthestMin: number;
-  /** "Everyone leaving" is never below this. */
-  atLeastMin: number;
-  pastTravelLimit: boolean;
+  /** The zone's people are never moving for less than this. */
+  floorMin: number;
 };
 
-/** Drops floating-point noise, so that a time equal to the target passes. */
-export const tidyTime = (minutes: number): number =>
-  Math.round(minutes / SAME_MIN) / Math.round(1 / SAME_MIN);
-
-export const isInTime = ({standard}: Network, minutes: number): boolean =>
-  tidyTime(minutes) <= standard.targetClearMin;
-
-export const isPastLimit = ({standard}: Network, lengthM: number): boolean =>
-  lengthM > (standard.maxTravelM ?? Infinity);
-
-export function exitWidthOf(
-  {widthsM, exitOf}: Network,
-  {places}: ZoneWalks,
-  without?: ExitPlace,
-): number {
-  let widthM = 0;
-  for (let i = 0; i < places.length; i++) {
-    if (places[i] !== without) widthM += widthsM[exitOf.get(places[i]!)!]!;
-  }
-  return widthM;
-}
-
-/** T_clear = P / (Σ exit width × flow rate) + travel distance / (walking speed × 60). */
 export function timesAlone(
-  network: Network,
-  {travel, farthest}: Crowd['way'],
-  exitWidthM: number,
+  standard: Standard,
+  {travelM, farthest}: ZoneWalks,
+  exitsPpm: number,
   people: number,
-): Alone {
-  const queueMin = people / (exitWidthM * network.standard.flowRatePpmPerM);
-  const walkMin = travel.lengthM * network.minPerM;
+): TimesAlone {
+  const queueMin = people / exitsPpm;
+  const walkMin = minutesToWalk(standard, travelM);
   const tClearMin = tidyTime(queueMin + walkMin);
-  const farthestMin = tidyTime(farthest.lengthM * network.minPerM);
+  const farthestMin = minutesToWalk(standard, farthest.lengthM);
   return {
     queueMin,
     walkMin,
     tClearMin,
     farthestMin,
-    atLeastMin: Math.max(tClearMin, farthestMin),
-    pastTravelLimit: isPastLimit(network, farthest.lengthM),
+    floorMin: Math.max(tClearMin, farthestMin),
   };
 }

@@ -1,72 +1,240 @@
+import {groupBy, indexesOf, sumOf} from '../../lists';
 import type {Steps} from '../../steps';
-import {holdsCrowd} from '../occupancy';
-import {exitWidthOf, isInTime, isPastLimit, timesAlone} from './formula';
-import {watchGaps, type Job} from './gapWatch';
-import type {Crowd} from './network';
-import {rivals} from './rivals';
-import {most, type Departure} from './share';
-import {crowdsOf, type Site} from './site';
+import {fairShares, type Row, type Rule} from '../flows/fairShares';
+import {flowRule} from '../flows/flowRule';
+import type {Routing} from '../flows/network';
+import {populationUsed} from '../occupancy';
+import {floorDecimal} from '../rounding';
+import type {Lost} from './exitLost';
+import type {PermittedLimit, ZonePermitted} from './figures';
+import {isPastLimit, minutesToWalk, movingMin, oneExitLimit} from './formula';
+import type {Loss} from './losses';
+import {overExits, problemOf, type Site} from './site';
+import {trapsOf, type Stand} from './traps';
+import {
+  capacitiesByWidth,
+  narrowlyServed,
+  separateExitsOf,
+  WALKS_ASIDE_MIN,
+} from './waysOut';
 
-export type Permitted = {zones: number[]; site: number};
+type Limit = Row<PermittedLimit>;
 
-const wholePeople = (people: number): number => Math.floor(people + 1e-6);
+/** The flows are left this much to spare, since the same people will be routed afresh once typed in. */
+const TO_SPARE = 0.994;
+/** An empty zone's weight is so small that it grows only once the others have stopped. */
+const EMPTY_WEIGHT = 1e-9;
 
-/** How many of each crowd can stay, for the most in all to be out by the target. */
-export function mostInTime(crowds: Crowd[]): Job<number[]> {
-  return function* (router) {
-    const {capacities, standard} = router.network;
-    const departures = new Map<Crowd, Departure>();
-    for (const set of crowds.length > 1
-      ? rivals(router, crowds, capacities)
-      : [crowds]) {
-      for (const departure of yield* most(
-        router,
-        set,
-        capacities,
-        standard.targetClearMin,
-      )) {
-        departures.set(departure.crowd, departure);
-      }
-    }
-    const leaving = crowds.map(crowd => departures.get(crowd)!);
-    return {result: leaving.map(({people}) => wholePeople(people)), leaving};
+export type PermittedInputs = {
+  routing: Routing;
+  lost: Lost[];
+  /** The density above which any zone is critical. */
+  criticalAbove: number;
+  passes: boolean;
+  onProgress: (share: number) => void;
+};
+
+/** What a zone holds, whatever the others do. */
+function ownLimit(
+  site: Site,
+  zone: number,
+  criticalAbove: number,
+): {most: number; limit: PermittedLimit} {
+  const {standard} = site.plan;
+  const {safeCapacity, usableM2, population} = site.capacity[zone]!;
+  const {walks} = site.zones[zone]!;
+  if (!walks || isPastLimit(standard, walks))
+    return {most: 0, limit: 'no-way-out'};
+  const most = Math.min(safeCapacity, floorDecimal(usableM2 * criticalAbove));
+  if (site.shapes.zones[zone]!.isStage && population <= most)
+    return {most: population, limit: 'crew'};
+  return {
+    most,
+    limit: most === site.plan.zones[zone]!.seats ? 'seats' : 'ground',
   };
 }
 
-/** The most people with which the zone's T_clear is within the target. */
-export function formulaLimit({network, walks}: Site, zone: number): number {
-  const {way} = walks[zone]!;
-  if (!way) return 0;
-  const alone = timesAlone(network, way, exitWidthOf(network, walks[zone]!), 1);
-  if (!isInTime(network, alone.tClearMin)) return 0;
-  return wholePeople(
-    (network.standard.targetClearMin - alone.walkMin) / alone.queueMin,
+/** The most with which each zone's T_clear and farthest walk are in time. */
+function formulaRows(
+  {plan}: Site,
+  zones: Loss['zones'],
+  reason: PermittedLimit,
+): Limit[] {
+  const {standard} = plan;
+  return zones.flatMap((own, zone) => {
+    if (!own) return [];
+    const leftAfter = (lengthM: number): number =>
+      movingMin(standard) - minutesToWalk(standard, lengthM);
+    const room =
+      leftAfter(own.walks.farthest.lengthM) < 0
+        ? 0
+        : Math.max(0, leftAfter(own.walks.travelM)) * own.exitsPpm;
+    return {groups: [zone], each: [1], room, reason};
+  });
+}
+
+function oneExitRow(
+  {plan}: Site,
+  stands: Stand[],
+  reason: PermittedLimit,
+): Limit {
+  const byZone = groupBy(stands, ({zone}) => zone);
+  return {
+    groups: [...byZone.keys()],
+    each: [...byZone.values()].map(own => sumOf(own, ({share}) => share)),
+    room: oneExitLimit(plan.standard),
+    reason,
+  };
+}
+
+/** The most people for whom the exits of these zones are enough. */
+function exitsServe(site: Site, zones: number[]): number {
+  const count = separateExitsOf(site, zones).length;
+  return (
+    site.plan.standard.exitsNeeded.find(([, exits]) => exits > count)?.[0] ??
+    Infinity
   );
 }
 
-/** `limits` is, by zone, the most that its ground allows. */
-export function* permittedOccupancy(
+function* rulesOf(
   site: Site,
-  limits: number[],
-): Steps<Permitted> {
-  const {plan, network} = site;
-  const zones = limits.map((limit, zone) => {
-    const farthestM = site.walks[zone]!.way?.farthest.lengthM ?? Infinity;
-    const isTooFar =
-      isPastLimit(network, farthestM) ||
-      !isInTime(network, farthestM * network.minPerM);
-    return isTooFar ? 0 : Math.min(limit, formulaLimit(site, zone));
-  });
-  const each = crowdsOf(site, zones);
-  const alone = yield* watchGaps(network)(
-    each.map(crowd => mostInTime([crowd])),
+  most: number[],
+  {routing, lost}: PermittedInputs,
+): Steps<Rule<PermittedLimit>[]> {
+  const {plan, groups, capacities} = site;
+  const {loseWorstExit, peoplePerExitM} = plan.standard;
+  const shares = problemOf(
+    site,
+    most.map(() => 1),
   );
-  each.forEach(({zone}, i) => (zones[zone] = alone[i]![0]!));
+  const withinMin = Math.max(0, movingMin(plan.standard)) * TO_SPARE;
+  const losses = loseWorstExit ? lost : [];
+  const whole = site.zones.map(
+    ({walks, exits}) =>
+      walks && {
+        walks,
+        exitsPpm: overExits(site, exits, opening => capacities[opening]!),
+      },
+  );
+  const rows = [
+    ...(yield* trapsOf(site)).map(({stands}) =>
+      oneExitRow(site, stands, 'one-way-out'),
+    ),
+    ...(yield* narrowlyServed(site)).map(stands =>
+      oneExitRow(site, stands, 'narrow-way-out'),
+    ),
+    ...formulaRows(site, whole, 'exits'),
+    ...losses.flatMap(({zones}) => formulaRows(site, zones, 'exit-lost')),
+  ].filter(
+    row =>
+      sumOf(row.groups, (zone, i) => row.each[i]! * most[zone]!) > row.room,
+  );
 
-  const all = crowdsOf(site, zones).filter(({zone}) =>
-    holdsCrowd(plan.zones[zone]!.type),
+  const rules: Rule<PermittedLimit>[] = [{rows}];
+  rules.push(
+    yield* flowRule<PermittedLimit>(
+      shares,
+      groups,
+      most,
+      routing,
+      withinMin,
+      'exits',
+    ),
   );
-  const [together] = yield* watchGaps(network)([mostInTime(all)]);
-  const total = together!.reduce((sum, people) => sum + people, 0);
-  return {zones, site: zones.reduce((a, b) => Math.max(a, b), total)};
+  for (const loss of losses) {
+    const problem = {...shares, capacities: loss.capacities};
+    rules.push(
+      yield* flowRule<PermittedLimit>(
+        problem,
+        groups,
+        most,
+        loss.routing,
+        withinMin,
+        'exit-lost',
+      ),
+    );
+  }
+  if (peoplePerExitM !== null) {
+    const problem = {
+      ...shares,
+      capacities: capacitiesByWidth(site, peoplePerExitM),
+    };
+    rules.push(
+      yield* flowRule<PermittedLimit>(
+        problem,
+        groups,
+        most,
+        routing,
+        WALKS_ASIDE_MIN,
+        'exit-width',
+      ),
+    );
+  }
+  return rules;
+}
+
+/** The most that can be typed for a zone without the multiplier taking it past this. */
+function typedFor(people: number, multiplier: number): number {
+  let typed = Math.floor((people + 0.5) / multiplier);
+  while (typed > 0 && populationUsed(typed, multiplier) > people) typed--;
+  return typed;
+}
+
+/** One figure for each zone. Typed in together, they pass every check that turns on the number of people. */
+export function* permittedOf(
+  site: Site,
+  inputs: PermittedInputs,
+): Steps<ZonePermitted[]> {
+  const {capacity, shapes, scenario} = site;
+  const zones = indexesOf(capacity);
+  const limits = zones.map(zone => ownLimit(site, zone, inputs.criticalAbove));
+  const most = limits.map(limit => limit.most);
+  // A stage has all its crew before any other zone has much of its crowd.
+  const weights = capacity.map(({population, safeCapacity}, zone) =>
+    shapes.zones[zone]!.isStage
+      ? population / EMPTY_WEIGHT
+      : population || safeCapacity * EMPTY_WEIGHT,
+  );
+
+  // Only zones that get people bring their exits to the count, so it may have to be taken again.
+  for (
+    let room = exitsServe(
+      site,
+      zones.filter(zone => most[zone]! > 0),
+    );
+    ;
+  ) {
+    const counted: Limit = {
+      groups: zones,
+      each: zones.map(() => 1),
+      room,
+      reason: 'too-few-exits',
+    };
+    const rules = [{rows: [counted]}, ...(yield* rulesOf(site, most, inputs))];
+    const shares = yield* fairShares(
+      weights,
+      most,
+      rules,
+      inputs.passes ? 1 : 0,
+      inputs.onProgress,
+    );
+    const figures = shares.map(({people, reason}, zone) => {
+      const permittedTyped = typedFor(
+        Math.floor(people + 1e-6),
+        scenario.popMultiplier,
+      );
+      return {
+        permitted: populationUsed(permittedTyped, scenario.popMultiplier),
+        permittedTyped,
+        permittedLimit: reason ?? limits[zone]!.limit,
+      };
+    });
+    const served = exitsServe(
+      site,
+      zones.filter(zone => figures[zone]!.permitted > 0),
+    );
+    if (served >= room || sumOf(figures, ({permitted}) => permitted) <= served)
+      return figures;
+    room = served;
+  }
 }

@@ -1,61 +1,180 @@
+import {distinct, groupBy, indexesOf, sumOf} from '../../lists';
+import {createMemo} from '../../memo';
 import type {Plan, Scenario} from '../../plan/records';
 import type {Steps} from '../../steps';
+import type {Network, Problem, Routing, Source} from '../flows/network';
+import type {Groups} from '../flows/ownTimes';
+import {createRouter} from '../flows/router';
+import type {SiteShapes} from '../ground/shapes';
+import {connectionsOf} from '../paths/rooms';
 import type {ZoneCapacity} from '../results';
-import {floorDecimal} from '../rounding';
-import type {SiteShapes} from '../siteShapes';
-import type {Survey, Surveyor} from '../walking/survey';
-import type {ZoneWalks} from '../walking/zoneWalks';
-import {networkOf, type Crowd, type Network} from './network';
+import {zoneGround, type Survey, type ZoneGround} from './survey';
+import {createWalker, type ZoneWalks} from './zoneWalks';
+import {doorRooms, zoneWays, type Start, type ZoneWays} from './zoneWays';
 
-export type Setting = {
+/** Where people stand and how they can leave. It does not depend on how many they are. */
+export type Ways = {
+  network: Network;
+  zones: (ZoneWays & {
+    /** Those of the linked exits that some of its ground can reach, and that lead out. */
+    exits: readonly number[];
+    /** Null without a way out. */
+    walks: ZoneWalks | null;
+  })[];
+  /** The zones in an order in which those with the same exits come together. */
+  order: number[];
+  /** One for each start, with the zones as their groups. */
+  sources: (Source & Start)[];
+  groups: Groups;
+  shortest: Routing;
+};
+
+/** A plan in one scenario, ready for its flows. */
+export type Site = Ways & {
   plan: Plan;
   scenario: Scenario;
   shapes: SiteShapes;
-  surveyor: Surveyor;
-  /** By zone. */
-  capacities: ZoneCapacity[];
-  /** The density above which any zone is critical. */
-  criticalAbove: number;
-};
-
-/** All that the times depend on, with one set of exits open. */
-export type Site = Setting & {
   survey: Survey;
-  network: Network;
-  walks: ZoneWalks[];
+  capacity: ZoneCapacity[];
+  /** By opening, in people a minute. */
+  capacities: number[];
 };
 
-export function* siteWith(setting: Setting, isOpen: boolean[]): Steps<Site> {
-  const {plan, shapes, surveyor} = setting;
-  const survey = yield* surveyor.survey(plan, shapes, isOpen);
-  const walks: ZoneWalks[] = [];
-  for (let zone = 0; zone < plan.zones.length; zone++) {
-    walks.push(yield* survey.walksOf(zone));
-    yield;
-  }
-  const widthsM = plan.exits.map(({widthM}) => widthM);
-  const network = networkOf(survey, widthsM, plan.standard);
-  return {...setting, survey, network, walks};
+/** Gives equal lists as one array. */
+export function createInterner(): (list: number[]) => readonly number[] {
+  const known = new Map<string, number[]>();
+  return list => {
+    const key = list.join();
+    if (!known.has(key)) known.set(key, list);
+    return known.get(key)!;
+  };
 }
 
-export const populationsOf = ({capacities}: Setting): number[] =>
-  capacities.map(({population}) => population);
-
-/** The most people with which a zone's ground passes. */
-export function groundLimit(
-  {capacities, criticalAbove}: Setting,
-  zone: number,
-): number {
-  const {safeCapacity, usableM2} = capacities[zone]!;
-  return Math.min(safeCapacity, floorDecimal(usableM2 * criticalAbove));
+function linksOf({zones, exits}: Plan, {places}: Survey): number[][] {
+  const linked = new Map(zones.map(({id}) => [id, [] as number[]]));
+  exits.forEach(({zoneIds}, exit) => {
+    if (places[exit]) for (const id of zoneIds) linked.get(id)?.push(exit);
+  });
+  return [...linked.values()];
 }
 
-/** The zones that have people, and a way out for them. */
-export function crowdsOf({walks}: Site, people: number[]): Crowd[] {
-  return walks.flatMap(({way}, zone) =>
-    way && people[zone]! > 0 ? {zone, people: people[zone]!, way} : [],
+const NO_GROUND: ZoneGround = {rings: [], cells: [], parcels: []};
+
+function* waysOf(
+  survey: Survey,
+  shapes: SiteShapes,
+  links: number[][],
+  minPerM: number,
+): Steps<Ways> {
+  const network = {
+    graph: survey.graph,
+    openGround: survey.openGround,
+    exits: survey.exits,
+    minPerM,
+  };
+  const router = createRouter(network);
+  const walker = createWalker(survey, network, null);
+  const connections = connectionsOf(survey.layout.rooms);
+  const servedBy = survey.exits.map(({doors}, exit) =>
+    doors.length > 0
+      ? distinct(doorRooms(survey, connections, exit).map(connections.of))
+      : [],
   );
+  const intern = createInterner();
+  const sets = groupBy(indexesOf(links), zone => intern(links[zone]!));
+  const zones = new Array<Ways['zones'][number]>(links.length);
+  for (const [linked, members] of sets) {
+    router.searchFrom(linked, 1);
+    for (const zone of members) {
+      const ground =
+        linked.length > 0 ? yield* zoneGround(survey, shapes, zone) : NO_GROUND;
+      const ways = yield* zoneWays(survey, router, ground, linked);
+      const reached = new Set(
+        distinct(ground.parcels.map(({at}) => at.face.room)).flatMap(
+          connections.reachedFrom,
+        ),
+      );
+      const exits = intern(
+        linked.filter(exit => servedBy[exit]!.some(part => reached.has(part))),
+      );
+      const walks = yield* walker.walksOf(shapes.zones[zone]!, ways);
+      zones[zone] = {...ways, starts: walks ? ways.starts : [], exits, walks};
+    }
+  }
+  const sources = zones.flatMap(({starts, linked}) =>
+    starts.map(start => ({...start, legs: start.parcel.legs, exits: linked})),
+  );
+  return {
+    network,
+    zones,
+    order: [...sets.values()].flat(),
+    sources,
+    groups: {
+      of: zones.flatMap(({starts}, zone) => starts.map(() => zone)),
+      count: zones.length,
+    },
+    shortest: sources.map(({nearest}) => [
+      {route: nearest[0]!.route, share: 1},
+    ]),
+  };
 }
 
-export const isStranded = ({walks, capacities}: Site): boolean =>
-  walks.some(({way}, zone) => !way && capacities[zone]!.population > 0);
+/** By opening: its width, times the standard's flow rate or an exit's own. */
+function capacitiesOf({exits, standard}: Plan, {openings}: Survey): number[] {
+  const rate = standard.flowRatePpmPerM;
+  return openings.map(opening => {
+    if (opening.kind === 'section')
+      return opening.endsOnGate ? Infinity : opening.widthM * rate;
+    return (
+      opening.widthM *
+      Math.min(
+        ...opening.exits.map(exit => exits[exit]!.flowRatePpmPerM ?? rate),
+      )
+    );
+  });
+}
+
+const known = createMemo<Map<string, Ways>>();
+
+export function* siteOf(
+  parts: Omit<Site, keyof Ways | 'capacities'>,
+): Steps<Site> {
+  const {plan, shapes, survey} = parts;
+  const links = linksOf(plan, survey);
+  const minPerM = 1 / (60 * plan.standard.walkSpeedMps);
+  const last = known.get(
+    [survey, shapes.zones, shapes.barriers],
+    () => new Map(),
+  );
+  const key = JSON.stringify([links, minPerM]);
+  const ways = last.get(key) ?? (yield* waysOf(survey, shapes, links, minPerM));
+  last.clear();
+  last.set(key, ways);
+  return {...parts, ...ways, capacities: capacitiesOf(plan, survey)};
+}
+
+/** The flow problem with this many people in each zone. */
+export function problemOf(
+  {network, sources, groups, capacity, capacities}: Site,
+  people: number[] = capacity.map(({population}) => population),
+): Problem {
+  return {
+    network,
+    sources,
+    people: sources.map(
+      ({share}, source) => share * people[groups.of[source]!]!,
+    ),
+    capacities,
+  };
+}
+
+/** The sum of some value over the stretches of these exits. An overlap counts once. */
+export const overExits = (
+  {survey}: Site,
+  exits: readonly number[],
+  valueOf: (opening: number) => number,
+): number =>
+  sumOf(
+    distinct(exits.flatMap(exit => survey.exits[exit]!.stretches)),
+    valueOf,
+  );

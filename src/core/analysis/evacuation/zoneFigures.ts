@@ -1,18 +1,17 @@
-import {grown, union, type Region} from '../../geometry/clip';
+import type {Region} from '../../geometry/clip';
 import type {Frame} from '../../geometry/frame';
 import {ringsContain, signedArea} from '../../geometry/planar';
+import {groupBy, sumOf} from '../../lists';
 import type {Position} from '../../plan/records';
-import type {ZoneEvacuation} from '../results';
-import {decimal, roundDecimal} from '../rounding';
-import {exitWidthOf, isInTime, tidyTime, timesAlone} from './formula';
-import type {Departure} from './share';
-import type {Site} from './site';
+import {trafficOf} from '../flows/network';
+import {roundDecimal} from '../rounding';
+import type {Directed, SiteTime} from './directed';
+import type {Opening, ZoneEvacuation} from './figures';
+import {isInTime, isPastLimit, tidyTime} from './formula';
+import {peopleOf} from './leaving';
+import {overExits, type Site} from './site';
 
-const SEAM_M = 0.002;
-
-/** Joins touching pieces into closed polygons, each an outline and its holes. */
-function polygonsOf(pieces: Region, {toPosition}: Frame): Position[][][] {
-  const rings = grown(union(pieces), SEAM_M);
+function polygonsOf(rings: Region, {toPosition}: Frame): Position[][][] {
   const holes = rings.filter(ring => signedArea(ring) < 0);
   return rings
     .filter(ring => signedArea(ring) > 0)
@@ -23,71 +22,74 @@ function polygonsOf(pieces: Region, {toPosition}: Frame): Position[][][] {
     );
 }
 
-/** Everything about a zone's way out but its permitted occupancy and EMS reach. */
-export function zoneEvacuation(
-  {plan, shapes, survey, network, ...site}: Site,
-  zone: number,
-  departure: Departure | undefined,
-): Omit<ZoneEvacuation, 'permitted' | 'permittedLimit' | 'emsReachM'> {
-  const walks = site.walks[zone]!;
-  const {way, places, cutOff} = walks;
-  const exitIds = places.map(
-    place => plan.exits[network.exitOf.get(place)!]!.id,
-  );
-  const exitWidthM = decimal(exitWidthOf(network, walks));
-  if (!way) {
-    const hasExit = survey.linked[zone]!.length > 0;
-    return {
-      evacuation: hasExit ? 'cut-off' : 'no-exit',
-      exitIds,
-      exitWidthM,
-      travelM: null,
-      tClearMin: null,
-      queueMin: null,
-      walkMin: null,
-      tTogetherMin: null,
-      togetherWalkMin: null,
-      farthestM: null,
-      pastTravelLimit: false,
-      cutOffM2: hasExit ? roundDecimal(cutOff.areaM2, 2) : 0,
-      route: [],
-      farthestPoint: null,
-      cutOffGround: hasExit ? polygonsOf(cutOff.rings, shapes.frame) : [],
-    };
-  }
+export function zoneFigures(
+  site: Site,
+  {alone}: SiteTime,
+  {times, problem, routing, zoneOf}: Directed,
+  narrowest: (Opening | null)[],
+): ZoneEvacuation[] {
+  const {plan, shapes, survey} = site;
+  const {standard} = plan;
   const {toPosition} = shapes.frame;
-  const alone = timesAlone(
-    network,
-    way,
-    exitWidthM,
-    site.capacities[zone]!.population,
+  const trafficByZone = groupBy(
+    trafficOf(problem, routing),
+    ({source}) => zoneOf[source]!,
   );
-  const {queueMin, walkMin, tClearMin, farthestMin, pastTravelLimit} = alone;
-  const tTogetherMin = Math.max(
-    alone.atLeastMin,
-    tidyTime(departure?.minutes ?? 0),
-  );
-  const meanWalkMin =
-    departure?.mix.reduce(
-      (sum, {route, share}) => sum + route.walkMin * share,
-      0,
-    ) ?? walkMin;
-  return {
-    evacuation:
-      isInTime(network, tTogetherMin) && !pastTravelLimit ? 'pass' : 'fail',
-    exitIds,
-    exitWidthM,
-    travelM: way.travel.lengthM,
-    tClearMin,
-    queueMin,
-    walkMin,
-    tTogetherMin,
-    togetherWalkMin: tTogetherMin === farthestMin ? farthestMin : meanWalkMin,
-    farthestM: way.farthest.lengthM,
-    pastTravelLimit,
-    cutOffM2: roundDecimal(cutOff.areaM2, 2),
-    route: way.travel.points().map(toPosition),
-    farthestPoint: toPosition(way.farthest.at),
-    cutOffGround: [],
-  };
+  return site.zones.map(({linked, exits, walks, cutOff, cutOffM2}, zone) => {
+    const known = {
+      exitIds: exits.map(exit => plan.exits[exit]!.id),
+      exitWidthM: roundDecimal(
+        overExits(site, exits, opening => survey.openings[opening]!.widthM),
+        6,
+      ),
+      exitsPpm: roundDecimal(
+        overExits(site, exits, opening => site.capacities[opening]!),
+        6,
+      ),
+      cutOffM2: roundDecimal(cutOffM2, 2),
+      narrowest: narrowest[zone]!,
+    };
+    if (!walks) {
+      return {
+        ...known,
+        evacuation: linked.length > 0 ? 'cut-off' : 'no-exit',
+        travelM: null,
+        tClearMin: null,
+        queueMin: null,
+        walkMin: null,
+        tTogetherMin: null,
+        togetherWalkMin: null,
+        farthestM: null,
+        pastTravelLimit: false,
+        route: [],
+        farthestPoint: null,
+        cutOffGround: polygonsOf(cutOff, shapes.frame),
+      };
+    }
+    const {queueMin, walkMin, tClearMin, farthestMin, floorMin} = alone[zone]!;
+    const moving = times[zone] || floorMin;
+    const tTogetherMin = tidyTime(moving + standard.startDelayMin);
+    const traffic = trafficByZone.get(zone);
+    const pastTravelLimit = isPastLimit(standard, walks);
+    return {
+      ...known,
+      evacuation:
+        isInTime(standard, tTogetherMin) && !pastTravelLimit ? 'pass' : 'fail',
+      travelM: walks.travelM,
+      tClearMin,
+      queueMin,
+      walkMin,
+      tTogetherMin,
+      togetherWalkMin:
+        traffic && moving > farthestMin
+          ? sumOf(traffic, ({route, people}) => route.walkMin * people) /
+            peopleOf(traffic)
+          : moving,
+      farthestM: walks.farthest.lengthM,
+      pastTravelLimit,
+      route: walks.path.map(toPosition),
+      farthestPoint: toPosition(walks.farthest.at),
+      cutOffGround: [],
+    };
+  });
 }

@@ -1,13 +1,13 @@
 import {grown, union} from '../../geometry/clip';
 import {distance, ringsContain, turn} from '../../geometry/planar';
-import {createSiteShapes} from '../siteShapes';
+import {createSiteShapes} from '../ground/shapes';
 
 /** Blocking barriers and stages, merged by Clipper and grown by a margin. */
 export function obstaclesBy(plan, marginM) {
   const shapes = createSiteShapes()(plan);
   const rings = [
-    ...shapes.barriers.flatMap(({pieces}, i) =>
-      plan.barriers[i].blocksFlow ? pieces.map(({ring}) => ring) : [],
+    ...shapes.barriers.flatMap(({pieces, blocksFlow}) =>
+      blocksFlow ? pieces.map(({ring}) => ring) : [],
     ),
     ...shapes.zones.flatMap((zone, i) =>
       plan.zones[i].type === 'stage' ? zone.rings : [],

@@ -1,7 +1,7 @@
 import {useMemo, type ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 
-import {narrowGapOf} from '../../../core/analysis/findings/narrowGap';
+import {narrowGapOf} from '../../../core/checks/narrowGap';
 import type {Finding} from '../../../core/analysis/results';
 import {gapNear} from '../../../core/editing/resizeGap';
 import {Button} from '../../components/Button';

@@ -2,7 +2,7 @@ import {useState, type ReactElement} from 'react';
 import {defineMessages} from 'react-intl';
 import {FlatList} from 'react-native';
 
-import {applyFix} from '../../../core/analysis/findings/applyFix';
+import {applyFix} from '../../../core/checks/applyFix';
 import type {Fix} from '../../../core/analysis/results';
 import {describeProblem} from '../../../core/plan/problem';
 import type {Plan} from '../../../core/plan/records';

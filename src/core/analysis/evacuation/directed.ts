@@ -1,0 +1,110 @@
+import {greatestOf} from '../../lists';
+import type {Steps} from '../../steps';
+import {trafficOf, type Routing} from '../flows/network';
+import {ownTimes} from '../flows/ownTimes';
+import {steadyFlows} from '../flows/steadyFlows';
+import type {Bottleneck} from './figures';
+import {
+  isInTime,
+  movingMin,
+  tidyTime,
+  timesAlone,
+  type TimesAlone,
+} from './formula';
+import {bottleneckOf, longestFirst, queuesIn, type Departure} from './leaving';
+import {overExits, problemOf, type Site} from './site';
+
+/** Everyone leaving, directed as well as can be. Times leave out the start delay. */
+export type SiteTime = {
+  /** By zone; null without a way out. */
+  alone: (TimesAlone | null)[];
+  routing: Routing;
+  /** Of those who can get out. */
+  minutes: number;
+};
+
+export type Directed = Departure & {bottlenecks: Bottleneck[]};
+
+const floorsOf = ({capacity}: Site, alone: SiteTime['alone']): number[] =>
+  alone.map((times, zone) =>
+    times && capacity[zone]!.population > 0 ? times.floorMin : 0,
+  );
+
+export function* siteTime(site: Site): Steps<SiteTime> {
+  const {plan, zones, capacity, capacities} = site;
+  const passed = new Map<readonly number[], number>();
+  const alone = zones.map(({walks, exits}, zone) => {
+    if (!walks) return null;
+    if (!passed.has(exits)) {
+      passed.set(
+        exits,
+        overExits(site, exits, opening => capacities[opening]!),
+      );
+    }
+    return timesAlone(
+      plan.standard,
+      walks,
+      passed.get(exits)!,
+      capacity[zone]!.population,
+    );
+  });
+  const floorMin = greatestOf(floorsOf(site, alone), minutes => minutes);
+  const {routing, answer} = yield* steadyFlows(problemOf(site), site.shortest, {
+    enough: floorMin,
+    limit: movingMin(plan.standard),
+  });
+  return {alone, routing, minutes: Math.max(answer, floorMin)};
+}
+
+/** Each zone's own time, and the queues that set them. */
+export function* directed(
+  site: Site,
+  {alone, routing, minutes}: SiteTime,
+): Steps<Directed> {
+  const {groups, plan, zones, survey} = site;
+  const problem = problemOf(site);
+  const floors = floorsOf(site, alone);
+  const schedule = yield* ownTimes(problem, routing, groups, floors);
+  const departure = {...schedule, problem, groups, zoneOf: groups.of};
+  // The longest is the site's own, but for rounding.
+  const times = schedule.times.map((own, zone) =>
+    Math.max(own, floors[zone]!) >= minutes * (1 - 1e-5)
+      ? minutes
+      : Math.max(own, floors[zone]!),
+  );
+  yield;
+
+  const waits = (zone: number): boolean =>
+    times[zone]! > alone[zone]!.farthestMin * (1 + 1e-5);
+  const named = new Set<number>();
+  const bottlenecks = queuesIn(site, departure).flatMap(queue => {
+    const waiting = queue.groups.filter(waits);
+    if (waiting.length === 0) return [];
+    const lastMin = greatestOf(waiting, zone => times[zone]!);
+    for (const zone of waiting) {
+      times[zone] = lastMin;
+      named.add(zone);
+    }
+    const traffic = queue.traffic.filter(({source}) =>
+      waiting.includes(groups.of[source]!),
+    );
+    return bottleneckOf(site, departure, {...queue, traffic}, lastMin);
+  });
+
+  // A zone that is late with no queue of its own is held by its exits together.
+  times.forEach((own, zone) => {
+    const {standard} = plan;
+    if (own === 0 || named.has(zone) || !waits(zone)) return;
+    if (isInTime(standard, tidyTime(own + standard.startDelayMin))) return;
+    const traffic = trafficOf(problem, schedule.routing).filter(
+      ({source}) => groups.of[source] === zone,
+    );
+    const openings = [
+      ...new Set(
+        zones[zone]!.exits.flatMap(exit => survey.exits[exit]!.stretches),
+      ),
+    ];
+    bottlenecks.push(bottleneckOf(site, departure, {openings, traffic}, own));
+  });
+  return {...departure, times, bottlenecks: longestFirst(bottlenecks)};
+}

@@ -1,0 +1,80 @@
+import {step} from '../../geometry/vectors';
+import {groupBy, sumOf} from '../../lists';
+import {trafficOf, type Traffic} from '../flows/network';
+import {ceilDecimal, roundDecimal} from '../rounding';
+import type {ExitFigures} from './figures';
+import {movingMin} from './formula';
+import {peopleOf, type Departure} from './leaving';
+import type {Site} from './site';
+import {isOpenIn} from './survey';
+
+const EAST = {x: 1, y: 0};
+
+const trafficByExit = ({problem, routing}: Departure): Map<number, Traffic[]> =>
+  groupBy(trafficOf(problem, routing), ({route}) => route.exit);
+
+/** Rounds so that the whole numbers add up to what the parts did. */
+function wholeNumbers(parts: number[]): number[] {
+  let sum = 0;
+  return parts.map(part => {
+    const before = Math.round(sum);
+    sum += part;
+    return Math.round(sum) - before;
+  });
+}
+
+export function exitFigures(
+  site: Site,
+  directed: Departure,
+  nearest: Departure,
+): ExitFigures[] {
+  const {plan, survey, shapes, scenario} = site;
+  const {standard} = plan;
+  const {toPoint, toPosition} = shapes.frame;
+  const traffic = trafficByExit(directed);
+  const [people, nearestPeople] = [traffic, trafficByExit(nearest)].map(
+    byExit =>
+      wholeNumbers(
+        plan.exits.map((_, exit) => peopleOf(byExit.get(exit) ?? [])),
+      ),
+  );
+  return plan.exits.map((exit, index) => {
+    const place = survey.places[index];
+    const {doors, stretches} = survey.exits[index]!;
+    const ownWidthM = place?.widthM ?? exit.widthM;
+    // Exits that overlap have equal parts of the overlap.
+    const sharedM = sumOf(stretches, number => {
+      const opening = survey.openings[number]!;
+      return opening.kind === 'exit'
+        ? opening.widthM * (1 - 1 / opening.exits.length)
+        : 0;
+    });
+    const flow = sumOf(traffic.get(index) ?? [], each =>
+      each.route.walkMin < movingMin(standard)
+        ? each.people / (movingMin(standard) - each.route.walkMin)
+        : Infinity,
+    );
+    const at = toPoint(exit.point.coordinates);
+    const span =
+      survey.spans[index] ??
+      [-0.5, 0.5].map(side => step(at, EAST, side * exit.widthM));
+    const shut = isOpenIn(exit, scenario) ? 'vehicles' : 'closed';
+    return {
+      id: exit.id,
+      state: place ? (doors.length > 0 ? 'open' : 'fenced-in') : shut,
+      widthM: roundDecimal(ownWidthM - sharedM, 6),
+      ownWidthM,
+      narrowedBy: place?.narrowedBy ?? (sharedM > 0 ? 'other-exit' : null),
+      span: span.map(toPosition),
+      people: people![index]!,
+      nearestPeople: nearestPeople![index]!,
+      neededWidthM:
+        flow === Infinity
+          ? null
+          : ceilDecimal(
+              flow / (exit.flowRatePpmPerM ?? standard.flowRatePpmPerM),
+              2,
+            ),
+    };
+  });
+}

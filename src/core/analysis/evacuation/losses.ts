@@ -1,0 +1,91 @@
+import {footOn} from '../../geometry/stations';
+import {distinct} from '../../lists';
+import type {Steps} from '../../steps';
+import {pricesToShut} from '../flows/router';
+import {overExits, type Site} from './site';
+import type {Trap} from './traps';
+import {createWalker, type Walker, type ZoneWalks} from './zoneWalks';
+
+/** The site with one separate exit closed. */
+export type Loss = Trap & {
+  /** By opening: the exit's are shut, and those that end on its gate now count. */
+  capacities: number[];
+  /** By zone, for those that can still get out. Any farthest distance that cannot matter may be long. */
+  zones: ({walks: ZoneWalks; exitsPpm: number} | null)[];
+};
+
+function capacitiesWithout(
+  {survey, capacities, plan}: Site,
+  exits: number[],
+): number[] {
+  const without = capacities.slice();
+  for (const exit of exits) {
+    const {gaps, gate} = survey.places[exit]!;
+    for (const opening of [...survey.exits[exit]!.stretches, ...gaps])
+      without[opening] = 0;
+    if (!gate) continue;
+    survey.layout.sections.forEach(({b, widthM, endsOnGate}, section) => {
+      if (endsOnGate && footOn(gate.mouth, b).offM <= gate.thicknessM) {
+        without[section] = widthM * plan.standard.flowRatePpmPerM;
+      }
+    });
+  }
+  return without;
+}
+
+/** By opening: the zones with a shortest route through it. */
+export function zonesByOpening({zones}: Site): Map<number, number[]> {
+  const users = new Map<number, number[]>();
+  zones.forEach(({starts}, zone) => {
+    const openings = starts.flatMap(({nearest}) =>
+      nearest.flatMap(({route}) => route.openings),
+    );
+    for (const opening of distinct(openings)) {
+      if (!users.has(opening)) users.set(opening, []);
+      users.get(opening)!.push(zone);
+    }
+  });
+  return users;
+}
+
+/** Walks again only from the zones whose shortest routes the loss cuts. */
+export function* lossOf(
+  site: Site,
+  trap: Trap,
+  users: Map<number, number[]>,
+  enoughM: number,
+): Steps<Loss> {
+  const capacities = capacitiesWithout(site, trap.exits);
+  const moved = new Set(
+    trap.exits
+      .flatMap(exit => [
+        ...site.survey.exits[exit]!.stretches,
+        ...site.survey.places[exit]!.gaps,
+      ])
+      .flatMap(opening => users.get(opening) ?? []),
+  );
+  const zones: Loss['zones'] = site.zones.map(() => null);
+  const passed = new Map<readonly number[], number>();
+  let walker: Walker | undefined;
+  for (const zone of site.order) {
+    const ways = site.zones[zone]!;
+    let {walks} = ways;
+    if (walks && moved.has(zone)) {
+      walker ??= createWalker(
+        site.survey,
+        site.network,
+        pricesToShut(capacities),
+      );
+      walks = yield* walker.walksOf(site.shapes.zones[zone]!, ways, enoughM);
+    }
+    if (!walks) continue;
+    if (!passed.has(ways.exits)) {
+      passed.set(
+        ways.exits,
+        overExits(site, ways.exits, opening => capacities[opening]!),
+      );
+    }
+    zones[zone] = {walks, exitsPpm: passed.get(ways.exits)!};
+  }
+  return {...trap, capacities, zones};
+}

@@ -1,0 +1,109 @@
+import {distinct, groupBy, sumOf} from '../../lists';
+import {createMemo} from '../../memo';
+import type {Steps} from '../../steps';
+import {connectionsOf, type Connections} from '../paths/rooms';
+import type {Site} from './site';
+import {doorRooms} from './zoneWays';
+
+/** The share of a zone's people who stand in one room. */
+export type Stand = {zone: number; room: number; share: number; areaM2: number};
+
+/** A separate exit or a cross-section, and those who have no way out once it is closed. */
+export type Trap = {exits: number[]; section: number | null; stands: Stand[]};
+
+export const peopleIn = ({capacity}: Site, stands: Stand[]): number =>
+  sumOf(stands, ({zone, share}) => share * capacity[zone]!.population);
+
+const knownStands = createMemo<Stand[]>();
+
+export const standsOf = ({zones}: Site): Stand[] =>
+  knownStands.get([zones], () =>
+    zones.flatMap(({starts}, zone) =>
+      [...groupBy(starts, ({parcel}) => parcel.at.face.room)].map(
+        ([room, own]) => ({
+          zone,
+          room,
+          share: sumOf(own, ({share}) => share),
+          areaM2: sumOf(own, ({parcel}) => parcel.areaM2),
+        }),
+      ),
+    ),
+  );
+
+/** Stands that share their fate over these connections: in one component, with the same exits. */
+type Crowd = {room: number; linked: readonly number[]; stands: Stand[]};
+
+function crowdsOf(site: Site, connections: Connections): Crowd[] {
+  return [
+    ...groupBy(standsOf(site), ({zone}) => site.zones[zone]!.linked),
+  ].flatMap(([linked, all]) =>
+    [...groupBy(all, ({room}) => connections.of(room)).values()].map(
+      stands => ({
+        room: stands[0]!.room,
+        linked,
+        stands,
+      }),
+    ),
+  );
+}
+
+function trappedIn(
+  site: Site,
+  crowds: Crowd[],
+  connections: Connections,
+  closed: number[],
+): Stand[] {
+  const served: (number[] | undefined)[] = [];
+  for (const exit of closed) served[exit] = [];
+  const servedBy = (exit: number): number[] =>
+    (served[exit] ??= distinct(
+      doorRooms(site.survey, connections, exit).map(connections.of),
+    ));
+  return crowds.flatMap(({room, linked, stands}) => {
+    const reached = connections.reachedFrom(room);
+    const getsOut = linked.some(exit =>
+      servedBy(exit).some(part => reached.includes(part)),
+    );
+    return getsOut ? [] : stands;
+  });
+}
+
+const knownTraps = createMemo<Trap[]>();
+
+/** One for each separate exit, in order, and then each cross-section that traps anybody. */
+export function trapsOf(site: Site): Steps<Trap[]> {
+  return knownTraps.steps([site.zones], function* () {
+    const {layout, places, separateExits} = site.survey;
+    const {rooms, sections} = layout;
+    const closable = new Set(places.flatMap(place => place?.gaps ?? []));
+    const parting = distinct(rooms.links.map(({section}) => section)).filter(
+      section => sections[section]!.parts,
+    );
+    for (const section of parting) closable.add(section);
+
+    // Rooms that no one closing can part are taken together from the start.
+    const always = connectionsOf(rooms, section => !closable.has(section));
+    const crowds = crowdsOf(site, always);
+    const open = connectionsOf(rooms);
+    const without = (shut: number[]): Connections =>
+      shut.length === 0
+        ? open
+        : connectionsOf(rooms, section => !shut.includes(section));
+    const traps: Trap[] = [];
+    for (const exits of separateExits) {
+      const gaps = exits.flatMap(exit => places[exit]!.gaps);
+      traps.push({
+        exits,
+        section: null,
+        stands: trappedIn(site, crowds, without(gaps), exits),
+      });
+      yield;
+    }
+    for (const section of parting) {
+      const stands = trappedIn(site, crowds, without([section]), []);
+      if (stands.length > 0) traps.push({exits: [], section, stands});
+      yield;
+    }
+    return traps;
+  });
+}

@@ -1,0 +1,199 @@
+import {least} from '../../geometry/vectors';
+import {distinct, groupBy, sumOf} from '../../lists';
+import type {Steps} from '../../steps';
+import type {Routing} from '../flows/network';
+import {queuesOf} from '../flows/queues';
+import {steadyFlows} from '../flows/steadyFlows';
+import {connectionsOf} from '../paths/rooms';
+import {roundDecimal} from '../rounding';
+import type {Crowding, Opening, WaysOut} from './figures';
+import {oneExitLimit} from './formula';
+import {peopleOf} from './leaving';
+import {crowdingOf, exitOpening, openingsOf, sectionOpening} from './openings';
+import {problemOf, type Site} from './site';
+import {peopleIn, trapsOf, type Stand, type Trap} from './traps';
+import {widestWays, type Narrowest} from './widestWays';
+
+/** So long that no walk counts against it. */
+export const WALKS_ASIDE_MIN = 1e6;
+/** A nook smaller than this, such as the slit between two stalls, is not a zone's way out. */
+const NOOK_M2 = 10;
+/** Two traps, one inside the other, that hold about the same people are one cause. */
+const SAME_TRAP = 0.8;
+
+export const isOverOneExit = (site: Site, stands: Stand[]): boolean =>
+  roundDecimal(peopleIn(site, stands), 6) > oneExitLimit(site.plan.standard);
+
+const zonesOf = ({capacity}: Site, stands: Stand[]): number[] =>
+  distinct(stands.map(({zone}) => zone))
+    .filter(zone => capacity[zone]!.population > 0)
+    .sort((a, b) => a - b);
+
+const crowdingBehind = (
+  site: Site,
+  openings: Opening[],
+  stands: Stand[],
+): Crowding =>
+  crowdingOf(
+    site,
+    openings,
+    zonesOf(site, stands),
+    Math.ceil(roundDecimal(peopleIn(site, stands), 6)),
+  );
+
+const openingAt = (site: Site, {widthM, exit, section}: Narrowest): Opening =>
+  exit === undefined
+    ? sectionOpening(site, section!)
+    : exitOpening(site, exit, widthM);
+
+/** The separate exits that these zones can use. */
+export function separateExitsOf(site: Site, zones: number[]): number[][] {
+  const usable = new Set(
+    distinct(zones.map(zone => site.zones[zone]!.exits)).flat(),
+  );
+  return site.survey.separateExits
+    .map(exits => exits.filter(exit => usable.has(exit)))
+    .filter(exits => exits.length > 0);
+}
+
+function soleWays(site: Site, traps: Trap[]): Crowding[] {
+  const over = traps
+    .filter(({stands}) => isOverOneExit(site, stands))
+    .map(({exits, section, stands}) => ({
+      stands,
+      isExit: section === null,
+      crowding: crowdingBehind(
+        site,
+        section === null
+          ? exits.map(exit =>
+              exitOpening(site, exit, site.survey.places[exit]!.widthM),
+            )
+          : [sectionOpening(site, section)],
+        stands,
+      ),
+    }))
+    .sort((a, b) => b.crowding.people - a.crowding.people);
+  const causes: {stands: Set<Stand>; traps: typeof over}[] = [];
+  for (const trap of over) {
+    const outer = causes.find(({stands}) =>
+      trap.stands.every(stand => stands.has(stand)),
+    );
+    const first = outer?.traps[0]!.crowding;
+    if (!outer) causes.push({stands: new Set(trap.stands), traps: [trap]});
+    else if (trap.crowding.people >= SAME_TRAP * first!.people)
+      outer.traps.push(trap);
+    else if (trap.crowding.zoneIds.length < first!.zoneIds.length) {
+      causes.unshift({stands: new Set(trap.stands), traps: [trap]});
+    }
+  }
+  return causes
+    .map(
+      cause =>
+        least(cause.traps, ({isExit, crowding}) =>
+          isExit ? 0 : crowding.widthM,
+        )!.crowding,
+    )
+    .sort((a, b) => b.people - a.people);
+}
+
+/** The pieces of ground from which every way out is somewhere under the least width. */
+export function* narrowlyServed(
+  site: Site,
+): Steps<(Stand & {narrowest: Narrowest})[][]> {
+  const {minExitWidthM} = site.plan.standard;
+  const {rooms, sections} = site.survey.layout;
+  const narrow = (yield* widestWays(site)).filter(
+    ({narrowest}) => narrowest.widthM < minExitWidthM,
+  );
+  const pieces = connectionsOf(
+    rooms,
+    section => sections[section]!.widthM >= minExitWidthM,
+  );
+  return [...groupBy(narrow, ({room}) => pieces.of(room)).values()];
+}
+
+/** By zone: the narrowest place on its widest way out, from the ground that is worst off. */
+export function* narrowestOf(site: Site): Steps<(Opening | null)[]> {
+  const byZone = groupBy(yield* widestWays(site), ({zone}) => zone);
+  return site.zones.map((_, zone) => {
+    const stands = byZone.get(zone);
+    if (!stands) return null;
+    const nookM2 = Math.min(
+      NOOK_M2,
+      sumOf(stands, ({areaM2}) => areaM2) / stands.length,
+    );
+    const places = [...groupBy(stands, ({narrowest}) => narrowest)].filter(
+      ([, own]) => sumOf(own, ({areaM2}) => areaM2) >= nookM2 * (1 - 1e-9),
+    );
+    return openingAt(site, least(places, ([{widthM}]) => widthM)![0]);
+  });
+}
+
+/** By opening: what passes in `WALKS_ASIDE_MIN` at the standard's people to a metre. */
+export const capacitiesByWidth = (
+  {survey, capacities}: Site,
+  peoplePerM: number,
+): number[] =>
+  survey.openings.map(({widthM}, opening) =>
+    capacities[opening] === Infinity
+      ? Infinity
+      : (widthM * peoplePerM) / WALKS_ASIDE_MIN,
+  );
+
+function* fullest(site: Site, start: Routing): Steps<WaysOut['fullest']> {
+  const {peoplePerExitM} = site.plan.standard;
+  if (peoplePerExitM === null) return null;
+  const problem = {
+    ...problemOf(site),
+    capacities: capacitiesByWidth(site, peoplePerExitM),
+  };
+  const {routing, answer} = yield* steadyFlows(problem, start, {
+    withinMin: WALKS_ASIDE_MIN,
+    limit: 1,
+  });
+  if (answer === 0) return null;
+  const queues = queuesOf(
+    problem,
+    {routing, times: [WALKS_ASIDE_MIN * answer + WALKS_ASIDE_MIN / 1e3]},
+    {of: problem.people.map(() => 0), count: 1},
+    opening => site.survey.openings[opening]!.kind === 'exit',
+  );
+  const traffic = queues.flatMap(queue => queue.traffic);
+  return {
+    ...crowdingOf(
+      site,
+      openingsOf(
+        site,
+        queues.flatMap(({openings}) => openings),
+      ),
+      distinct(traffic.map(({source}) => site.groups.of[source]!)),
+      peopleOf(traffic),
+    ),
+    ratio: roundDecimal(answer, 3),
+  };
+}
+
+export function* waysOutOf(site: Site, routing: Routing): Steps<WaysOut> {
+  const occupied = site.capacity.flatMap(({population}, zone) =>
+    population > 0 ? zone : [],
+  );
+  return {
+    separateExits: separateExitsOf(site, occupied).map(exits =>
+      exits.map(exit => site.plan.exits[exit]!.id),
+    ),
+    soleWays: soleWays(site, yield* trapsOf(site)),
+    narrowWays: (yield* narrowlyServed(site))
+      .filter(stands => isOverOneExit(site, stands))
+      .map(stands =>
+        crowdingBehind(
+          site,
+          distinct(stands.map(({narrowest}) => narrowest)).map(place =>
+            openingAt(site, place),
+          ),
+          stands,
+        ),
+      )
+      .sort((a, b) => b.people - a.people),
+    fullest: yield* fullest(site, routing),
+  };
+}

@@ -1,0 +1,148 @@
+import FlatQueue from 'flatqueue';
+
+import {greatestOf, sumOf} from '../../lists';
+import type {Steps} from '../../steps';
+import {
+  trafficByOpening,
+  trafficOf,
+  type Problem,
+  type Routing,
+  type Traffic,
+} from './network';
+import {steadyFlows} from './steadyFlows';
+
+/** Sources are timed in groups, such as zones. */
+export type Groups = {of: number[]; count: number};
+/** `times` is by group, and 0 for one with nobody on a route. */
+export type Schedule = {routing: Routing; times: number[]};
+
+/** Groups this near the longest time were routed well along with it. */
+const ROUTED_WELL = 0.8;
+const NEAR_FLOOR = 1.02;
+/** The share of a full opening that is left, so that it counts as dear and not as shut. */
+const LEAST_ROOM = 1e-9;
+
+/** The T at which this traffic just fills the capacity. */
+function timeToPass(traffic: Traffic[], capacity: number): number {
+  // Each route alone needs this long. Newton's method on 1 / flow rises from there to the root.
+  let timeMin = greatestOf(
+    traffic,
+    ({route, people}) => route.walkMin + people / capacity,
+  );
+  for (;;) {
+    let flow = 0;
+    let slope = 0;
+    for (let i = 0; i < traffic.length; i++) {
+      const left = Math.max(1e-12, timeMin - traffic[i]!.route.walkMin);
+      flow += traffic[i]!.people / left;
+      slope += traffic[i]!.people / left / left;
+    }
+    const laterMin = ((flow / capacity - 1) * flow) / slope;
+    if (!(flow > capacity * (1 + 1e-9))) return timeMin;
+    timeMin += Math.max(laterMin, 1e-11 * timeMin);
+  }
+}
+
+/**
+ * Each group's time on its present routes. The opening with the longest queue
+ * holds all who pass it. They keep their share of the rest, and the others go faster.
+ */
+export function* timesOn(
+  problem: Problem,
+  routing: Routing,
+  groups: Groups,
+): Steps<number[]> {
+  const {capacities} = problem;
+  const passing = trafficByOpening(trafficOf(problem, routing));
+  yield;
+  const times = new Array<number>(groups.count).fill(0);
+  const queue = new FlatQueue<number>();
+  passing.forEach((traffic, opening) => {
+    const atMostMin =
+      greatestOf(traffic, ({route}) => route.walkMin) +
+      sumOf(traffic, ({people}) => people) / capacities[opening]!;
+    queue.push(opening, -atMostMin);
+  });
+  for (let turns = 1; queue.length > 0; turns++) {
+    if (turns % 64 === 0) yield;
+    const atMostMin = -queue.peekValue()!;
+    const opening = queue.pop()!;
+    const traffic = passing.get(opening)!;
+    const waiting = traffic.filter(
+      ({source}) => times[groups.of[source]!] === 0,
+    );
+    if (waiting.length === 0) continue;
+    const taken = sumOf(traffic, ({source, route, people}) => {
+      const timeMin = times[groups.of[source]!]!;
+      return timeMin > 0 ? people / (timeMin - route.walkMin) : 0;
+    });
+    const room = capacities[opening]! - taken;
+    const timeMin =
+      room > 0 ? Math.min(atMostMin, timeToPass(waiting, room)) : atMostMin;
+    if (timeMin < -(queue.peekValue() ?? 0)) queue.push(opening, -timeMin);
+    else for (const {source} of waiting) times[groups.of[source]!] = timeMin;
+  }
+  return times;
+}
+
+/** What is left of each opening once this traffic has its share. */
+export function roomLeft(
+  capacities: number[],
+  traffic: Traffic[],
+  timeOf: (source: number) => number,
+): number[] {
+  const room = capacities.slice();
+  for (const {source, route, people} of traffic) {
+    const flow = people / (timeOf(source) - route.walkMin);
+    for (let i = 0; i < route.openings.length; i++) {
+      const opening = route.openings[i]!;
+      room[opening] = Math.max(
+        room[opening]! - flow,
+        LEAST_ROOM * capacities[opening]!,
+      );
+    }
+  }
+  return room;
+}
+
+/**
+ * From routes that are best for the whole site, the time of each group: those
+ * with the longest keep their routes, and the rest are routed again on the room
+ * that is left. No group gains by a time under its floor.
+ */
+export function* ownTimes(
+  whole: Problem,
+  start: Routing,
+  groups: Groups,
+  floors: number[],
+): Steps<Schedule> {
+  const times = new Array<number>(groups.count).fill(0);
+  let problem = whole;
+  let routing = start;
+  for (;;) {
+    const own = yield* timesOn(problem, routing, groups);
+    const longest = greatestOf(own, timeMin => timeMin);
+    const canGain = (timeMin: number, group: number): boolean =>
+      timeMin > floors[group]! * NEAR_FLOOR;
+    const next = greatestOf(own, (timeMin, group) =>
+      timeMin < longest * ROUTED_WELL && canGain(timeMin, group) ? timeMin : 0,
+    );
+    own.forEach((timeMin, group) => {
+      if (timeMin > next) times[group] = timeMin;
+    });
+    if (next === 0) return {routing, times};
+
+    const timeOf = (source: number): number => times[groups.of[source]!]!;
+    const settled = trafficOf(problem, routing).filter(
+      ({source}) => timeOf(source) > 0,
+    );
+    problem = {
+      ...problem,
+      people: problem.people.map((people, source) =>
+        timeOf(source) > 0 ? 0 : people,
+      ),
+      capacities: roomLeft(problem.capacities, settled, timeOf),
+    };
+    ({routing} = yield* steadyFlows(problem, routing, {isWarm: true}));
+  }
+}

@@ -1,0 +1,81 @@
+import {createComponents} from '../../geometry/components';
+import {distinct, groupBy, sumOf} from '../../lists';
+import {
+  trafficByOpening,
+  trafficOf,
+  type Problem,
+  type Traffic,
+} from './network';
+import type {Groups, Schedule} from './ownTimes';
+
+/** Full openings, side by side, that set the time of some groups. Nobody is counted twice. */
+export type Queue = {openings: number[]; groups: number[]; traffic: Traffic[]};
+
+const FULL = 0.9;
+/** Groups whose times are this close wait together. */
+const SAME_TIME = 1.05;
+/** A group with less than this share in an opening, and of itself there, only passes by. */
+const STRAY = 0.02;
+
+/** Of openings that are about as full, those that `isPreferred` name the queue. */
+export function queuesOf(
+  problem: Problem,
+  {routing, times}: Schedule,
+  groups: Groups,
+  isPreferred: (opening: number) => boolean,
+): Queue[] {
+  const traffic = trafficOf(problem, routing);
+  const groupOf = ({source}: Traffic): number => groups.of[source]!;
+  const peopleOf = (some: Traffic[]): number =>
+    sumOf(some, ({people}) => people);
+  const sizes = new Array<number>(groups.count).fill(0);
+  for (const each of traffic) sizes[groupOf(each)]! += each.people;
+
+  const full = [...trafficByOpening(traffic)]
+    .map(([opening, passing]) => {
+      const flow = sumOf(
+        passing,
+        each => each.people / (times[groupOf(each)]! - each.route.walkMin),
+      );
+      return {opening, passing, fullness: flow / problem.capacities[opening]!};
+    })
+    .filter(({fullness}) => fullness >= FULL)
+    .map(each => ({
+      ...each,
+      rank: each.fullness + (isPreferred(each.opening) ? 0.01 : 0),
+    }))
+    .sort((a, b) => b.rank - a.rank);
+
+  const counted = new Set<Traffic>();
+  const together = createComponents(groups.count);
+  const queues: Queue[] = [];
+  for (const {opening, passing} of full) {
+    const all = peopleOf(passing);
+    const users = [...groupBy(passing, groupOf)].filter(
+      ([group, own]) => peopleOf(own) >= STRAY * Math.min(all, sizes[group]!),
+    );
+    // Those with a longer time were held up elsewhere.
+    const soonest = Math.min(...users.map(([group]) => times[group]!));
+    const held = users.filter(
+      ([group]) => times[group]! <= soonest * SAME_TIME,
+    );
+    const waiting = distinct(held.flatMap(([, own]) => own));
+    const fresh = waiting.filter(each => !counted.has(each));
+    // One that mostly passes people who are counted already is in line with another.
+    if (peopleOf(fresh) <= peopleOf(waiting) / 2) continue;
+    for (const each of fresh) counted.add(each);
+    for (const [group] of held) together.join(group, held[0]![0]);
+    queues.push({
+      openings: [opening],
+      groups: held.map(([group]) => group),
+      traffic: fresh,
+    });
+  }
+  return [
+    ...groupBy(queues, queue => together.of(queue.groups[0]!)).values(),
+  ].map(parts => ({
+    openings: parts.flatMap(part => part.openings),
+    groups: distinct(parts.flatMap(part => part.groups)).sort((a, b) => a - b),
+    traffic: parts.flatMap(part => part.traffic),
+  }));
+}

@@ -1,0 +1,130 @@
+import type {Steps} from '../../steps';
+import {priceOf} from '../paths/search';
+import type {Choice, Loads} from './loads';
+
+/** Costs this close are equal. */
+const SAME_COST = 1 + 1e-4;
+const SOURCES_A_STEP = 64;
+const KEPT_UNUSED = 1;
+
+/**
+ * Moves people from one route to another until the two cost the same, by a
+ * Newton step on the logarithm of their costs. `changes` is all zeros, and is left so.
+ */
+function shift(
+  from: Choice,
+  to: Choice,
+  loads: Loads,
+  changes: number[],
+): void {
+  const {flows, prices, capacities, perFullness, steepness} = loads;
+
+  // How each flow changes for each person moved. On a shared opening little does.
+  const loses = 1 / loads.leftMin(from.route);
+  const gains = 1 / loads.leftMin(to.route);
+  const openings = from.watched.slice();
+  for (let i = 0; i < openings.length; i++) changes[openings[i]!]! -= loses;
+  for (let i = 0; i < to.watched.length; i++) {
+    const opening = to.watched[i]!;
+    if (changes[opening] === 0) openings.push(opening);
+    changes[opening]! += gains;
+  }
+
+  // What a person saves and spends by moving, and how fast each changes.
+  let saves = 0;
+  let spends = 0;
+  let savesSlope = 0;
+  let spendsSlope = 0;
+  for (let i = 0; i < openings.length; i++) {
+    const opening = openings[i]!;
+    const change = changes[opening]!;
+    const cost = change * prices[opening]!;
+    const slope = (cost * change * perFullness) / capacities[opening]!;
+    if (change > 0) {
+      spends += cost;
+      spendsSlope += slope;
+    } else {
+      saves -= cost;
+      savesSlope += slope;
+    }
+  }
+  let moved = 0;
+  if (saves > spends) {
+    const falls = savesSlope / saves;
+    moved = from.people;
+    if (spends > 0) {
+      moved = Math.min(
+        moved,
+        Math.log(saves / spends) / (falls + spendsSlope / spends),
+      );
+    }
+    // A narrow opening that is cheap now may still be the first to grow dear.
+    for (let i = 0; i < openings.length; i++) {
+      const opening = openings[i]!;
+      const capacity = capacities[opening]!;
+      const change = changes[opening]!;
+      const rises = (change * perFullness) / capacity;
+      if (rises * moved < 1) continue;
+      const exponent = (perFullness * flows[opening]!) / capacity - steepness;
+      const room = Math.log((saves * capacity) / change) - exponent;
+      moved = Math.min(moved, Math.max(0, room) / (rises + falls));
+    }
+  }
+
+  from.people = moved < from.people ? from.people - moved : 0;
+  to.people += moved;
+  for (let i = 0; i < openings.length; i++) {
+    const opening = openings[i]!;
+    if (moved > 0) {
+      const capacity = capacities[opening]!;
+      const flow = (flows[opening]! += moved * changes[opening]!);
+      prices[opening] =
+        Math.exp((perFullness * flow) / capacity - steepness) / capacity;
+    }
+    changes[opening] = 0;
+  }
+}
+
+function balance(
+  own: Choice[],
+  loads: Loads,
+  changes: number[],
+  costs: number[],
+): void {
+  const {prices, timeMin} = loads;
+  let cheapest = 0;
+  for (let c = 0; c < own.length; c++) {
+    const {route, watched} = own[c]!;
+    const left = timeMin - route.walkMin;
+    costs[c] = left > 0 ? priceOf(watched, prices) / left : Infinity;
+    if (costs[c]! < costs[cheapest]!) cheapest = c;
+  }
+  for (let c = 0; c < own.length; c++) {
+    if (own[c]!.people > 0 && costs[c]! > costs[cheapest]! * SAME_COST) {
+      shift(own[c]!, own[cheapest]!, loads, changes);
+    }
+  }
+}
+
+/** One sweep: each source in turn moves people from its dearer routes to its cheapest. */
+export function* rebalance(
+  choices: Choice[][],
+  loads: Loads,
+  isBackwards: boolean,
+): Steps<void> {
+  const changes = new Array<number>(loads.flows.length).fill(0);
+  const costs: number[] = [];
+  for (let s = 0; s < choices.length; s++) {
+    const own = choices[isBackwards ? choices.length - 1 - s : s]!;
+    if (own.length > 1) balance(own, loads, changes, costs);
+    if (s % SOURCES_A_STEP === SOURCES_A_STEP - 1) yield;
+  }
+}
+
+/** Forgets all but the newest of the routes that nobody takes. */
+export function dropUnused(own: Choice[]): void {
+  let unused = 0;
+  for (let c = own.length - 1; c >= 0; c--) {
+    if (own[c]!.people === 0 && ++unused > KEPT_UNUSED) own.splice(c, 1);
+  }
+}

@@ -1,0 +1,117 @@
+import {least} from '../../geometry/vectors';
+import {
+  createSearch,
+  priceOf,
+  type End,
+  type Graph,
+  type Legs,
+  type Search,
+} from '../paths/search';
+import type {Network, Route} from './network';
+
+/** Finds real routes to exits, at some prices. Each end's owner is its exit. */
+export type Router = {
+  search: Search<number>;
+  /** By opening; null for the shortest routes. */
+  setPrices: (prices: number[] | null) => void;
+  /** Starts the search. A metre of walk costs `perM`. A walk ends at a door, or goes on to the middle of its exit. */
+  searchFrom: (
+    exits: readonly number[],
+    perM: number,
+    toMiddle?: boolean,
+  ) => void;
+  routeBy: (legs: Legs, leg: number) => Route;
+};
+
+/** The way beyond an exit takes no time, so its length only breaks ties. */
+const BEYOND_PER_M = 1e-15;
+
+/** The openings on the cheapest way from a door's sides to open ground, or null without a way. */
+export function waysBeyond(
+  graph: Graph,
+  openGround: number[],
+  prices: number[] | null,
+): (sides: number[]) => number[] | null {
+  const search = createSearch<null>(graph);
+  search.start(
+    openGround.map(node => ({
+      node,
+      price: 0,
+      restM: 0,
+      crossed: [],
+      owner: null,
+    })),
+    prices,
+    BEYOND_PER_M,
+  );
+  search.settle(Infinity);
+  return sides => {
+    const side = least(sides, node => search.costs[node]!);
+    return side === undefined ? null : search.walkFrom(side).crossed;
+  };
+}
+
+/** Prices that only shut the openings of no capacity, or null if there are none. */
+export const pricesToShut = (capacities: number[]): number[] | null =>
+  capacities.includes(0)
+    ? capacities.map(capacity => (capacity === 0 ? Infinity : 0))
+    : null;
+
+export function createRouter({
+  graph,
+  openGround,
+  exits,
+  minPerM,
+}: Network): Router {
+  const search = createSearch<number>(graph);
+  let prices: number[] | null = null;
+  let beyond: ReturnType<typeof waysBeyond> | undefined;
+
+  function endsOf(exit: number, toMiddle: boolean): End<number>[] {
+    const {stretches, doors} = exits[exit]!;
+    const stretch = least(stretches, opening => prices?.[opening] ?? 0);
+    if (stretch === undefined) return [];
+    return doors.flatMap(door => {
+      const wayOn =
+        prices && priceOf(door.beyond, prices) > 0
+          ? (beyond ??= waysBeyond(graph, openGround, prices))(door.sides)
+          : door.beyond;
+      if (!wayOn) return [];
+      const crossed = [stretch].concat(door.crossed, wayOn);
+      const price = prices ? priceOf(crossed, prices) : 0;
+      return {
+        node: door.node,
+        price,
+        restM: toMiddle ? door.offM : 0,
+        crossed,
+        owner: exit,
+      };
+    });
+  }
+
+  return {
+    search,
+    setPrices(next) {
+      prices = next;
+      beyond = undefined;
+    },
+    searchFrom(from, perM, toMiddle = false) {
+      search.start(
+        from.flatMap(exit => endsOf(exit, toMiddle)),
+        prices,
+        perM,
+      );
+    },
+    routeBy(legs, leg) {
+      const {lengthM, crossed, path, owner} = search.walkFrom(
+        legs.others[leg]!,
+      );
+      return {
+        exit: owner,
+        walkMin: (legs.lengthsM[leg]! + lengthM) * minPerM,
+        openings: graph.crossedOn(legs, leg).concat(crossed),
+        path,
+      };
+    },
+  };
+}

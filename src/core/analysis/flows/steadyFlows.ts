@@ -1,0 +1,273 @@
+/*
+ * The model. People on a route whose walk takes w minutes, who are to be out by
+ * T, are a steady flow of people / (T − w) all along it. The flows through each
+ * opening add up to no more than its capacity. The answer is the least such T.
+ *
+ * This is path-based traffic assignment by gradient projection (Jayakrishnan and
+ * others, 1994), on temporally repeated flows (Ford and Fulkerson, 1958). The
+ * answer is read from the routes alone, so stopping early can only err long.
+ */
+import {groupBy} from '../../lists';
+import type {Steps} from '../../steps';
+import {priceOf} from '../paths/search';
+import {createLoads, type Choice, type Loads} from './loads';
+import type {Problem, Routing, Source} from './network';
+import {dropUnused, rebalance} from './rebalance';
+import {createRouter, pricesToShut, type Router} from './router';
+
+export type Goal = {
+  /** Fixes T. The answer is then how full the fullest opening is, and 1 is just full. */
+  withinMin?: number;
+  /** Any answer up to this will do. */
+  enough?: number;
+  /** A verdict turns on this, so an answer just over it is worked at harder. */
+  limit?: number;
+  /** The routes to start from are nearly right already. */
+  isWarm?: boolean;
+};
+
+export type Solution = {
+  routing: Routing;
+  answer: number;
+  /** False if it stopped at `enough`, when the best answer may be far lower. */
+  isBest: boolean;
+};
+
+/** It stops when the prices show that no answer is this much lower. */
+const TOLERANCE = 0.015;
+const TOLERANCE_AT_LIMIT = 0.0003;
+const MOST_ROUNDS = 150;
+/** It also stops when this many rounds have gained less than a tenth of the tolerance. */
+const PATIENCE = 8;
+/** How sharply a price rises with fullness. */
+const STEEPNESS = {cold: 4, warm: 12, growth: 1.7, most: 3000};
+const SWEEPS = 3;
+/** No one price of walking suits every source, so the rounds take these multiples in turn. */
+const WALK_PRICES = [1, 0.4, 2];
+/** A source whose routes cost less than this share of a typical one's seeks no others. */
+const NEGLIGIBLE = 1e-3;
+
+/** A source with people, and the routes that it knows. */
+type Member = {
+  index: number;
+  source: Source;
+  people: number;
+  choices: Choice[];
+};
+
+/** Keeps each source's open routes, and gives one with none its shortest. */
+function* membersOf(
+  {sources, people, capacities}: Problem,
+  start: Routing,
+  router: Router,
+): Steps<Member[]> {
+  const shut = pricesToShut(capacities);
+  const members: Member[] = [];
+  for (let index = 0; index < sources.length; index++) {
+    if (people[index] === 0) continue;
+    const known = start[index] ?? [];
+    const open = shut
+      ? known.filter(({route}) => priceOf(route.openings, shut) === 0)
+      : known;
+    let kept = 0;
+    for (let i = 0; i < open.length; i++) kept += open[i]!.share;
+    const choices = open.map(({route, share}): Choice => ({
+      route,
+      people: (people[index]! * share) / kept,
+      most: people[index]!,
+      watched: route.openings,
+    }));
+    members.push({
+      index,
+      source: sources[index]!,
+      people: people[index]!,
+      choices,
+    });
+    if (index % 512 === 0) yield;
+  }
+  router.setPrices(shut);
+  const lacking = members.filter(({choices}) => choices.length === 0);
+  for (const [exits, group] of groupBy(lacking, ({source}) => source.exits)) {
+    router.searchFrom(exits, 1);
+    for (const {source, people: all, choices} of group) {
+      const leg = router.search.cheapestLeg(source.legs);
+      if (leg < 0) continue;
+      const route = router.routeBy(source.legs, leg);
+      choices.push({route, people: all, most: all, watched: route.openings});
+      yield;
+    }
+  }
+  return members.filter(({choices}) => choices.length > 0);
+}
+
+/**
+ * Gives each source any route that is cheaper than those it knows. A route costs
+ * a person its price / (T − w). Returns what all would pay on their cheapest.
+ */
+function* addCheaperRoutes(
+  sets: Member[][],
+  loads: Loads,
+  router: Router,
+  minPerM: number,
+  walkPrice: number,
+): Steps<number> {
+  const {prices, timeMin, leftMin} = loads;
+  const {search} = router;
+  const costed = sets.map(members =>
+    members.map(member => {
+      let cost = Infinity;
+      let walkMin = 0;
+      for (const {route, watched} of member.choices) {
+        const own = priceOf(watched, prices) / leftMin(route);
+        if (own >= cost) continue;
+        cost = own;
+        walkMin = route.walkMin;
+      }
+      return {member, cost, walkMin};
+    }),
+  );
+  const typicalOf = (all: (typeof costed)[number]): number => {
+    let paid = 0;
+    let weighted = 0;
+    for (const {member, cost} of all) {
+      paid += member.people * cost;
+      weighted += member.people * cost * cost;
+    }
+    return paid > 0 ? weighted / paid : 0;
+  };
+  const negligible = NEGLIGIBLE * typicalOf(costed.flat());
+  yield;
+
+  router.setPrices(prices);
+  let paid = 0;
+  for (const set of costed) {
+    const seeking = set.filter(({cost}) => cost > negligible);
+    if (seeking.length === 0) continue;
+    // A route is cheaper than one of cost c when price + c × w < c × T.
+    const perMin = typicalOf(seeking) * walkPrice;
+    let dearest = 0;
+    for (const {cost, walkMin} of seeking) {
+      dearest = Math.max(
+        dearest,
+        cost * (timeMin - walkMin) + perMin * walkMin,
+      );
+    }
+    router.searchFrom(seeking[0]!.member.source.exits, perMin * minPerM);
+    search.settle(1.5 * dearest);
+    yield;
+    const {costs, prices: toPay, lengthsM: toWalk} = search;
+    for (let s = 0; s < seeking.length; s++) {
+      const {member, cost: known} = seeking[s]!;
+      const {legs} = member.source;
+      const {others, lengthsM} = legs;
+      let cost = known * (1 - 1e-3);
+      let best = -1;
+      for (let leg = 0; leg < others.length; leg++) {
+        const node = others[leg]!;
+        const left = timeMin - (toWalk[node]! + lengthsM[leg]!) * minPerM;
+        if (toPay[node]! >= cost * left || costs[node] === Infinity) continue;
+        const own = (toPay[node]! + search.priceOn(legs, leg)) / left;
+        if (own >= cost) continue;
+        cost = own;
+        best = leg;
+      }
+      paid += member.people * (best < 0 ? known : cost);
+      if (best >= 0) {
+        const route = router.routeBy(legs, best);
+        member.choices.push(loads.offer(route, member.people));
+      }
+      if (s % 64 === 63) yield;
+    }
+  }
+  return paid;
+}
+
+function routingOf(
+  members: Member[],
+  {people}: Problem,
+  start: Routing,
+): Routing {
+  const routing = people.map((own, index) =>
+    own > 0 ? [] : (start[index] ?? []),
+  );
+  for (const {index, people: all, choices} of members) {
+    for (let i = 0; i < choices.length; i++) {
+      const {route, people: own} = choices[i]!;
+      if (own > 0) routing[index]!.push({route, share: own / all});
+    }
+  }
+  return routing;
+}
+
+export function* steadyFlows(
+  problem: Problem,
+  start: Routing,
+  {withinMin, enough = 0, limit = 0, isWarm = false}: Goal = {},
+): Steps<Solution> {
+  const router = createRouter(problem.network);
+  const members = yield* membersOf(problem, start, router);
+  if (members.length === 0) {
+    return {
+      routing: routingOf(members, problem, start),
+      answer: 0,
+      isBest: true,
+    };
+  }
+  const sets = [...groupBy(members, ({source}) => source.exits).values()];
+  const choices = members.map(member => member.choices);
+  const loads = createLoads(choices, problem.capacities, withinMin);
+  let steepness = isWarm ? STEEPNESS.warm : STEEPNESS.cold;
+  let best: Solution = {routing: start, answer: Infinity, isBest: true};
+  let lastGain = {round: 0, answer: Infinity};
+  let floors = [0, 0];
+
+  for (let round = 0; round < MOST_ROUNDS; round++) {
+    // 1. Read the answer from the routes.
+    const answer = yield* loads.read();
+    if (answer < best.answer) {
+      best = {
+        routing: routingOf(members, problem, start),
+        answer,
+        isBest: true,
+      };
+    }
+    if (answer <= enough) return {...best, isBest: false};
+
+    // 2. Price each opening by how full it is, and look for cheaper routes.
+    const {worth, paid} = loads.price(steepness);
+    const cheapest = yield* addCheaperRoutes(
+      sets,
+      loads,
+      router,
+      problem.network.minPerM,
+      WALK_PRICES[round % WALK_PRICES.length]!,
+    );
+
+    // 3. If all would pay the openings' whole worth even on their cheapest routes, no T is lower.
+    floors = [floors[1]!, (answer * cheapest) / worth];
+    const floor =
+      cheapest > paid * (1 - 1e-3) ? floors[1]! : Math.min(...floors);
+    const isClose = best.answer > limit && floor <= limit;
+    const tolerance = isClose ? TOLERANCE_AT_LIMIT : TOLERANCE;
+    if (best.answer * (1 - tolerance) <= floor) break;
+    if (best.answer < lastGain.answer * (1 - tolerance / 10)) {
+      lastGain = {round, answer: best.answer};
+    }
+    if (round - lastGain.round >= PATIENCE) break;
+
+    // 4. Once the routes suit these prices, make the prices steeper.
+    if (paid - cheapest < 2 * (worth - paid)) {
+      steepness = Math.min(STEEPNESS.most, steepness * STEEPNESS.growth);
+    }
+
+    // 5. Move people from dear routes to cheap ones. The prices follow at once.
+    yield* loads.watch();
+    for (let sweep = 0; sweep < SWEEPS; sweep++) {
+      if (sweep > 0) loads.estimate();
+      loads.price(steepness);
+      yield* rebalance(choices, loads, sweep % 2 === 1);
+    }
+    for (const own of choices) dropUnused(own);
+  }
+  return best;
+}

@@ -1,0 +1,102 @@
+import type {Point} from '../../geometry/frame';
+import {
+  between,
+  boxOf,
+  distance,
+  nearestOnSegment,
+} from '../../geometry/planar';
+import {finish, type Steps} from '../../steps';
+import {layLine} from './connect';
+import {findCorners} from './corners';
+import {edgesOf, facesIn, spotAt} from './locate';
+import {FREE, GATE, OFF_GROUND, SOLID, type Mesh, type Vertex} from './mesh';
+import {passageAt} from './passage';
+import {
+  endOn,
+  shortestLines,
+  vertexAtEnd,
+  widthOf,
+  type Line,
+} from './shortestLines';
+import {sees} from './sight';
+
+/** An opening narrower than this counts as closed. */
+export const MIN_GAP_M = 0.5;
+/** Something this near a gap's line stands in it. */
+export const IN_GAP_M = 1;
+/** A gap this much wider than the narrowest, that only starts nearby, is another opening. */
+const SAME_OPENING = 1.25;
+
+/** Gives each line its two vertices. All come first, since laying a line changes the walls. */
+export const verticesOf = (mesh: Mesh, lines: Line[]): Vertex[][] =>
+  lines.map(({ends, walls}) => ends.map(end => vertexAtEnd(mesh, end, walls)));
+
+/** Turns the lines into walls of no thickness. */
+export function wallUp(mesh: Mesh, lines: Line[], cover: number): void {
+  for (const [a, b] of verticesOf(mesh, lines)) {
+    if (a === b) continue;
+    layLine(mesh, a!, b!, edge => {
+      edge.covers |= cover;
+      edge.twin!.covers |= cover;
+    });
+  }
+}
+
+/** Walls up the openings that are too narrow: for everybody, and then for walks on the ground. */
+export function* closeNarrowGaps(mesh: Mesh): Steps<void> {
+  for (const [walls, cover] of [
+    [SOLID, SOLID],
+    [OFF_GROUND, GATE],
+  ] as const) {
+    const corners = yield* findCorners(mesh, [walls]);
+    const lines = yield* shortestLines(corners, MIN_GAP_M);
+    wallUp(
+      mesh,
+      lines.filter(({widthM, endsOnGate}) => widthM < MIN_GAP_M && !endsOnGate),
+      cover,
+    );
+  }
+}
+
+/** The gaps, up to a width, that something at this point stands in. Narrowest first. */
+export function gapsAt(mesh: Mesh, point: Point, widestM: number): Line[] {
+  const spot = spotAt(mesh, point);
+  if (!spot) return [];
+  const near = facesIn(mesh, boxOf([point], widestM + IN_GAP_M), FREE);
+  const corners = finish(
+    findCorners(mesh, [OFF_GROUND], near.flatMap(edgesOf)),
+  );
+  const lines = finish(shortestLines(corners, widestM));
+  const passage = passageAt(mesh, point, widestM + MIN_GAP_M);
+  if (passage) {
+    const [one, other] = passage.feet;
+    lines.push({
+      ends: [endOn(one.wall, one.at), endOn(other.wall, other.at)],
+      widthM: widthOf(passage.widthM),
+      walls: OFF_GROUND,
+      endsOnGate: false,
+    });
+  }
+  const found = lines
+    .flatMap(line => {
+      const [{at: a}, {at: b}] = line.ends;
+      const nearest = nearestOnSegment(point, a, b);
+      const offM = distance(point, nearest);
+      const standsIn =
+        line.widthM >= MIN_GAP_M &&
+        line.widthM <= widestM &&
+        offM <= IN_GAP_M &&
+        // Aimed a little way along the line, so as not to graze its end.
+        sees(spot, between(nearest, between(a, b, 0.5), 0.01));
+      return standsIn ? {line, offM} : [];
+    })
+    .sort((a, b) => a.line.widthM - b.line.widthM);
+  const nearestM = Math.min(...found.map(({offM}) => offM));
+  return found
+    .filter(
+      ({line, offM}) =>
+        line.widthM <= SAME_OPENING * found[0]!.line.widthM ||
+        widthOf(offM - nearestM) === 0,
+    )
+    .map(({line}) => line);
+}
