@@ -6,6 +6,7 @@ import type {Position} from '../geometry/shapes';
 import {keysIn, type Owner} from '../plan/keys';
 import {field, line, objectEntries} from '../plan/schemaParts';
 import {PAPER, VERDICT_COLOURS} from '../text/colours';
+import {corridorPath} from './corridorPath';
 import {longFact, wideFact} from './facts';
 import {NO_TRAITS, type ObjectKind} from './kind';
 import {blend, LONG_DASH, type Look} from './look';
@@ -94,10 +95,14 @@ export const corridors: ObjectKind<Corridor, CorridorFigures> = {
   create: (plan, {coordinates}, {kind}) =>
     newCorridor(plan, coordinates, kind === 'egress' ? kind : 'ems'),
 
-  footprint: ({geometry, widthM}) => ({
+  footprint: (corridor, standard?: {turnRadiusM: number}) => ({
     form: 'strip',
-    lines: [geometry.coordinates],
-    widthM,
+    lines: [
+      standard
+        ? corridorPath(corridor, standard).line
+        : corridor.geometry.coordinates,
+    ],
+    widthM: corridor.widthM,
   }),
   traits: ({kind}) => ({...NO_TRAITS, takesGround: kind === 'ems'}),
 

@@ -12,6 +12,7 @@ import {stripPieces} from '../../geometry/strips';
 import {zoneRings} from '../../geometry/zoneRings';
 import {sameItems} from '../../memo';
 import {barrierRuns} from '../../objects/barrierRuns';
+import {corridorPath} from '../../objects/corridorPath';
 import type {Barrier, Plan, Position, ZoneShape} from '../../plan/records';
 import {roundDecimal} from '../rounding';
 
@@ -37,6 +38,7 @@ export type Strip = {
 
 /** A run of a barrier between its gaps. */
 export type BarrierStrip = Strip & Pick<Barrier, 'id' | 'blocksFlow'>;
+/** Along the line that `corridorPath` gives. */
 export type CorridorStrip = Strip & {isEms: boolean};
 
 /**
@@ -141,7 +143,10 @@ function shapesIn(frame: Frame): (plan: Plan) => SiteShapes {
       record: Plan[L][number],
     ) => SiteShapes[L][number] | SiteShapes[L],
   ): SiteShapes[L] {
-    if (plan[name] === lastPlan?.[name]) return last[name];
+    const isSame =
+      plan[name] === lastPlan?.[name] &&
+      (name !== 'corridors' || plan.standard === lastPlan.standard);
+    if (isSame) return last[name];
     const shapes = (plan[name] as Plan[L][number][]).flatMap<unknown>(shapesOf);
     return sameItems(shapes, last[name])
       ? last[name]
@@ -173,12 +178,14 @@ function shapesIn(frame: Frame): (plan: Plan) => SiteShapes {
           })),
         );
       }),
-      corridors: list(plan, 'corridors', ({geometry, widthM, kind}) =>
-        keepCorridor(geometry, [widthM, kind], () => ({
-          ...stripOf(geometry.coordinates.map(frame.toPoint), widthM),
+      corridors: list(plan, 'corridors', corridor => {
+        const {widthM, kind} = corridor;
+        const {line} = corridorPath(corridor, plan.standard);
+        return keepCorridor(line, [widthM, kind], () => ({
+          ...stripOf(line.map(frame.toPoint), widthM),
           isEms: kind === 'ems',
-        })),
-      ),
+        }));
+      }),
     };
     lastPlan = plan;
     if (!sameItems(Object.values(next), Object.values(last))) last = next;
