@@ -3,8 +3,8 @@ import {defineMessages} from '@formatjs/intl';
 import {zonePositions} from '../../geometry/zoneRings';
 import type {Position, ZoneShape} from '../../plan/records';
 import {metresBetween, toPath} from '../paths';
-import {addZone} from './addZone';
-import {lineSketch, type Tool} from './tool';
+import {areaTool} from './areaTool';
+import {lineSketch} from './tool';
 
 const m = defineMessages({
   name: {id: 'tool.circle', defaultMessage: 'Circle'},
@@ -23,7 +23,7 @@ function shapeOf([centre, edge]: Position[]): ZoneShape {
   };
 }
 
-export const circle: Tool = {
+export const circle = areaTool({
   id: 'circle',
   icon: 'radio-button-unchecked',
   ...m,
@@ -36,5 +36,5 @@ export const circle: Tool = {
     if (points.length < 2) return radius;
     return {...toPath(zonePositions(shapeOf(points))[0]!), legs: radius.legs};
   },
-  finish: (plan, points, {intl}) => addZone(plan, shapeOf(points), intl),
-};
+  shapeOf,
+});

@@ -1,8 +1,7 @@
 import {defineMessages} from '@formatjs/intl';
 
 import {freehandCorners} from '../freehand';
-import {addZone, polygonOf} from './addZone';
-import type {Tool} from './tool';
+import {areaTool, polygonOf} from './areaTool';
 
 const m = defineMessages({
   name: {id: 'tool.freehand', defaultMessage: 'Freehand'},
@@ -14,19 +13,15 @@ const m = defineMessages({
 
 const TREMOR_PIXELS = 3;
 
-export const freehand: Tool = {
+export const freehand = areaTool({
   id: 'freehand',
   icon: 'gesture',
   ...m,
   drag: 'trace',
   minPoints: 3,
   sketch: corners => ({corners, closed: corners.length > 2, legs: []}),
-  finish(plan, stroke, {intl, metresPerPixel}) {
+  shapeOf(stroke, {metresPerPixel}) {
     const corners = freehandCorners(stroke, TREMOR_PIXELS * metresPerPixel);
-    return addZone(
-      plan,
-      {shape: 'freehand', geometry: polygonOf(corners)},
-      intl,
-    );
+    return {shape: 'freehand', geometry: polygonOf(corners)};
   },
-};
+});

@@ -1,7 +1,7 @@
 import {defineMessages} from '@formatjs/intl';
 
-import {addZone, polygonOf} from './addZone';
-import {lineSketch, type Tool} from './tool';
+import {areaTool, polygonOf} from './areaTool';
+import {lineSketch} from './tool';
 
 const m = defineMessages({
   name: {id: 'tool.polygon', defaultMessage: 'Polygon'},
@@ -11,7 +11,7 @@ const m = defineMessages({
   },
 });
 
-export const polygon: Tool = {
+export const polygon = areaTool({
   id: 'polygon',
   icon: 'polyline',
   ...m,
@@ -19,6 +19,5 @@ export const polygon: Tool = {
   closes: true,
   snapsAs: 'outline',
   sketch: points => ({...lineSketch(points), closed: points.length > 2}),
-  finish: (plan, points, {intl}) =>
-    addZone(plan, {shape: 'polygon', geometry: polygonOf(points)}, intl),
-};
+  shapeOf: points => ({shape: 'polygon', geometry: polygonOf(points)}),
+});

@@ -2,8 +2,8 @@ import {defineMessages} from '@formatjs/intl';
 
 import {edgesOf} from '../paths';
 import {rectangleBetween} from '../rectangle';
-import {addZone, polygonOf} from './addZone';
-import {lineSketch, type Tool} from './tool';
+import {areaTool, polygonOf} from './areaTool';
+import {lineSketch} from './tool';
 
 const m = defineMessages({
   name: {id: 'tool.rectangle', defaultMessage: 'Rectangle'},
@@ -13,7 +13,7 @@ const m = defineMessages({
   },
 });
 
-export const rectangle: Tool = {
+export const rectangle = areaTool({
   id: 'rectangle',
   icon: 'crop-5-4',
   ...m,
@@ -29,8 +29,8 @@ export const rectangle: Tool = {
     };
     return {...path, legs: edgesOf(path).slice(0, 2)};
   },
-  finish(plan, [from, to], {intl}) {
-    const geometry = polygonOf(rectangleBetween(from!, to!));
-    return addZone(plan, {shape: 'rectangle', geometry}, intl);
-  },
-};
+  shapeOf: ([from, to]) => ({
+    shape: 'rectangle',
+    geometry: polygonOf(rectangleBetween(from!, to!)),
+  }),
+});

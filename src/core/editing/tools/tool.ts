@@ -17,7 +17,11 @@ export type Tool = {
   /** A Material icon. */
   icon: string;
   name: MessageDescriptor;
+  /** What tells it from the other ways to use the tool that has its id. */
+  variant?: {icon: string; name: MessageDescriptor};
   hint: MessageDescriptor;
+  /** The hint's values, in metres. */
+  hintLengths?: Record<string, number>;
   /**
    * What one finger's drag does: `span` gives the first and last point, and
    * `trace` every point. Without either it pans the map under the crosshair.
@@ -29,7 +33,7 @@ export type Tool = {
   /** Whether a point put on the first one finishes the shape. */
   closes?: boolean;
   snapsAs?: SnapTarget;
-  sketch: (points: Position[]) => Sketch;
+  sketch: (points: Position[], plan: Plan) => Sketch;
   /** Left out by a tool that saves nothing. May throw a PlanProblem. */
   finish?: (plan: Plan, points: Position[], context: ToolContext) => Outcome;
 };

@@ -6,11 +6,12 @@ import {cornersOf} from '../objects';
 import {areaOf} from '../paths';
 import {site} from '../testing/site';
 import {freehand} from './freehand';
-import {TOOLS} from './index';
+import {TOOL_ROWS} from './index';
 import {polygon} from './polygon';
 import {rectangle} from './rectangle';
+import {STRUCTURE_TOOLS} from './structure';
 
-test.each(TOOLS)(
+test.each([...TOOL_ROWS.flat(), ...STRUCTURE_TOOLS])(
   '$id has a real icon, and sketches from no points up',
   tool => {
     const s = site();
@@ -18,9 +19,9 @@ test.each(TOOLS)(
       0,
       tool.maxPoints,
     );
-    expect(glyphs).toHaveProperty([tool.icon]);
+    expect(glyphs).toHaveProperty([(tool.variant ?? tool).icon]);
     for (let count = 0; count <= points.length; count++) {
-      const {corners} = tool.sketch(points.slice(0, count));
+      const {corners} = tool.sketch(points.slice(0, count), s.plan);
       expect(corners.length).toBeGreaterThanOrEqual(count);
     }
   },

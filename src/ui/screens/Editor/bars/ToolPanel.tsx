@@ -1,12 +1,15 @@
 import type {ReactElement} from 'react';
-import {defineMessages, useIntl} from 'react-intl';
+import {defineMessages} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 
+import {variantsOf} from '../../../../core/editing/tools';
 import type {Tool} from '../../../../core/editing/tools/tool';
 import {Button} from '../../../components/Button';
 import {Icon, type IconName} from '../../../components/Icon';
 import {IconButton} from '../../../components/IconButton';
 import {Text} from '../../../components/Text';
+import {Tiles} from '../../../components/Tiles';
+import {useFormatter} from '../../../hooks/useFormatter';
 import {colours, space} from '../../../theme';
 import {
   askLastLeg,
@@ -23,16 +26,22 @@ const m = defineMessages({
   takeBack: {id: 'editor.takeBack', defaultMessage: 'Take back the last point'},
   typeLength: {id: 'editor.typeLength', defaultMessage: 'Type a length'},
   addPoint: {id: 'editor.addPoint', defaultMessage: 'Add point'},
+  shape: {id: 'editor.shape', defaultMessage: 'Shape'},
   finish: {id: 'editor.finish', defaultMessage: 'Finish'},
 });
 
 /** Its height never changes while drawing, or the crosshair would move. */
 export function ToolPanel({tool}: {tool: Tool}): ReactElement {
-  const {formatMessage} = useIntl();
+  const format = useFormatter();
+  const {formatMessage} = format.intl;
   const editor = useEditor();
   const isTracing = tool.drag === 'trace';
   const count = useEditorState(({points}) => (isTracing ? 0 : points.length));
   const isOpenEnded = !tool.maxPoints;
+  const variants = variantsOf(tool);
+  const lengths = Object.entries(tool.hintLengths ?? {}).map(
+    ([key, metres]) => [key, format.length(metres)] as const,
+  );
 
   return (
     <View style={styles.panel} testID="editor.toolPanel">
@@ -53,7 +62,7 @@ export function ToolPanel({tool}: {tool: Tool}): ReactElement {
         />
       </View>
       <Text variant="note" style={styles.hint}>
-        {formatMessage(tool.hint)}
+        {formatMessage(tool.hint, Object.fromEntries(lengths))}
       </Text>
       {!isTracing && (
         <View style={styles.buttons}>
@@ -91,6 +100,19 @@ export function ToolPanel({tool}: {tool: Tool}): ReactElement {
           )}
         </View>
       )}
+      {variants.length > 0 && (
+        <Tiles
+          label={formatMessage(m.shape)}
+          options={variants.map(value => ({
+            value,
+            icon: value.variant!.icon,
+            label: formatMessage(value.variant!.name),
+          }))}
+          value={tool}
+          onChange={next => chooseTool(editor, next)}
+          style={styles.variants}
+        />
+      )}
     </View>
   );
 }
@@ -105,6 +127,7 @@ const styles = StyleSheet.create({
   },
   name: {flex: 1, minWidth: 0, marginLeft: space.s},
   hint: {marginTop: -space.m, paddingHorizontal: space.l},
+  variants: {paddingHorizontal: space.xs, marginBottom: -space.s},
   buttons: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -3,6 +3,7 @@ import {defineMessages, useIntl} from 'react-intl';
 
 import {areaOf, lengthOf} from '../../../../core/editing/paths';
 import type {Tool} from '../../../../core/editing/tools/tool';
+import {useProject} from '../../../contexts/ProjectContext';
 import {useFormatter} from '../../../hooks/useFormatter';
 import {useViewport} from '../../../map/ViewportContext';
 import {aimAt} from '../state/drawing';
@@ -25,6 +26,7 @@ export function DraftOverlay({tool}: {tool: Tool}): ReactElement {
   const format = useFormatter();
   const editor = useEditor();
   const view = useViewport();
+  const plan = useProject(state => state.plan);
   const {points, pointer, lastSnap, prompt} = useEditorState(state => state);
 
   const isTracing = tool.drag === 'trace';
@@ -36,7 +38,7 @@ export function DraftOverlay({tool}: {tool: Tool}): ReactElement {
         ? aimAt(editor, pointer.at, pointer.by, view)
         : aimAt(editor, view.toPosition(view.focus), 'crosshair', view);
   const snap = next ?? lastSnap;
-  const sketch = tool.sketch(next ? [...points, next.at] : points);
+  const sketch = tool.sketch(next ? [...points, next.at] : points, plan);
   const running = sketch.closed
     ? formatMessage(m.area, {area: format.area(areaOf(sketch.corners))})
     : formatMessage(m.total, {length: format.length(lengthOf(sketch))});

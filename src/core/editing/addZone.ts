@@ -1,0 +1,64 @@
+import {defineMessages} from '@formatjs/intl';
+
+import {intersection, regionArea} from '../geometry/clip';
+import {frameAt} from '../geometry/frame';
+import {boxOf} from '../geometry/planar';
+import {checkZoneShape} from '../geometry/validity';
+import {zoneRings} from '../geometry/zoneRings';
+import {newZone} from '../plan/create';
+import {setLinks} from '../plan/exitLinks';
+import {nextNumber} from '../plan/numbering';
+import type {Plan, Zone, ZoneShape} from '../plan/records';
+import type {TextIntl} from '../text/formatter';
+import {outlinesNear, sizeOf} from './nearby';
+import {centreOf} from './objects';
+import {added, type Change} from './outcome';
+
+const m = defineMessages({
+  name: {id: 'editing.zoneName', defaultMessage: 'Zone {number}'},
+});
+
+/** Not all of it, since a pen drawn by thumb often pokes out of its field. */
+const INSIDE_SHARE = 0.5;
+
+function freeName(plan: Plan, intl: TextIntl): string {
+  const taken = new Set(plan.zones.map(zone => zone.name));
+  for (let number = nextNumber(plan.zones); ; number++) {
+    const name = intl.formatMessage(m.name, {number});
+    if (!taken.has(name)) return name;
+  }
+}
+
+/** Whether the zone is still called "Zone 3" or the like. */
+export function hasDefaultName({name}: Zone, intl: TextIntl): boolean {
+  const number = /\d+/.exec(name)?.[0];
+  return !!number && name === intl.formatMessage(m.name, {number});
+}
+
+/** The exits of the smallest zone that lies round this one and has any. */
+function exitsAround(plan: Plan, zone: Zone): string[] {
+  const frame = frameAt(centreOf(zone));
+  const rings = zoneRings(zone, frame);
+  const ownM2 = regionArea(rings);
+  const box = boxOf(rings[0]!);
+  const reachM = Math.hypot(box.maxX - box.minX, box.maxY - box.minY);
+  const larger = outlinesNear(plan, ['zones'], frame, reachM)
+    .filter(other => sizeOf(other) > ownM2)
+    .sort((a, b) => sizeOf(a) - sizeOf(b));
+  for (const {object} of larger) {
+    const exits = plan.exits.filter(exit => exit.zoneIds.includes(object.id));
+    if (exits.length === 0) continue;
+    const shared = intersection(rings, zoneRings(object as Zone, frame));
+    if (regionArea(shared) > INSIDE_SHARE * ownM2)
+      return exits.map(({id}) => id);
+  }
+  return [];
+}
+
+export function addZone(plan: Plan, shape: ZoneShape, intl: TextIntl): Change {
+  const problem = checkZoneShape(shape);
+  if (problem) throw problem;
+  const zone = newZone(plan, freeName(plan, intl), shape);
+  const linked = setLinks(plan, exitsAround(plan, zone), [zone.id], true);
+  return added(linked, 'zones', zone);
+}
