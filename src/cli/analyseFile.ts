@@ -3,7 +3,7 @@ import {basename} from 'node:path';
 import {buffer} from 'node:stream/consumers';
 
 import {analyse} from '../core/analysis/analyser';
-import type {Analysis} from '../core/analysis/results';
+import type {Analysis, Finding} from '../core/analysis/results';
 import {projectFromShapes} from '../core/formats/importing/projectFromShapes';
 import {readFile} from '../core/formats/importing/readFile';
 import {LIMITS} from '../core/plan/fieldRules';
@@ -28,6 +28,13 @@ function forScripts(plan: Plan, analysis: Analysis): object {
       name: objectName(intl, plan, {list, id}),
       ...own,
     }));
+  const inWords = (finding: Finding): object => ({
+    kind: finding.kind,
+    at: finding.at,
+    subjects: finding.subjects,
+    text: describeFinding(format, plan, analysis, finding),
+    remedy: describeRemedy(format, finding),
+  });
   const zones = analysis.zones.map(
     ({route: _route, cutOffGround: _ground, ...own}) => own,
   );
@@ -39,12 +46,8 @@ function forScripts(plan: Plan, analysis: Analysis): object {
     exits: named('exits', analysis.exits),
     congestionPoints: named('congestionPoints', analysis.congestionPoints),
     corridors: named('corridors', analysis.corridors),
-    findings: analysis.findings.map(finding => ({
-      kind: finding.kind,
-      at: finding.at,
-      text: describeFinding(format, plan, analysis, finding),
-      remedy: describeRemedy(format, plan, finding),
-    })),
+    findings: analysis.findings.map(inWords),
+    conditions: analysis.conditions.map(inWords),
   };
 }
 

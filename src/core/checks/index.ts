@@ -1,79 +1,48 @@
 import type {Figures} from '../analysis/results';
-import {frameAt} from '../geometry/frame';
-import {centreOfMass} from '../geometry/planar';
-import {zoneRings} from '../geometry/zoneRings';
-import type {Plan, Position} from '../plan/records';
-import type {Condition, Finding, FindingCause} from './types';
+import type {Plan} from '../plan/records';
+import type {Measured} from './check';
+import {CHECK_KINDS, checkOf} from './registry';
+import type {Condition, Finding} from './types';
 
-/** Everything that fails the plan, and the conditions of a pass. */
+/** Every check that is not met, in the registry's order. Several may have one cause. */
+export function detectAll(measured: Measured): Finding[] {
+  return CHECK_KINDS.flatMap(kind => {
+    const counts = new Map<string, number>();
+    return checkOf(kind)
+      .detect(measured)
+      .map(found => {
+        const chief = found.subjects[0]?.id ?? '';
+        const count = counts.get(chief) ?? 0;
+        counts.set(chief, count + 1);
+        return {...found, kind, id: `${kind} ${chief} ${count}`};
+      });
+  });
+}
+
+/** Only what fails the plan can stand for something else, so a failure is never lost. */
+function oneForEachCause(all: Finding[]): Finding[] {
+  const kept: Finding[] = [];
+  for (const found of all) {
+    const {isCoveredBy} = checkOf(found.kind);
+    const isCovered =
+      isCoveredBy &&
+      kept.some(earlier => !earlier.isCondition && isCoveredBy(found, earlier));
+    if (!isCovered) kept.push(found);
+  }
+  return kept;
+}
+
+const worstFirst = (a: Finding, b: Finding): number =>
+  a.excess === b.excess ? 0 : b.excess - a.excess;
+
+/** Everything that fails the plan, worst first, and the conditions of a pass. */
 export function checkPlan(
   plan: Plan,
   figures: Figures,
 ): {findings: Finding[]; conditions: Condition[]} {
-  const frame = frameAt(figures.origin);
-  const findings: Finding[] = [];
-  const add = (cause: FindingCause, at: Position): void =>
-    void findings.push({
-      ...cause,
-      id: `${cause.kind} ${findings.length}`,
-      at,
-      fixes: [],
-    });
-  figures.zones.forEach((zone, i) => {
-    const {id: zoneId, population, evacuation, farthestM} = zone;
-    if (population === 0) return;
-    const centre = frame.toPosition(
-      centreOfMass(zoneRings(plan.zones[i]!, frame)),
-    );
-    const clearMin =
-      (farthestM ?? 0) / plan.standard.walkSpeedMps / 60 +
-      plan.standard.startDelayMin;
-    if (evacuation === 'no-exit') add({kind: 'no-exit', zoneId}, centre);
-    if (evacuation === 'cut-off')
-      add({kind: 'cut-off', zoneId, areaM2: zone.cutOffM2}, centre);
-    if (population > zone.safeCapacity || zone.risk === 'critical')
-      add({kind: 'over-capacity', zoneId}, centre);
-    if (farthestM && clearMin > plan.standard.targetClearMin) {
-      add(
-        {kind: 'long-walk', zoneId, farthestM, clearMin},
-        zone.farthestPoint!,
-      );
-    }
-    if (zone.pastTravelLimit) {
-      add(
-        {
-          kind: 'travel-limit',
-          zoneId,
-          farthestM: farthestM!,
-          limitM: plan.standard.maxTravelM!,
-        },
-        zone.farthestPoint!,
-      );
-    }
-  });
-  for (const bottleneck of figures.bottlenecks) {
-    if (!bottleneck.passes)
-      add({kind: 'slow-queue', bottleneck}, bottleneck.openings[0]!.at);
-  }
-  figures.congestionPoints.forEach(({id, flagged}, i) => {
-    if (flagged)
-      add(
-        {kind: 'congestion', pointId: id},
-        plan.congestionPoints[i]!.point.coordinates,
-      );
-  });
-  figures.corridors.forEach(
-    ({id: corridorId, crossings, obstructed, narrowestAt, tooNarrow}, i) => {
-      for (const {barrierId, at} of crossings)
-        add({kind: 'corridor-crossed', corridorId, barrierId}, at);
-      if (obstructed && crossings.length === 0)
-        add({kind: 'corridor-obstructed', corridorId}, narrowestAt!);
-      if (tooNarrow)
-        add(
-          {kind: 'corridor-narrow', corridorId},
-          plan.corridors[i]!.geometry.coordinates[0]!,
-        );
-    },
-  );
-  return {findings, conditions: []};
+  const all = oneForEachCause(detectAll({plan, figures}));
+  return {
+    findings: all.filter(found => !found.isCondition).sort(worstFirst),
+    conditions: all.filter(found => found.isCondition),
+  };
 }

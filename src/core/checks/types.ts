@@ -1,27 +1,19 @@
-import type {Bottleneck} from '../analysis/evacuation/figures';
 import type {ObjectRef, Position} from '../plan/records';
+import type {CheckKind} from './registry';
 
-/** The smallest change of its kind that clears a finding; see `applyFix`. */
-export type Fix =
-  | {kind: 'widen'; target: ObjectRef; widthM: number}
-  /** `populations` are typed values; `fewer` is after the multiplier. */
-  | {kind: 'admit-fewer'; fewer: number; populations: Record<string, number>}
-  | {kind: 'reduce-flow'; pointId: string; expectedFlowPpm: number}
-  /** Links the exit to the zone, and opens it if it is closed. */
-  | {kind: 'use-exit'; exitId: string; zoneId: string; scenarioId: string};
+/** One place where a check is not met. */
+export type Found<Detail = unknown> = {
+  at: Position;
+  /** The objects that it is about, the chief one first. */
+  subjects: ObjectRef[];
+  /** How many times over its limit, so 1 is just at it. The worst is listed first. */
+  excess: number;
+  /** It does not fail the plan: the organiser must do it, or accept it. */
+  isCondition?: boolean;
+  /** For its own check's words and fixes. Nothing else reads it. */
+  detail: Detail;
+};
 
-export type FindingCause =
-  | {kind: 'no-exit'; zoneId: string}
-  | {kind: 'cut-off'; zoneId: string; areaM2: number}
-  | {kind: 'slow-queue'; bottleneck: Bottleneck}
-  | {kind: 'long-walk'; zoneId: string; farthestM: number; clearMin: number}
-  | {kind: 'travel-limit'; zoneId: string; farthestM: number; limitM: number}
-  | {kind: 'over-capacity'; zoneId: string}
-  | {kind: 'congestion'; pointId: string}
-  | {kind: 'corridor-narrow'; corridorId: string}
-  | {kind: 'corridor-crossed'; corridorId: string; barrierId: string}
-  | {kind: 'corridor-obstructed'; corridorId: string};
-
-export type Finding = FindingCause & {id: string; at: Position; fixes: Fix[]};
-
-export type Condition = {kind: string; id: string; at: Position};
+/** `id` stays the same for as long as the kind and the chief subject do. */
+export type Finding = Found & {kind: CheckKind; id: string};
+export type Condition = Finding;

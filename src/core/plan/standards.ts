@@ -6,13 +6,22 @@ const POLICY_DENSITIES: [ZoneType, safe: number, max: number][] = [
   ['stage', 0.7, 1],
 ];
 
-const DEFAULT_RULES = {
+type Values = Omit<Standard, 'id' | 'policies'>;
+
+const PLANNING_DEFAULT: Values = {
+  name: 'Planning default',
+  safeDensity: 2,
+  maxDensity: 5,
+  flowRatePpmPerM: 82,
+  walkSpeedMps: 1.2,
+  targetClearMin: 10,
+  maxTravelM: null,
   startDelayMin: 0,
   minExitWidthM: 1.05,
   exitsNeeded: [
     [60, 2],
     [600, 3],
-  ] as Standard['exitsNeeded'],
+  ],
   loseWorstExit: true,
   peoplePerExitM: null,
   turnRadiusM: 6.5,
@@ -20,61 +29,83 @@ const DEFAULT_RULES = {
   maxEmsReachM: 50,
 };
 
-/** A version 1 standard has no rules for exits and vehicles. */
-export const withShippedRules = (
-  standard: Record<string, unknown>,
-): Record<string, unknown> => ({
-  ...DEFAULT_RULES,
-  ...standard,
-});
+/** Where each differs from the planning default. docs/checks.md gives the source of each figure. */
+const SHIPPED = {
+  'planning-default': {},
+  'uk-sports-ground': {
+    name: 'UK sports ground',
+    maxDensity: 4.7,
+    targetClearMin: 8,
+    loseWorstExit: false,
+  },
+  'uk-marquee': {
+    name: 'UK marquee',
+    maxDensity: 3.3,
+    flowRatePpmPerM: 76,
+    targetClearMin: 2,
+    maxTravelM: 18,
+  },
+  'germany-open-air': {
+    name: 'Germany, open air',
+    maxDensity: 2,
+    minExitWidthM: 1.2,
+    exitsNeeded: [[200, 2]],
+    loseWorstExit: false,
+    peoplePerExitM: 500,
+    turnRadiusM: 9,
+  },
+  'us-assembly': {
+    name: 'US assembly',
+    safeDensity: 1.53,
+    maxDensity: 2.15,
+    minExitWidthM: 0.81,
+    exitsNeeded: [
+      [49, 2],
+      [500, 3],
+      [1000, 4],
+    ],
+    loseWorstExit: false,
+    peoplePerExitM: 196.85,
+    turnRadiusM: 11.4,
+    maxDeadEndM: 45.7,
+    maxEmsReachM: 45.7,
+  },
+} satisfies Record<string, Partial<Values>>;
 
-function shipped(
-  values: Omit<
-    Standard,
-    'walkSpeedMps' | 'maxTravelM' | 'policies' | keyof typeof DEFAULT_RULES
-  >,
-): Standard {
+export type ShippedId = keyof typeof SHIPPED;
+
+export const SHIPPED_STANDARDS: Standard[] = Object.entries<Partial<Values>>(
+  SHIPPED,
+).map(([id, own]) => {
+  const values = {...PLANNING_DEFAULT, ...own};
   const policies = POLICY_DENSITIES.map(([type, safe, max]): ZonePolicy => ({
     type,
     safeDensity: Math.min(safe, values.safeDensity),
     maxDensity: Math.min(max, values.maxDensity),
     notes: '',
   }));
-  return {
-    ...DEFAULT_RULES,
-    ...values,
-    walkSpeedMps: 1.2,
-    maxTravelM: null,
-    policies,
-  };
-}
-
-export const DEFAULT_STANDARD: Standard = shipped({
-  id: 'planning-default',
-  name: 'Planning default',
-  safeDensity: 2,
-  maxDensity: 5,
-  flowRatePpmPerM: 82,
-  targetClearMin: 10,
+  return {id, ...values, policies};
 });
 
-/** docs/method.md gives the source of each figure. */
-export const SHIPPED_STANDARDS: Standard[] = [
-  DEFAULT_STANDARD,
-  shipped({
-    id: 'uk-sports-ground',
-    name: 'UK sports ground',
-    safeDensity: 2,
-    maxDensity: 4.7,
-    flowRatePpmPerM: 82,
-    targetClearMin: 8,
-  }),
-  shipped({
-    id: 'germany-open-air',
-    name: 'Germany, open air',
-    safeDensity: 2,
-    maxDensity: 2,
-    flowRatePpmPerM: 50,
-    targetClearMin: 10,
-  }),
-];
+export const DEFAULT_STANDARD: Standard = SHIPPED_STANDARDS[0]!;
+
+const SINCE_VERSION_2 = [
+  'startDelayMin',
+  'minExitWidthM',
+  'exitsNeeded',
+  'loseWorstExit',
+  'peoplePerExitM',
+  'turnRadiusM',
+  'maxDeadEndM',
+  'maxEmsReachM',
+] as const;
+
+/** A rule that is left out is that of the shipped standard with this id, or else of the default. */
+export function withShippedRules(
+  standard: Record<string, unknown>,
+): Record<string, unknown> {
+  const shipped =
+    SHIPPED_STANDARDS.find(({id}) => id === standard.id) ?? DEFAULT_STANDARD;
+  const rules = SINCE_VERSION_2.map(key => [key, shipped[key]]);
+  return {...Object.fromEntries(rules), ...standard};
+}

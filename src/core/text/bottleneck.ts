@@ -1,6 +1,6 @@
 import {defineMessages} from '@formatjs/intl';
 
-import type {Bottleneck} from '../analysis/results';
+import type {Bottleneck, Crowding} from '../analysis/results';
 import type {Plan} from '../plan/records';
 import type {Formatter} from './formatter';
 import {listNames, objectName, objectNames} from './objectName';
@@ -23,7 +23,7 @@ const MOST_NAMES = 4;
 export function openingNames(
   {intl}: Formatter,
   plan: Plan,
-  {openings}: Bottleneck,
+  {openings}: Pick<Crowding, 'openings'>,
 ): string {
   const names = openings.flatMap(opening =>
     opening.kind === 'exit'

@@ -29,7 +29,7 @@ function sentences(name, format = metric) {
   const analysis = analyse(plan);
   return analysis.findings.map(
     finding =>
-      `${describeFinding(format, plan, analysis, finding)} ${describeRemedy(format, plan, finding)}`,
+      `${describeFinding(format, plan, analysis, finding)} ${describeRemedy(format, finding)}`,
   );
 }
 

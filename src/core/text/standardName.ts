@@ -2,7 +2,7 @@ import {defineMessages} from '@formatjs/intl';
 
 import {hasSameValues} from '../plan/copies';
 import type {Standard} from '../plan/records';
-import {SHIPPED_STANDARDS} from '../plan/standards';
+import {SHIPPED_STANDARDS, type ShippedId} from '../plan/standards';
 import type {TextIntl} from './formatter';
 
 const m = defineMessages({
@@ -14,6 +14,8 @@ const m = defineMessages({
     id: 'standardName.ukSportsGround',
     defaultMessage: 'UK sports ground',
   },
+  'uk-marquee': {id: 'standardName.ukMarquee', defaultMessage: 'UK marquee'},
+  'us-assembly': {id: 'standardName.usAssembly', defaultMessage: 'US assembly'},
   'germany-open-air': {
     id: 'standardName.germanyOpenAir',
     defaultMessage: 'Germany, open air',
@@ -38,7 +40,7 @@ const shippedAs = (name: string): Standard | undefined =>
  */
 export function plainStandardName(intl: TextIntl, {name}: Standard): string {
   const shipped = shippedAs(name);
-  return shipped ? intl.formatMessage(m[shipped.id as keyof typeof m]) : name;
+  return shipped ? intl.formatMessage(m[shipped.id as ShippedId]) : name;
 }
 
 /** As it is shown. Only the values that shipped go under a shipped name alone. */

@@ -3,6 +3,7 @@ import {useIntl} from 'react-intl';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 
 import type {Risk, ZoneFigures} from '../../core/analysis/results';
+import {describeVerdict} from '../../core/text/describeFinding';
 import {riskWords, verdictWords} from '../../core/text/words';
 import {colours, radius, space} from '../theme';
 import {Icon, type IconName} from './Icon';
@@ -46,6 +47,8 @@ const LOOKS: Record<Risk | BadgeVerdict, Look> = {
 };
 
 type Props = ({risk: Risk} | {verdict: BadgeVerdict}) & {
+  /** Of the plan's own verdict, which is never shown without them. */
+  conditions?: number;
   /** In place of the usual word. */
   label?: string;
   /** For a bar over the map, which has little room to grow. */
@@ -55,9 +58,13 @@ type Props = ({risk: Risk} | {verdict: BadgeVerdict}) & {
 
 /** A risk or a verdict, as a word on its colour. */
 export function Badge(props: Props): ReactElement {
-  const {formatMessage} = useIntl();
+  const intl = useIntl();
   const kind = 'risk' in props ? props.risk : props.verdict;
   const {fill, ink, icon} = LOOKS[kind];
+  const word =
+    kind === 'pass'
+      ? describeVerdict(intl, kind, props.conditions ?? 0)
+      : intl.formatMessage({...riskWords, ...verdictWords}[kind]);
   return (
     <View
       style={[
@@ -75,7 +82,7 @@ export function Badge(props: Props): ReactElement {
         colour={ink}
         maxFontSizeMultiplier={props.small ? 1.3 : 1.6}
         style={styles.word}>
-        {props.label ?? formatMessage({...riskWords, ...verdictWords}[kind])}
+        {props.label ?? word}
       </Text>
     </View>
   );

@@ -10,17 +10,33 @@ const m = defineMessages({
     defaultMessage:
       'The plan fails: see {count, plural, one {# finding} other {# findings}}',
   },
+  conditions: {
+    id: 'evacuation.seeConditions',
+    description: 'Something that the organiser must do or accept',
+    defaultMessage:
+      'See the plan’s {count, plural, one {condition} other {# conditions}}',
+  },
 });
 
-/** For a screen that shows one side of a failing plan, and may look all green. */
-export function FindingsButton({count}: {count: number}): ReactElement {
+type Props = {count: number; conditions?: number};
+
+/** For a screen that shows one side of a plan, and may look all green. */
+export function FindingsButton({
+  count,
+  conditions = 0,
+}: Props): ReactElement | null {
   const {formatMessage} = useIntl();
   const navigation = useNavigation();
+  if (count + conditions === 0) return null;
   return (
     <Button
       variant="outlined"
-      danger
-      label={formatMessage(m.findings, {count})}
+      danger={count > 0}
+      label={
+        count > 0
+          ? formatMessage(m.findings, {count})
+          : formatMessage(m.conditions, {count: conditions})
+      }
       onPress={() => navigation.navigate('Findings', undefined, {pop: true})}
     />
   );

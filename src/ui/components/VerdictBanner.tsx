@@ -15,6 +15,7 @@ const FILLS: Partial<Record<BadgeVerdict, string>> = {
 type Props = {
   label: string;
   verdict: BadgeVerdict;
+  conditions?: number;
   children: ReactNode;
   testID: string;
 };
@@ -23,6 +24,7 @@ type Props = {
 export function VerdictBanner({
   label,
   verdict,
+  conditions,
   children,
   testID,
 }: Props): ReactElement {
@@ -40,7 +42,7 @@ export function VerdictBanner({
           <Text variant="label" style={styles.label}>
             {label}
           </Text>
-          <Badge verdict={verdict} />
+          <Badge verdict={verdict} conditions={conditions} />
         </View>
         {children}
       </View>

@@ -14,8 +14,6 @@ export type Routes = {
         focus?: Position;
         /** To keep on show while the user puts it right. */
         findingId?: string;
-        /** Offers this width for the gap at `focus`. */
-        gapWidthM?: number;
         /** To open in this one's place, if the user gives up a half-drawn shape. */
         nextProjectId?: string;
       }

@@ -4,6 +4,7 @@ import {defineMessages} from 'react-intl';
 import {CORRIDOR_DEFAULTS} from '../../core/objects/corridor';
 import {updateRecord} from '../../core/plan/edits';
 import type {Corridor} from '../../core/plan/records';
+import {isAbout} from '../../core/checks/subjects';
 import {describeFinding} from '../../core/text/describeFinding';
 import {corridorKindWords, terms} from '../../core/text/words';
 import {Badge, verdictToShow} from '../components/Badge';
@@ -48,9 +49,7 @@ export function CorridorSheet({
   const {analysis} = useAnalysis();
   const {figures, status} = useSheetFigures('corridors', frame);
   const reasons = analysis?.findings
-    .filter(
-      finding => 'corridorId' in finding && finding.corridorId === record.id,
-    )
+    .filter(finding => isAbout(finding, {list: 'corridors', id: record.id}))
     .map(finding => describeFinding(format, plan, analysis, finding));
 
   const lead = (

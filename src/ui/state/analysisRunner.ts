@@ -36,11 +36,18 @@ export function createAnalysisRunner(slicer: Slicer): AnalysisRunner {
     progress.setState(null, true);
   }
 
-  function report({share, site}: Progress): void {
+  function report({share, site, settled}: Progress): void {
     const shown = progress.getState();
     const isNews =
-      !shown || share - shown.share >= LEAST_SHARE || (site && !shown.site);
-    if (isNews) progress.setState({share, site: site ?? shown?.site}, true);
+      !shown ||
+      share - shown.share >= LEAST_SHARE ||
+      (site && !shown.site) ||
+      (settled && !shown.settled);
+    if (!isNews) return;
+    progress.setState(
+      {share, site: site ?? shown?.site, settled: settled ?? shown?.settled},
+      true,
+    );
   }
 
   function run(start: Start): void {

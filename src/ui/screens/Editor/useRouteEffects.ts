@@ -2,7 +2,6 @@ import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useEffect, useEffectEvent} from 'react';
 import {defineMessages} from 'react-intl';
 
-import {askNewGapWidth, gapNear} from '../../../core/editing/resizeGap';
 import {warnBeforeClosing} from '../../../device/storage/warnBeforeClosing';
 import {hideNotice, showNotice} from '../../components/notices';
 import {useServices} from '../../contexts/ServicesContext';
@@ -49,7 +48,6 @@ export function useArrival(params: Routes['Editor']): void {
       select: ref,
       focus,
       findingId,
-      gapWidthM,
       nextProjectId,
     }: NonNullable<typeof params>) => {
       if (nextProjectId) leaveFor(nextProjectId);
@@ -57,13 +55,11 @@ export function useArrival(params: Routes['Editor']): void {
       leaveDraft(editor, () => {
         select(editor, ref ?? null, focus);
         if (focus) editor.map.current?.moveTo(focus);
-        const {plan} = editor.project.getState();
-        const gap = focus && gapWidthM && gapNear(plan, focus);
         editor.store.setState({
           findingId: findingId ?? null,
           // The finding's card takes room from the map once it is laid out.
           ...(findingId && {keepInView: {at: focus, centred: true}}),
-          prompt: gap ? askNewGapWidth(plan, gap, gapWidthM) : null,
+          prompt: null,
         });
       });
     },

@@ -1,19 +1,15 @@
-import {Fragment, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {Pressable, StyleSheet, View} from 'react-native';
 
-import type {Analysis, Finding, Fix} from '../../../core/analysis/results';
+import type {Analysis, Finding} from '../../../core/analysis/results';
+import type {Fix} from '../../../core/checks/check';
 import {
   describeFinding,
   findingTitles,
 } from '../../../core/text/describeFinding';
-import {
-  describeAdvice,
-  describeFix,
-  describeSideEffect,
-} from '../../../core/text/describeFix';
+import {describeRemedy} from '../../../core/text/describeFix';
 import {actionWords} from '../../../core/text/words';
 import type {AnalysisStatus} from '../../components/Badge';
-import {Button} from '../../components/Button';
 import {Dated} from '../../components/Dated';
 import {Icon} from '../../components/Icon';
 import {Text} from '../../components/Text';
@@ -21,72 +17,58 @@ import {useProject} from '../../contexts/ProjectContext';
 import {useFormatter} from '../../hooks/useFormatter';
 import {useShowOnMap} from '../../hooks/useShowOnMap';
 import {colours, space} from '../../theme';
-import {WidenGapButton} from './WidenGapButton';
+import {FixList} from './FixList';
+import {useFixes, type FixRunner} from './useFixes';
 
 type Props = {
   finding: Finding;
   analysis: Analysis;
   status: AnalysisStatus;
+  runner: FixRunner;
   onFix: (fix: Fix) => void;
 };
 
+/** A finding or a condition, with what to do about it. */
 export function FindingRow({
   finding,
   analysis,
   status,
+  runner,
   onFix,
 }: Props): ReactElement {
   const format = useFormatter();
   const {formatMessage} = format.intl;
   const plan = useProject(state => state.plan);
   const showOnMap = useShowOnMap();
-  const {kind, fixes} = finding;
-  const advice = describeAdvice(format, plan, finding);
-  // An old fix was worked out for another plan.
-  const isOld = status !== 'current';
-  const isWorst = finding === analysis.findings[0];
+  const {fixes, isDone} = useFixes(runner, analysis, finding, status);
   return (
     <Dated status={status} style={styles.finding}>
       <Pressable
         role="button"
-        testID="finding"
+        testID={finding.isCondition ? 'condition' : 'finding'}
         accessibilityHint={formatMessage(actionWords.showOnMap)}
         onPress={() => showOnMap({focus: finding.at, findingId: finding.id})}
         style={({pressed}) => [styles.words, pressed && styles.pressed]}>
         <View style={styles.top}>
-          <Icon name="error" colour={colours.danger} />
+          {finding.isCondition ? (
+            <Icon name="assignment-late" colour={colours.darkBlue} />
+          ) : (
+            <Icon name="error" colour={colours.danger} />
+          )}
           <Text variant="title" style={styles.title}>
-            {formatMessage(findingTitles[kind])}
+            {formatMessage(findingTitles[finding.kind])}
           </Text>
           <Icon name="place" colour={colours.blue} />
         </View>
         <Text>{describeFinding(format, plan, analysis, finding)}</Text>
-        {advice && <Text variant="strong">{advice}</Text>}
+        <Text variant="strong">{describeRemedy(format, finding)}</Text>
       </Pressable>
-      <View style={styles.fixes}>
-        <WidenGapButton finding={finding} disabled={isOld} isMain={isWorst} />
-        {fixes.map((fix, index) => {
-          const sideEffect = describeSideEffect(format, plan, fix);
-          return (
-            <Fragment key={index}>
-              <Button
-                testID="fix"
-                variant={
-                  isWorst && index === 0 && !advice ? 'filled' : 'outlined'
-                }
-                label={describeFix(format, plan, fix)}
-                disabled={isOld}
-                onPress={() => onFix(fix)}
-              />
-              {sideEffect && (
-                <Text variant="note" style={styles.sideEffect}>
-                  {sideEffect}
-                </Text>
-              )}
-            </Fragment>
-          );
-        })}
-      </View>
+      <FixList
+        fixes={fixes}
+        isSearching={status === 'current' && !isDone}
+        isMain={finding === analysis.findings[0]}
+        onFix={onFix}
+      />
     </Dated>
   );
 }
@@ -105,10 +87,4 @@ const styles = StyleSheet.create({
   pressed: {backgroundColor: colours.wash},
   top: {flexDirection: 'row', alignItems: 'center', gap: space.s},
   title: {flex: 1},
-  fixes: {
-    gap: space.s,
-    paddingHorizontal: space.page,
-    paddingBottom: space.l,
-  },
-  sideEffect: {textAlign: 'center'},
 });

@@ -2,11 +2,9 @@ import {useState, type ReactElement} from 'react';
 import {defineMessages} from 'react-intl';
 import {FlatList} from 'react-native';
 
-import {applyFix} from '../../../core/checks/applyFix';
-import type {Fix} from '../../../core/analysis/results';
+import type {Fix} from '../../../core/checks/check';
 import {describeProblem} from '../../../core/plan/problem';
 import type {Plan} from '../../../core/plan/records';
-import {describeFix} from '../../../core/text/describeFix';
 import {actionWords} from '../../../core/text/words';
 import {Button} from '../../components/Button';
 import {Notice} from '../../components/Notice';
@@ -17,6 +15,7 @@ import {useFormatter} from '../../hooks/useFormatter';
 import {column} from '../../theme';
 import {FindingRow} from './FindingRow';
 import {PlanVerdict} from './PlanVerdict';
+import {createFixRunner} from './useFixes';
 
 const m = defineMessages({
   applied: {id: 'findings.applied', defaultMessage: 'Applied: {fix}'},
@@ -32,12 +31,11 @@ export function FindingsScreen(): ReactElement {
   const plan = useProject(state => state.plan);
   const {analysis, status} = useAnalysis();
   const [outcome, setOutcome] = useState<Outcome | null>(null);
+  const [runner] = useState(createFixRunner);
 
   function apply(fix: Fix): void {
-    const done = intl.formatMessage(m.applied, {
-      fix: describeFix(format, plan, fix),
-    });
-    const problem = store.getState().edit(current => applyFix(current, fix));
+    const done = intl.formatMessage(m.applied, {fix: fix.label(format)});
+    const problem = store.getState().edit(fix.apply);
     setOutcome({
       plan: store.getState().plan,
       message: problem ? describeProblem(format, problem) : done,
@@ -61,7 +59,7 @@ export function FindingsScreen(): ReactElement {
   return (
     <Screen scroll={false} dock={dock}>
       <FlatList
-        data={analysis?.findings}
+        data={analysis && [...analysis.findings, ...analysis.conditions]}
         extraData={status}
         keyExtractor={finding => finding.id}
         contentContainerStyle={column}
@@ -73,6 +71,7 @@ export function FindingsScreen(): ReactElement {
             finding={item}
             analysis={analysis!}
             status={status}
+            runner={runner}
             onFix={apply}
           />
         )}

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 
-import type {Analysis} from '../../../core/analysis/results';
+import {isAbout} from '../../../core/checks/subjects';
 import {figuresIn, kindOf} from '../../../core/objects/registry';
 import {findRecord} from '../../../core/plan/edits';
 import type {ObjectRef} from '../../../core/plan/records';
@@ -14,17 +14,6 @@ import {useProject} from '../../contexts/ProjectContext';
 import {useAnalysis} from '../../hooks/useAnalysis';
 import {useFormatter} from '../../hooks/useFormatter';
 import {space} from '../../theme';
-
-/** Whether some finding is about this object. */
-function isAtFault({findings}: Analysis, id: string): boolean {
-  return findings.some(finding =>
-    finding.kind === 'slow-queue'
-      ? finding.bottleneck.zoneIds.includes(id)
-      : 'zoneId' in finding
-        ? finding.zoneId === id
-        : ('pointId' in finding ? finding.pointId : finding.corridorId) === id,
-  );
-}
 
 type Props = {target: ObjectRef; compact?: boolean; onPress: () => void};
 
@@ -54,7 +43,7 @@ export function ObjectRow({
       trailing={
         <View style={styles.badges}>
           {zone?.risk && zone.population ? <Badge risk={zone.risk} /> : null}
-          {analysis && isAtFault(analysis, target.id) && (
+          {analysis?.findings.some(finding => isAbout(finding, target)) && (
             <Badge verdict="fail" />
           )}
         </View>

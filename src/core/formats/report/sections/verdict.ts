@@ -71,7 +71,7 @@ export function verdictBlock({plan, analysis, format}: ReportSource): Block {
 export function findingBlocks({plan, analysis, format}: ReportSource): Block[] {
   const items = analysis.findings.map(finding => ({
     text: describeFinding(format, plan, analysis, finding),
-    details: [describeRemedy(format, plan, finding)],
+    details: [describeRemedy(format, finding)],
   }));
   return items.length > 0 ? [{kind: 'list', numbered: true, items}] : [];
 }

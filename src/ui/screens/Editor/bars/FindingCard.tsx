@@ -41,7 +41,7 @@ export function FindingCard({
           variant="note"
           colour={colours.text}
           maxFontSizeMultiplier={MOST_FONT_SCALE}>
-          {describeRemedy(format, plan, finding)}
+          {describeRemedy(format, finding)}
         </Text>
       </Dated>
       <IconButton

@@ -60,21 +60,20 @@ export function useMarks(
   const failures = useMemo(() => {
     // A selected zone's sheet says it, and leaves the zone its label.
     const all = (findings ?? []).filter(
-      finding => !('zoneId' in finding && finding.zoneId === selectedId),
+      ({subjects: [chief]}) =>
+        !(chief?.list === 'zones' && chief.id === selectedId),
     );
     return [
       ...all.filter(({id}) => id === findingId),
       ...all.filter(({id}) => id !== findingId).slice(0, MOST_FINDINGS),
-    ].map(({id, kind, at, ...finding}) => {
+    ].map(({id, kind, at, subjects: [chief]}) => {
       const isNamed =
         id === findingId || (!isBusy && all.length <= FEW_FINDINGS);
       const title = isNamed ? formatMessage(findingTitles[kind]) : undefined;
       return pointLabel({
         // On the spot, a flagged point's mark takes the place of its icon.
         key:
-          'pointId' in finding && !isNamed
-            ? labelKey({list: 'congestionPoints', id: finding.pointId})
-            : id,
+          chief?.list === 'congestionPoints' && !isNamed ? labelKey(chief) : id,
         at,
         tag: {icon: 'priority-high', title, ...ALERT},
         // A name on the spot would hide the gap or the crossing that it is about.

@@ -1,0 +1,101 @@
+import {defineMessages} from '@formatjs/intl';
+
+import type {Bottleneck} from '../analysis/results';
+import {describeBottleneck} from '../text/bottleneck';
+import {terms} from '../text/words';
+import {FIELD_LABELS} from '../plan/fieldLabels';
+import type {Check} from './check';
+import {subjectsOfCrowding} from './subjects';
+import {ruleWords} from './words';
+
+const m = defineMessages({
+  title: {id: 'finding.title.slowQueue', defaultMessage: 'Too slow to clear'},
+  advice: {
+    id: 'advice.slowExits',
+    defaultMessage: 'Widen the ways out, add another, or admit fewer people.',
+  },
+  gapAdvice: {
+    id: 'advice.slowGap',
+    defaultMessage:
+      'Widen the gap, cut another, or admit fewer people. A wider exit will not help.',
+  },
+  delayHint: {
+    id: 'standard.startDelayHint',
+    description: 'Pre-movement time. PD 7974-6 is a British document',
+    defaultMessage:
+      'From the alarm until people move. A managed, awake crowd starts within 0.5 to 2.5 min (PD 7974-6).',
+  },
+});
+
+export const slowQueue: Check<Bottleneck> = {
+  title: m.title,
+  values: [
+    {
+      form: 'number',
+      key: 'flowRatePpmPerM',
+      label: terms.flowRate,
+      group: 'time',
+      quantity: 'flowRate',
+      rule: 'flowRatePpmPerM',
+      credited: ['uk-sports-ground', 'uk-marquee'],
+    },
+    {
+      form: 'number',
+      key: 'walkSpeedMps',
+      label: terms.walkSpeed,
+      group: 'time',
+      quantity: 'speed',
+      rule: 'walkSpeedMps',
+      credited: [],
+    },
+    {
+      form: 'number',
+      key: 'targetClearMin',
+      label: terms.target,
+      group: 'time',
+      quantity: 'minutes',
+      rule: 'targetClearMin',
+      credited: ['uk-sports-ground', 'uk-marquee'],
+    },
+    {
+      form: 'number',
+      key: 'startDelayMin',
+      label: FIELD_LABELS.startDelayMin,
+      hint: m.delayHint,
+      group: 'time',
+      quantity: 'minutes',
+      rule: 'startDelayMin',
+      offers: [0, 0.5, 2.5],
+      credited: [],
+    },
+  ],
+
+  detect: ({plan, figures}) =>
+    figures.bottlenecks
+      .filter(({passes}) => !passes)
+      .map(queue => ({
+        at: queue.openings[0]!.at,
+        subjects: subjectsOfCrowding(queue),
+        excess: queue.clearMin / plan.standard.targetClearMin,
+        detail: queue,
+      })),
+
+  describe: (queue, {format, plan}) => describeBottleneck(format, plan, queue),
+  advice: ({openings}) =>
+    openings.every(({kind}) => kind === 'gap') ? m.gapAdvice : m.advice,
+
+  requirement({format, plan, figures: {site}}) {
+    const {targetClearMin} = plan.standard;
+    const {value, limit} = format.against(
+      'minutes',
+      site.tClearMin,
+      targetClearMin,
+    );
+    return {
+      label: terms.together,
+      required: format.intl.formatMessage(ruleWords.atMost, {limit}),
+      provided: site.tClearMin === null ? null : value,
+      isBroken: site.tClearMin !== null && site.tClearMin > targetClearMin,
+    };
+  },
+};

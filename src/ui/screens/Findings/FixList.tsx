@@ -1,0 +1,81 @@
+import type {ReactElement} from 'react';
+import {defineMessages} from 'react-intl';
+import {ActivityIndicator, StyleSheet, View} from 'react-native';
+
+import type {CheckedFix} from '../../../core/checks/fixes/findFixes';
+import {Button} from '../../components/Button';
+import {Text} from '../../components/Text';
+import {useFormatter} from '../../hooks/useFormatter';
+import {colours, sizes, space} from '../../theme';
+
+const m = defineMessages({
+  searching: {id: 'findings.searching', defaultMessage: 'Trying fixes…'},
+  passes: {
+    id: 'findings.thenPasses',
+    defaultMessage:
+      'The plan then passes{count, plural, =0 {} one {, with # condition} other {, with # conditions}}.',
+  },
+});
+
+type Props = {
+  fixes: CheckedFix[];
+  isSearching: boolean;
+  /** Its first fix is the screen's main action. */
+  isMain: boolean;
+  onFix: (fix: CheckedFix) => void;
+};
+
+export function FixList({
+  fixes,
+  isSearching,
+  isMain,
+  onFix,
+}: Props): ReactElement {
+  const format = useFormatter();
+  const {formatMessage} = format.intl;
+  return (
+    <View style={styles.fixes}>
+      {fixes.map((fix, index) => {
+        const note = [
+          fix.note?.(format),
+          fix.verdict === 'pass' &&
+            formatMessage(m.passes, {count: fix.conditions}),
+        ].filter(Boolean);
+        return (
+          <View key={index} style={styles.fix}>
+            <Button
+              testID="fix"
+              variant={isMain && index === 0 ? 'filled' : 'outlined'}
+              label={fix.label(format)}
+              onPress={() => onFix(fix)}
+            />
+            {note.length > 0 && (
+              <Text variant="note" style={styles.note}>
+                {note.join(' ')}
+              </Text>
+            )}
+          </View>
+        );
+      })}
+      {isSearching && (
+        <View style={styles.searching} testID="fixes.searching">
+          <ActivityIndicator aria-hidden color={colours.blue} />
+          <Text variant="note">{formatMessage(m.searching)}</Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fixes: {gap: space.m, paddingHorizontal: space.page, paddingBottom: space.l},
+  fix: {gap: space.xs},
+  note: {textAlign: 'center'},
+  searching: {
+    minHeight: sizes.touch,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.s,
+  },
+});
