@@ -69,7 +69,8 @@ export type ObjectKind<R, Figures = {id: string}> = {
   ): R;
   zoneLinks?: {of(record: R): string[]; set(record: R, ids: string[]): R};
 
-  footprint(record: R): Footprint;
+  /** With a standard, as a vehicle takes it; without, as it was drawn. */
+  footprint(record: R, standard?: {turnRadiusM: number}): Footprint;
   traits(record: R): Traits;
 
   layer: Layer;

@@ -100,6 +100,27 @@ export const terms = defineMessages({
   evacuation: {id: 'term.evacuation', defaultMessage: 'Evacuation'},
   tClear: {id: 'term.tClear', defaultMessage: 'T_clear'},
   together: {id: 'term.together', defaultMessage: 'Everyone leaving'},
+  nearestExit: {
+    id: 'term.nearestExit',
+    description:
+      'The site’s time when nobody directs the crowd, and all use their nearest exit',
+    defaultMessage: 'Nearest-exit time',
+  },
+  startDelay: {
+    id: 'term.startDelay',
+    description: 'The time from the alarm until people start to move',
+    defaultMessage: 'Start delay',
+  },
+  neededWidth: {
+    id: 'term.neededWidth',
+    description: 'The width at which an exit passes its people by the target',
+    defaultMessage: 'Width needed',
+  },
+  working: {
+    id: 'zone.working',
+    description: 'The steps of a calculation',
+    defaultMessage: 'Working',
+  },
   queue: {id: 'term.queue', defaultMessage: 'Queue'},
   walk: {id: 'term.walk', defaultMessage: 'Walk'},
   travel: {id: 'term.travel', defaultMessage: 'Travel distance'},
@@ -121,6 +142,16 @@ export const terms = defineMessages({
   multiplier: {id: 'term.multiplier', defaultMessage: 'Population multiplier'},
   airDerate: {id: 'term.airDerate', defaultMessage: 'Air derate'},
   closedExits: {id: 'term.closedExits', defaultMessage: 'Closed exits'},
+});
+
+/** What must be said wherever a figure is printed. */
+export const cautions = defineMessages({
+  maxCapacity: {
+    id: 'caution.maxCapacity',
+    description:
+      'Under maximum capacity: the crowd at which the risk is critical',
+    defaultMessage: 'Not a figure to plan for',
+  },
 });
 
 export const actionWords = defineMessages({

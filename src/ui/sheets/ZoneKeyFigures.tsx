@@ -20,7 +20,6 @@ import {colours, sizes, space} from '../theme';
 const m = defineMessages({
   fullness: {id: 'zone.fullness', defaultMessage: '{percent} of safe capacity'},
   noRoom: {id: 'zone.noRoom', defaultMessage: 'No safe capacity'},
-  working: {id: 'zone.working', defaultMessage: 'Working'},
   old: {id: 'zone.oldFigure', defaultMessage: '(old)'},
 });
 
@@ -108,7 +107,7 @@ export function ZoneKeyFigures({zone, permitted, status}: Props): ReactElement {
                 })}
           </Text>
           <Text variant="label" colour={colours.blue}>
-            {formatMessage(m.working)}
+            {formatMessage(terms.working)}
           </Text>
           <Icon
             name={showsWorking ? 'expand-less' : 'expand-more'}

@@ -23,6 +23,7 @@ function useDrawnPlan(plan: Plan): Plan {
   const [drawn, setDrawn] = useState(plan);
   const isSame =
     OBJECT_LISTS.every(list => plan[list] === drawn[list]) &&
+    plan.standard.turnRadiusM === drawn.standard.turnRadiusM &&
     scenarioOf(plan) === scenarioOf(drawn);
   if (!isSame) setDrawn(plan);
   return isSame ? drawn : plan;
