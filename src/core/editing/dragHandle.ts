@@ -49,7 +49,7 @@ export function dragHandle(
     const index = handle.corner.index + (adds ? 1 : 0);
     const {corners, closed} = pathsOf(base)[path]!;
     const legs = isFreeForm(base) ? legsAround(corners, index, closed) : [];
-    const held = pull({target: 'outline', legs});
+    const held = pull({target: 'minWidthM' in base ? 'lane' : 'outline', legs});
     return {object: moveCorner(base, {path, index}, held.at), snap: held};
   }
   if (handle.kind === 'radius' && isCircle(object)) {

@@ -1,23 +1,31 @@
 import fc from 'fast-check';
 
+import {gapWidthAt} from '../analysis/congestion';
+import {barrierRuns} from '../objects/barrierRuns';
+import {setLinks} from '../plan/exitLinks';
 import {fenceZone} from './fence';
-import {cutGap} from './gap';
+import {cutGap} from './gapCut';
 import {site, trueMetres} from './testing/site';
 import {barrier} from './tools/barrier';
 import {circle} from './tools/circle';
+import {exit} from './tools/exit';
 import {gap} from './tools/gap';
 import {rectangle} from './tools/rectangle';
 
 const fence = (s, zone) => s.apply(fenceZone(s.plan, zone));
-const lines = s => s.plan.barriers.map(b => b.geometry.coordinates.map(s.xy));
+const lines = s =>
+  s.plan.barriers.flatMap(barrierRuns).map(run => run.map(s.xy));
 const cut = (s, at, widthM) => s.apply(s.use(gap, at).answer(widthM));
-const opening = ({geometry: {coordinates}}) =>
-  trueMetres(coordinates[0], coordinates.at(-1));
+const opening = ring => {
+  const [run] = barrierRuns(ring);
+  return trueMetres(run[0], run.at(-1));
+};
 
-test('a gap parts a straight barrier in two', () => {
+test('a gap leaves two runs of one barrier', () => {
   const s = site();
   s.draw(barrier, [0, 0], [20, 0]);
   cut(s, [8, 1], 3);
+  expect(s.plan.barriers).toHaveLength(1);
   expect(lines(s)).toEqual([
     [
       [0, 0],
@@ -43,7 +51,7 @@ test('a gap tapped anywhere on a fence has its typed width', () => {
         const {barriers} = cutGap(s.plan, ring, s.at(x, y), widthM);
         expect(barriers).toHaveLength(1);
         expect(opening(barriers[0])).toBeCloseTo(widthM, 3);
-        expect(barriers[0].geometry.coordinates).toHaveLength(6);
+        expect(barriers[0].geometry).toBe(ring.geometry);
       },
     ),
     {seed: 3},
@@ -64,6 +72,7 @@ test('on a round fence the clear width is between the inner corners', () => {
   cut(s, [5, 0], 4);
   // The ends' inner corners lie on a circle of 4.75 m.
   expect((opening(s.plan.barriers[0]) * 4.75) / 5).toBeCloseTo(4, 1);
+  expect(gapWidthAt(s.plan, s.at(4.4, 0))).toBeCloseTo(4, 2);
 });
 
 test('a gap goes through both fences where two pens meet', () => {
@@ -91,5 +100,22 @@ test('what cannot be done is refused with its reason', () => {
   s.draw(barrier, [0, 0], [3, 0]);
   expect(() => cut(s, [1, 0], 3)).toThrow('too short');
   expect(() => cut(s, [50, 50], 1)).toThrow('no barrier there');
+  cut(s, [5, 10], 2);
+  expect(() => cut(s, [8, 10], 5)).toThrow('another gap');
   expect(() => fence(s, zone)).toThrow('already has a fence');
+});
+
+test('a pen gains the exits of the zone round it when a gap is cut, and keeps its own', () => {
+  const s = site();
+  const field = s.draw(rectangle, [0, 0], [80, 60]);
+  const pen = s.draw(rectangle, [0, 10], [30, 30]);
+  fence(s, pen);
+  const main = s.draw(exit, [80, 30]);
+  s.draw(exit, [0, 20]);
+  s.plan = setLinks(s.plan, [main.id], [pen.id], false);
+  cut(s, [30, 20], 2);
+  expect(s.plan.exits.map(({zoneIds}) => zoneIds)).toEqual([
+    [field.id, pen.id],
+    [pen.id],
+  ]);
 });

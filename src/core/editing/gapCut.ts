@@ -1,111 +1,139 @@
-import type {Point} from '../geometry/frame';
-import {between, distance, nearestOnSegment} from '../geometry/planar';
-import {edgesOf, toCoordinates, type Path} from './paths';
-import {heading, leftOf, ORIGIN, stationsOf, step} from '../geometry/vectors';
+import {defineMessages} from '@formatjs/intl';
 
-/** The lines that are left, and the two ends that face each other. */
-export type GapCut = {pieces: Point[][]; ends: [Point, Point]};
+import {frameAt} from '../geometry/frame';
+import {placeOn, positionAt, wayBetween} from '../geometry/track';
+import {dot, heading} from '../geometry/vectors';
+import {newId} from '../plan/create';
+import {putRecord} from '../plan/edits';
+import {PlanProblem} from '../plan/problem';
+import type {Barrier, BarrierGap, Plan, Position} from '../plan/records';
+import {lineOf} from './fence';
+import {roomAt} from './gap';
+import {nearestPlace, outlinesNear} from './nearby';
+import type {LengthQuestion} from './outcome';
+import {lendExits, sidesOf} from './sides';
 
-type Ruled = {line: Point[]; stations: number[]};
+export const gapWords = defineMessages({
+  title: {id: 'editing.gap.title', defaultMessage: 'Cut a gap'},
+  label: {id: 'editing.gap.width', defaultMessage: 'Gap width'},
+  action: {id: 'editing.gap.cut', defaultMessage: 'Cut'},
+  tooShort: {
+    id: 'editing.gap.tooShort',
+    defaultMessage: 'The barrier is too short there for a gap that wide',
+  },
+  overlaps: {
+    id: 'editing.gap.overlaps',
+    defaultMessage: 'That would run into another gap',
+  },
+});
 
+const USUAL_GAP_M = 2;
 const TINY_M = 1e-6;
+/** The least barrier that is left beside a gap. */
+const STUB_M = 0.01;
+/** The cosine within which two barriers run the same way. */
+const ALONGSIDE = 0.99;
 
-const ruled = (line: Point[]): Ruled => ({line, stations: stationsOf(line)});
-
-function slice({line, stations}: Ruled, from: number, to: number): Point[] {
-  function pointAt(station: number): Point {
-    const i = stations.findIndex(other => other > station + TINY_M);
-    if (i < 0) return line.at(-1)!;
-    const start = stations[i - 1]!;
-    if (station - start < TINY_M) return line[i - 1]!;
-    const share = (station - start) / (stations[i]! - start);
-    return between(line[i - 1]!, line[i]!, share);
-  }
-  const inner = line.filter(
-    (_, i) => stations[i]! > from + TINY_M && stations[i]! < to - TINY_M,
-  );
-  return [pointAt(from), ...inner, pointAt(to)];
-}
-
-/** The room between two flat barrier ends, each given with the point before. */
-function roomBetween(ends: [Point, Point][], thicknessM: number): number {
-  const [a, b] = ends.map(([before, end]): [Point, Point] => {
-    const side = leftOf(heading(before, end));
-    return [step(end, side, thicknessM / 2), step(end, side, -thicknessM / 2)];
-  }) as [[Point, Point], [Point, Point]];
-  return Math.min(
-    ...a.map(point => distance(point, nearestOnSegment(point, ...b))),
-    ...b.map(point => distance(point, nearestOnSegment(point, ...a))),
-  );
-}
-
-/** The gap's middle, slid along its edge if need be to keep off the corners. */
-function middleStation(path: Path<Point>, marginM: number): number {
-  let best = {awayM: Infinity, station: 0};
-  let start = 0;
-  for (const [a, b] of edgesOf(path)) {
-    const length = distance(a, b);
-    const at = nearestOnSegment(ORIGIN, a, b);
-    const awayM = distance(ORIGIN, at);
-    if (awayM < best.awayM) {
-      const along = distance(a, at);
-      const slid = Math.min(Math.max(along, marginM), length - marginM);
-      best = {awayM, station: start + (length >= 2 * marginM ? slid : along)};
-    }
-    start += length;
-  }
-  return best.station;
-}
-
-/**
- * Opens a clear width where the path comes nearest to the origin, or gives null
- * if the path is too short. Round a bend, that takes out more than the width.
- */
-export function cutPath(
-  path: Path<Point>,
+/** How much of the barrier must go to leave this much room. Round a bend, it is more. */
+function lengthToTake(
+  barrier: Barrier,
+  stationM: number,
   widthM: number,
-  thicknessM: number,
-): GapCut | null {
-  let track = ruled(toCoordinates(path));
-  const length = track.stations.at(-1)!;
-  let middle = middleStation(path, widthM / 2 + thicknessM);
-  if (path.closed) {
-    // Three laps, so that a gap may straddle the first corner.
-    const {corners} = path;
-    track = ruled([...corners, ...corners, ...track.line]);
-    middle += length;
-  }
-
-  function cut(half: number): GapCut & {clearM: number} {
-    const after = slice(
-      track,
-      middle + half,
-      path.closed ? middle - half + length : length,
-    );
-    const before = path.closed ? after : slice(track, 0, middle - half);
-    const ends: [Point, Point] = [before.at(-1)!, after[0]!];
-    const faces: [Point, Point][] = [
-      [before.at(-2)!, ends[0]],
-      [after[1]!, ends[1]],
-    ];
-    const pieces = path.closed ? [after] : [before, after];
-    return {pieces, ends, clearM: roomBetween(faces, thicknessM)};
-  }
-
-  const most =
-    (path.closed ? length / 4 : Math.min(middle, length - middle)) - 0.01;
-  let low = widthM / 2;
-  if (low > most) return null;
-  if (cut(low).clearM >= widthM - TINY_M) return cut(low);
-  let high = low;
-  while (cut(high).clearM < widthM) {
-    if (high === most) return null;
-    high = Math.min(most, high * 1.2);
+): number {
+  const {closed, lengthM} = lineOf(barrier);
+  const mostM =
+    (closed ? lengthM / 2 : 2 * Math.min(stationM, lengthM - stationM)) -
+    2 * STUB_M;
+  const isEnough = (takenM: number): boolean =>
+    roomAt(barrier, stationM, takenM) >= widthM - TINY_M;
+  let low = widthM;
+  let high = widthM;
+  while (high > mostM || !isEnough(high)) {
+    if (high >= mostM) throw new PlanProblem(gapWords.tooShort);
+    [low, high] = [high, Math.min(mostM, high * 1.2)];
   }
   while (high - low > TINY_M) {
-    const half = (low + high) / 2;
-    if (cut(half).clearM < widthM) low = half;
-    else high = half;
+    const takenM = (low + high) / 2;
+    if (isEnough(takenM)) high = takenM;
+    else low = takenM;
   }
-  return cut(high);
+  return high;
+}
+
+/** The barrier with one more gap, slid along its edge if need be to keep off the corners. */
+function withGap(barrier: Barrier, {id, at, widthM}: BarrierGap): Barrier {
+  const track = lineOf(barrier);
+  const foot = placeOn(track, at);
+  const marginM = widthM / 2 + barrier.thicknessM;
+  const lowM = track.stations[foot.leg - 1]! + marginM;
+  const highM = track.stations[foot.leg]! - marginM;
+  const stationM =
+    lowM <= highM
+      ? Math.min(Math.max(foot.stationM, lowM), highM)
+      : foot.stationM;
+  const takenM = lengthToTake(barrier, stationM, widthM);
+
+  const others = barrier.gaps ?? [];
+  const overlaps = others.some(
+    other =>
+      Math.abs(wayBetween(track, stationM, placeOn(track, other.at).stationM)) <
+      (takenM + other.widthM) / 2 + STUB_M,
+  );
+  if (overlaps) throw new PlanProblem(gapWords.overlaps);
+  const gap = {id, at: positionAt(track, stationM), widthM: takenM};
+  return {...barrier, gaps: [...others, gap]};
+}
+
+/** Opens a clear width, also through a barrier on the same line, as where two fenced zones meet. */
+export function openGap(plan: Plan, barrier: Barrier, wish: BarrierGap): Plan {
+  const cut = withGap(barrier, wish);
+  const {at} = cut.gaps!.at(-1)!;
+  const {thicknessM} = barrier;
+  const near = outlinesNear(plan, ['barriers'], frameAt(at), thicknessM);
+  const own = near.find(({object}) => object === barrier)!;
+  const along = heading(...nearestPlace(own).edge);
+  const doubles = near
+    .filter(other => {
+      const {awayM, edge} = nearestPlace(other);
+      const isAlongside = Math.abs(dot(along, heading(...edge))) > ALONGSIDE;
+      return other !== own && isAlongside && awayM < thicknessM;
+    })
+    .map(({object}) => withGap(object as Barrier, {...wish, at}));
+  return [cut, ...doubles].reduce(
+    (next, one) => putRecord(next, 'barriers', one),
+    plan,
+  );
+}
+
+/** A new gap, which lets the people behind it use the exits beyond. */
+export function cutGap(
+  plan: Plan,
+  barrier: Barrier,
+  near: Position,
+  widthM: number,
+): Plan {
+  const track = lineOf(barrier);
+  const at = positionAt(track, placeOn(track, near).stationM);
+  const cut = openGap(plan, barrier, {id: newId(), at, widthM});
+  const sides = sidesOf(plan, track, at, barrier.thicknessM);
+  return sides ? lendExits(cut, sides) : cut;
+}
+
+export function askGapWidth(
+  plan: Plan,
+  barrier: Barrier,
+  near: Position,
+): LengthQuestion {
+  return {
+    kind: 'length',
+    title: gapWords.title,
+    label: gapWords.label,
+    action: gapWords.action,
+    metres: USUAL_GAP_M,
+    answer: widthM => ({
+      kind: 'change',
+      plan: cutGap(plan, barrier, near, widthM),
+      select: null,
+    }),
+  };
 }

@@ -1,3 +1,4 @@
+import {barrierRuns} from '../objects/barrierRuns';
 import {updateRecord} from '../plan/edits';
 import {fenceZone} from './fence';
 import {site} from './testing/site';
@@ -31,7 +32,7 @@ test('an opening between two zones is a gap, and the pen gains the real exits', 
   const [opening] = s.use(exit, [30, 20]).answers;
   s.apply(opening.choose().answer(2));
   expect(s.plan.exits.map(e => e.zoneIds)).toEqual([[field.id, pen.id]]);
-  expect(s.xy(s.plan.barriers[1].geometry.coordinates[0])).toEqual([30, 21]);
+  expect(s.xy(barrierRuns(s.plan.barriers[1])[0][0])).toEqual([30, 21]);
 });
 
 test('a way out between two zones is an exit, and the fence stays whole', () => {
@@ -50,3 +51,29 @@ test('an exit in a gap between two zones asks too, and cuts no second gap', () =
   expect(s.plan.barriers).toBe(barriers);
   expect(s.plan.exits).toEqual([]);
 });
+
+test('an exit is as wide as the last one placed for the public, and at first 2 m', () => {
+  const {s} = fieldWithPen();
+  const first = s.draw(exit, [80, 10]);
+  expect(first.widthM).toBe(2);
+  s.plan = updateRecord(s.plan, 'exits', first.id, {widthM: 3.6});
+  const second = s.draw(exit, [80, 30]);
+  expect(second.widthM).toBe(3.6);
+  const forVehicles = {use: 'vehicles', widthM: 6};
+  s.plan = updateRecord(s.plan, 'exits', second.id, forVehicles);
+  expect(s.draw(exit, [80, 50]).widthM).toBe(3.6);
+});
+
+test.each([
+  ['within 0.5 m of a fence', 0.5, 30.7, 'question'],
+  ['farther from it', 0.5, 30.8, 'change'],
+  ['beside a wall too thick for a gate', 2.5, 31.4, 'change'],
+])(
+  'an exit %s is a gate only if the analysis takes it for one',
+  (_, thicknessM, x, kind) => {
+    const {s} = fieldWithPen();
+    const {id} = s.plan.barriers[1];
+    s.plan = updateRecord(s.plan, 'barriers', id, {thicknessM});
+    expect(s.use(exit, [x, 20]).kind).toBe(kind);
+  },
+);

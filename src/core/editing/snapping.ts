@@ -1,13 +1,17 @@
 import {frameAt, type Frame} from '../geometry/frame';
-import {between, distance} from '../geometry/planar';
+import {distance} from '../geometry/planar';
 import {kindOf, OBJECT_LISTS} from '../objects/registry';
-import type {ObjectList, Plan, Position} from '../plan/records';
+import type {Exit, ObjectList, Plan, Position} from '../plan/records';
+import {gapsNear} from './gap';
+import {gateIn} from './gate';
 import {nearestPlace, outlinesNear, type Outline} from './nearby';
 import {isCircle} from './objects';
+import {edgesOf} from './paths';
 import {squarePlaces, type Candidate, type Leg} from './rightAngles';
 import {least, ORIGIN} from '../geometry/vectors';
 
-export type SnapKind = 'corner' | 'edge' | 'right-angle' | 'gap';
+export type SnapKind =
+  'corner' | 'edge' | 'right-angle' | 'gap' | 'gate' | 'corridor';
 
 export type Snap = {
   at: Position;
@@ -17,8 +21,8 @@ export type Snap = {
   guides: [Position, Position][];
 };
 
-/** An outline holds to everything, a gate to edges, a pinch to gaps alone. */
-export type SnapTarget = 'outline' | 'gate' | 'pinch';
+/** An outline holds to everything, a lane to openings and lanes first, a gate to edges, a pinch to gaps alone. */
+export type SnapTarget = 'outline' | 'lane' | 'gate' | 'pinch';
 
 export type SnapOptions = {
   reachM: number;
@@ -32,7 +36,6 @@ export type SnapOptions = {
 const LINED = OBJECT_LISTS.filter(
   list => kindOf(list).gis.shapeType !== 'Point',
 );
-const WIDEST_GAP_M = 30;
 
 export const unsnapped = (at: Position): Snap => ({at, kind: null, guides: []});
 
@@ -49,19 +52,24 @@ function edges(outlines: Outline[]): Candidate[] {
     .map(({at, edge}) => ({at, guides: [edge]}));
 }
 
-/** The middle of the opening between the two nearest barrier ends. */
-export function gapMiddle(plan: Plan, frame: Frame): Candidate[] {
-  const [a, b] = outlinesNear(plan, ['barriers'], frame, WIDEST_GAP_M)
-    .map(({paths}) => paths[0]!)
-    .filter(path => !path.closed)
-    .flatMap(path => [path.corners[0]!, path.corners.at(-1)!])
-    .sort((p, q) => distance(ORIGIN, p) - distance(ORIGIN, q));
-  if (!a || !b || distance(a, b) < 0.5) return [];
-  const at = between(a, b, 0.5);
-  const walled = outlinesNear(plan, ['barriers'], frame, WIDEST_GAP_M).some(
-    barrier => nearestPlace(barrier, at).awayM < 0.2,
-  );
-  return walled ? [] : [{at, guides: [[a, b]]}];
+function gapMiddles(plan: Plan, frame: Frame, reachM: number): Candidate[] {
+  return gapsNear(plan, frame.origin, reachM).map(({at, line}) => ({
+    at: frame.toPoint(at),
+    guides: edgesOf({corners: line.map(frame.toPoint), closed: false}),
+  }));
+}
+
+/** Each exit, where it meets its barrier if it is a gate. */
+function gates(plan: Plan, frame: Frame, reachM: number): Candidate[] {
+  return outlinesNear(plan, ['exits'], frame, reachM).map(({object}) => {
+    const {point, widthM} = object as Exit;
+    const gate = gateIn(plan, point.coordinates, widthM);
+    const corners = gate?.mouth.map(frame.toPoint) ?? [];
+    return {
+      at: frame.toPoint(gate?.at ?? point.coordinates),
+      guides: edgesOf({corners, closed: false}),
+    };
+  });
 }
 
 /** The place that a finger most likely means. */
@@ -101,17 +109,23 @@ export function snap(
     );
   }
 
-  function asOpening(): Snap | null {
-    const gap = nearest('gap', gapMiddle(plan, frame));
-    if (gap || target === 'pinch') return gap;
-    // A gate belongs in the fence, even when the zone's edge is nearer.
-    return (
-      nearest('edge', edges(only('barriers'))) ??
-      nearest('edge', edges(only('zones')))
-    );
-  }
+  const inGap = (): Snap | null =>
+    nearest('gap', gapMiddles(plan, frame, reachM));
 
-  return (
-    (target === 'outline' ? asOutline() : asOpening()) ?? unsnapped(position)
-  );
+  const holds: Record<SnapTarget, () => Snap | null> = {
+    outline: asOutline,
+    lane: () =>
+      nearest('gate', gates(plan, frame, reachM)) ??
+      inGap() ??
+      nearest('corridor', corners(only('corridors'))) ??
+      nearest('corridor', edges(only('corridors'))) ??
+      asOutline(),
+    // A gate belongs in the fence, even when the zone's edge is nearer.
+    gate: () =>
+      inGap() ??
+      nearest('edge', edges(only('barriers'))) ??
+      nearest('edge', edges(only('zones'))),
+    pinch: inGap,
+  };
+  return holds[target]() ?? unsnapped(position);
 }

@@ -1,28 +1,12 @@
-import {frameAt, type Point} from '../geometry/frame';
-import {between, distance, nearestOnSegment} from '../geometry/planar';
 import type {LineGeometry, Position} from '../geometry/shapes';
 import {samePosition} from '../geometry/tidy';
-import {stationsOf} from '../geometry/vectors';
+import {partOf, placeOn, trackOf, type Stretch} from '../geometry/track';
 import {createMemo} from '../memo';
 
 type Gap = {at: Position; widthM: number};
-/** Distances along a line, in metres from its first point. */
-type Stretch = [from: number, to: number];
 
 /** Less barrier than this is rounding, as where two gaps meet. */
 const SHORTEST_RUN_M = 0.001;
-
-function nearestStation(line: Point[], stations: number[], to: Point): number {
-  let best = {awayM: Infinity, station: 0};
-  for (let i = 1; i < line.length; i++) {
-    const at = nearestOnSegment(to, line[i - 1]!, line[i]!);
-    const awayM = distance(to, at);
-    if (awayM < best.awayM) {
-      best = {awayM, station: stations[i - 1]! + distance(line[i - 1]!, at)};
-    }
-  }
-  return best.station;
-}
 
 /** What the openings leave of a line, in its order. They may overlap. */
 function stretchesLeft(lengthM: number, openings: Stretch[]): Stretch[] {
@@ -37,39 +21,19 @@ function stretchesLeft(lengthM: number, openings: Stretch[]): Stretch[] {
 }
 
 function runsOf(coordinates: Position[], gaps: Gap[]): Position[][] {
-  const frame = frameAt(coordinates[0]!);
-  const line = coordinates.map(frame.toPoint);
-  const stations = stationsOf(line);
-  const lengthM = stations.at(-1)!;
-  const isClosed = samePosition(coordinates[0]!, coordinates.at(-1)!);
+  const track = trackOf(coordinates);
+  const {closed, lengthM} = track;
 
   // On a closed line, a gap also opens one lap back and one lap on.
-  const laps = isClosed ? [-lengthM, 0, lengthM] : [0];
+  const laps = closed ? [-lengthM, 0, lengthM] : [0];
   const openings = gaps.flatMap(({at, widthM}) => {
-    const middle = nearestStation(line, stations, frame.toPoint(at));
+    const middle = placeOn(track, at).stationM;
     return laps.map((lap): Stretch => [
       lap + middle - widthM / 2,
       lap + middle + widthM / 2,
     ]);
   });
-
-  // Corners keep their very coordinates, so that they still meet their neighbours.
-  function positionAt(station: number): Position {
-    const i = stations.findIndex(other => other > station - SHORTEST_RUN_M / 2);
-    if (stations[i]! < station + SHORTEST_RUN_M / 2) return coordinates[i]!;
-    const start = stations[i - 1]!;
-    const share = (station - start) / (stations[i]! - start);
-    return frame.toPosition(between(line[i - 1]!, line[i]!, share));
-  }
-  const runs = stretchesLeft(lengthM, openings).map(([from, to]) => [
-    positionAt(from),
-    ...coordinates.filter(
-      (_, i) =>
-        stations[i]! >= from + SHORTEST_RUN_M / 2 &&
-        stations[i]! <= to - SHORTEST_RUN_M / 2,
-    ),
-    positionAt(to),
-  ]);
+  const runs = stretchesLeft(lengthM, openings).map(run => partOf(track, run));
 
   // The first and last runs of a closed line are one, unless a gap parts them.
   const [first, last] = [runs[0], runs.at(-1)];

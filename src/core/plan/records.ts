@@ -85,7 +85,8 @@ export type Plan = ObjectLists & {
 export const RECORD_LISTS = [...OBJECT_LISTS, 'scenarios'] as const;
 export type RecordList = (typeof RECORD_LISTS)[number];
 export type RecordOf<L extends RecordList> = Plan[L][number];
-export type ObjectRef = {list: ObjectList; id: string};
+/** An object, or with `gapId` one of a barrier's gaps. */
+export type ObjectRef = {list: ObjectList; id: string; gapId?: string};
 
 export type RiskThresholds = [number, number, number];
 export const DEFAULT_RISK_THRESHOLDS: RiskThresholds = [2, 3.5, 5];

@@ -3,9 +3,10 @@ import {defineMessages} from '@formatjs/intl';
 import {frameAt} from '../../geometry/frame';
 import {PlanProblem} from '../../plan/problem';
 import type {Barrier} from '../../plan/records';
-import {askGapWidth} from '../gap';
+import {refOf} from '../gap';
+import {askGapWidth} from '../gapCut';
 import {nearestPlace, outlinesNear} from '../nearby';
-import {askNewGapWidth, gapNear} from '../resizeGap';
+import {gapNear} from '../resizeGap';
 import {least} from '../../geometry/vectors';
 import {lineSketch, type Tool} from './tool';
 
@@ -13,7 +14,7 @@ const m = defineMessages({
   name: {id: 'tool.gap', defaultMessage: 'Cut a gap'},
   hint: {
     id: 'tool.gap.hint',
-    defaultMessage: 'Tap the barrier where the gap goes, or a gap to resize it',
+    defaultMessage: 'Tap the barrier where the gap goes',
   },
   missed: {id: 'tool.gap.missed', defaultMessage: 'There is no barrier there'},
 });
@@ -33,7 +34,7 @@ export const gap: Tool = {
   sketch: lineSketch,
   finish(plan, [at], {metresPerPixel}) {
     const there = gapNear(plan, at!, GAP_REACH_PIXELS * metresPerPixel);
-    if (there) return askNewGapWidth(plan, there);
+    if (there) return {kind: 'change', plan, select: refOf(there)};
     const reachM = REACH_PIXELS * metresPerPixel;
     const near = outlinesNear(plan, ['barriers'], frameAt(at!), reachM).map(
       outline => ({

@@ -15,6 +15,8 @@ const m = defineMessages({
   edge: {id: 'snap.edge', defaultMessage: 'Edge'},
   'right-angle': {id: 'snap.rightAngle', defaultMessage: 'Right angle'},
   gap: {id: 'snap.gap', defaultMessage: 'Gap'},
+  gate: {id: 'snap.gate', defaultMessage: 'Gate'},
+  corridor: {id: 'snap.corridor', defaultMessage: 'Corridor'},
 });
 
 /** High enough to show above a thumb. */
