@@ -1,3 +1,4 @@
+const {frameAt} = require('../../src/core/geometry/frame');
 const {
   button,
   chooseFile,
@@ -36,6 +37,9 @@ const SHAPES = JSON.stringify({
 const start = (page, name, content) =>
   chooseFile(page, button(page, 'Import a file'), name, content);
 
+const group = (page, title) =>
+  page.getByTestId('import.group').filter({hasText: title});
+
 test('the summary says what comes in and what does not, and saves nothing', async ({
   page,
 }) => {
@@ -43,17 +47,20 @@ test('the summary says what comes in and what does not, and saves nothing', asyn
   await expect(page.getByTestId('import.zones')).toHaveText('Zones1');
   await expect(page.getByTestId('import.barriers')).toHaveText('Barriers1');
   await expect(page.getByTestId('import.skipped')).toContainText(
-    /1 point.*Shape crosses itselfBow tie/,
+    'Shape crosses itselfBow tie',
   );
+  await expect(text(page, '1 shape is skipped')).toBeVisible();
   await goBack(page);
   expect(await storedPlans(page)).toEqual([]);
 });
 
-test('points become exits when the user says so', async ({page}) => {
+test('points become exits when the user says so', async ({page, site}) => {
   await start(page, 'Park.geojson', SHAPES);
-  await page.getByRole('switch', {name: 'Import points as exits'}).tap();
+  await group(page, 'Points').tap();
+  await site.choose('Exit');
+  await expect(text(page, '1 exit has no width in the file')).toBeVisible();
   await expect(page.getByTestId('import.exits')).toHaveText('Exits1');
-  await button(page, 'Import').tap();
+  await site.press('Import');
   await editorIsOpen(page);
   await saved(page);
 
@@ -102,4 +109,97 @@ test('a project that is already here comes in as a copy', async ({page}) => {
     ({zones}) => zones[0].population,
   );
   expect(populations.sort()).toEqual([1500, 7]);
+});
+
+const at = (x, y) => frameAt([-0.1657, 51.5073]).toPosition({x, y});
+const box = (x, y, side) => [
+  [
+    at(x, y),
+    at(x + side, y),
+    at(x + side, y + side),
+    at(x, y + side),
+    at(x, y),
+  ],
+];
+const tagged = (properties, type, coordinates) => ({
+  ...feature('', type, coordinates),
+  properties,
+});
+const MARKET = JSON.stringify({
+  type: 'FeatureCollection',
+  features: [
+    tagged({place: 'square', barrier: 'wall'}, 'Polygon', box(0, 0, 40)),
+    ...[5, 10, 15].map(x =>
+      tagged({layer: 'Traders'}, 'Polygon', box(x, 5, 3)),
+    ),
+    tagged({building: 'church'}, 'Polygon', box(25, 25, 10)),
+    tagged({layer: 'Grid'}, 'Polygon', box(-30, -30, 100)),
+    tagged({highway: 'footway'}, 'LineString', [at(20, 0), at(20, 40)]),
+    tagged({barrier: 'gate', width: '3 m'}, 'Point', at(0, 20)),
+    tagged({amenity: 'toilets'}, 'Point', at(38, 2)),
+  ],
+});
+
+test('each group says what it becomes, and can be changed or left out', async ({
+  page,
+  site,
+  touch,
+}) => {
+  await start(page, 'Market.geojson', MARKET);
+  await expect(page.getByTestId('import.group')).toContainText([
+    'Traders3 areasZone',
+    'place=square, barrier=wall1 areaFenced zone',
+    'building1 areaBuilding',
+    'Grid1 areaZone',
+    'barrier=gate1 pointExit',
+    'highway1 line · A path, a track or a kerb stops nobodyLeft out',
+    'amenity=toilets1 pointLeft out',
+  ]);
+  for (const [title, use] of [
+    ['Traders', 'Stall'],
+    ['Grid', 'Leave out'],
+  ]) {
+    await touch.unshielded(group(page, title));
+    await group(page, title).tap();
+    await site.choose(use);
+  }
+  await expect(group(page, 'Grid')).toContainText('Left out');
+  await expect(page.getByTestId('import.zones')).toHaveText('Zones1');
+  await expect(page.getByTestId('import.structures')).toHaveText('Structures4');
+  await site.press('Import');
+  await editorIsOpen(page);
+
+  const [{zones, structures, barriers, exits}] = await storedPlans(page);
+  expect(structures.map(({kind}) => kind)).toEqual([
+    'stall',
+    'stall',
+    'stall',
+    'building',
+  ]);
+  expect(barriers).toHaveLength(1);
+  expect(exits).toMatchObject([{widthM: 3, zoneIds: [zones[0].id]}]);
+});
+
+test('a file that is imported twice adds nothing the second time', async ({
+  page,
+  site,
+}) => {
+  await start(page, 'Market.geojson', MARKET);
+  await site.press('Import');
+  await editorIsOpen(page);
+  await site.press('Menu');
+  await chooseFile(page, button(page, 'Import'), 'Market.geojson', MARKET);
+  await expect(page.getByTestId('import.skipped')).toContainText(
+    'Already in the plan',
+  );
+  await expect(page.getByTestId('import.confirm')).toBeDisabled();
+});
+
+test('a refusal is in the units in use', async ({page, site}) => {
+  await site.press('Settings');
+  await site.choose('Imperial');
+  await goBack(page);
+  const plan = fixturePlan('refused/under-one-square-metre');
+  await start(page, 'small.json', JSON.stringify(plan));
+  await expect(text(page, /must cover at least 10\.\d+\sft²/)).toBeVisible();
 });

@@ -1,4 +1,4 @@
-import {DEFAULT_STANDARD} from '../plan/standards';
+import {DEFAULT_STANDARD, SHIPPED_STANDARDS} from '../plan/standards';
 import {fixtureText} from '../testing/cases';
 import {readProjectFile, writeProjectFile} from './projectFile';
 import {AWKWARD_NAME} from './testing/samples';
@@ -36,11 +36,86 @@ test('a date may have a space before its time', () => {
 });
 
 test.each([
-  [changed({version: 3}), 'Unknown project file version (3)'],
+  [
+    changed({version: 3}),
+    'Unknown project file version (3). This app reads versions 1 to 2',
+  ],
   [changed({version: undefined}), 'Unknown project file version (?)'],
   [changed({format: 'other'}), 'not a project file'],
   ['null', 'not a project file'],
   [text.slice(0, -10), 'damaged or incomplete JSON'],
 ])('refusal %# names its cause', (file, reason) => {
   expect(() => readProjectFile(file)).toThrow(reason);
+});
+
+describe('version 2', () => {
+  const textV2 = fixtureText('project-v2.json');
+  const edited = edit => {
+    const data = JSON.parse(textV2);
+    edit(data);
+    return readProjectFile(JSON.stringify(data));
+  };
+  const NEW_RULES = [
+    'startDelayMin',
+    'minExitWidthM',
+    'exitsNeeded',
+    'loseWorstExit',
+    'turnRadiusM',
+    'maxDeadEndM',
+    'maxEmsReachM',
+  ];
+
+  test('opens with every value, and is written as it was read', () => {
+    const written = writeProjectFile(readProjectFile(textV2));
+    expect(JSON.parse(written)).toEqual(JSON.parse(textV2));
+  });
+
+  test('is what a version 1 file is saved as', () => {
+    const written = writeProjectFile(readProjectFile(text));
+    expect(JSON.parse(written)).toMatchObject({
+      ...JSON.parse(text),
+      version: 2,
+    });
+  });
+
+  test.each([null, undefined])('a new key that is %s is left out', blank => {
+    const plan = edited(data => {
+      data.structures = data.project.venue = data.barriers[1].gaps = blank;
+      data.zones[2].seats = data.zones[3].safeDensity = blank;
+      data.exits[4].use = data.exits[1].flowRatePpmPerM = blank;
+      data.congestionPoints[0].lanes = data.standard.peoplePerExitM = blank;
+      for (const key of NEW_RULES) data.standard[key] = blank;
+    });
+    const old = readProjectFile(text);
+    expect(plan.structures).toEqual([]);
+    expect(plan.zones).toEqual(old.zones);
+    expect(plan.exits[1]).toEqual(old.exits[1]);
+    expect(plan.standard).toEqual(old.standard);
+    expect(writeProjectFile(plan)).not.toMatch(/venue|gaps|lanes|vehicles/);
+  });
+
+  test.each(SHIPPED_STANDARDS)(
+    'a standard with the id $id takes its missing rules from that one',
+    shipped => {
+      const {standard} = edited(data => {
+        data.standard = {...shipped, peoplePerExitM: undefined};
+        data.project.standardId = shipped.id;
+        for (const key of NEW_RULES) delete data.standard[key];
+      });
+      expect(standard).toEqual(shipped);
+    },
+  );
+
+  test.each([
+    [data => (data.structures[1].kind = 'tent'), /Structure “Toilets”.*kind/],
+    [data => (data.zones[0].seats = 1.5), /Zone “Main field”.*Seats/],
+    [data => (data.exits[0].use = 'staff'), /Exit “South gate”.*use/],
+    [
+      data => (data.barriers[0].followsZoneId = 'gone'),
+      /“Site fence”.*no zone/,
+    ],
+    [data => data.standard.exitsNeeded.reverse(), /standard.*exits/i],
+  ])('refusal %# names the object and the cause', (edit, reason) => {
+    expect(() => edited(edit)).toThrow(reason);
+  });
 });

@@ -13,7 +13,7 @@ const m = defineMessages({
   otherVersion: {
     id: 'projectFile.otherVersion',
     defaultMessage:
-      'Unknown project file version ({found}). This app reads version {version}',
+      'Unknown project file version ({found}). This app reads versions 1 to {version}. If a newer app saved the file, update this one',
   },
 });
 

@@ -1,9 +1,15 @@
 import {analyse} from '../../analysis/analyser';
 import {signedArea} from '../../geometry/planar';
 import {fixturePlan} from '../../testing/fixturePlan';
+import {english as intl} from '../../text/english';
 import {reportSource} from '../testing/reportSource';
-import {AWKWARD_NAME, fullPlan, importAsProject} from '../testing/samples';
-import {safeFileName} from './fileName';
+import {
+  AWKWARD_NAME,
+  fullPlan,
+  fullPlanV2,
+  importAsProject,
+} from '../testing/samples';
+import {exportFileName, safeFileName} from './fileName';
 import {geoJson} from './geoJson';
 import {kml} from './kml';
 import {kmz} from './kmz';
@@ -16,7 +22,8 @@ const isAnticlockwise = ring => signedArea(ring.map(([x, y]) => ({x, y}))) > 0;
 
 describe.each([projectJson, geoJson, kml, kmz])('$id', format => {
   test.each([
-    ['every kind of object', fullPlan()],
+    ['every key of version 1', fullPlan()],
+    ['structures and every key of version 2', fullPlanV2()],
     [
       'a site on the 180th meridian',
       fixturePlan('capacity/on-the-180th-meridian'),
@@ -108,4 +115,45 @@ test.each([
   ['x'.repeat(80), `${'x'.repeat(40)}.json`],
 ])('the project %j is exported as %s', (name, expected) => {
   expect(safeFileName(name, '', 'json')).toBe(expected);
+});
+
+test('GeoJSON and KML say which scenario their figures are for', () => {
+  const source = reportSource(fullPlan());
+  const note = `Figures are for the scenario “Sold out” (Population × 1.2 · ${source.format.measure('percent', 10)} air derate · 1 exit closed).`;
+  const {description, features} = JSON.parse(geoJson.write(source));
+  expect(description).toBe(note);
+  expect(features[0].properties).toMatchObject({
+    population: 3000,
+    people: 3600,
+    scenario: 'Sold out',
+  });
+  expect(kml.write(source)).toContain(`<description>${note} `);
+  expect(kml.write(source)).toContain(
+    '<Data name="scenario"><value>Sold out</value></Data>',
+  );
+});
+
+test('a scenario’s name is text in a description, which viewers read as HTML', () => {
+  const plan = fullPlan();
+  plan.scenarios[1].name = '<b>';
+  expect(kml.write(reportSource(plan))).toContain('“&amp;lt;b&amp;gt;”');
+});
+
+test('a file with figures is named after its scenario, where there is a choice', () => {
+  const plan = fullPlan();
+  expect(exportFileName(intl, plan, kmz)).toBe('Summer-fair-Sold-out.kmz');
+  expect(exportFileName(intl, plan, projectJson)).toBe('Summer-fair.json');
+  plan.project.activeScenarioId = 'base';
+  expect(exportFileName(intl, plan, kmz)).toBe('Summer-fair-Baseline.kmz');
+  plan.scenarios.pop();
+  expect(exportFileName(intl, plan, kmz)).toBe('Summer-fair.kmz');
+});
+
+test('the longest names fit a file system', () => {
+  const plan = fullPlan();
+  plan.project.name = plan.scenarios[1].name = '𠮷'.repeat(80);
+  for (const format of EXPORT_FORMATS) {
+    const name = exportFileName(intl, plan, format);
+    expect(Buffer.byteLength(name)).toBeLessThanOrEqual(255);
+  }
 });

@@ -1,7 +1,7 @@
 import {defineMessages} from '@formatjs/intl';
 
 import {SETTINGS_KEY} from '../gis/attributes';
-import {planFeatures, planSettings} from '../gis/planFeatures';
+import {planFeatures, planSettings, scenarioNote} from '../gis/planFeatures';
 import {jsonByLines} from '../json';
 import type {ReportSource} from '../report/model';
 import type {ExportFormat} from './format';
@@ -18,6 +18,7 @@ function writeGeoJson(source: ReportSource): string {
   return jsonByLines({
     type: 'FeatureCollection',
     name: source.plan.project.name,
+    description: scenarioNote(source),
     [SETTINGS_KEY]: planSettings(source.plan),
     features: planFeatures(source).map(({attributes, geometry}) => ({
       type: 'Feature',

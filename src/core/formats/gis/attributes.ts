@@ -34,6 +34,12 @@ function listIn(text: string): unknown {
   return items.map(item => item.trim()).filter(Boolean);
 }
 
+/** A table's ids are often numbers. */
+const withIdsAsText = (list: unknown): unknown =>
+  Array.isArray(list)
+    ? list.map(item => (typeof item === 'number' ? String(item) : item))
+    : list;
+
 /** KML holds only text, and many GIS formats have no true and false. */
 export function fromAttribute(value: unknown, type: ColumnType): unknown {
   const text = textOf(value).trim();
@@ -46,7 +52,7 @@ export function fromAttribute(value: unknown, type: ColumnType): unknown {
     case 'link':
       return text === NO_LINK ? null : text;
     case 'list':
-      return text ? listIn(text) : value;
+      return withIdsAsText(text ? listIn(text) : value);
     case 'boolean':
       if (word === 'true' || word === '1') return true;
       return word === 'false' || word === '0' ? false : value;

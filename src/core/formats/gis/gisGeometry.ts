@@ -9,7 +9,7 @@ import type {LineGeometry, PolygonGeometry, Position} from '../../plan/records';
 export type GisGeometry = PlainGeometry | MultiPolygon | MultiLineString;
 
 /** Two centimetres: more than GIS programs lose by saving 7 decimals. */
-const SAME_DEGREES = 2e-7;
+export const SAME_DEGREES = 2e-7;
 
 const crossesAntimeridian = (line: Position[]): boolean =>
   line.some(([lng]) => Math.abs(lng - line[0]![0]) > 180);

@@ -8,7 +8,12 @@ import {disclaimer} from '../report/document';
 import type {ReportSource} from '../report/model';
 import {SETTINGS_KEY} from './attributes';
 import type {GisGeometry} from './gisGeometry';
-import {planFeatures, planSettings, type PlanFeature} from './planFeatures';
+import {
+  planFeatures,
+  planSettings,
+  scenarioNote,
+  type PlanFeature,
+} from './planFeatures';
 
 /** KML orders a colour's bytes as opacity, blue, green, red. */
 const kmlColour = (opacity: string, hex: string): string =>
@@ -80,10 +85,13 @@ export function writeKml(source: ReportSource): string {
     list =>
       markup`<Folder><name>${formatMessage(objectListWords[list])}</name>\n${placemarksOf(list)}</Folder>\n`,
   );
+  // Viewers read a description as HTML, so its text is escaped twice.
+  const description =
+    markup`${scenarioNote(source)} ${formatMessage(disclaimer)}`.source;
   return markup`<?xml version="1.0" encoding="UTF-8"?>
 <kml xmlns="http://www.opengis.net/kml/2.2"><Document>
 <name>${plan.project.name}</name>
-<description>${formatMessage(disclaimer)}</description>
+<description>${description}</description>
 ${[...new Set(looks.values())].map(style)}${extendedData({[SETTINGS_KEY]: JSON.stringify(planSettings(plan))})}
 ${folders}</Document></kml>
 `.source;

@@ -1,9 +1,12 @@
 import {defineMessages} from '@formatjs/intl';
 
-import {byList, kindOf} from '../../objects/registry';
+import {sumOf} from '../../lists';
+import {isVehicleGate} from '../../objects/exit';
+import {byList} from '../../objects/registry';
 import {newId} from '../../plan/create';
 import {numbersOf} from '../../plan/numbering';
 import {checkLimits} from '../../plan/planSize';
+import {PlanProblem} from '../../plan/problem';
 import {
   OBJECT_LISTS,
   type Exit,
@@ -11,15 +14,31 @@ import {
   type Plan,
 } from '../../plan/records';
 import type {TextIntl} from '../../text/formatter';
-import {nearestZoneFinder} from './nearestZoneFinder';
+import {linkedByReach} from './reachedExits';
 import type {ShapeFile} from './readFile';
 import {readObjects, type FoundObject, type Skipped} from './readObjects';
+import {relinked, type ZoneAlias} from './relink';
+import {isBarePoints, type ShapeGroup} from './shapeGroups';
+import {straysAmong} from './strays';
+import {twinFinder} from './twins';
+import type {Use} from './uses';
 
 const m = defineMessages({
   zoneName: {id: 'import.zoneName', defaultMessage: 'Zone {number}'},
+  twin: {
+    id: 'import.why.twin',
+    defaultMessage: 'Already in the plan, which keeps its own values',
+  },
+  stray: {id: 'import.why.stray', defaultMessage: 'Far from all the rest'},
 });
 
-export type ShapeOptions = {intl: TextIntl; pointsAsExits: boolean};
+export type ShapeOptions = {
+  intl: TextIntl;
+  /** By group's key: what the user has chosen in place of the usual reading. */
+  uses?: Record<string, Use>;
+  /** Makes an exit of every point that nothing in the file explains. */
+  pointsAsExits?: boolean;
+};
 
 export type Lists = Pick<Plan, ObjectList>;
 
@@ -29,6 +48,10 @@ export type ShapeImport = {
   skipped: Skipped[];
   /** How many points `pointsAsExits` decides about. */
   barePoints: number;
+  /** The new exits whose width the file does not give. */
+  unmeasured: Exit[];
+  /** The new exits for the public that serve no zone. */
+  unlinked: Exit[];
 };
 
 const listsOf = (records: (list: ObjectList) => unknown[]): Lists =>
@@ -47,33 +70,46 @@ function withFreeIds(objects: FoundObject[], plan: Plan): FoundObject[] {
   });
 }
 
-/** Points each link at the zones as they came in. */
-function relinked(objects: FoundObject[]): FoundObject[] {
-  const zoneIds = new Map<string, string[]>();
-  for (const {list, fileId, record} of objects) {
-    if (list !== 'zones' || !fileId) continue;
-    if (!zoneIds.has(fileId)) zoneIds.set(fileId, []);
-    zoneIds.get(fileId)!.push(record.id);
-  }
-  return objects.map(object => {
-    const links = kindOf(object.list).zoneLinks;
-    if (!links?.of(object.record).length) return object;
-    const ids = links.of(object.record).flatMap(id => zoneIds.get(id) ?? []);
-    return {...object, record: links.set(object.record, ids)};
+/** Without the shapes that the plan already has, or that lie far from the site. */
+function newShapes(
+  found: FoundObject[],
+  plan: Plan,
+): {objects: FoundObject[]; skipped: Skipped[]; aliases: ZoneAlias[]} {
+  const strays = new Set(straysAmong(found, plan));
+  const twinOf = twinFinder(plan);
+  const [isFar, isThere] = [new PlanProblem(m.stray), new PlanProblem(m.twin)];
+  const skipped: Skipped[] = [];
+  const aliases: ZoneAlias[] = [];
+  const objects = found.filter(object => {
+    const twin = twinOf(object);
+    if (!twin && !strays.has(object)) return true;
+    skipped.push({name: object.label, problem: twin ? isThere : isFar});
+    if (twin?.list === 'zones')
+      aliases.push({fileId: object.fileId, id: twin.record.id});
+    return false;
   });
+  return {objects, skipped, aliases};
 }
 
-/** A bare point becomes an exit of its nearest zone. */
-function linkedExits(objects: FoundObject[], site: Plan): Exit[] {
-  const nearestZone = nearestZoneFinder(site);
-  return objects
-    .filter(({list}) => list === 'exits')
-    .map(({record, isBarePoint}) => {
-      const exit = record as Exit;
-      const zone = isBarePoint && nearestZone(exit.point.coordinates);
-      return zone ? {...exit, zoneIds: [zone.id]} : exit;
-    });
+function withZoneNames(added: Lists, plan: Plan, intl: TextIntl): Lists {
+  const numbers = numbersOf([...plan.zones, ...added.zones]);
+  const zones = added.zones.map(zone => {
+    const number = numbers.get(zone.id);
+    if (zone.name.trim()) return zone;
+    return {...zone, name: intl.formatMessage(m.zoneName, {number})};
+  });
+  return {...added, zones};
 }
+
+const exitIdsWhere = (
+  objects: FoundObject[],
+  test: (object: FoundObject, exit: Exit) => boolean,
+): Set<string> =>
+  new Set(
+    objects
+      .filter(one => one.list === 'exits' && test(one, one.record as Exit))
+      .map(({record}) => record.id),
+  );
 
 /**
  * The plan with the file's valid shapes added; nothing in it changes.
@@ -82,30 +118,45 @@ function linkedExits(objects: FoundObject[], site: Plan): Exit[] {
 export function addShapes(
   file: ShapeFile,
   plan: Plan,
-  {intl, pointsAsExits}: ShapeOptions,
+  {intl, uses = {}, pointsAsExits}: ShapeOptions,
 ): ShapeImport {
-  const {objects: all, skipped} = readObjects(file.features, plan, intl);
-  const wanted = all.filter(object => pointsAsExits || !object.isBarePoint);
-  const objects = relinked(withFreeIds(wanted, plan));
+  const choose = (group: ShapeGroup): Use =>
+    uses[group.key] ??
+    (pointsAsExits && isBarePoints(group) ? 'exit' : group.usual);
+  const read = readObjects(file.features, plan, intl, choose);
+  const fresh = newShapes(read.objects, plan);
+  const found = withFreeIds(fresh.objects, plan);
+  const objects = relinked(found, fresh.aliases, plan);
 
-  const added = listsOf(list =>
-    objects.filter(object => object.list === list).map(({record}) => record),
+  const lists = withZoneNames(
+    listsOf(list =>
+      objects.filter(object => object.list === list).map(({record}) => record),
+    ),
+    plan,
+    intl,
   );
-  const numbers = numbersOf([...plan.zones, ...added.zones]);
-  added.zones = added.zones.map(zone => {
-    const number = numbers.get(zone.id);
-    if (zone.name.trim()) return zone;
-    return {...zone, name: intl.formatMessage(m.zoneName, {number})};
-  });
-  const withAdded = (): Plan => ({
-    ...plan,
-    ...listsOf(list => [...plan[list], ...added[list]]),
-  });
-
-  const problem = checkLimits(withAdded());
+  const site = {...plan, ...listsOf(list => [...plan[list], ...lists[list]])};
+  const problem = checkLimits(site);
   if (problem) throw problem;
-  added.exits = linkedExits(objects, withAdded());
 
-  const barePoints = all.filter(object => object.isBarePoint).length;
-  return {plan: withAdded(), added, skipped, barePoints};
+  // An exit whose links all name nothing is not opened to everybody instead.
+  const exits = linkedByReach(
+    site,
+    exitIdsWhere(
+      found,
+      ({isExport}, exit) => !isExport && !exit.zoneIds.length,
+    ),
+  );
+  const added = {...lists, exits: exits.slice(plan.exits.length)};
+  const lackWidths = exitIdsWhere(found, ({lacksWidth}) => lacksWidth);
+  return {
+    plan: {...site, exits},
+    added,
+    skipped: [...read.skipped, ...fresh.skipped],
+    barePoints: sumOf(file.groups.filter(isBarePoints), ({count}) => count),
+    unmeasured: added.exits.filter(({id}) => lackWidths.has(id)),
+    unlinked: added.exits.filter(
+      exit => exit.enabled && !isVehicleGate(exit) && !exit.zoneIds.length,
+    ),
+  };
 }

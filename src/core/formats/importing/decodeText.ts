@@ -6,7 +6,7 @@ const m = defineMessages({
   notUtf8: {
     id: 'file.notUtf8',
     defaultMessage:
-      'The file is not UTF-8 text. If it is a project file, GeoJSON or KML, save it again with the encoding UTF-8',
+      'The file is not UTF-8 text. Save it again with the encoding UTF-8',
   },
 });
 

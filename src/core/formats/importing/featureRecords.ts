@@ -1,44 +1,26 @@
-import {
-  recordGeometry,
-  type PlainGeometry,
-} from '../../geometry/objectGeometry';
+import {recordGeometry} from '../../geometry/objectGeometry';
 import {kindOf} from '../../objects/registry';
 import {LIMITS} from '../../plan/fieldRules';
-import {
-  OBJECT_LISTS,
-  type ObjectList,
-  type Plan,
-  type RecordOf,
-} from '../../plan/records';
+import type {ObjectList, Plan, RecordOf} from '../../plan/records';
 import {parseRecord} from '../../plan/validate';
 import {clipText} from '../../text/clipText';
-import {columnsOf, drawnShape, fromAttribute, textOf} from '../gis/attributes';
+import {columnsOf, drawnShape, fromAttribute} from '../gis/attributes';
 import {isExportOf} from '../gis/gisGeometry';
 import {parseJson} from '../json';
+import type {FittedShape} from './fitShape';
 import type {SourceFeature} from './sourceFeatures';
+import {barrierValues, exitValues, taggedWidthM} from './taggedValues';
+import type {Attributes} from './tags';
+import type {Target} from './uses';
 
-const NAME_KEYS = ['name', 'title', 'label'];
 /** A layer that has been a shapefile comes back with its names cut to this. */
 const SHAPEFILE_KEY_LENGTH = 10;
 
-export function featureName({attributes}: SourceFeature): string {
-  return NAME_KEYS.map(key => textOf(attributes.get(key))).find(Boolean) ?? '';
-}
-
-/** The list that the feature's `object` attribute names, if it has one. */
-export function markedList(feature: SourceFeature): ObjectList | undefined {
-  const object = textOf(feature.attributes.get('object')).toLowerCase();
-  return OBJECT_LISTS.find(
-    list => kindOf(list).gis.object.toLowerCase() === object.trim(),
-  );
-}
+type Values = Record<string, unknown>;
 
 /** The values that a marked feature gives for its list's fields. */
-function givenFields(
-  list: ObjectList,
-  {attributes}: SourceFeature,
-): Record<string, unknown> {
-  const given: Record<string, unknown> = {};
+export function givenFields(list: ObjectList, attributes: Attributes): Values {
+  const given: Values = {};
   for (const [field, type] of columnsOf(list)) {
     const key = field.toLowerCase();
     const value =
@@ -48,27 +30,32 @@ function givenFields(
   return given;
 }
 
-/**
- * One shape of a feature as a record, not yet checked. Only a marked feature
- * gives its values: in other files, "type" and "population" may mean anything.
- */
+/** One shape of a feature as a record, not yet checked. @throws PlanProblem */
 export function draftRecord(
   plan: Plan,
-  list: ObjectList,
-  feature: SourceFeature,
-  part: PlainGeometry,
+  {list, values = {}}: Target,
+  {attributes, isHidden}: SourceFeature,
+  {geometry, circle, spanM}: FittedShape,
   name: string,
-): Record<string, unknown> {
-  const given = markedList(feature) ? givenFields(list, feature) : {};
-  const draft: Record<string, unknown> = {
-    ...kindOf(list).create(plan, part, given),
-    ...given,
+): {draft: Values; lacksWidth: boolean} {
+  const draft: Values = {
+    ...kindOf(list).create(plan, geometry, values),
+    ...(list === 'barriers' && barrierValues(attributes)),
+    ...(list === 'exits' && exitValues(attributes)),
+    ...values,
+    ...circle,
   };
   if (name) draft.name = clipText(name, LIMITS.nameLength);
-  if (draft.shape && feature.attributes.get('shape') === 'freehand') {
+  if (draft.shape === 'polygon' && attributes.get('shape') === 'freehand') {
     draft.shape = 'freehand';
   }
-  return draft;
+  if (list !== 'exits') return {draft, lacksWidth: false};
+
+  const widthM = values.widthM ?? taggedWidthM(attributes, spanM);
+  if (widthM !== undefined) draft.widthM = widthM;
+  // Hiding an exit in Google Earth is the nearest thing there to closing it.
+  if (isHidden && attributes.has('object')) draft.enabled = false;
+  return {draft, lacksWidth: widthM === undefined};
 }
 
 /**
@@ -77,19 +64,21 @@ export function draftRecord(
  */
 export function recordAsDrawn(
   plan: Plan,
+  list: ObjectList,
   feature: SourceFeature,
   name: string,
 ): RecordOf<ObjectList> | null {
-  const list = markedList(feature);
-  const drawnAs = feature.attributes.get('drawnas');
-  if (!list || !drawnAs || !feature.parts[0]) return null;
+  const {attributes, parts} = feature;
+  const drawnAs = attributes.get('drawnas');
+  if (!drawnAs || !parts[0]) return null;
   try {
     const drawn = typeof drawnAs === 'string' ? parseJson(drawnAs) : drawnAs;
+    const target = {list, values: givenFields(list, attributes)};
     const record = parseRecord(list, {
-      ...draftRecord(plan, list, feature, feature.parts[0], name),
+      ...draftRecord(plan, target, feature, {geometry: parts[0]}, name).draft,
       ...drawnShape(drawn as object),
     });
-    return isExportOf(recordGeometry(record), feature.parts) ? record : null;
+    return isExportOf(recordGeometry(record), parts) ? record : null;
   } catch {
     return null;
   }

@@ -1,6 +1,14 @@
 import JSZip from 'jszip';
 
-import {importAsProject, kmlFile, kmlPolygon, square} from '../testing/samples';
+import {
+  box,
+  importAsProject,
+  kmlFile,
+  kmlPolygon,
+  reasons,
+  square,
+} from '../testing/samples';
+import {readFile} from './readFile';
 
 const plain = kmlFile(kmlPolygon(square()));
 
@@ -109,4 +117,90 @@ test('a KMZ with one digit damaged is refused, not misread', async () => {
   const bytes = await zip.generateAsync({type: 'nodebuffer'});
   bytes.write('4', bytes.indexOf('-0.165') + 5);
   await expect(importAsProject(bytes)).rejects.toThrow('damaged');
+});
+
+const pin = (name, coordinates) =>
+  `<Placemark><name>${name}</name><Point><coordinates>${coordinates}</coordinates></Point></Placemark>`;
+const folder = (name, body) => `<Folder><name>${name}</name>${body}</Folder>`;
+const HIDDEN = '<visibility>0</visibility>';
+
+test('each folder is a group, under its whole path', async () => {
+  const lawns = kmlPolygon(square()) + kmlPolygon(square(1));
+  const text = kmlFile(
+    `<name>Fair</name>${folder('2027', folder('Lawns', lawns + pin('Tap', '0,51')))}${kmlPolygon(square(2))}`,
+  );
+  expect((await readFile(Buffer.from(text))).groups).toMatchObject([
+    {title: '2027 / Lawns', form: 'area', count: 2, usual: 'zone'},
+    {title: '', form: 'area', count: 1, usual: 'zone'},
+    {title: '2027 / Lawns', form: 'point', count: 1, usual: 'nothing'},
+  ]);
+});
+
+test('what is hidden, by itself or by its folder, is skipped and listed', async () => {
+  const result = await importAsProject(
+    kmlFile(
+      kmlPolygon(square()) +
+        kmlPolygon(square(1), 'Draft').replace('<Polygon>', `${HIDDEN}$&`) +
+        folder('Old', HIDDEN + folder('Bars', kmlPolygon(square(2), 'Bar'))),
+    ),
+  );
+  expect(result.plan.zones).toMatchObject([{name: 'Lawn'}]);
+  expect(reasons(result)).toEqual([
+    'Draft: Hidden in the file',
+    'Bar: Hidden in the file',
+  ]);
+});
+
+test('a hidden placemark that says it is an exit comes in switched off', async () => {
+  const data = `${HIDDEN}<ExtendedData><Data name="object"><value>exit</value></Data></ExtendedData>`;
+  const gate = pin('Gate', square()[0]).replace('<Point>', `${data}$&`);
+  const {plan} = await importAsProject(kmlFile(kmlPolygon(square()) + gate));
+  expect(plan.exits).toMatchObject([{name: 'Gate', enabled: false}]);
+});
+
+test('a pin that labels a shape is no exit, even where points are', async () => {
+  const labelled = kmlPolygon(square(1), 'Bar').replace(
+    /<Polygon>.*<\/Polygon>/,
+    `<MultiGeometry><Point><coordinates>${square(1)[0]}</coordinates></Point>$&</MultiGeometry>`,
+  );
+  const result = await importAsProject(
+    kmlFile(kmlPolygon(square()) + pin('Lawn', square()[0]) + labelled),
+    {pointsAsExits: true},
+  );
+  expect(result.plan).toMatchObject({
+    zones: [{name: 'Lawn'}, {name: 'Bar'}],
+    exits: [],
+  });
+  expect(reasons(result)).toEqual([
+    'Lawn: A pin that labels a shape',
+    'Bar: A pin that labels a shape',
+  ]);
+});
+
+test('one unreadable placemark is skipped by name', async () => {
+  const result = await importAsProject(
+    kmlFile(pin('Tap', ',52.2') + kmlPolygon(square())),
+  );
+  expect(result.plan.zones).toMatchObject([{name: 'Lawn'}]);
+  expect(reasons(result)).toEqual([
+    expect.stringContaining('Tap: Line 2: “,52.2” is not a coordinate'),
+  ]);
+});
+
+test('the outer boundary is the outline, also when a hole comes first', async () => {
+  const [outline, hole] = [box(0, 0, 50, 20), box(5, 5, 10, 10)];
+  const inner = `<innerBoundaryIs><LinearRing><coordinates>${hole.join(' ')}</coordinates></LinearRing></innerBoundaryIs>`;
+  const {plan} = await importAsProject(
+    kmlFile(kmlPolygon(outline).replace('<Polygon>', `$&${inner}`)),
+  );
+  expect(plan.zones[0].geometry.coordinates).toEqual([outline, hole]);
+});
+
+test('a KML or KMZ that is only a link says so', async () => {
+  const text = kmlFile(
+    '<NetworkLink><name>My map</name><Link><href>https://maps.example/1</href></Link></NetworkLink>',
+  );
+  for (const content of [text, await zipped({'doc.kml': text})]) {
+    await expect(importAsProject(content)).rejects.toThrow('only a link');
+  }
 });

@@ -6,7 +6,7 @@ import {PlanProblem} from '../../plan/problem';
 const m = defineMessages({
   damaged: {
     id: 'kml.damaged',
-    defaultMessage: 'The file is damaged or incomplete KML ({detail})',
+    defaultMessage: 'The file is damaged or incomplete KML, at line {line}',
   },
 });
 
@@ -20,21 +20,20 @@ function prefixesIn(text: string): Record<string, string> {
 }
 
 export function parseXml(text: string): Document {
-  let reason: string | undefined;
+  let line = 1;
   try {
     return new DOMParser({
       xmlns: prefixesIn(text),
-      onError(level, message) {
+      onError(level, message, {locator}) {
         // A bare "&" or an "&nbsp;" in someone's text loses no shape.
         if (level === 'warning' || /^entity/i.test(message)) return;
-        reason ??= message;
+        line = Math.max(line, locator?.lineNumber ?? 1);
         throw new Error(message);
       },
       // The default also changes line separators inside people's text.
       normalizeLineEndings: source => source.replace(/\r\n?/g, '\n'),
     }).parseFromString(text.trimStart(), 'text/xml');
-  } catch (error) {
-    const detail = (reason ?? (error as Error).message).slice(0, 120);
-    throw new PlanProblem(m.damaged, {detail});
+  } catch {
+    throw new PlanProblem(m.damaged, {line});
   }
 }

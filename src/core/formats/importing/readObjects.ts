@@ -1,21 +1,18 @@
-import {defineMessages} from '@formatjs/intl';
+import {defineMessages, type MessageDescriptor} from '@formatjs/intl';
 
-import type {PlainGeometry} from '../../geometry/objectGeometry';
 import {kindOf} from '../../objects/registry';
 import {LIMITS} from '../../plan/fieldRules';
 import {PlanProblem} from '../../plan/problem';
-import type {ObjectList, Plan, RecordOf} from '../../plan/records';
+import type {ObjectList, Plan, RecordOf, Zone} from '../../plan/records';
 import {parseRecord} from '../../plan/validate';
 import {clipText} from '../../text/clipText';
 import type {TextIntl} from '../../text/formatter';
 import {textOf} from '../gis/attributes';
-import {
-  draftRecord,
-  featureName,
-  markedList,
-  recordAsDrawn,
-} from './featureRecords';
-import type {SourceFeature} from './sourceFeatures';
+import {draftRecord, givenFields, recordAsDrawn} from './featureRecords';
+import {fitShape} from './fitShape';
+import type {GroupedFeature, ShapeGroup} from './shapeGroups';
+import {sharedByArea} from './shareOut';
+import {entryFor, type Target, type Use} from './uses';
 
 const m = defineMessages({
   feature: {id: 'import.feature', defaultMessage: 'Feature {number, number}'},
@@ -23,75 +20,146 @@ const m = defineMessages({
     id: 'import.noShape',
     defaultMessage: 'It has no polygon, line or point',
   },
-  otherShape: {
-    id: 'import.otherShape',
-    defaultMessage: 'Its shape does not fit its “object” attribute',
-  },
 });
 
-const USUAL_LIST: Record<PlainGeometry['type'], ObjectList> = {
-  Polygon: 'zones',
-  LineString: 'barriers',
-  Point: 'exits',
+export type Skipped = {
+  name: string;
+  problem: PlanProblem;
+  /** Set if it is sound, and its whole group is left out. */
+  group?: ShapeGroup;
 };
-
-export type Skipped = {name: string; problem: PlanProblem};
 
 export type FoundObject = {
   list: ObjectList;
   record: RecordOf<ObjectList>;
   /** What the file calls it, and so what its links use. Empty without one. */
   fileId: string;
-  /** A point that the file does not say is an exit. */
-  isBarePoint: boolean;
+  /** Its name in a list of what is skipped. */
+  label: string;
+  /** The app exported it, so it has no links only if it had none. */
+  isExport: boolean;
+  /** An exit whose width the file does not give. */
+  lacksWidth: boolean;
 };
 
-/** Each shape as a valid record of the plan, or the reason why it is not. */
-export function readObjects(
-  features: SourceFeature[],
+type Made = Pick<FoundObject, 'list' | 'record' | 'lacksWidth'>;
+type Choose = (group: ShapeGroup) => Use;
+
+/** Only a marked feature gives its values: elsewhere "type" may mean anything. */
+function targetsOf(
+  {attributes}: GroupedFeature,
+  group: ShapeGroup,
+  use: Use,
+): Target[] {
+  return entryFor(group, use).targets.map(({list, values}) => {
+    if (use === 'marked') return {list, values: givenFields(list, attributes)};
+    if (list !== 'exits') return {list, values};
+    // These two are the app's own words, wherever they stand.
+    const {widthM, zoneIds = []} = givenFields(list, attributes);
+    return {list, values: {zoneIds, ...(widthM !== undefined && {widthM})}};
+  });
+}
+
+/** What one feature says once must not be counted for each of its parts. */
+function countedOnce(made: Made[]): Made[] {
+  const recordsOf = (list: ObjectList): Made['record'][] =>
+    made.filter(one => one.list === list).map(({record}) => record);
+  const zones = sharedByArea(recordsOf('zones') as Zone[]);
+  // Each part would open every gap, at its own nearest point.
+  const dropsGaps = recordsOf('barriers').length > 1;
+  return made.map(one => {
+    if (one.list === 'zones') return {...one, record: zones.shift()!};
+    return dropsGaps && 'gaps' in one.record
+      ? {...one, record: {...one.record, gaps: undefined}}
+      : one;
+  });
+}
+
+function recordsFrom(
   plan: Plan,
-  intl: TextIntl,
-): {objects: FoundObject[]; skipped: Skipped[]} {
-  const objects: FoundObject[] = [];
-  const skipped: Skipped[] = [];
+  feature: GroupedFeature,
+  choose: Choose,
+  skip: (problem: PlanProblem) => void,
+): Made[] {
+  const {attributes, parts, groups} = feature;
+  const name = feature.name === attributes.get('autoname') ? '' : feature.name;
+  const list = groups[0] && choose(groups[0]) === 'marked' && groups[0].marked;
+  const record = list && recordAsDrawn(plan, list, feature, name);
+  if (record) return [{list, record, lacksWidth: false}];
 
-  features.forEach((feature, index) => {
-    const {attributes, parts} = feature;
-    const marked = markedList(feature);
-    const fileId = textOf(attributes.get('id'));
-    const title = featureName(feature);
-    const name = title === attributes.get('autoname') ? '' : title;
-    const skip = (problem: PlanProblem): void => {
-      const label = title || intl.formatMessage(m.feature, {number: index + 1});
-      skipped.push({name: clipText(label, LIMITS.nameLength), problem});
-    };
-
-    const asDrawn = recordAsDrawn(plan, feature, name);
-    if (marked && asDrawn) {
-      objects.push({list: marked, record: asDrawn, fileId, isBarePoint: false});
-      return;
-    }
-    if (parts.length === 0) skip(new PlanProblem(m.noShape));
-    parts.forEach((part, place) => {
-      const list = marked ?? USUAL_LIST[part.type];
-      const partName = name && place > 0 ? `${name} (${place + 1})` : name;
+  let place = 0;
+  const made = parts.flatMap((part, i) => {
+    const use = choose(groups[i]!);
+    if (use === 'nothing') return [];
+    const partName = name && place++ > 0 ? `${name} (${place})` : name;
+    const make = (target: Target): Made[] =>
+      fitShape(part, attributes, kindOf(target.list).gis.shapeType).map(
+        shape => {
+          const {draft, lacksWidth} = draftRecord(
+            plan,
+            target,
+            feature,
+            shape,
+            partName,
+          );
+          return {
+            list: target.list,
+            record: parseRecord(target.list, draft),
+            lacksWidth,
+          };
+        },
+      );
+    const orSkip = <Item>(work: () => Item[]): Item[] => {
       try {
-        if (kindOf(list).gis.shapeType !== part.type) {
-          throw new PlanProblem(m.otherShape);
-        }
-        const draft = draftRecord(plan, list, feature, part, partName);
-        const isBarePoint = !marked && part.type === 'Point';
-        objects.push({
-          list,
-          record: parseRecord(list, draft),
-          fileId,
-          isBarePoint,
-        });
+        return work();
       } catch (error) {
         if (!(error instanceof PlanProblem)) throw error;
         skip(error);
+        return [];
       }
-    });
+    };
+    // A fence still stands where the zone inside it is not valid.
+    return orSkip(() => targetsOf(feature, groups[i]!, use)).flatMap(target =>
+      orSkip(() => make(target)),
+    );
+  });
+  return countedOnce(made);
+}
+
+/** Each shape as valid records of the plan, or the reason why it is none. */
+export function readObjects(
+  features: GroupedFeature[],
+  plan: Plan,
+  intl: TextIntl,
+  choose: Choose,
+): {objects: FoundObject[]; skipped: Skipped[]} {
+  const skipped: Skipped[] = [];
+  const reasons = new Map<MessageDescriptor, PlanProblem>();
+  const because = (why: MessageDescriptor): PlanProblem => {
+    if (!reasons.has(why)) reasons.set(why, new PlanProblem(why));
+    return reasons.get(why)!;
+  };
+
+  const objects = features.flatMap((feature, index) => {
+    const {attributes, parts, groups} = feature;
+    const label = clipText(
+      feature.name || intl.formatMessage(m.feature, {number: index + 1}),
+      LIMITS.nameLength,
+    );
+    const skip = (problem: PlanProblem, group?: ShapeGroup): void => {
+      skipped.push({name: label, problem, group});
+    };
+    if (parts.length === 0) skip(feature.problem ?? because(m.noShape));
+    for (const group of groups) {
+      if (group.why && choose(group) === 'nothing')
+        skip(because(group.why), group);
+    }
+    return recordsFrom(plan, feature, choose, skip).map(made => ({
+      ...made,
+      label,
+      fileId: textOf(attributes.get('id')),
+      isExport: attributes.has('object') && attributes.has('state'),
+    }));
   });
   return {objects, skipped};
 }

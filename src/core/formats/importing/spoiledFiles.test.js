@@ -9,10 +9,10 @@ import {kml} from '../exporting/kml';
 import {kmz} from '../exporting/kmz';
 import {projectJson} from '../exporting/projectJson';
 import {reportSource} from '../testing/reportSource';
-import {fullPlan, importAsProject} from '../testing/samples';
+import {fullPlanV2, importAsProject} from '../testing/samples';
 
 const RUNS = {seed: 6, numRuns: Number(process.env.SPOIL_RUNS ?? 150)};
-const source = reportSource(fullPlan());
+const source = reportSource(fullPlanV2());
 const objectCount = plan => OBJECT_LISTS.flatMap(list => plan[list]).length;
 
 /** Null for a clear refusal; otherwise the import, which must be a valid plan. */

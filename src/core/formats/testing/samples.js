@@ -1,6 +1,8 @@
+import {frameAt} from '../../geometry/frame';
 import {DEFAULT_STANDARD} from '../../plan/standards';
 import {fixtureText} from '../../testing/cases';
 import {english as intl} from '../../text/english';
+import {addShapes} from '../importing/addShapes';
 import {projectFromShapes} from '../importing/projectFromShapes';
 import {readFile} from '../importing/readFile';
 import {readProjectFile} from '../projectFile';
@@ -9,6 +11,9 @@ export const AWKWARD_NAME = '<b>&"Ü"</b> ]]> 🎪';
 
 /** Every kind of object, shape and optional value that version 1 has. */
 export const fullPlan = () => readProjectFile(fixtureText('project-v1.json'));
+
+/** The same, with structures and every key that version 2 adds. */
+export const fullPlanV2 = () => readProjectFile(fixtureText('project-v2.json'));
 
 /** Imports text, bytes or an object as JSON into a new project. */
 export async function importAsProject(content, options) {
@@ -21,10 +26,30 @@ export async function importAsProject(content, options) {
     intl,
     fileName: 'Site.geojson',
     standard: DEFAULT_STANDARD,
-    pointsAsExits: false,
     ...options,
   });
 }
+
+/** Adds an object's shapes, as GeoJSON, to a plan. */
+export async function importInto(plan, data, options) {
+  const file = await readFile(Buffer.from(JSON.stringify(data)));
+  return addShapes(file, plan, {intl, ...options});
+}
+
+export const reasons = ({skipped}) =>
+  skipped.map(({name, problem}) => `${name}: ${problem.message}`);
+
+/** A position, in metres east and north of a place in Hyde Park. */
+export const at = (x, y) => frameAt([-0.1657, 51.5073]).toPosition({x, y});
+
+/** A closed ring, in those metres. */
+export const box = (x, y, width, length) => [
+  at(x, y),
+  at(x + width, y),
+  at(x + width, y + length),
+  at(x, y + length),
+  at(x, y),
+];
 
 /** A closed ring of about 69 m by 111 m, `east` places along in Hyde Park. */
 export function square(east = 0) {

@@ -11,12 +11,12 @@ const m = defineMessages({
   title: {id: 'import.comingIn', defaultMessage: 'Will come in'},
 });
 
-type Props = {lists: Lists; note?: string; children?: ReactNode};
+type Props = {lists: Lists; children?: ReactNode};
 
-export function ObjectCounts({lists, note, children}: Props): ReactElement {
+export function ObjectCounts({lists, children}: Props): ReactElement {
   const intl = useIntl();
   return (
-    <Section title={intl.formatMessage(m.title)} note={note}>
+    <Section title={intl.formatMessage(m.title)}>
       {OBJECT_LISTS.filter(list => lists[list].length > 0).map(list => (
         <FigureRow
           key={list}

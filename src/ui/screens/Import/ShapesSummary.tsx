@@ -7,16 +7,16 @@ import type {ShapeImport} from '../../../core/formats/importing/addShapes';
 import type {ShapeFile} from '../../../core/formats/importing/readFile';
 import {describeProblem} from '../../../core/plan/problem';
 import {OBJECT_LISTS} from '../../../core/plan/records';
-import {Busy} from '../../components/Busy';
 import {Choice} from '../../components/Choice';
 import {Notice} from '../../components/Notice';
 import {Screen} from '../../components/Screen';
 import {Section} from '../../components/Section';
-import {SwitchRow} from '../../components/SwitchRow';
 import {Text} from '../../components/Text';
 import {useServices} from '../../contexts/ServicesContext';
 import {useFormatter} from '../../hooks/useFormatter';
+import {GroupList} from './GroupList';
 import {ImportButton} from './ImportButton';
+import {ImportWarnings} from './ImportWarnings';
 import {ObjectCounts} from './ObjectCounts';
 import {SkippedList} from './SkippedList';
 import {useSaveProject} from './useSaveProject';
@@ -26,17 +26,6 @@ const m = defineMessages({
   into: {id: 'import.into', defaultMessage: 'Import into'},
   open: {id: 'import.into.open', defaultMessage: 'This project'},
   fresh: {id: 'import.into.new', defaultMessage: 'A new project'},
-  checking: {id: 'import.checking', defaultMessage: 'Checking the shapes…'},
-  asExits: {id: 'import.asExits', defaultMessage: 'Import points as exits'},
-  asExitsNote: {
-    id: 'import.asExitsNote',
-    defaultMessage:
-      'Each starts {width} wide, linked to its nearest zone. Check every one.',
-  },
-  mapping: {
-    id: 'import.mapping',
-    defaultMessage: 'Polygons become zones, and lines become barriers.',
-  },
   nothing: {
     id: 'import.nothing',
     defaultMessage: 'Nothing in this file can come in as it is.',
@@ -60,7 +49,7 @@ export function ShapesSummary({
   const openPlan = store?.getState().plan ?? null;
   const [choices, setChoices] = useState<Choices>({
     into: openPlan,
-    pointsAsExits: false,
+    uses: {},
   });
   const outcome = useShapeImport(file, fileName, choices);
   const result = outcome?.result;
@@ -76,10 +65,16 @@ export function ShapesSummary({
     navigation.dispatch(StackActions.popTo('Editor', {focus}));
   }
 
-  const ready = result && hasObjects && outcome.choices === choices;
+  const isChecking = outcome?.choices !== choices;
+  const ready = result && hasObjects && !isChecking;
   return (
     <Screen
-      dock={<ImportButton save={ready ? () => save(result) : undefined} />}>
+      dock={
+        <ImportButton
+          isChecking={isChecking}
+          save={ready ? () => save(result) : undefined}
+        />
+      }>
       <Section>
         <Text variant="heading">{fileName}</Text>
         {openPlan && (
@@ -104,32 +99,17 @@ export function ShapesSummary({
         {result && !hasObjects && (
           <Notice tone="warning" message={intl.formatMessage(m.nothing)} />
         )}
+        {result && <ImportWarnings result={result} />}
       </Section>
-      {result && hasObjects && (
-        <ObjectCounts
-          lists={result.added}
-          note={file.settings ? undefined : intl.formatMessage(m.mapping)}
+      {result && hasObjects && <ObjectCounts lists={result.added} />}
+      {file.groups.length > 0 && (
+        <GroupList
+          groups={file.groups}
+          uses={choices.uses}
+          onChange={uses => setChoices({...choices, uses})}
         />
       )}
-      {(choices.pointsAsExits || Boolean(result?.barePoints)) && (
-        <Section flush>
-          <SwitchRow
-            label={intl.formatMessage(m.asExits)}
-            note={intl.formatMessage(m.asExitsNote, {width: format.width(2)})}
-            value={choices.pointsAsExits}
-            onChange={pointsAsExits => setChoices({...choices, pointsAsExits})}
-          />
-        </Section>
-      )}
-      {result && (
-        <SkippedList
-          skipped={result.skipped}
-          points={outcome.choices.pointsAsExits ? 0 : result.barePoints}
-        />
-      )}
-      {outcome?.choices !== choices && (
-        <Busy message={intl.formatMessage(m.checking)} />
-      )}
+      {result && <SkippedList skipped={result.skipped} />}
     </Screen>
   );
 }

@@ -6,7 +6,6 @@ import {
   readFile,
   type FileContents,
 } from '../../../core/formats/importing/readFile';
-import {describeProblem} from '../../../core/plan/problem';
 import {files} from '../../../device/files/files';
 import {afterPaint} from '../../afterPaint';
 import {Busy} from '../../components/Busy';
@@ -15,6 +14,7 @@ import {EmptyState} from '../../components/EmptyState';
 import {Screen} from '../../components/Screen';
 import type {ScreenProps} from '../../navigation/routes';
 import {ProjectSummary} from './ProjectSummary';
+import {Refusal} from './Refusal';
 import {ShapesSummary} from './ShapesSummary';
 import {useOnArrival} from './useOnArrival';
 
@@ -27,11 +27,6 @@ const m = defineMessages({
   },
   choose: {id: 'import.choose', defaultMessage: 'Choose a file'},
   reading: {id: 'import.reading', defaultMessage: 'Reading {name}…'},
-  refused: {id: 'import.refused', defaultMessage: 'Could not import'},
-  reason: {
-    id: 'import.reason',
-    defaultMessage: '{reason}. Nothing was imported.',
-  },
 });
 
 type Step =
@@ -85,14 +80,7 @@ export function ImportScreen({
   return (
     <Screen>
       {step.kind === 'refused' ? (
-        <EmptyState
-          icon="error-outline"
-          title={intl.formatMessage(m.refused)}
-          message={intl.formatMessage(m.reason, {
-            reason: describeProblem(intl, step.error),
-          })}>
-          {button}
-        </EmptyState>
+        <Refusal error={step.error}>{button}</Refusal>
       ) : (
         <EmptyState
           icon="file-open"

@@ -7,12 +7,13 @@ import {
 } from '../../../core/formats/importing/addShapes';
 import {projectFromShapes} from '../../../core/formats/importing/projectFromShapes';
 import type {ShapeFile} from '../../../core/formats/importing/readFile';
+import type {Use} from '../../../core/formats/importing/uses';
 import type {Plan} from '../../../core/plan/records';
 import {afterPaint} from '../../afterPaint';
 import {useDefaultStandard} from '../../hooks/useDefaultStandard';
 
 /** Without a plan to add to, the shapes make a new project. */
-export type Choices = {into: Plan | null; pointsAsExits: boolean};
+export type Choices = {into: Plan | null; uses: Record<string, Use>};
 
 type Outcome = {choices: Choices; result?: ShapeImport; error?: unknown};
 
@@ -28,8 +29,8 @@ export function useShapeImport(
 
   useEffect(() => {
     let wanted = true;
-    const {into, pointsAsExits} = choices;
-    const options = {intl, pointsAsExits, fileName, standard};
+    const {into, uses} = choices;
+    const options = {intl, uses, fileName, standard};
     afterPaint()
       .then(() => {
         if (!wanted) return;

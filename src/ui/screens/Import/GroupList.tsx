@@ -1,0 +1,106 @@
+import {useState, type ReactElement} from 'react';
+import {defineMessages, useIntl, type IntlShape} from 'react-intl';
+import {StyleSheet, View} from 'react-native';
+
+import type {ShapeGroup} from '../../../core/formats/importing/shapeGroups';
+import {
+  choicesFor,
+  entryFor,
+  type Use,
+} from '../../../core/formats/importing/uses';
+import {objectListWords} from '../../../core/text/words';
+import {ListRow} from '../../components/ListRow';
+import {Section} from '../../components/Section';
+import {Sheet} from '../../components/Sheet';
+import {ShortList} from '../../components/ShortList';
+import {Text} from '../../components/Text';
+import {space} from '../../theme';
+import {GroupRow} from './GroupRow';
+
+const m = defineMessages({
+  title: {id: 'import.groups', defaultMessage: 'In the file'},
+  note: {
+    id: 'import.groups.note',
+    defaultMessage: 'Tap a row to change what it becomes, or to leave it out.',
+  },
+  untitled: {
+    id: 'import.group.untitled',
+    defaultMessage: '{form, select, area {Areas} line {Lines} other {Points}}',
+  },
+  count: {
+    id: 'import.group.count',
+    defaultMessage:
+      '{form, select, area {{count, plural, one {# area} other {# areas}}} line {{count, plural, one {# line} other {# lines}}} other {{count, plural, one {# point} other {# points}}}}',
+  },
+  leaveOut: {id: 'import.group.leaveOut', defaultMessage: 'Leave out'},
+});
+
+type Props = {
+  groups: ShapeGroup[];
+  uses: Record<string, Use>;
+  onChange: (uses: Record<string, Use>) => void;
+};
+
+function titleOf(intl: IntlShape, {title, marked, form}: ShapeGroup): string {
+  if (title) return title;
+  return marked
+    ? intl.formatMessage(objectListWords[marked])
+    : intl.formatMessage(m.untitled, {form});
+}
+
+function factsOf(intl: IntlShape, {form, count, why}: ShapeGroup): string {
+  const shapes = intl.formatMessage(m.count, {form, count});
+  return why ? `${shapes} · ${intl.formatMessage(why)}` : shapes;
+}
+
+/** A row for each folder, layer or tag, with what its shapes will become. */
+export function GroupList({groups, uses, onChange}: Props): ReactElement {
+  const intl = useIntl();
+  const {formatMessage} = intl;
+  const [open, setOpen] = useState<ShapeGroup | null>(null);
+  const chosen = (group: ShapeGroup): Use => uses[group.key] ?? group.usual;
+
+  return (
+    <Section flush title={formatMessage(m.title)} note={formatMessage(m.note)}>
+      <ShortList items={groups} first={20}>
+        {group => (
+          <GroupRow
+            key={group.key}
+            title={titleOf(intl, group)}
+            facts={factsOf(intl, group)}
+            use={formatMessage(entryFor(group, chosen(group)).word)}
+            isLeftOut={chosen(group) === 'nothing'}
+            onPress={() => setOpen(group)}
+          />
+        )}
+      </ShortList>
+      {open && (
+        <Sheet flush title={titleOf(intl, open)} onClose={() => setOpen(null)}>
+          <Text variant="note" style={styles.facts}>
+            {factsOf(intl, open)}
+          </Text>
+          <View role="radiogroup" aria-label={titleOf(intl, open)}>
+            {choicesFor(open).map(use => (
+              <ListRow
+                key={use}
+                compact
+                title={formatMessage(
+                  use === 'nothing' ? m.leaveOut : entryFor(open, use).word,
+                )}
+                selected={use === chosen(open)}
+                onPress={() => {
+                  setOpen(null);
+                  onChange({...uses, [open.key]: use});
+                }}
+              />
+            ))}
+          </View>
+        </Sheet>
+      )}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  facts: {paddingHorizontal: space.page, paddingBottom: space.s},
+});
