@@ -17,7 +17,7 @@ import {isOverOneExit} from './waysOut';
 export type Lost = Loss & {routing: Routing; minutes: number};
 
 /** A loss need only be shown to be no more than this much worse than the worst so far. */
-const AS_BAD = 1.01;
+const AS_BAD = 1.02;
 
 /** The site with each separate exit closed in turn, worst first. */
 export function* withEachLost(

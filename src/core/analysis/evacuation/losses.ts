@@ -2,6 +2,7 @@ import {footOn} from '../../geometry/stations';
 import {distinct} from '../../lists';
 import type {Steps} from '../../steps';
 import {pricesToShut} from '../flows/router';
+import {createPicker} from '../flows/tally';
 import {overExits, type Site} from './site';
 import type {Trap} from './traps';
 import {createWalker, type Walker, type ZoneWalks} from './zoneWalks';
@@ -33,12 +34,16 @@ function capacitiesWithout(
   return without;
 }
 
-/** By opening: the zones with a shortest route through it. */
-export function zonesByOpening({zones}: Site): Map<number, number[]> {
+/** By opening that a loss can shut: the zones with a shortest route through it. */
+export function zonesByOpening({zones, survey}: Site): Map<number, number[]> {
+  const canShut = survey.openings.map(({kind}) => kind === 'exit');
+  for (const gap of survey.places.flatMap(place => place?.gaps ?? []))
+    canShut[gap] = true;
+  const pick = createPicker(canShut);
   const users = new Map<number, number[]>();
   zones.forEach(({starts}, zone) => {
     const openings = starts.flatMap(({nearest}) =>
-      nearest.flatMap(({route}) => route.openings),
+      nearest.flatMap(({route}) => pick(route)),
     );
     for (const opening of distinct(openings)) {
       if (!users.has(opening)) users.set(opening, []);

@@ -8,13 +8,19 @@ import type {Network} from '../flows/network';
 import {waysBeyond} from '../flows/router';
 import {gateAt} from '../ground/gates';
 import {areaFor, obstaclesOf, type Obstacles} from '../ground/obstacles';
-import {piecesNear, zonesOver, type SiteShapes} from '../ground/shapes';
+import {
+  piecesNear,
+  zonesOver,
+  type SiteShapes,
+  type Strip,
+} from '../ground/shapes';
 import {crossingFinder} from '../paths/crossings';
 import {freeDoors, gateDoors} from '../paths/doors';
 import {layOut, type CrossSection, type Layout} from '../paths/layout';
 import {ownGround, type OwnGround} from '../paths/ownGround';
 import {parcelsOf, type Parcel} from '../paths/parcels';
 import type {Legs} from '../paths/search';
+import {barriersShutBy} from '../paths/shutGaps';
 import {walkGraph, type WalkGraph} from '../paths/walkGraph';
 import {separateExits, stretchesOf, type Place, type Stretch} from './exits';
 
@@ -41,25 +47,37 @@ type Placed = {at: Point; widthM: number; isOpen: boolean};
 export const isOpenIn = ({id, enabled}: Exit, scenario: Scenario): boolean =>
   enabled && !scenario.disabledExitIds.includes(id);
 
+/** The obstacles, with the gaps shut that closed exits stand in. */
+function* withGapsShut(drawn: Obstacles, placed: Placed[]): Steps<Obstacles> {
+  const shut: Strip[] = [];
+  for (const exit of placed) {
+    if (exit.isOpen || gateAt(drawn.barriers, exit.at, exit.widthM)) continue;
+    shut.push(...barriersShutBy(drawn, exit));
+    yield;
+  }
+  return shut.length > 0
+    ? {...drawn, barriers: drawn.barriers.concat(shut)}
+    : drawn;
+}
+
 function* survey(
-  obstacles: Obstacles,
+  drawn: Obstacles,
   placed: Placed[],
   longestM: number,
 ): Steps<Survey> {
+  const obstacles = yield* withGapsShut(drawn, placed);
   const exits = [];
   for (const exit of placed) {
-    exits.push({
-      ...exit,
-      gate: gateAt(obstacles.barriers, exit.at, exit.widthM),
-    });
+    const {barriers} = exit.isOpen ? obstacles : drawn;
+    exits.push({...exit, gate: gateAt(barriers, exit.at, exit.widthM)});
     yield;
   }
+  const open = exits.filter(({isOpen}) => isOpen);
   const layout = yield* layOut(
     obstacles,
     {
-      gates: exits.flatMap(({isOpen, gate}) => (isOpen && gate) || []),
-      open: exits.filter(({isOpen, gate}) => isOpen && !gate),
-      shut: exits.filter(({isOpen, gate}) => !isOpen && !gate),
+      gates: open.flatMap(({gate}) => gate ?? []),
+      others: open.filter(({gate}) => !gate),
     },
     longestM,
   );
@@ -87,7 +105,7 @@ function* survey(
       place => place?.doors.flatMap(({at, sides}) => [at, ...sides]) ?? [],
     ),
   );
-  const graph = yield* walkGraph(layout.mesh, [...spots], crossings);
+  const graph = yield* walkGraph(layout, [...spots], crossings);
 
   const wayOn = waysBeyond(graph, graph.openGround, null);
   const doors = places.map(

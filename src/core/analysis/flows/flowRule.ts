@@ -3,6 +3,7 @@ import type {Row, Rule} from './fairShares';
 import {trafficOf, type Problem, type Routing} from './network';
 import {roomLeft, type Groups} from './ownTimes';
 import {steadyFlows} from './steadyFlows';
+import {createPicker, flowsOf, NO_TIME_MIN} from './tally';
 
 /** A group that has stopped keeps its routes once it passes an opening that such groups fill this far. */
 const NEARLY_FULL = 0.9;
@@ -29,41 +30,44 @@ export function* flowRule<Reason>(
 
   /** A row for each opening that could fill. A group's sources come one after another. */
   function* rowsOf(routes: Routing): Steps<Row<Reason>[]> {
+    const traffic = trafficOf(problemFor(most), routes);
+    const couldFill = flowsOf(shares, traffic, () => withinMin).map(
+      (flow, opening) => flow > capacities[opening]!,
+    );
+    yield;
+    const pick = createPicker(couldFill);
     const rows = new Array<Row<Reason> | undefined>(capacities.length);
     const all: Row<Reason>[] = [];
-    for (let source = 0; source < routes.length; source++) {
-      if (source % 256 === 0) yield;
+    for (let t = 0; t < traffic.length; t++) {
+      if (t % 512 === 0) yield;
+      const {source, route, people} = traffic[t]!;
       const group = groups.of[source]!;
-      if (most[group] === 0) continue;
-      for (const {
-        route: {openings, walkMin},
-        share,
-      } of routes[source]!) {
-        const flow =
-          (share * shares.people[source]!) /
-          Math.max(1e-9, withinMin - walkMin);
-        for (let i = 0; i < openings.length; i++) {
-          let row = rows[openings[i]!];
-          if (!row) {
-            row = rows[openings[i]!] = {
-              groups: [],
-              each: [],
-              room: capacities[openings[i]!]!,
-              reason,
-            };
-            all.push(row);
-          }
-          const last = row.groups.length - 1;
-          if (last >= 0 && row.groups[last] === group) {
-            row.each[last]! += flow;
-          } else {
-            row.groups.push(group);
-            row.each.push(flow);
-          }
+      const each =
+        people /
+        most[group]! /
+        Math.max(NO_TIME_MIN, withinMin - route.walkMin);
+      const openings = pick(route);
+      for (let i = 0; i < openings.length; i++) {
+        let row = rows[openings[i]!];
+        if (!row) {
+          row = rows[openings[i]!] = {
+            groups: [],
+            each: [],
+            room: capacities[openings[i]!]!,
+            reason,
+          };
+          all.push(row);
+        }
+        const last = row.groups.length - 1;
+        if (last >= 0 && row.groups[last] === group) {
+          row.each[last]! += each;
+        } else {
+          row.groups.push(group);
+          row.each.push(each);
         }
       }
     }
-    return all.filter(row => loadOf(row, most) > row.room);
+    return all;
   }
 
   let {routing} = yield* steadyFlows(problemFor(most), start, {
@@ -84,7 +88,7 @@ export function* flowRule<Reason>(
         {
           ...problemFor(people.map((own, group) => own - pinned[group]!)),
           capacities: roomLeft(
-            capacities,
+            shares,
             trafficOf(problemFor(pinned), routing),
             () => withinMin,
           ),

@@ -1,4 +1,4 @@
-import type {Graph, Legs, Path} from '../paths/search';
+import type {Crossing, Graph, Legs, Path} from '../paths/search';
 
 /**
  * A place where walks end. Cross-sections, and the stretches that exits are
@@ -29,8 +29,8 @@ export type Source = {legs: Legs; exits: readonly number[]};
 export type Route = {
   exit: number;
   walkMin: number;
-  /** An opening that it passes twice is here twice. */
-  openings: number[];
+  /** Leg by leg, and last the exit with the way beyond. It may pass an opening twice. */
+  crossings: Crossing[];
   path: Path;
 };
 
@@ -58,18 +58,4 @@ export function trafficOf({people}: Problem, routing: Routing): Traffic[] {
     }
   }
   return traffic;
-}
-
-/** By opening: the traffic that passes it. */
-export function trafficByOpening(traffic: Traffic[]): Map<number, Traffic[]> {
-  const passing = new Map<number, Traffic[]>();
-  for (const each of traffic) {
-    const {openings} = each.route;
-    for (let i = 0; i < openings.length; i++) {
-      const others = passing.get(openings[i]!);
-      if (others) others.push(each);
-      else passing.set(openings[i]!, [each]);
-    }
-  }
-  return passing;
 }

@@ -2,14 +2,9 @@ import FlatQueue from 'flatqueue';
 
 import {greatestOf, sumOf} from '../../lists';
 import type {Steps} from '../../steps';
-import {
-  trafficByOpening,
-  trafficOf,
-  type Problem,
-  type Routing,
-  type Traffic,
-} from './network';
+import {trafficOf, type Problem, type Routing, type Traffic} from './network';
 import {steadyFlows} from './steadyFlows';
+import {flowsOf, trafficThrough} from './tally';
 
 /** Sources are timed in groups, such as zones. */
 export type Groups = {of: number[]; count: number};
@@ -18,6 +13,7 @@ export type Schedule = {routing: Routing; times: number[]};
 
 /** Groups this near the longest time were routed well along with it. */
 const ROUTED_WELL = 0.8;
+const LIKELY_TO_FILL = 0.8;
 const NEAR_FLOOR = 1.02;
 /** The share of a full opening that is left, so that it counts as dear and not as shut. */
 const LEAST_ROOM = 1e-9;
@@ -47,14 +43,11 @@ function timeToPass(traffic: Traffic[], capacity: number): number {
  * Each group's time on its present routes. The opening with the longest queue
  * holds all who pass it. They keep their share of the rest, and the others go faster.
  */
-export function* timesOn(
-  problem: Problem,
-  routing: Routing,
+function* timesThrough(
+  {capacities}: Problem,
+  passing: Map<number, Traffic[]>,
   groups: Groups,
 ): Steps<number[]> {
-  const {capacities} = problem;
-  const passing = trafficByOpening(trafficOf(problem, routing));
-  yield;
   const times = new Array<number>(groups.count).fill(0);
   const queue = new FlatQueue<number>();
   passing.forEach((traffic, opening) => {
@@ -85,25 +78,53 @@ export function* timesOn(
   return times;
 }
 
+/** The same over every opening. It starts from the exits, and takes in any other that turns out to be overfull. */
+export function* timesOn(
+  problem: Problem,
+  routing: Routing,
+  groups: Groups,
+): Steps<number[]> {
+  const {capacities, network} = problem;
+  const traffic = trafficOf(problem, routing);
+  const counts = capacities.map(() => false);
+  for (const {stretches} of network.exits)
+    for (const opening of stretches) counts[opening] = true;
+  for (;;) {
+    const times = yield* timesThrough(
+      problem,
+      trafficThrough(traffic, counts),
+      groups,
+    );
+    yield;
+    const flows = flowsOf(
+      problem,
+      traffic,
+      source => times[groups.of[source]!]!,
+    );
+    if (
+      flows.every(
+        (flow, opening) => counts[opening] || flow <= capacities[opening]!,
+      )
+    )
+      return times;
+    flows.forEach(
+      (flow, opening) =>
+        (counts[opening] ||= flow > LIKELY_TO_FILL * capacities[opening]!),
+    );
+    yield;
+  }
+}
+
 /** What is left of each opening once this traffic has its share. */
-export function roomLeft(
-  capacities: number[],
+export const roomLeft = (
+  problem: Problem,
   traffic: Traffic[],
   timeOf: (source: number) => number,
-): number[] {
-  const room = capacities.slice();
-  for (const {source, route, people} of traffic) {
-    const flow = people / (timeOf(source) - route.walkMin);
-    for (let i = 0; i < route.openings.length; i++) {
-      const opening = route.openings[i]!;
-      room[opening] = Math.max(
-        room[opening]! - flow,
-        LEAST_ROOM * capacities[opening]!,
-      );
-    }
-  }
-  return room;
-}
+): number[] =>
+  flowsOf(problem, traffic, timeOf).map((flow, opening) => {
+    const capacity = problem.capacities[opening]!;
+    return Math.max(capacity - flow, LEAST_ROOM * capacity);
+  });
 
 /**
  * From routes that are best for the whole site, the time of each group: those
@@ -141,7 +162,7 @@ export function* ownTimes(
       people: problem.people.map((people, source) =>
         timeOf(source) > 0 ? 0 : people,
       ),
-      capacities: roomLeft(problem.capacities, settled, timeOf),
+      capacities: roomLeft(problem, settled, timeOf),
     };
     ({routing} = yield* steadyFlows(problem, routing, {isWarm: true}));
   }

@@ -1,12 +1,8 @@
 import {createComponents} from '../../geometry/components';
 import {distinct, groupBy, sumOf} from '../../lists';
-import {
-  trafficByOpening,
-  trafficOf,
-  type Problem,
-  type Traffic,
-} from './network';
+import {trafficOf, type Problem, type Traffic} from './network';
 import type {Groups, Schedule} from './ownTimes';
+import {flowsOf, trafficThrough} from './tally';
 
 /** Full openings, side by side, that set the time of some groups. Nobody is counted twice. */
 export type Queue = {openings: number[]; groups: number[]; traffic: Traffic[]};
@@ -31,25 +27,24 @@ export function queuesOf(
   const sizes = new Array<number>(groups.count).fill(0);
   for (const each of traffic) sizes[groupOf(each)]! += each.people;
 
-  const full = [...trafficByOpening(traffic)]
-    .map(([opening, passing]) => {
-      const flow = sumOf(
-        passing,
-        each => each.people / (times[groupOf(each)]! - each.route.walkMin),
-      );
-      return {opening, passing, fullness: flow / problem.capacities[opening]!};
-    })
-    .filter(({fullness}) => fullness >= FULL)
-    .map(each => ({
-      ...each,
-      rank: each.fullness + (isPreferred(each.opening) ? 0.01 : 0),
-    }))
-    .sort((a, b) => b.rank - a.rank);
+  const fullness = flowsOf(
+    problem,
+    traffic,
+    source => times[groups.of[source]!]!,
+  ).map((flow, opening) => flow / problem.capacities[opening]!);
+  const rankOf = (opening: number): number =>
+    fullness[opening]! + (isPreferred(opening) ? 0.01 : 0);
+  const full = [
+    ...trafficThrough(
+      traffic,
+      fullness.map(own => own >= FULL),
+    ),
+  ].sort(([a], [b]) => rankOf(b) - rankOf(a));
 
   const counted = new Set<Traffic>();
   const together = createComponents(groups.count);
   const queues: Queue[] = [];
-  for (const {opening, passing} of full) {
+  for (const [opening, passing] of full) {
     const all = peopleOf(passing);
     const users = [...groupBy(passing, groupOf)].filter(
       ([group, own]) => peopleOf(own) >= STRAY * Math.min(all, sizes[group]!),

@@ -4,6 +4,10 @@ import type {Choice, Loads} from './loads';
 
 /** Costs this close are equal. */
 const SAME_COST = 1 + 1e-4;
+/** A source takes no turn in a sweep to save less than this. */
+const WORTH_MOVING = 1.005;
+/** Stepping past the balance makes up for the others, who will move back. */
+const OVERSHOOT = 1.5;
 const SOURCES_A_STEP = 64;
 const KEPT_UNUSED = 1;
 
@@ -55,7 +59,7 @@ function shift(
     if (spends > 0) {
       moved = Math.min(
         moved,
-        Math.log(saves / spends) / (falls + spendsSlope / spends),
+        (OVERSHOOT * Math.log(saves / spends)) / (falls + spendsSlope / spends),
       );
     }
     // A narrow opening that is cheap now may still be the first to grow dear.
@@ -106,17 +110,34 @@ function balance(
   }
 }
 
-/** One sweep: each source in turn moves people from its dearer routes to its cheapest. */
-export function* rebalance(
-  choices: Choice[][],
-  loads: Loads,
-  isBackwards: boolean,
-): Steps<void> {
+/** What moving would cost a source, as a share of what it would save: under 1 if it gains. */
+function costOfMoving(own: Choice[], {prices, timeMin}: Loads): number {
+  let cheapest = Infinity;
+  let dearest = 0;
+  for (let c = 0; c < own.length; c++) {
+    const {route, watched, people} = own[c]!;
+    const left = timeMin - route.walkMin;
+    const cost = left > 0 ? priceOf(watched, prices) / left : Infinity;
+    if (cost < cheapest) cheapest = cost;
+    if (people > 0 && cost > dearest) dearest = cost;
+  }
+  return cheapest / dearest;
+}
+
+/** One sweep. Those who gain most move first, so that room goes to those who are near it. */
+export function* rebalance(choices: Choice[][], loads: Loads): Steps<void> {
   const changes = new Array<number>(loads.flows.length).fill(0);
   const costs: number[] = [];
+  const gaining: {own: Choice[]; cost: number}[] = [];
   for (let s = 0; s < choices.length; s++) {
-    const own = choices[isBackwards ? choices.length - 1 - s : s]!;
-    if (own.length > 1) balance(own, loads, changes, costs);
+    const own = choices[s]!;
+    const cost = own.length > 1 ? costOfMoving(own, loads) : 1;
+    if (cost * WORTH_MOVING < 1) gaining.push({own, cost});
+    if (s % 512 === 511) yield;
+  }
+  gaining.sort((a, b) => a.cost - b.cost);
+  for (let s = 0; s < gaining.length; s++) {
+    balance(gaining[s]!.own, loads, changes, costs);
     if (s % SOURCES_A_STEP === SOURCES_A_STEP - 1) yield;
   }
 }

@@ -2,6 +2,8 @@ import {least} from '../../geometry/vectors';
 import {
   createSearch,
   priceOf,
+  pricingOf,
+  type Pricing,
   type End,
   type Graph,
   type Legs,
@@ -30,7 +32,7 @@ const BEYOND_PER_M = 1e-15;
 export function waysBeyond(
   graph: Graph,
   openGround: number[],
-  prices: number[] | null,
+  pricing: Pricing | null,
 ): (sides: number[]) => number[] | null {
   const search = createSearch<null>(graph);
   search.start(
@@ -41,13 +43,15 @@ export function waysBeyond(
       crossed: [],
       owner: null,
     })),
-    prices,
+    pricing,
     BEYOND_PER_M,
   );
   search.settle(Infinity);
   return sides => {
     const side = least(sides, node => search.costs[node]!);
-    return side === undefined ? null : search.walkFrom(side).crossed;
+    return side === undefined
+      ? null
+      : search.walkFrom(side).crossings.flatMap(({openings}) => openings);
   };
 }
 
@@ -65,6 +69,7 @@ export function createRouter({
 }: Network): Router {
   const search = createSearch<number>(graph);
   let prices: number[] | null = null;
+  let pricing: Pricing | null = null;
   let beyond: ReturnType<typeof waysBeyond> | undefined;
 
   function endsOf(exit: number, toMiddle: boolean): End<number>[] {
@@ -74,7 +79,7 @@ export function createRouter({
     return doors.flatMap(door => {
       const wayOn =
         prices && priceOf(door.beyond, prices) > 0
-          ? (beyond ??= waysBeyond(graph, openGround, prices))(door.sides)
+          ? (beyond ??= waysBeyond(graph, openGround, pricing))(door.sides)
           : door.beyond;
       if (!wayOn) return [];
       const crossed = [stretch].concat(door.crossed, wayOn);
@@ -93,23 +98,24 @@ export function createRouter({
     search,
     setPrices(next) {
       prices = next;
+      pricing = next && pricingOf(graph, next);
       beyond = undefined;
     },
     searchFrom(from, perM, toMiddle = false) {
       search.start(
         from.flatMap(exit => endsOf(exit, toMiddle)),
-        prices,
+        pricing,
         perM,
       );
     },
     routeBy(legs, leg) {
-      const {lengthM, crossed, path, owner} = search.walkFrom(
+      const {lengthM, crossings, path, owner} = search.walkFrom(
         legs.others[leg]!,
       );
       return {
         exit: owner,
         walkMin: (legs.lengthsM[leg]! + lengthM) * minPerM,
-        openings: graph.crossedOn(legs, leg).concat(crossed),
+        crossings: [graph.crossedOn(legs, leg)].concat(crossings),
         path,
       };
     },

@@ -7,6 +7,7 @@
  * others, 1994), on temporally repeated flows (Ford and Fulkerson, 1958). The
  * answer is read from the routes alone, so stopping early can only err long.
  */
+import {boxOf} from '../../geometry/planar';
 import {groupBy} from '../../lists';
 import type {Steps} from '../../steps';
 import {priceOf} from '../paths/search';
@@ -14,6 +15,7 @@ import {createLoads, type Choice, type Loads} from './loads';
 import type {Problem, Routing, Source} from './network';
 import {dropUnused, rebalance} from './rebalance';
 import {createRouter, pricesToShut, type Router} from './router';
+import {createPicker} from './tally';
 
 export type Goal = {
   /** Fixes T. The answer is then how full the fullest opening is, and 1 is just full. */
@@ -33,15 +35,17 @@ export type Solution = {
   isBest: boolean;
 };
 
-/** It stops when the prices show that no answer is this much lower. */
-const TOLERANCE = 0.015;
-const TOLERANCE_AT_LIMIT = 0.0003;
+/** It stops once the prices show that no answer is this much lower, */
+const CLOSE = 0.006;
+/** or this much, if the last round gained less than `CLOSE`: their bound is loose. */
+const NEAR = 0.04;
+const CLOSE_AT_LIMIT = 0.0003;
 const MOST_ROUNDS = 150;
-/** It also stops when this many rounds have gained less than a tenth of the tolerance. */
+/** It also stops when this many rounds have gained less than a tenth of what is sought. */
 const PATIENCE = 8;
 /** How sharply a price rises with fullness. */
-const STEEPNESS = {cold: 4, warm: 12, growth: 1.7, most: 3000};
-const SWEEPS = 3;
+const STEEPNESS = {cold: 4, warm: 12, growth: 2, most: 3000};
+const SWEEPS = 5;
 /** No one price of walking suits every source, so the rounds take these multiples in turn. */
 const WALK_PRICES = [1, 0.4, 2];
 /** A source whose routes cost less than this share of a typical one's seeks no others. */
@@ -62,20 +66,20 @@ function* membersOf(
   router: Router,
 ): Steps<Member[]> {
   const shut = pricesToShut(capacities);
+  const shutOn = createPicker(shut ?? []);
   const members: Member[] = [];
   for (let index = 0; index < sources.length; index++) {
     if (people[index] === 0) continue;
     const known = start[index] ?? [];
     const open = shut
-      ? known.filter(({route}) => priceOf(route.openings, shut) === 0)
+      ? known.filter(({route}) => shutOn(route).length === 0)
       : known;
     let kept = 0;
     for (let i = 0; i < open.length; i++) kept += open[i]!.share;
     const choices = open.map(({route, share}): Choice => ({
       route,
       people: (people[index]! * share) / kept,
-      most: people[index]!,
-      watched: route.openings,
+      watched: [],
     }));
     members.push({
       index,
@@ -93,7 +97,7 @@ function* membersOf(
       const leg = router.search.cheapestLeg(source.legs);
       if (leg < 0) continue;
       const route = router.routeBy(source.legs, leg);
-      choices.push({route, people: all, most: all, watched: route.openings});
+      choices.push({route, people: all, watched: []});
       yield;
     }
   }
@@ -153,7 +157,10 @@ function* addCheaperRoutes(
       );
     }
     router.searchFrom(seeking[0]!.member.source.exits, perMin * minPerM);
-    search.settle(1.5 * dearest);
+    search.settle(
+      1.05 * dearest,
+      boxOf(seeking.map(({member}) => member.source.legs.at)),
+    );
     yield;
     const {costs, prices: toPay, lengthsM: toWalk} = search;
     for (let s = 0; s < seeking.length; s++) {
@@ -224,6 +231,7 @@ export function* steadyFlows(
   for (let round = 0; round < MOST_ROUNDS; round++) {
     // 1. Read the answer from the routes.
     const answer = yield* loads.read();
+    const gain = 1 - answer / best.answer;
     if (answer < best.answer) {
       best = {
         routing: routingOf(members, problem, start),
@@ -247,25 +255,24 @@ export function* steadyFlows(
     floors = [floors[1]!, (answer * cheapest) / worth];
     const floor =
       cheapest > paid * (1 - 1e-3) ? floors[1]! : Math.min(...floors);
-    const isClose = best.answer > limit && floor <= limit;
-    const tolerance = isClose ? TOLERANCE_AT_LIMIT : TOLERANCE;
-    if (best.answer * (1 - tolerance) <= floor) break;
-    if (best.answer < lastGain.answer * (1 - tolerance / 10)) {
+    const gap = 1 - floor / best.answer;
+    const mayPass = limit > 0 && best.answer > limit && floor <= limit;
+    if (gap <= (mayPass ? CLOSE_AT_LIMIT : gain < CLOSE ? NEAR : CLOSE)) break;
+    const sought = mayPass ? Math.min(NEAR, 1 - limit / best.answer) : NEAR;
+    if (best.answer < lastGain.answer * (1 - sought / 10))
       lastGain = {round, answer: best.answer};
-    }
     if (round - lastGain.round >= PATIENCE) break;
 
     // 4. Once the routes suit these prices, make the prices steeper.
-    if (paid - cheapest < 2 * (worth - paid)) {
+    if (paid - cheapest < 4 * (worth - paid)) {
       steepness = Math.min(STEEPNESS.most, steepness * STEEPNESS.growth);
     }
 
     // 5. Move people from dear routes to cheap ones. The prices follow at once.
     yield* loads.watch();
     for (let sweep = 0; sweep < SWEEPS; sweep++) {
-      if (sweep > 0) loads.estimate();
       loads.price(steepness);
-      yield* rebalance(choices, loads, sweep % 2 === 1);
+      yield* rebalance(choices, loads);
     }
     for (const own of choices) dropUnused(own);
   }

@@ -150,7 +150,12 @@ export function gateAt(
         foot.offM <= barrier.widthM / 2 + GATE_M + ROUNDING_M &&
         !isPastEnd(barriers, barrier.line, at),
     );
-  const nearest = least(beside, ({foot}) => foot.offM);
+  // Where one barrier ends against another, the gate is in the one that runs on.
+  const nearest = least(beside, ({barrier: {line}, foot}) =>
+    [line[0]!, line.at(-1)!].some(end => distance(end, foot.at) < SAME_LINE_M)
+      ? foot.offM + ROUNDING_M
+      : foot.offM,
+  );
   if (!nearest) return null;
 
   const {line} = nearest.barrier;

@@ -36,7 +36,8 @@ function inOutline(line: Point[]): {line: Point[]; offM: number} {
 
 const strips = createMemo<Strip>();
 
-function barrierFor(strip: Strip): Strip {
+/** The strip with few enough corners to walk round. It holds all of the original. */
+export function barrierFor(strip: Strip): Strip {
   if (strip.line.length <= FINE_POINTS && strip.widthM >= THINNEST_M) {
     return strip;
   }

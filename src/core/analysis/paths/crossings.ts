@@ -3,12 +3,12 @@ import {boxOf, distance} from '../../geometry/planar';
 import {sumOf} from '../../lists';
 import type {Steps} from '../../steps';
 
-type Segment = {a: Point; b: Point};
+export type Segment = {a: Point; b: Point};
 
 /** Which of the segments a straight line crosses. */
 export type CrossingFinder = (from: Point, to: Point) => number[];
 
-const MOST_CELLS_ACROSS = 1000;
+const MOST_CELLS_EACH = 2;
 /** In cells: a line along a cell's edge is listed on both sides of it. */
 const MARGIN = 1e-6;
 
@@ -21,12 +21,17 @@ export function* crossingFinder(segments: Segment[]): Steps<CrossingFinder> {
   );
   const cellM = Math.max(
     sumOf(segments, ({a, b}) => distance(a, b)) / segments.length / 2,
-    Math.max(maxX - minX, maxY - minY) / MOST_CELLS_ACROSS,
+    Math.sqrt(
+      ((maxX - minX) * (maxY - minY)) / segments.length / MOST_CELLS_EACH,
+    ),
   );
-  const lastColumn = Math.floor((maxX - minX) / cellM);
-  const lastRow = Math.floor((maxY - minY) / cellM);
+  const columns = Math.floor((maxX - minX) / cellM) + 1;
+  const rows = Math.floor((maxY - minY) / cellM) + 1;
+  const cells = new Array<number[] | undefined>(columns * rows).fill(undefined);
 
-  function cellsUnder(from: Point, to: Point): number[] {
+  /** Writes the cells that the line passes through to `under`, and returns how many. */
+  const under: number[] = [];
+  function findCells(from: Point, to: Point): number {
     const west = from.x <= to.x ? from : to;
     const east = west === from ? to : from;
     const x0 = (west.x - minX) / cellM;
@@ -34,47 +39,42 @@ export function* crossingFinder(segments: Segment[]): Steps<CrossingFinder> {
     const x1 = (east.x - minX) / cellM;
     const y1 = (east.y - minY) / cellM;
     const slope = (y1 - y0) / (x1 - x0 || 1);
-    const keys: number[] = [];
-    const last = Math.min(lastColumn, Math.floor(x1));
-    for (let column = Math.max(0, Math.floor(x0)); column <= last; column++) {
+    let count = 0;
+    for (
+      let column = x0 > 0 ? x0 | 0 : 0;
+      column <= x1 && column < columns;
+      column++
+    ) {
       const enters = column > x0 ? y0 + slope * (column - x0) : y0;
       const leaves = column + 1 < x1 ? y0 + slope * (column + 1 - x0) : y1;
       const low = (enters < leaves ? enters : leaves) - MARGIN;
       const high = (enters < leaves ? leaves : enters) + MARGIN;
-      for (
-        let row = low > 0 ? low | 0 : 0;
-        row <= high && row <= lastRow;
-        row++
-      ) {
-        keys.push(column * (lastRow + 1) + row);
+      for (let row = low > 0 ? low | 0 : 0; row <= high && row < rows; row++) {
+        under[count++] = column * rows + row;
       }
     }
-    return keys;
+    return count;
   }
 
-  const cells = new Map<number, number[]>();
   for (let index = 0; index < segments.length; index++) {
-    if (index % 256 === 0) yield;
-    for (const key of cellsUnder(segments[index]!.a, segments[index]!.b)) {
-      const cell = cells.get(key);
-      if (cell) cell.push(index);
-      else cells.set(key, [index]);
-    }
+    if (index % 512 === 511) yield;
+    const count = findCells(segments[index]!.a, segments[index]!.b);
+    for (let k = 0; k < count; k++) (cells[under[k]!] ??= []).push(index);
   }
 
   const triedIn = segments.map(() => 0);
-  let query = 0;
+  let queries = 0;
   return (from, to) => {
-    query++;
+    const query = ++queries;
     const {x, y} = from;
     const dx = to.x - x;
     const dy = to.y - y;
     const crossed: number[] = [];
-    const keys = cellsUnder(from, to);
-    for (let k = 0; k < keys.length; k++) {
-      const cell = cells.get(keys[k]!);
+    const count = findCells(from, to);
+    for (let k = 0; k < count; k++) {
+      const cell = cells[under[k]!];
       if (cell === undefined) continue;
-      for (let i = 0; i < cell.length; i++) {
+      for (let i = cell.length - 1; i >= 0; i--) {
         const index = cell[i]!;
         if (triedIn[index] === query) continue;
         triedIn[index] = query;
@@ -85,9 +85,8 @@ export function* crossingFinder(segments: Segment[]): Steps<CrossingFinder> {
         const ex = b.x - a.x;
         const ey = b.y - a.y;
         const startsLeft = ex * (y - a.y) > ey * (x - a.x);
-        if (startsLeft !== ex * (to.y - a.y) > ey * (to.x - a.x)) {
+        if (startsLeft !== ex * (to.y - a.y) > ey * (to.x - a.x))
           crossed.push(index);
-        }
       }
     }
     return crossed;

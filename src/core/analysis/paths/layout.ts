@@ -8,7 +8,7 @@ import {cutAtGates, stretchesOpened, type Gate} from '../ground/gates';
 import type {Obstacles} from '../ground/obstacles';
 import {isClear, layLine} from './connect';
 import {findCorners} from './corners';
-import {closeNarrowGaps, gapsAt, verticesOf, wallUp} from './gaps';
+import {closeNarrowGaps, gapsAt, verticesOf} from './gaps';
 import {GATES_OPEN, OFF_GROUND, SOLID, type Mesh} from './mesh';
 import {obstacleMesh} from './obstacleMesh';
 import {roomsOf, type Rooms} from './rooms';
@@ -37,7 +37,7 @@ export type Layout = {
   gapsOf: Map<FreeExit, number[]>;
 };
 
-export type Exits = {gates: Gate[]; open: FreeExit[]; shut: FreeExit[]};
+export type OpenExits = {gates: Gate[]; others: FreeExit[]};
 
 /** One blockage can close a way under this width. */
 export const BLOCKABLE_M = 10;
@@ -65,8 +65,9 @@ export function* walledMesh(
   return mesh;
 }
 
-const gapsShutBy = (mesh: Mesh, {at, widthM}: FreeExit): Line[] =>
-  gapsAt(mesh, at, Math.max(widthM, BLOCKABLE_M - 1e-3));
+/** Closing an exit shuts a gap that one blockage could, or that the exit fills. */
+export const shutsUpToM = ({widthM}: FreeExit): number =>
+  Math.max(widthM, BLOCKABLE_M - 1e-3);
 
 /** The lines between barriers and structures that limit the people on a stage. */
 function* linesOnStages(
@@ -126,25 +127,18 @@ function* layIn(
 /** The ground between the obstacles, with its cross-sections up to a length. */
 export function* layOut(
   obstacles: Obstacles,
-  {gates, open, shut}: Exits,
+  {gates, others}: OpenExits,
   longestM: number,
 ): Steps<Layout> {
   const mesh = yield* walledMesh(obstacles, gates);
-  const shutGaps: Line[] = [];
-  for (const exit of shut) {
-    shutGaps.push(...gapsShutBy(mesh, exit));
-    yield;
-  }
-  wallUp(mesh, shutGaps, SOLID);
-
   const corners = yield* findCorners(mesh, [GATES_OPEN]);
   const lines = (yield* shortestLines(corners, longestM)).concat(
     yield* linesOnStages(mesh, obstacles, longestM),
   );
   const gaps = new Set<Line>();
   const gapsOf = new Map<FreeExit, number[]>();
-  for (const exit of open) {
-    const own = gapsShutBy(mesh, exit);
+  for (const exit of others) {
+    const own = gapsAt(mesh, exit.at, shutsUpToM(exit));
     for (const line of own) gaps.add(line);
     gapsOf.set(
       exit,

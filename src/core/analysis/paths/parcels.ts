@@ -108,7 +108,7 @@ function gather(mesh: Mesh, cells: Cell[]): Parcel[] {
   return parcels;
 }
 
-/** Halves a zone's ground again and again, and makes parcels of each small part. */
+/** Halves a zone's ground in each room again and again, and makes parcels of each small part. */
 export function* parcelsOf(
   mesh: Mesh,
   cells: Cell[],
@@ -121,20 +121,17 @@ export function* parcelsOf(
   );
   const longestM = LONGEST * Math.sqrt(largestM2);
   const parcels: Parcel[] = [];
-  const pending = cells.length > 0 ? [cells.map(boxed)] : [];
+  const pending = [
+    ...groupBy(cells.map(boxed), ({face}) => face.room).values(),
+  ];
   while (pending.length > 0) {
     const part = pending.pop()!;
     const box = boxRound(part);
     const isLarge =
       Math.max(box.maxX - box.minX, box.maxY - box.minY) > longestM ||
       sumOf(part, ({areaM2}) => areaM2) > largestM2 * Math.SQRT2;
-    if (isLarge) {
-      pending.push(...halves(part, box));
-    } else {
-      for (const room of groupBy(part, ({face}) => face.room).values()) {
-        parcels.push(...gather(mesh, room));
-      }
-    }
+    if (isLarge) pending.push(...halves(part, box));
+    else parcels.push(...gather(mesh, part));
     yield;
   }
   return parcels;

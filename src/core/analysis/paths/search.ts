@@ -1,6 +1,26 @@
 import FlatQueue from 'flatqueue';
 
 import type {Point} from '../../geometry/frame';
+import type {Box} from '../../geometry/planar';
+import {finish} from '../../steps';
+import {crossingFinder, type Segment} from './crossings';
+
+/** The openings that one leg of a walk passes. The other keys are scratch space for `flows/tally.ts`. */
+export type Crossing = {
+  openings: number[];
+  mark: number;
+  sum: number;
+  pickMark: number;
+  picked: number[];
+};
+
+export const crossingOf = (openings: number[]): Crossing => ({
+  openings,
+  mark: 0,
+  sum: 0,
+  pickMark: 0,
+  picked: openings,
+});
 
 /** The straight legs between a point and the nodes that it sees. */
 export type Legs = {
@@ -8,15 +28,19 @@ export type Legs = {
   others: number[];
   lengthsM: number[];
   /** Filled in by `crossedOn`, as it is needed. */
-  crossed: (number[] | undefined)[];
+  crossed: (Crossing | undefined)[];
 };
 
 export type Graph = {
   /** Each node's legs are those that lead to it. */
   nodes: Legs[];
+  sections: Segment[];
   /** The cross-sections that one of the legs crosses. */
-  crossedOn: (legs: Legs, leg: number) => number[];
+  crossedOn: (legs: Legs, leg: number) => Crossing;
 };
+
+/** What it costs to take a leg, its length aside. */
+export type Pricing = (legs: Legs, leg: number) => number;
 
 /** Where a walk may end, what ending there costs, and what lies on the way on. */
 export type End<Owner> = {
@@ -31,7 +55,7 @@ export type End<Owner> = {
 export type Path = {node: number; rest: Path | null};
 export type Walk<Owner> = {
   lengthM: number;
-  crossed: number[];
+  crossings: Crossing[];
   path: Path;
   owner: Owner;
 };
@@ -41,13 +65,15 @@ export type Walk<Owner> = {
  * It goes only as far as it is asked to. Starting again forgets the last search.
  */
 export type Search<Owner> = {
-  /** `prices` is by cross-section; one of Infinity is shut. */
-  start: (ends: End<Owner>[], prices: number[] | null, perM: number) => void;
-  /** Settles every node that costs no more than this. */
-  settle: (cost: number) => void;
+  start: (ends: End<Owner>[], pricing: Pricing | null, perM: number) => void;
+  /**
+   * Settles every node that costs no more than this. Given the box that walks start
+   * in, it is a last, rough search, and leaves out nodes that cost more from there.
+   */
+  settle: (cost: number, from?: Box) => void;
   /** The leg that starts the cheapest walk, or -1. */
   cheapestLeg: (legs: Legs) => number;
-  priceOn: (legs: Legs, leg: number) => number;
+  priceOn: Pricing;
   walkFrom: (node: number) => Walk<Owner>;
   /** By node. A cost is Infinity, and the others stale, until the node is reached. */
   costs: readonly number[];
@@ -56,6 +82,8 @@ export type Search<Owner> = {
   ends: readonly End<Owner>[];
 };
 
+/** A rough search takes walks that differ by less than this as equal. */
+const ROUGH_M = 2;
 /** How much farther to search while no walk is known at all. */
 const FIRST_REACH_M = 50;
 
@@ -63,6 +91,42 @@ export function priceOf(crossed: number[], prices: number[]): number {
   let price = 0;
   for (let i = 0; i < crossed.length; i++) price += prices[crossed[i]!]!;
   return price;
+}
+
+/**
+ * Prices legs by the cross-sections that they cross; one of Infinity is shut.
+ * Few have a price, and a long leg crosses hundreds, so only those few are looked for.
+ */
+export function pricingOf(
+  {nodes, sections}: Graph,
+  prices: number[],
+): Pricing | null {
+  const priced: number[] = [];
+  for (let i = 0; i < sections.length; i++) if (prices[i]! > 0) priced.push(i);
+  if (priced.length === 0) return null;
+  const ownPrices = priced.map(section => prices[section]!);
+  const find = finish(
+    crossingFinder(priced.map(section => sections[section]!)),
+  );
+  const known = new Map<Legs, (number | undefined)[]>();
+  let last: Legs | undefined;
+  let own: (number | undefined)[] = [];
+  return (legs, leg) => {
+    if (legs !== last) {
+      own = known.get((last = legs)) ?? new Array(legs.others.length);
+      known.set(legs, own);
+    }
+    return (own[leg] ??= priceOf(
+      find(legs.at, nodes[legs.others[leg]!]!.at),
+      ownPrices,
+    ));
+  };
+}
+
+function distanceToBox({x, y}: Point, {minX, minY, maxX, maxY}: Box): number {
+  const dx = x < minX ? minX - x : x > maxX ? x - maxX : 0;
+  const dy = y < minY ? minY - y : y > maxY ? y - maxY : 0;
+  return Math.sqrt(dx * dx + dy * dy);
 }
 
 export function createSearch<Owner>({nodes, crossedOn}: Graph): Search<Owner> {
@@ -77,23 +141,20 @@ export function createSearch<Owner>({nodes, crossedOn}: Graph): Search<Owner> {
   const walks = byNode<Walk<Owner> | null>(null);
   const queue = new FlatQueue<number>();
   let reached: number[] = [];
-  let sectionPrices: number[] | null = null;
+  let pricing: Pricing | null = null;
   let perM = 1;
   let settled = 0;
 
-  const priceOn = (legs: Legs, leg: number): number =>
-    sectionPrices
-      ? priceOf(legs.crossed[leg] ?? crossedOn(legs, leg), sectionPrices)
-      : 0;
+  const priceOn: Pricing = (legs, leg) => (pricing ? pricing(legs, leg) : 0);
 
-  function start(from: End<Owner>[], by: number[] | null, each: number): void {
+  function start(from: End<Owner>[], by: Pricing | null, each: number): void {
     for (let i = 0; i < reached.length; i++) {
       costs[reached[i]!] = Infinity;
       walks[reached[i]!] = null;
     }
     reached = [];
     queue.clear();
-    sectionPrices = by;
+    pricing = by;
     perM = each;
     settled = -1;
     for (const end of from) {
@@ -110,7 +171,8 @@ export function createSearch<Owner>({nodes, crossedOn}: Graph): Search<Owner> {
     }
   }
 
-  function settle(limit: number): void {
+  function settle(limit: number, from?: Box): void {
+    const slack = from ? perM * ROUGH_M : 0;
     const known = costs;
     const each = perM;
     while (queue.length > 0) {
@@ -124,9 +186,15 @@ export function createSearch<Owner>({nodes, crossedOn}: Graph): Search<Owner> {
         const other = others[leg]!;
         const atLeast = cost + each * steps[leg]!;
         // Most legs lose on length alone, and so never have to be priced.
-        if (atLeast >= known[other]!) continue;
-        const price = priceOn(legs, leg);
-        if (atLeast + price >= known[other]!) continue;
+        const toBeat = known[other]! - slack;
+        if (atLeast >= toBeat) continue;
+        if (
+          from &&
+          atLeast + each * distanceToBox(nodes[other]!.at, from) > limit
+        )
+          continue;
+        const price = pricing === null ? 0 : pricing(legs, leg);
+        if (atLeast + price >= toBeat) continue;
         if (known[other] === Infinity) reached.push(other);
         known[other] = atLeast + price;
         prices[other] = prices[node]! + price;
@@ -169,9 +237,9 @@ export function createSearch<Owner>({nodes, crossedOn}: Graph): Search<Owner> {
       const rest = next < 0 ? null : walks[next]!;
       walks[node] = {
         lengthM: lengthsM[node]!,
-        crossed: rest
-          ? crossedOn(nodes[next]!, onwardLeg[node]!).concat(rest.crossed)
-          : ends[node]!.crossed,
+        crossings: rest
+          ? [crossedOn(nodes[next]!, onwardLeg[node]!)].concat(rest.crossings)
+          : [crossingOf(ends[node]!.crossed)],
         path: {node, rest: rest && rest.path},
         owner: ends[node]!.owner,
       };

@@ -3,9 +3,10 @@ import {between, boxOf, distance} from '../../geometry/planar';
 import type {Steps} from '../../steps';
 import {findCorners, grazes, openCone, reversed, type Corner} from './corners';
 import type {CrossingFinder} from './crossings';
+import type {Layout} from './layout';
 import {spotAt, spotIn, type Spot} from './locate';
 import {FREE, OFF_GROUND, OFF_STAGE, STAGE, type Edge, type Mesh} from './mesh';
-import type {Graph, Legs} from './search';
+import {crossingOf, type Graph, type Legs} from './search';
 import {look, viewFrom, widened, type Cone, type Window} from './sight';
 
 /**
@@ -84,7 +85,7 @@ function openGroundOf(mesh: Mesh, doors: Spot[]): Spot[] {
 }
 
 export function* walkGraph(
-  mesh: Mesh,
+  {mesh, sections}: Pick<Layout, 'mesh' | 'sections'>,
   doors: Spot[],
   crossings: CrossingFinder,
 ): Steps<WalkGraph> {
@@ -158,8 +159,11 @@ export function* walkGraph(
 
   return {
     nodes,
+    sections,
     crossedOn: (legs, leg) =>
-      (legs.crossed[leg] ??= crossings(legs.at, nodes[legs.others[leg]!]!.at)),
+      (legs.crossed[leg] ??= crossingOf(
+        crossings(legs.at, nodes[legs.others[leg]!]!.at),
+      )),
     corners: all,
     doorNodes,
     openGround,

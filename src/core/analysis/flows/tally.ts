@@ -1,0 +1,112 @@
+/*
+ * Routes have most of their legs in common, and a leg can cross dozens of
+ * cross-sections. So sums and searches over routes visit each leg's list once.
+ */
+import type {Crossing} from '../paths/search';
+import type {Problem, Route, Traffic} from './network';
+
+/** What is left for a route whose walk takes all the time, or more. */
+export const NO_TIME_MIN = 1e-9;
+
+let lastMark = 0;
+
+export type Tally = {
+  add: (route: Route, amount: number) => void;
+  /** Adds the amounts to `sums`, by opening, and empties the tally. Returns the openings that it met. */
+  addTo: (sums: number[]) => number[];
+};
+
+/** Only one may be in use at a time. */
+export function createTally(): Tally {
+  let mark = ++lastMark;
+  let crossings: Crossing[] = [];
+  return {
+    add(route, amount) {
+      const own = route.crossings;
+      for (let i = 0; i < own.length; i++) {
+        const crossing = own[i]!;
+        if (crossing.mark === mark) {
+          crossing.sum += amount;
+        } else {
+          crossing.mark = mark;
+          crossing.sum = amount;
+          crossings.push(crossing);
+        }
+      }
+    },
+    addTo(sums) {
+      const met: number[] = [];
+      for (let c = 0; c < crossings.length; c++) {
+        const {openings, sum} = crossings[c]!;
+        for (let i = 0; i < openings.length; i++) {
+          const opening = openings[i]!;
+          if (sums[opening] === 0) met.push(opening);
+          sums[opening]! += sum;
+        }
+      }
+      mark = ++lastMark;
+      crossings = [];
+      return met;
+    },
+  };
+}
+
+/** Gives those of a route's openings that are wanted, in order. `isWanted` is by opening, and must not change. */
+export function createPicker(
+  isWanted: readonly unknown[],
+): (route: Route) => number[] {
+  const mark = ++lastMark;
+  return ({crossings}) => {
+    const picked: number[] = [];
+    for (let c = 0; c < crossings.length; c++) {
+      const crossing = crossings[c]!;
+      if (crossing.pickMark !== mark) {
+        const {openings} = crossing;
+        const own: number[] = [];
+        for (let i = 0; i < openings.length; i++) {
+          if (isWanted[openings[i]!]) own.push(openings[i]!);
+        }
+        crossing.pickMark = mark;
+        crossing.picked = own;
+      }
+      const own = crossing.picked;
+      for (let i = 0; i < own.length; i++) picked.push(own[i]!);
+    }
+    return picked;
+  };
+}
+
+/** By opening: the flow through it, when each source's people are out at the given time. */
+export function flowsOf(
+  {capacities}: Problem,
+  traffic: Traffic[],
+  timeOf: (source: number) => number,
+): number[] {
+  const tally = createTally();
+  for (const {source, route, people} of traffic) {
+    tally.add(
+      route,
+      people / Math.max(NO_TIME_MIN, timeOf(source) - route.walkMin),
+    );
+  }
+  const flows = new Array<number>(capacities.length).fill(0);
+  tally.addTo(flows);
+  return flows;
+}
+
+/** By wanted opening: the traffic that passes it. */
+export function trafficThrough(
+  traffic: Traffic[],
+  isWanted: readonly unknown[],
+): Map<number, Traffic[]> {
+  const pick = createPicker(isWanted);
+  const passing = new Map<number, Traffic[]>();
+  for (const each of traffic) {
+    for (const opening of pick(each.route)) {
+      const others = passing.get(opening);
+      if (others) others.push(each);
+      else passing.set(opening, [each]);
+    }
+  }
+  return passing;
+}
