@@ -1,9 +1,12 @@
 import {defineMessages} from '@formatjs/intl';
 
+import {frameAt, RADIANS, type Point} from '../geometry/frame';
+import {distance} from '../geometry/planar';
+import {dot, heading, leftOf, step} from '../geometry/vectors';
 import {PlanProblem} from '../plan/problem';
 import type {Position} from '../plan/records';
 import {isCircle, isArea, pathsOf, withPaths, type MapObject} from './objects';
-import {edgesOf, towards} from './paths';
+import {edgesOf, type Path} from './paths';
 import {dragRectangleCorner, rectangleSize, resizeRectangle} from './rectangle';
 
 const m = defineMessages({
@@ -63,7 +66,34 @@ export function removeCorner(object: MapObject, corner: CornerRef): MapObject {
   return splice(object, corner, 1);
 }
 
-/** Slides the edge's far corner along it. */
+/** A corner drawn by eye counts as square up to 2° out. */
+const SQUARE_SINE = Math.sin(2 * RADIANS);
+
+/**
+ * The corners that go with an edge's far end. If the next side is square at both
+ * its ends, all of it goes, so that those angles stay.
+ */
+function cornersCarried(path: Path<Point>, index: number): number[] {
+  const count = path.corners.length;
+  const ways = edgesOf(path).map(edge => heading(...edge));
+  const wayAt = (i: number): Point | undefined =>
+    ways[path.closed ? i % count : i];
+  const isSquareTo = (way: Point | undefined, other: Point): boolean =>
+    way !== undefined && Math.abs(dot(way, other)) <= SQUARE_SINE;
+  const along = ways[index]!;
+  const carried = [index + 1];
+  while (
+    carried.length < count - 1 &&
+    isSquareTo(wayAt(carried.at(-1)!), along)
+  ) {
+    carried.push(carried.at(-1)! + 1);
+  }
+  const after = wayAt(carried.at(-1)!);
+  const isSquare = !after || isSquareTo(after, leftOf(along));
+  return (isSquare ? carried : [index + 1]).map(i => i % count);
+}
+
+/** Slides the edge's far corner along it, and keeps right angles. */
 export function setEdgeLength(
   object: MapObject,
   edge: CornerRef,
@@ -74,8 +104,16 @@ export function setEdgeLength(
     const side = edge.index % 2 === 0 ? 'widthM' : 'lengthM';
     return resizeRectangle(object, {[side]: metres});
   }
-  const path = pathsOf(object)[edge.path]!;
+  const {corners, closed} = pathsOf(object)[edge.path]!;
+  const frame = frameAt(corners[edge.index]!);
+  const path = {corners: corners.map(frame.toPoint), closed};
   const [from, to] = edgesOf(path)[edge.index]!;
-  const index = (edge.index + 1) % path.corners.length;
-  return splice(object, {...edge, index}, 1, towards(from, to, metres));
+  const byM = metres - distance(from, to);
+  const carried = new Set(cornersCarried(path, edge.index));
+  const slid = corners.map((corner, i) =>
+    carried.has(i)
+      ? frame.toPosition(step(path.corners[i]!, heading(from, to), byM))
+      : corner,
+  );
+  return splice(object, {...edge, index: 0}, corners.length, ...slid);
 }

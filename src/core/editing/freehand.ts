@@ -1,25 +1,43 @@
-import {simplify} from '@turf/simplify';
-
 import {frameAt, type Point} from '../geometry/frame';
-import {distance, turn} from '../geometry/planar';
+import {distance, signedArea, turn} from '../geometry/planar';
+import {simplified} from '../geometry/simplify';
 import type {Position} from '../plan/records';
 import {edgesOf} from './paths';
-import {linesMeet, stationsOf} from '../geometry/vectors';
+import {
+  heading,
+  leftOf,
+  linesMeet,
+  stationsOf,
+  step,
+} from '../geometry/vectors';
 
 const MOST_CORNERS = 40;
 /** The share of the stroke, at its two ends together, that may be overshoot. */
 const OVERSHOOT = 0.25;
 /** Against the gap left to close, so that a narrow neck is not taken for one. */
 const DROP_COST = 0.2;
+/** Of the shape's size: however small it is on the screen, a circle stays round. */
+const COARSEST = 0.02;
 
-function simplified(points: Point[], toleranceM: number): Point[] {
-  const {coordinates} = simplify(
-    {type: 'LineString', coordinates: points.map(({x, y}) => [x, y])},
-    {tolerance: toleranceM, highQuality: true},
+function fewCorners(points: Point[], toleranceM: number): Point[] {
+  const corners = simplified(points, toleranceM);
+  return corners.length > MOST_CORNERS
+    ? fewCorners(points, toleranceM * 1.5)
+    : corners;
+}
+
+/** Each chord cuts off a sliver. Moves every corner out alike, to win them back. */
+function withArea(ring: Point[], areaM2: number): Point[] {
+  const chords = ring.map((_, i): [Point, Point] => [
+    ring[(i + 1) % ring.length]!,
+    ring.at(i - 1)!,
+  ]);
+  // A corner that moves a metre square to its chord adds half that chord's length.
+  const gainM = chords.reduce((sum, chord) => sum + distance(...chord) / 2, 0);
+  const byM = (areaM2 - signedArea(ring)) / gainM;
+  return ring.map((corner, i) =>
+    step(corner, leftOf(heading(...chords[i]!)), byM),
   );
-  return coordinates.length > MOST_CORNERS
-    ? simplified(points, toleranceM * 1.5)
-    : coordinates.map(([x, y]) => ({x: x!, y: y!}));
 }
 
 /** Keeps the stroke between the places where its head and tail come closest. */
@@ -59,16 +77,24 @@ function withoutLooseEnds(points: Point[]): Point[] {
   return points;
 }
 
-/** The corners of a finger's stroke: few enough to edit, and cleanly closed. */
+/** The corners of a finger's stroke: few enough to edit, cleanly closed, and of its area. */
 export function freehandCorners(
   stroke: Position[],
-  toleranceM: number,
+  tremorM: number,
 ): Position[] {
   const frame = frameAt(stroke[0]!);
   const points = withoutOverrun(stroke.map(frame.toPoint));
   if (points.length < 4) return points.map(frame.toPosition);
-  const corners = simplified(points, toleranceM);
+  const tracedM2 = signedArea(points);
+  const toleranceM = Math.min(
+    tremorM,
+    COARSEST * Math.sqrt(Math.abs(tracedM2)) || tremorM,
+  );
+  const corners = fewCorners(points, toleranceM);
   // An end that has all but reached the start would leave a hook there.
   if (distance(corners[0]!, corners.at(-1)!) < 4 * toleranceM) corners.pop();
-  return withoutLooseEnds(corners).map(frame.toPosition);
+  const ring = withoutLooseEnds(corners);
+  return (ring.length < 3 ? ring : withArea(ring, tracedM2)).map(
+    frame.toPosition,
+  );
 }

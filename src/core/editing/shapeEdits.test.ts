@@ -136,3 +136,51 @@ test("a zone's copy lies beside it and keeps its exits", () => {
   expect(s.xy(centreOf(copy))).toEqual([32, 5]);
   expect(s.plan.exits[0].zoneIds).toEqual([zone.id, copy.id]);
 });
+
+test('typing any edge of an L keeps every right angle, however it is turned', () => {
+  fc.assert(
+    fc.property(
+      fc.nat(5),
+      number(0, 360),
+      number(1, 8),
+      (index, degrees, byM) => {
+        const s = site();
+        const drawn = s.draw(
+          polygon,
+          [0, 0],
+          [30, 0],
+          [30, 10],
+          [10, 10],
+          [10, 30],
+          [0, 30],
+        );
+        const zone = turnObject(drawn, degrees);
+        const metres = sides(zone)[index] + byM;
+        const after = setEdgeLength(zone, corner(index), metres);
+        const lengths = sides(after);
+        expect(lengths[index]).toBeCloseTo(metres, 3);
+        cornersOf(after).forEach((at, i, all) =>
+          expect(trueMetres(at, all[(i + 2) % 6])).toBeCloseTo(
+            Math.hypot(lengths[i], lengths[(i + 1) % 6]),
+            3,
+          ),
+        );
+      },
+    ),
+    {seed: 3},
+  );
+});
+
+test('a typed edge carries a whole side, with a corner on it or at the end of a line', () => {
+  const s = site();
+  const typed = object =>
+    cornersOf(setEdgeLength(object, corner(0), 25))
+      .map(s.xy)
+      .join(' ');
+  expect(
+    typed(s.draw(polygon, [0, 0], [20, 0], [20, 5], [20, 9], [0, 9])),
+  ).toBe('0,0 25,0 25,5 25,9 0,9');
+  expect(typed(s.draw(barrier, [0, 0], [20, 0], [20, 9]))).toBe(
+    '0,0 25,0 25,9',
+  );
+});
