@@ -89,8 +89,8 @@ export type PlanMapHandle = {
   viewport: () => Viewport | null;
   /** Glides until the position is at the viewport's focus. */
   moveTo: (position: Position, zoom?: number) => void;
-  /** Shows all of the positions, or of the plan, inside the insets. */
-  fit: (positions?: Position[]) => void;
+  /** Shows all of the positions, or of the plan, inside the insets and clear of `covered`. */
+  fit: (positions?: Position[], covered?: Partial<Insets>) => void;
   /** Moves only if it must, and as little as it can, to uncover these. */
   reveal: (positions: Position[]) => void;
   zoomBy: (levels: number) => void;

@@ -1,6 +1,6 @@
 import {boxOf} from '../../../core/geometry/planar';
 import type {Position} from '../../../core/plan/records';
-import type {Camera, Viewport} from '../types';
+import type {Camera, Insets, Viewport} from '../types';
 import {cameraPinning, createViewport} from '../viewport';
 
 const PADDING = 32;
@@ -14,6 +14,18 @@ function roomIn({width, height, insets}: Viewport): {x: number; y: number} {
     x: Math.max(across - 2 * PADDING, across / 2, PADDING),
     y: Math.max(down - 2 * PADDING, down / 2, PADDING),
   };
+}
+
+/** The view without what floats along its edges. The padding may lie under that. */
+export function clearOf(view: Viewport, covered: Partial<Insets>): Viewport {
+  const inset = (side: keyof Insets): number =>
+    view.insets[side] + Math.max(0, (covered[side] ?? 0) - PADDING);
+  return createViewport(view, view, {
+    top: inset('top'),
+    right: inset('right'),
+    bottom: inset('bottom'),
+    left: inset('left'),
+  });
 }
 
 /** The closest camera that shows every position clear of the insets. */

@@ -15,7 +15,7 @@ import {
   type CameraControl,
   type CameraState,
 } from './cameraControl';
-import {cameraFitting, cameraRevealing} from './framing';
+import {cameraFitting, cameraRevealing, clearOf} from './framing';
 
 /** Ties a camera to the map's size, its callbacks and its ref. */
 export function useCamera(
@@ -70,8 +70,8 @@ export function useCamera(
         glide(from =>
           cameraPinning(position, from.focus, zoom ?? from.zoom, from),
         ),
-      fit: (positions = planPositions(plan)) =>
-        glide(from => cameraFitting(positions, from)),
+      fit: (positions = planPositions(plan), covered = {}) =>
+        glide(from => cameraFitting(positions, clearOf(from, covered))),
       reveal: positions => glide(from => cameraRevealing(positions, from)),
       zoomBy: levels =>
         glide(from =>

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {useRef, type ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 
@@ -6,7 +6,7 @@ import {IconButton} from '../../../components/IconButton';
 import {useIsWide} from '../../../hooks/useIsWide';
 import {LayerButton} from '../../../map/controls/LayerButton';
 import {MyLocationButton} from '../../../map/controls/MyLocationButton';
-import {space} from '../../../theme';
+import {sizes, space} from '../../../theme';
 import {useEditor} from '../state/EditorContext';
 
 const m = defineMessages({
@@ -20,15 +20,35 @@ export function MapButtons({isCramped}: {isCramped: boolean}): ReactElement {
   const {formatMessage} = useIntl();
   const {map} = useEditor();
   const isWide = useIsWide();
+  const columnHeight = useRef(0);
+
+  /** Clear of these buttons, and of all that lies under their column. */
+  function showWholeSite(): void {
+    const view = map.current?.viewport();
+    if (!view) return;
+    const pitch = sizes.touch + space.s;
+    const perColumn = Math.floor((columnHeight.current + space.s) / pitch);
+    const columns = Math.ceil((isWide ? 5 : 3) / Math.max(1, perColumn));
+    const openHeight = view.height - view.insets.top - view.insets.bottom;
+    map.current?.fit(undefined, {
+      right: space.m + columns * pitch,
+      bottom: openHeight - columnHeight.current,
+    });
+  }
+
   return (
-    <View style={[styles.column, isCramped && styles.hidden]}>
+    <View
+      onLayout={({nativeEvent}) =>
+        (columnHeight.current = nativeEvent.layout.height)
+      }
+      style={[styles.column, isCramped && styles.hidden]}>
       <LayerButton />
       <MyLocationButton map={map} />
       <IconButton
         floating
         icon="fit-screen"
         label={formatMessage(m.fit)}
-        onPress={() => map.current?.fit()}
+        onPress={showWholeSite}
       />
       {isWide && (
         <>
