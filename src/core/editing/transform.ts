@@ -41,13 +41,25 @@ export function moveObject(
   return relay(object, from, to, point => point);
 }
 
+/** Clockwise, about the origin. */
+export function turnPoint({x, y}: Point, degrees: number): Point {
+  const cos = Math.cos(degrees * RADIANS);
+  const sin = Math.sin(degrees * RADIANS);
+  return {x: x * cos + y * sin, y: y * cos - x * sin};
+}
+
+/** Moves it, and turns it clockwise about the place that it was moved by. */
+export function carryObject(
+  object: MapObject,
+  from: Position,
+  to: Position,
+  degrees: number,
+): MapObject {
+  return relay(object, from, to, point => turnPoint(point, degrees));
+}
+
 /** Clockwise, about the object's centre. */
 export function turnObject(object: MapObject, degrees: number): MapObject {
   const centre = centreOf(object);
-  const cos = Math.cos(degrees * RADIANS);
-  const sin = Math.sin(degrees * RADIANS);
-  return relay(object, centre, centre, ({x, y}) => ({
-    x: x * cos + y * sin,
-    y: y * cos - x * sin,
-  }));
+  return carryObject(object, centre, centre, degrees);
 }

@@ -78,7 +78,7 @@ export function structureTraits({kind}: Pick<Structure, 'kind'>): Traits {
   };
 }
 
-const ICONS: Record<StructureKind, string> = {
+export const STRUCTURE_ICONS: Record<StructureKind, string> = {
   stall: 'storefront',
   building: 'apartment',
   water: 'waves',
@@ -117,9 +117,9 @@ export const structures: ObjectKind<Structure> = {
   look: ({kind}) => LOOKS[kind],
   captions: ({kind}, _, title) => [
     {title, tone: 'bare'},
-    {icon: ICONS[kind], tone: 'bare'},
+    {icon: STRUCTURE_ICONS[kind], tone: 'bare'},
   ],
-  icon: ({kind}) => ICONS[kind],
+  icon: ({kind}) => STRUCTURE_ICONS[kind],
   facts: (structure, format) => [
     format.intl.formatMessage(structureKindWords[structure.kind]),
     format.area(areaOfShape(structure)),

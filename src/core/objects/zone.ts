@@ -12,6 +12,7 @@ import {keysIn, type Owner} from '../plan/keys';
 import {areaSchema, field, objectEntries, optional} from '../plan/schemaParts';
 import {PAPER, RISK_COLOURS} from '../text/colours';
 import type {Formatter} from '../text/formatter';
+import {FOOT} from '../text/quantities';
 import {NO_TRAITS, type ObjectKind, type Shown} from './kind';
 import {blend, solid, type Caption, type Emphasis, type Look} from './look';
 
@@ -43,6 +44,31 @@ const riskLegends = defineMessages({
   high: {id: 'legend.report.high', defaultMessage: 'High risk'},
   critical: {id: 'legend.report.critical', defaultMessage: 'Critical risk'},
 });
+
+const offerWords = defineMessages({
+  front: {
+    id: 'density.stageFront',
+    description: 'The standing crowd just in front of a stage',
+    defaultMessage: 'Stage front',
+  },
+  tables: {
+    id: 'density.tables',
+    description: 'People seated at tables',
+    defaultMessage: 'Tables',
+  },
+  usTables: {
+    id: 'density.usTables',
+    description: 'People seated at tables, by the US building code',
+    defaultMessage: 'Tables, US',
+  },
+});
+
+/** The first is this product's choice. Tables are after MVStättVO, and the IBC's 15 ft² each. */
+export const OFFERED_DENSITIES = [
+  {name: offerWords.front, density: 3.5},
+  {name: offerWords.tables, density: 1},
+  {name: offerWords.usTables, density: 1 / (15 * FOOT ** 2)},
+];
 
 export const ZONE_TYPES = ['ga', 'vip', 'queue', 'stage', 'other'] as const;
 export type ZoneType = (typeof ZONE_TYPES)[number];

@@ -16,6 +16,8 @@ export type FrameProps = {
   onHeight?: (px: number) => void;
   /** The plan as it would be if the drag in hand ended here. */
   preview?: Plan | null;
+  /** What to ask before all else. */
+  firstField?: ReactNode;
   /** The sizes that can be typed, set right under the key figures. */
   shapeFields?: ReactNode;
   /** The editor's buttons, set after the object's own fields. */
@@ -36,7 +38,7 @@ type Props = {
 };
 
 export function SheetFrame({
-  frame: {target, onClose, onHeight, shapeFields, actions},
+  frame: {target, onClose, onHeight, firstField, shapeFields, actions},
   badge,
   lead,
   fields,
@@ -61,6 +63,7 @@ export function SheetFrame({
         />
       }>
       <View style={styles.lead}>
+        {firstField}
         {lead}
         {shapeFields}
       </View>

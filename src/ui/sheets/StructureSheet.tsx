@@ -2,14 +2,8 @@ import type {ReactElement} from 'react';
 import {defineMessages} from 'react-intl';
 
 import {areaOfShape} from '../../core/objects/footprint';
-import {
-  STRUCTURE_KINDS,
-  structureKindWords,
-  type Structure,
-} from '../../core/objects/structure';
+import type {Structure} from '../../core/objects/structure';
 import {findRecord} from '../../core/plan/edits';
-import {terms} from '../../core/text/words';
-import {Choice} from '../components/Choice';
 import {FigureRow} from '../components/FigureRow';
 import {Section} from '../components/Section';
 import {useFormatter} from '../hooks/useFormatter';
@@ -39,33 +33,18 @@ export function StructureSheet({
   const shape =
     (preview && findRecord(preview, 'structures', record.id)) ?? record;
   const lead = (
-    <>
-      <Choice
-        {...bind('kind')}
-        label={formatMessage(terms.type)}
-        options={STRUCTURE_KINDS.map(value => ({
-          value,
-          label: formatMessage(structureKindWords[value]),
-        }))}
-      />
-      <FigureRow
-        testID="structure-area"
-        label={formatMessage(m.area)}
-        value={format.area(areaOfShape(shape))}
-        note={formatMessage(m.effect, {kind: record.kind})}
-      />
-    </>
+    <FigureRow
+      testID="structure-area"
+      label={formatMessage(m.area)}
+      value={format.area(areaOfShape(shape))}
+      note={formatMessage(m.effect, {kind: record.kind})}
+    />
   );
   return (
-    <SheetFrame
-      frame={frame}
-      lead={lead}
-      restingHeight={400}
-      fields={
-        <Section>
-          <OptionalName {...bind('name')} target={frame.target} />
-        </Section>
-      }
-    />
+    <SheetFrame frame={frame} lead={lead} restingHeight={400}>
+      <Section>
+        <OptionalName {...bind('name')} target={frame.target} />
+      </Section>
+    </SheetFrame>
   );
 }

@@ -1,14 +1,14 @@
 import {memo, type ReactElement} from 'react';
 import {useIntl} from 'react-intl';
 
-import {ZONE_TYPES, type Zone} from '../../core/plan/records';
-import {terms, zoneTypeWords} from '../../core/text/words';
-import {Choice} from '../components/Choice';
+import type {Zone} from '../../core/plan/records';
+import {terms} from '../../core/text/words';
 import {NumberField} from '../components/NumberField';
 import {Row} from '../components/Row';
 import {Section} from '../components/Section';
 import {TextField} from '../components/TextField';
 import {useRecordEdit} from '../hooks/useRecordEdit';
+import {ZoneLimits} from './ZoneLimits';
 
 export const ZoneFields = memo(function ZoneFields({
   zone,
@@ -33,14 +33,7 @@ export const ZoneFields = memo(function ZoneFields({
           rule="exclusionM2"
         />
       </Row>
-      <Choice
-        {...bind('type')}
-        label={formatMessage(terms.type)}
-        options={ZONE_TYPES.map(value => ({
-          value,
-          label: formatMessage(zoneTypeWords[value]),
-        }))}
-      />
+      <ZoneLimits zone={zone} />
     </Section>
   );
 });

@@ -1,5 +1,7 @@
 import {defineMessages} from '@formatjs/intl';
 
+import {tidyLine} from '../../geometry/tidy';
+import {corridorPath} from '../../objects/corridorPath';
 import {newCorridor} from '../../plan/create';
 import {added} from '../outcome';
 import {lineSketch, type Tool} from './tool';
@@ -18,6 +20,14 @@ export const corridor: Tool = {
   ...m,
   minPoints: 2,
   snapsAs: 'outline',
-  sketch: lineSketch,
+  sketch(points, plan) {
+    const sketch = lineSketch(points);
+    const coordinates = tidyLine(points);
+    if (coordinates.length < 2) return sketch;
+    const draft = newCorridor(plan, coordinates);
+    const {line, tightBends} = corridorPath(draft, plan.standard);
+    const bends = tightBends.map(({at}) => at);
+    return {...sketch, lane: {line, widthM: draft.widthM, tightBends: bends}};
+  },
   finish: (plan, points) => added(plan, 'corridors', newCorridor(plan, points)),
 };

@@ -7,7 +7,10 @@ import {edgesOf, type Path} from '../paths';
 import type {SnapTarget} from '../snapping';
 
 /** A shape as it grows. Each leg is labelled with its length. */
-export type Sketch = Path & {legs: [Position, Position][]};
+export type Sketch = Path & {legs: [Position, Position][]; lane?: Lane};
+
+/** A line as a vehicle would drive it. */
+export type Lane = {line: Position[]; widthM: number; tightBends: Position[]};
 
 export type ToolContext = {intl: TextIntl; metresPerPixel: number};
 

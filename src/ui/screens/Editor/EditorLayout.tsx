@@ -21,7 +21,9 @@ import {Toolbar} from './bars/Toolbar';
 import {ToolPanel} from './bars/ToolPanel';
 import {TopBar} from './bars/TopBar';
 import {EditorMap} from './EditorMap';
+import {GroupSheet} from './sheets/GroupSheet';
 import {PromptSheet} from './sheets/PromptSheet';
+import {RowSheet} from './sheets/RowSheet';
 import {SelectionSheet} from './sheets/SelectionSheet';
 import {useEditorState, useSelectedObject} from './state/EditorContext';
 import {useKeepInView} from './useKeepInView';
@@ -48,16 +50,19 @@ export function EditorLayout({
   const isWide = useIsWide();
   const safe = useSafeAreaInsets();
   const tool = useEditorState(state => state.tool);
+  const task = useEditorState(state => state.task);
   const object = useSelectedObject();
   const [barHeight, measureBar] = useHeight();
   const [dockHeight, measureDock] = useHeight();
   const [sheetHeight, setSheetHeight] = useState(0);
 
-  const hasDock = isWide ? tool !== null : !object;
+  const hasSheet = Boolean(object ?? task);
+  const isBusy = hasSheet || tool !== null;
+  const hasDock = isWide ? tool !== null : !hasSheet;
   const top = safe.top + space.s + barHeight;
   const left = safe.left + (isWide ? RAIL_WIDTH + space.m : 0);
-  const right = safe.right + (isWide && object ? PANEL_INSET : 0);
-  const phoneFoot = object ? sheetHeight : dockHeight;
+  const right = safe.right + (isWide && hasSheet ? PANEL_INSET : 0);
+  const phoneFoot = hasSheet ? sheetHeight : dockHeight;
   const wideFoot = safe.bottom + (tool ? dockHeight + space.m : 0);
   const bottom = isWide ? wideFoot : phoneFoot;
   const insets = useMemo(
@@ -80,13 +85,13 @@ export function EditorLayout({
           styles.bar,
           {top: safe.top + space.s, left: safe.left, right},
         ]}>
-        <TopBar isBusy={Boolean(tool ?? object)} />
+        <TopBar isBusy={isBusy} />
       </View>
       <View style={[styles.float, styles.open, insets]}>
-        <MapButtons isCramped={!isWide && Boolean(object)} />
+        <MapButtons isCramped={!isWide && hasSheet} />
         <View style={styles.foot}>
-          {!tool && !object && <FirstStep />}
-          {isWide && !tool && !object && <FindingCard floating />}
+          {!isBusy && <FirstStep />}
+          {isWide && !isBusy && <FindingCard floating />}
           <Toast />
           <EditButtons />
         </View>
@@ -116,6 +121,12 @@ export function EditorLayout({
         </View>
       )}
       {object && <SelectionSheet object={object} onHeight={setSheetHeight} />}
+      {task?.kind === 'group' && (
+        <GroupSheet refs={task.refs} onHeight={setSheetHeight} />
+      )}
+      {task?.kind === 'row' && (
+        <RowSheet task={task} onHeight={setSheetHeight} />
+      )}
       <PromptSheet />
     </View>
   );

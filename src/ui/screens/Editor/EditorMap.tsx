@@ -2,6 +2,8 @@ import {useMemo, useState, type ReactElement} from 'react';
 import {Keyboard} from 'react-native';
 
 import {createCapacityAnalyser} from '../../../core/analysis/capacity';
+import {PlanProblem} from '../../../core/plan/problem';
+import type {Plan} from '../../../core/plan/records';
 import {usePreferences} from '../../contexts/PreferencesContext';
 import {useProject} from '../../contexts/ProjectContext';
 import {useAnalysis} from '../../hooks/useAnalysis';
@@ -10,6 +12,7 @@ import type {Insets, MapDrag, MapTouch} from '../../map/types';
 import {GroundMarks} from '../HeatMap/GroundMarks';
 import {DraftOverlay} from './overlay/DraftOverlay';
 import {HandleOverlay} from './overlay/HandleOverlay';
+import {TaskOverlay} from './overlay/TaskOverlay';
 import {useMarks} from './overlay/useMarks';
 import {dragToReshape} from './state/dragging';
 import {dragToDraw, tapToDraw} from './state/drawing';
@@ -18,9 +21,18 @@ import {
   useEditorState,
   useSelectedObject,
 } from './state/EditorContext';
+import type {Task} from './state/editorStore';
+import {dragInGroup, tapToToggle} from './state/grouping';
+import {dragForGuide, rowFor, tapForGuide} from './state/repeating';
 import {tapToSelect} from './state/selecting';
 
-/** The map, with its gestures routed to the active tool or the selection. */
+function previewOf(plan: Plan, task: Task): Plan | undefined {
+  if (task.kind === 'group') return task.preview;
+  const row = rowFor(plan, task);
+  return row instanceof PlanProblem ? undefined : row?.plan;
+}
+
+/** The map, with its gestures routed to the active tool, the task or the selection. */
 export function EditorMap({insets}: {insets: Insets}): ReactElement {
   const editor = useEditor();
   const {store, map} = editor;
@@ -31,6 +43,7 @@ export function EditorMap({insets}: {insets: Insets}): ReactElement {
   const tool = useEditorState(state => state.tool);
   const selection = useEditorState(state => state.selection);
   const preview = useEditorState(state => state.drag?.preview);
+  const task = useEditorState(state => state.task);
   const object = useSelectedObject();
   const marks = useMarks(analysis?.findings, object);
   const {centre, zoom} = plan.project;
@@ -45,12 +58,18 @@ export function EditorMap({insets}: {insets: Insets}): ReactElement {
   );
 
   function onTap(touch: MapTouch): void {
-    if (store.getState().tool) tapToDraw(editor, touch);
+    const {tool, task} = store.getState();
+    if (tool) tapToDraw(editor, touch);
+    else if (task?.kind === 'group') tapToToggle(editor, touch);
+    else if (task) tapForGuide(editor, touch);
     else tapToSelect(editor, touch);
   }
 
   function claimDrag(touch: MapTouch): MapDrag | null {
     Keyboard.dismiss();
+    const {task} = store.getState();
+    if (task?.kind === 'group') return dragInGroup(editor, touch);
+    if (task) return dragForGuide(editor, touch);
     return dragToDraw(editor, touch) ?? dragToReshape(editor, touch);
   }
 
@@ -62,8 +81,10 @@ export function EditorMap({insets}: {insets: Insets}): ReactElement {
   }
 
   function onViewportChange(): void {
-    const {tool, pointer} = store.getState();
-    if (tool && pointer === 'tap') store.setState({pointer: 'crosshair'});
+    const {tool, pointer, points} = store.getState();
+    // Someone who has measured by taps moves the map only to look.
+    const mayAim = tool && (tool.finish || points.length === 0);
+    if (mayAim && pointer === 'tap') store.setState({pointer: 'crosshair'});
   }
 
   return (
@@ -73,7 +94,7 @@ export function EditorMap({insets}: {insets: Insets}): ReactElement {
       capacity={capacity}
       analysis={analysis}
       initialCamera={{centre: [centre.lng, centre.lat], zoom}}
-      preview={preview}
+      preview={task ? previewOf(plan, task) : preview}
       previewFigures={previewFigures}
       selection={selection}
       marks={marks}
@@ -89,6 +110,7 @@ export function EditorMap({insets}: {insets: Insets}): ReactElement {
       onViewportChange={onViewportChange}
       onCameraRest={({centre: [lng, lat], zoom}) => setView({lng, lat}, zoom)}>
       {tool && <DraftOverlay tool={tool} />}
+      {task && <TaskOverlay task={task} />}
       {object && <HandleOverlay object={object} />}
     </PlanMap>
   );

@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 
+import {OBJECT_LISTS} from '../../../../core/plan/records';
 import {actionWords} from '../../../../core/text/words';
 import {Button} from '../../../components/Button';
 import {IconButton} from '../../../components/IconButton';
@@ -9,14 +10,16 @@ import {useProject} from '../../../contexts/ProjectContext';
 import {colours, radius, shadow, space} from '../../../theme';
 import {redo, undo} from '../state/commands';
 import {useEditor, useEditorState} from '../state/EditorContext';
+import {selectGroup} from '../state/grouping';
 import {removeSelectedCorner} from '../state/selecting';
 
 const m = defineMessages({
   redo: {id: 'action.redo', defaultMessage: 'Redo'},
+  several: {id: 'editor.selectSeveral', defaultMessage: 'Select several'},
   removeCorner: {id: 'editor.removeCorner', defaultMessage: 'Remove corner'},
 });
 
-/** Undo and redo, and what can be done to a tapped corner. */
+/** Undo and redo, selecting several objects, and what can be done to a tapped corner. */
 export function EditButtons(): ReactElement {
   const {formatMessage} = useIntl();
   const editor = useEditor();
@@ -24,6 +27,11 @@ export function EditButtons(): ReactElement {
   const canRedo = useProject(state => state.canRedo);
   const isDrawing = useEditorState(state => state.points.length > 0);
   const hasCorner = useEditorState(state => state.corner !== null);
+  const isFree = useEditorState(({tool, task}) => !tool && !task);
+  const hasSeveral = useProject(
+    ({plan}) =>
+      OBJECT_LISTS.reduce((sum, list) => sum + plan[list].length, 0) > 1,
+  );
   return (
     <View style={styles.buttons}>
       {hasCorner && (
@@ -35,7 +43,17 @@ export function EditButtons(): ReactElement {
           style={styles.remove}
         />
       )}
-      <View style={styles.pair}>
+      <View style={styles.pill}>
+        {isFree && hasSeveral && (
+          <IconButton
+            icon="highlight-alt"
+            label={formatMessage(m.several)}
+            onPress={() => {
+              const {selection} = editor.store.getState();
+              selectGroup(editor, selection ? [selection] : []);
+            }}
+          />
+        )}
         <IconButton
           repeatable
           icon="undo"
@@ -58,7 +76,7 @@ export function EditButtons(): ReactElement {
 const styles = StyleSheet.create({
   buttons: {pointerEvents: 'box-none', alignItems: 'flex-end', gap: space.s},
   remove: {borderWidth: 0, ...shadow},
-  pair: {
+  pill: {
     flexDirection: 'row',
     borderRadius: radius.pill,
     backgroundColor: colours.ground,

@@ -64,6 +64,19 @@ export function ToolPanel({tool}: {tool: Tool}): ReactElement {
       <Text variant="note" style={styles.hint}>
         {formatMessage(tool.hint, Object.fromEntries(lengths))}
       </Text>
+      {variants.length > 0 && (
+        <Tiles
+          label={formatMessage(m.shape)}
+          options={variants.map(value => ({
+            value,
+            icon: value.variant!.icon,
+            label: formatMessage(value.variant!.name),
+          }))}
+          value={tool}
+          onChange={next => chooseTool(editor, next)}
+          style={styles.variants}
+        />
+      )}
       {!isTracing && (
         <View style={styles.buttons}>
           {tool.maxPoints !== 1 && (
@@ -100,19 +113,6 @@ export function ToolPanel({tool}: {tool: Tool}): ReactElement {
           )}
         </View>
       )}
-      {variants.length > 0 && (
-        <Tiles
-          label={formatMessage(m.shape)}
-          options={variants.map(value => ({
-            value,
-            icon: value.variant!.icon,
-            label: formatMessage(value.variant!.name),
-          }))}
-          value={tool}
-          onChange={next => chooseTool(editor, next)}
-          style={styles.variants}
-        />
-      )}
     </View>
   );
 }
@@ -127,7 +127,7 @@ const styles = StyleSheet.create({
   },
   name: {flex: 1, minWidth: 0, marginLeft: space.s},
   hint: {marginTop: -space.m, paddingHorizontal: space.l},
-  variants: {paddingHorizontal: space.xs, marginBottom: -space.s},
+  variants: {paddingHorizontal: space.xs},
   buttons: {
     flexDirection: 'row',
     flexWrap: 'wrap',

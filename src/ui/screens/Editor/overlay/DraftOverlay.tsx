@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 
 import {areaOf, lengthOf} from '../../../../core/editing/paths';
-import type {Tool} from '../../../../core/editing/tools/tool';
+import {lineSketch, type Tool} from '../../../../core/editing/tools/tool';
 import {useProject} from '../../../contexts/ProjectContext';
 import {useFormatter} from '../../../hooks/useFormatter';
 import {useViewport} from '../../../map/ViewportContext';
@@ -10,6 +10,7 @@ import {aimAt} from '../state/drawing';
 import {useEditor, useEditorState} from '../state/EditorContext';
 import {Crosshair} from './Crosshair';
 import {Knob} from './Knob';
+import {LaneSketch} from './LaneSketch';
 import {Pin} from './Pin';
 import {SketchLayer} from './SketchLayer';
 import {SnapMark} from './SnapMark';
@@ -20,7 +21,10 @@ const m = defineMessages({
   total: {id: 'editor.runningTotal', defaultMessage: 'Total {length}'},
 });
 
-/** The shape that is being drawn, reaching out to where its next point would go. */
+/**
+ * The shape that is being drawn. Its figure is of what Finish would keep, so the
+ * way on to the next point is dashed, and is not counted.
+ */
 export function DraftOverlay({tool}: {tool: Tool}): ReactElement {
   const {formatMessage} = useIntl();
   const format = useFormatter();
@@ -38,7 +42,10 @@ export function DraftOverlay({tool}: {tool: Tool}): ReactElement {
         ? aimAt(editor, pointer.at, pointer.by, view)
         : aimAt(editor, view.toPosition(view.focus), 'crosshair', view);
   const snap = next ?? lastSnap;
-  const sketch = tool.sketch(next ? [...points, next.at] : points, plan);
+  const ahead = tool.sketch(next ? [...points, next.at] : points, plan);
+  // A tool with no Finish is complete with its next point.
+  const isReaching = next && !tool.maxPoints;
+  const sketch = isReaching ? tool.sketch(points, plan) : ahead;
   const running = sketch.closed
     ? formatMessage(m.area, {area: format.area(areaOf(sketch.corners))})
     : formatMessage(m.total, {length: format.length(lengthOf(sketch))});
@@ -46,6 +53,13 @@ export function DraftOverlay({tool}: {tool: Tool}): ReactElement {
   return (
     <>
       {snap && <SnapMark snap={snap} />}
+      {ahead.lane && <LaneSketch lane={ahead.lane} />}
+      {isReaching && (
+        <SketchLayer
+          dashed
+          sketch={lineSketch([...points.slice(-1), next.at])}
+        />
+      )}
       <SketchLayer sketch={sketch} />
       {!isTracing &&
         points.map((point, i) => (

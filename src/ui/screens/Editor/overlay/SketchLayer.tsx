@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {metresBetween, toCoordinates} from '../../../../core/editing/paths';
 import type {Sketch} from '../../../../core/editing/tools/tool';
 import {between, distance} from '../../../../core/geometry/planar';
+import {SHORT_DASH} from '../../../../core/objects/look';
 import {useFormatter} from '../../../hooks/useFormatter';
 import {ShapeLayer} from '../../../map/drawing/ShapeLayer';
 import type {MapShape} from '../../../map/types';
@@ -15,12 +16,13 @@ import {Tag} from './Tag';
 const SHORTEST_LABELLED = 56;
 const FAINT = '2E';
 
-type Props = {sketch: Sketch; colour?: string};
+type Props = {sketch: Sketch; colour?: string; dashed?: boolean};
 
 /** A shape that is not in the plan, with the length of each leg. */
 export function SketchLayer({
   sketch,
   colour = colours.blue,
+  dashed = false,
 }: Props): ReactElement {
   const {toScreen} = useViewport();
   const format = useFormatter();
@@ -31,9 +33,15 @@ export function SketchLayer({
       kind: 'line',
       points,
       stroke: colours.ground,
-      strokeWidth: 6,
+      strokeWidth: dashed ? 4 : 6,
     },
-    {key: 'line', kind: 'line', points, stroke: colour, strokeWidth: 3},
+    {
+      key: 'line',
+      kind: 'line',
+      points,
+      stroke: colour,
+      ...(dashed ? {strokeWidth: 2, dash: SHORT_DASH} : {strokeWidth: 3}),
+    },
   ];
   if (sketch.closed) {
     shapes.unshift({
@@ -53,7 +61,7 @@ export function SketchLayer({
           <Pin key={i} at={between(a, b, 0.5)}>
             <Tag
               text={format.length(metresBetween(from, to))}
-              testID="editor.leg"
+              testID={dashed ? 'editor.nextLeg' : 'editor.leg'}
             />
           </Pin>
         );

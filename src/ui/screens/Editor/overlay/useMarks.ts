@@ -53,7 +53,9 @@ export function useMarks(
   const {map} = useEditor();
   const findingId = useEditorState(state => state.findingId);
   const selectedId = object?.id;
-  const isBusy = useEditorState(({tool, selection}) => !!(tool ?? selection));
+  const isBusy = useEditorState(
+    ({tool, task, selection}) => !!(tool ?? task ?? selection),
+  );
   const shape = object && !('point' in object) ? object : undefined;
   const camera = useProject(({plan}) => shape && plan.project.centre);
 

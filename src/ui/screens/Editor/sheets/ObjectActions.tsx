@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 
 import {fenceZone} from '../../../../core/editing/fence';
-import {isZone, type MapObject} from '../../../../core/editing/objects';
+import {isArea, isZone, type MapObject} from '../../../../core/editing/objects';
 import {gap} from '../../../../core/editing/tools/gap';
 import {actionWords} from '../../../../core/text/words';
 import {Button} from '../../../components/Button';
@@ -10,9 +10,16 @@ import {Row} from '../../../components/Row';
 import {chooseTool} from '../state/drawing';
 import {useEditor} from '../state/EditorContext';
 import {attempt, carryOut} from '../state/outcomes';
+import {startRow} from '../state/repeating';
 import {deleteSelected, duplicateSelected} from '../state/selecting';
+import {FillButton} from './FillButton';
 
 const m = defineMessages({
+  repeat: {
+    id: 'editor.repeat',
+    description: 'Lays a row of copies of an object',
+    defaultMessage: 'Repeat',
+  },
   fence: {id: 'editor.fenceZone', defaultMessage: 'Fence this zone'},
 });
 
@@ -44,7 +51,16 @@ export function ObjectActions({object}: {object: MapObject}): ReactElement {
           onPress={() => chooseTool(editor, gap)}
         />
       )}
+      {'thicknessM' in object && <FillButton barrier={object} />}
       <Row minWidth={140}>
+        {isArea(object) && (
+          <Button
+            variant="outlined"
+            icon="view-week"
+            label={formatMessage(m.repeat)}
+            onPress={() => startRow(editor)}
+          />
+        )}
         <Button
           variant="outlined"
           icon="content-copy"

@@ -1,26 +1,53 @@
-import {useMemo, type ReactElement} from 'react';
+import {useMemo, useState, type ReactElement} from 'react';
 
-import type {MapObject} from '../../../../core/editing/objects';
+import {isArea, isZone, type MapObject} from '../../../../core/editing/objects';
+import {typeOf} from '../../../../core/editing/retype';
 import {ObjectSheet} from '../../../sheets/ObjectSheet';
 import {useEditor, useEditorState} from '../state/EditorContext';
 import {select} from '../state/outcomes';
+import {retypeSelected} from '../state/retyping';
 import {ObjectActions} from './ObjectActions';
 import {ShapeFields} from './ShapeFields';
+import {TypeTiles} from './TypeTiles';
 
 type Props = {object: MapObject; onHeight: (pixels: number) => void};
+
+/**
+ * A zone that has people leads with its figures, and any other area with its type.
+ * That holds while the sheet is open, so that no field moves as it is typed in.
+ */
+function useAsksTypeFirst(object: MapObject): boolean {
+  const now = {id: object.id, asks: !isZone(object) || object.population === 0};
+  const [opened, setOpened] = useState(now);
+  if (opened.id === object.id) return opened.asks;
+  setOpened(now);
+  return now.asks;
+}
 
 export function SelectionSheet({object, onHeight}: Props): ReactElement | null {
   const editor = useEditor();
   const selection = useEditorState(state => state.selection);
   const preview = useEditorState(state => state.drag?.preview);
+  const asksTypeFirst = useAsksTypeFirst(object);
   // The same elements on every frame of a drag, so React passes over them.
-  const slots = useMemo(
-    () => ({
-      shapeFields: <ShapeFields object={object} />,
+  const slots = useMemo(() => {
+    const type = isArea(object) && (
+      <TypeTiles
+        value={typeOf(object)}
+        onChange={next => retypeSelected(editor, next)}
+      />
+    );
+    return {
+      firstField: asksTypeFirst && type,
+      shapeFields: (
+        <>
+          <ShapeFields object={object} />
+          {!asksTypeFirst && type}
+        </>
+      ),
       actions: <ObjectActions object={object} />,
-    }),
-    [object],
-  );
+    };
+  }, [editor, object, asksTypeFirst]);
   return (
     selection && (
       <ObjectSheet

@@ -1,6 +1,9 @@
+import {findRecord} from '../../../../core/plan/edits';
 import {chooseTool, takeBack} from './drawing';
 import type {Editor} from './editorStore';
+import {deleteGroup} from './grouping';
 import {select} from './outcomes';
+import {clearGuide} from './repeating';
 import {
   deleteSelected,
   removeSelectedCorner,
@@ -9,13 +12,24 @@ import {
 
 function travel(editor: Editor, way: 'undo' | 'redo'): void {
   editor.project.getState()[way]();
-  editor.store.setState({corner: null, toast: null});
+  const {task} = editor.store.getState();
+  const {plan} = editor.project.getState();
+  const hasLostSource =
+    task?.kind === 'row' && !findRecord(plan, task.source.list, task.source.id);
+  editor.store.setState({
+    corner: null,
+    toast: null,
+    task: hasLostSource ? null : task,
+  });
   if (!selectedObject(editor)) editor.store.setState({selection: null});
 }
 
-/** While a shape is being drawn, this takes back its last point. */
+/** While a shape is being drawn, this takes back its last point; of a row, its guide. */
 export function undo(editor: Editor): void {
-  if (editor.store.getState().points.length > 0) takeBack(editor);
+  const {points, task} = editor.store.getState();
+  if (points.length > 0) takeBack(editor);
+  else if (task?.kind === 'row' && (task.guide ?? task.start))
+    clearGuide(editor);
   else travel(editor, 'undo');
 }
 
@@ -25,16 +39,18 @@ export function redo(editor: Editor): void {
 
 /** Removes the smallest thing in hand: a point, a corner or an object. */
 export function remove(editor: Editor): void {
-  const {tool, corner} = editor.store.getState();
+  const {tool, task, corner} = editor.store.getState();
   if (tool) takeBack(editor);
+  else if (task?.kind === 'row') clearGuide(editor);
+  else if (task) deleteGroup(editor);
   else if (corner) removeSelectedCorner(editor);
   else deleteSelected(editor);
 }
 
 /** Closes the tool or the sheet. False when neither was open. */
 export function stepOut(editor: Editor): boolean {
-  const {tool, selection} = editor.store.getState();
+  const {tool, task, selection} = editor.store.getState();
   if (tool) chooseTool(editor, null);
-  else select(editor, null);
-  return Boolean(tool ?? selection);
+  else select(editor, task?.kind === 'row' ? task.source : null);
+  return Boolean(tool ?? task ?? selection);
 }

@@ -56,11 +56,15 @@ export function finishDraft(editor: Editor): void {
   else if (tool && points.length >= tool.minPoints) complete(editor, points);
 }
 
-function placePoint(editor: Editor, at: Aim): void {
+function placePoint(
+  editor: Editor,
+  at: Aim,
+  pointer: 'tap' | 'crosshair',
+): void {
   const {tool, points} = editor.store.getState();
   if (!tool || tool.drag === 'trace') return;
   const next = addPoint(tool, points, at);
-  editor.store.setState({pointer: 'tap', lastSnap: at, toast: null});
+  editor.store.setState({pointer, lastSnap: at, toast: null});
   if (next.complete) complete(editor, next.points);
   else editor.store.setState({points: next.points});
 }
@@ -78,7 +82,7 @@ export function tapToDraw(
     metresBetween(points.at(-1)!, position) <=
       SNAP_PIXELS.mouse * viewport.metresPerPixel;
   if (isSecondClick) finishDraft(editor);
-  else placePoint(editor, aimAt(editor, position, pointer, viewport));
+  else placePoint(editor, aimAt(editor, position, pointer, viewport), 'tap');
 }
 
 export function placeAtCrosshair(editor: Editor): void {
@@ -87,6 +91,7 @@ export function placeAtCrosshair(editor: Editor): void {
   placePoint(
     editor,
     aimAt(editor, view.toPosition(view.focus), 'crosshair', view),
+    'crosshair',
   );
 }
 

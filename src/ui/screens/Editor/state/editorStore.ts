@@ -4,6 +4,7 @@ import type {CornerRef} from '../../../../core/editing/corners';
 import type {Dragged} from '../../../../core/editing/dragHandle';
 import type {Handle} from '../../../../core/editing/handles';
 import type {LengthQuestion, Question} from '../../../../core/editing/outcome';
+import type {Guide, RowSettings} from '../../../../core/editing/repeat';
 import type {Snap} from '../../../../core/editing/snapping';
 import type {Tool} from '../../../../core/editing/tools/tool';
 import type {PlanProblem} from '../../../../core/plan/problem';
@@ -28,6 +29,28 @@ export type Drag = Dragged & {
   preview: Plan | null;
 };
 
+/** Several objects are selected, or about to be. */
+export type GroupTask = {
+  kind: 'group';
+  refs: ObjectRef[];
+  lasso?: Position[];
+  /** The plan while they are being dragged. */
+  preview?: Plan;
+};
+
+/** Copies of one area are being laid in a row. */
+export type RowTask = {
+  kind: 'row';
+  source: ObjectRef;
+  settings: RowSettings;
+  guide?: Guide;
+  /** The first of the two taps that draw a guide. */
+  start?: Position;
+};
+
+/** Work that has a sheet and gestures of its own, in place of a tool or a selection. */
+export type Task = GroupTask | RowTask;
+
 /** What is on the screen but not in the plan. None of it is saved. */
 export type EditorState = {
   tool: Tool | null;
@@ -37,6 +60,7 @@ export type EditorState = {
   pointer: 'tap' | 'crosshair' | {at: Position; by: 'touch' | 'mouse'};
   /** What the last point was held to: a tap has no way to show it sooner. */
   lastSnap: Snap | null;
+  task: Task | null;
   selection: ObjectRef | null;
   corner: CornerRef | null;
   /** What to keep clear of the sheet: a place, or else the whole selection. */
@@ -53,6 +77,7 @@ export const IDLE: Omit<EditorState, 'toast' | 'findingId'> = {
   points: [],
   pointer: 'crosshair',
   lastSnap: null,
+  task: null,
   selection: null,
   corner: null,
   keepInView: null,

@@ -1,0 +1,75 @@
+import {byList, kindOf, type ObjectLists} from '../objects/registry';
+import {newId} from '../plan/create';
+import type {ObjectRef, Plan} from '../plan/records';
+import {createNamer} from './names';
+import type {MapObject} from './objects';
+
+/** Lays an object's shape down somewhere else. */
+export type Placing = (object: MapObject) => MapObject;
+
+/**
+ * Copies the objects once for each placing, and numbers the copies. Links among
+ * them join the copies. A zone's copy also keeps the exits that were not copied,
+ * and a fence copied without its zone follows none.
+ */
+export function copyObjects(
+  plan: Plan,
+  refs: ObjectRef[],
+  placings: Placing[],
+): {plan: Plan; refs: ObjectRef[]} {
+  const chosen = new Set(refs.map(({id}) => id));
+  const rounds = placings.map(place => ({
+    place,
+    ids: new Map(refs.map(({id}) => [id, newId()])),
+  }));
+  const made: ObjectRef[] = [];
+
+  const lists = byList(list => {
+    const records: MapObject[] = plan[list];
+    const originals = records.filter(({id}) => chosen.has(id));
+    if (originals.length === 0) return records;
+    const nameAfter = createNamer(records);
+    const links = kindOf(list).zoneLinks;
+    const copies = rounds.flatMap(({place, ids}) =>
+      originals.map(original => {
+        const {autoNumber: _, ...placed} = place(original);
+        const copy: MapObject = {...placed, id: ids.get(original.id)!};
+        made.push({list, id: copy.id});
+        if (copy.name?.trim()) copy.name = nameAfter(copy.name);
+        if ('gaps' in copy && copy.gaps) {
+          copy.gaps = copy.gaps.map(gap => ({...gap, id: newId()}));
+        }
+        if (!links || links.of(copy).length === 0) return copy;
+        const zoneIds = links
+          .of(copy)
+          .flatMap(id => ids.get(id) ?? (list === 'barriers' ? [] : id));
+        return links.set(copy, zoneIds);
+      }),
+    );
+    return [...records, ...copies];
+  }) as ObjectLists;
+
+  const exits = lists.exits.map((exit, i) => {
+    if (i >= plan.exits.length || chosen.has(exit.id)) return exit;
+    const more = exit.zoneIds.flatMap(id =>
+      rounds.flatMap(({ids}) => ids.get(id) ?? []),
+    );
+    return more.length > 0
+      ? {...exit, zoneIds: [...exit.zoneIds, ...more]}
+      : exit;
+  });
+  return {plan: {...plan, ...lists, exits}, refs: made};
+}
+
+/** The objects, with the fences that follow the zones among them. */
+export function withFences(plan: Plan, refs: ObjectRef[]): ObjectRef[] {
+  const chosen = new Set(refs.map(({id}) => id));
+  const fences = plan.barriers.filter(
+    ({id, followsZoneId}) =>
+      followsZoneId && chosen.has(followsZoneId) && !chosen.has(id),
+  );
+  return [
+    ...refs,
+    ...fences.map(({id}): ObjectRef => ({list: 'barriers', id})),
+  ];
+}
