@@ -54,6 +54,9 @@ export type Fix = {
   at?: Position;
 };
 
+/** A fix to run, or a search for one. */
+export type Attempt = Fix | Steps<Fix | null>;
+
 /** Amounts in whole steps, above `from`, which is too little. A good guess saves runs. */
 export type Range = {from: number; guess: number; most: number; step: number};
 
@@ -87,8 +90,8 @@ export type Check<Detail = unknown> = {
   describe(detail: Detail, wording: Wording): string;
   /** What to do about it, with no fix run. */
   advice: MessageDescriptor | ((detail: Detail) => MessageDescriptor);
-  /** Best first: fixes to run, and searches for one. */
-  fixes?(found: Found<Detail>, trial: Trial): (Fix | Steps<Fix | null>)[];
+  /** Best first. */
+  fixes?(found: Found<Detail>, trial: Trial): Attempt[];
   /** Whether a finding after a fix is the one from before. Unless given, it is if they share a subject. */
   isSame?(before: Found<Detail>, after: Found<Detail>): boolean;
   /** It keeps the site from being timed, so clearing it may bring other findings to light. */

@@ -7,6 +7,9 @@ import {least} from '../geometry/vectors';
 import {sumOf} from '../lists';
 import type {Position} from '../plan/records';
 import type {Check, Measured} from './check';
+import {closeToPublic} from './fixes/closeToPublic';
+import {cutGapTo} from './fixes/cutGap';
+import {otherExits} from './fixes/otherExits';
 import {centreOfZone, occupiedZones, refsTo} from './subjects';
 import {ruleWords, zoneName} from './words';
 
@@ -64,6 +67,11 @@ export const cutOff: Check<CheckedZone> = {
       area: wording.format.area(cutOffM2),
     }),
   advice: m.advice,
+  fixes: ({detail: zone}, trial) => [
+    ...closeToPublic(trial.plan, zone),
+    ...otherExits(trial, [zone.id]),
+    cutGapTo(trial, zone.cutOffGround),
+  ],
 
   requirement(wording) {
     const {format} = wording;

@@ -3,6 +3,8 @@ import {defineMessages} from '@formatjs/intl';
 import {isInTime} from '../analysis/evacuation/formula';
 import type {CheckedZone} from '../analysis/results';
 import type {Check} from './check';
+import {addExits} from './fixes/addExits';
+import {otherExits} from './fixes/otherExits';
 import {occupiedZones, refsTo, shareASubject} from './subjects';
 import {zoneName} from './words';
 
@@ -54,4 +56,8 @@ export const longWalk: Check<CheckedZone> = {
     });
   },
   advice: m.advice,
+  fixes: (found, trial) => [
+    ...otherExits(trial, [found.detail.id]),
+    addExits(trial, found, [found.detail.id], {isForWalk: true}),
+  ],
 };

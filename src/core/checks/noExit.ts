@@ -1,6 +1,8 @@
 import {defineMessages} from '@formatjs/intl';
 
 import type {Check} from './check';
+import {addExits} from './fixes/addExits';
+import {otherExits} from './fixes/otherExits';
 import {centreOfZone, occupiedZones, refsTo} from './subjects';
 import {zoneNames} from './words';
 
@@ -51,6 +53,10 @@ export const noExit: Check<string[]> = {
       count: zoneIds.length,
     }),
   advice: m.advice,
+  fixes: (found, trial) => [
+    ...otherExits(trial, found.detail),
+    addExits(trial, found, found.detail),
+  ],
 
   requirement(wording) {
     const {formatMessage} = wording.format.intl;

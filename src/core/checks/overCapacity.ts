@@ -4,6 +4,7 @@ import type {CheckedZone} from '../analysis/results';
 import {least} from '../geometry/vectors';
 import {FIELD_LABELS} from '../plan/fieldLabels';
 import type {Check} from './check';
+import {admitFewer} from './fixes/admitFewer';
 import {centreOfZone, occupiedZones, refsTo} from './subjects';
 import {zoneName} from './words';
 
@@ -88,6 +89,9 @@ export const overCapacity: Check<CheckedZone> = {
     );
   },
   advice: m.advice,
+  fixes: ({detail: {id, population, safeCapacity}}, trial) => [
+    admitFewer(trial, [id], population - safeCapacity),
+  ],
 
   requirement(wording) {
     const {formatMessage} = wording.format.intl;

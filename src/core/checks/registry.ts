@@ -4,10 +4,19 @@ import {corridorCrossed} from './corridorCrossed';
 import {corridorNarrow} from './corridorNarrow';
 import {corridorObstructed} from './corridorObstructed';
 import {cutOff} from './cutOff';
+import {denseZone} from './denseZone';
+import {exitLost} from './exitLost';
+import {exitWidth} from './exitWidth';
 import {longWalk} from './longWalk';
+import {narrowExit} from './narrowExit';
+import {narrowWayOut} from './narrowWayOut';
+import {needsStewards} from './needsStewards';
 import {noExit} from './noExit';
+import {noFrontZone} from './noFrontZone';
+import {oneWayOut} from './oneWayOut';
 import {overCapacity} from './overCapacity';
 import {slowQueue} from './slowQueue';
+import {tooFewExits} from './tooFewExits';
 import {travelLimit} from './travelLimit';
 
 /** Of two findings with one cause, the earlier here is kept. Documents list the rules in this order. */
@@ -15,9 +24,18 @@ const CHECKS = {
   'over-capacity': overCapacity,
   'no-exit': noExit,
   'cut-off': cutOff,
+  'too-few-exits': tooFewExits,
+  'one-way-out': oneWayOut,
+  'narrow-exit': narrowExit,
+  'narrow-way-out': narrowWayOut,
+  'exit-width': exitWidth,
   'slow-queue': slowQueue,
   'travel-limit': travelLimit,
   'long-walk': longWalk,
+  'exit-lost': exitLost,
+  'needs-stewards': needsStewards,
+  'dense-zone': denseZone,
+  'no-front-zone': noFrontZone,
 
   congestion,
   'corridor-narrow': corridorNarrow,

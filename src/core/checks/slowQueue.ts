@@ -5,7 +5,8 @@ import {describeBottleneck} from '../text/bottleneck';
 import {terms} from '../text/words';
 import {FIELD_LABELS} from '../plan/fieldLabels';
 import type {Check} from './check';
-import {subjectsOfCrowding} from './subjects';
+import {relieve, shortfallOfQueue} from './fixes/relieve';
+import {isAtGaps, subjectsOfCrowding} from './subjects';
 import {ruleWords} from './words';
 
 const m = defineMessages({
@@ -81,8 +82,9 @@ export const slowQueue: Check<Bottleneck> = {
       })),
 
   describe: (queue, {format, plan}) => describeBottleneck(format, plan, queue),
-  advice: ({openings}) =>
-    openings.every(({kind}) => kind === 'gap') ? m.gapAdvice : m.advice,
+  advice: queue => (isAtGaps(queue) ? m.gapAdvice : m.advice),
+  fixes: (found, trial) =>
+    relieve(trial, found, queue => shortfallOfQueue(trial.plan, queue)),
 
   requirement({format, plan, figures: {site}}) {
     const {targetClearMin} = plan.standard;

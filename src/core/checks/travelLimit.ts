@@ -3,6 +3,8 @@ import {defineMessages} from '@formatjs/intl';
 import {least} from '../geometry/vectors';
 import {terms} from '../text/words';
 import type {Check} from './check';
+import {addExits} from './fixes/addExits';
+import {otherExits} from './fixes/otherExits';
 import {occupiedZones, refsTo} from './subjects';
 import {ruleWords, zoneName} from './words';
 
@@ -61,6 +63,10 @@ export const travelLimit: Check<Detail> = {
     });
   },
   advice: m.advice,
+  fixes: (found, trial) => [
+    ...otherExits(trial, [found.detail.id]),
+    addExits(trial, found, [found.detail.id], {isForWalk: true}),
+  ],
 
   requirement(wording) {
     const {format, plan} = wording;

@@ -11,7 +11,7 @@ import {
   type Standard,
 } from './records';
 import {field, id, latLng, links, obeys, optional} from './schemaParts';
-import {withShippedRules} from './standards';
+import {checkExitsNeeded, withShippedRules} from './standards';
 
 /** Parsing drops unknown keys, so a key added to a record must be added here. */
 type Entries<T> = Record<keyof T, v.GenericSchema>;
@@ -58,7 +58,10 @@ export const standardSchema: v.GenericSchema<unknown, Standard> = v.pipe(
     maxTravelM: v.nullish(field('maxTravelM'), null),
     startDelayMin: field('startDelayMin'),
     minExitWidthM: field('minWidthM'),
-    exitsNeeded: v.array(v.tuple([field('population'), field('exitCount')])),
+    exitsNeeded: v.pipe(
+      v.array(v.tuple([field('population'), field('exitCount')])),
+      v.check(obeys(checkExitsNeeded)),
+    ),
     loseWorstExit: v.boolean(),
     peoplePerExitM: v.nullable(field('peoplePerExitM')),
     turnRadiusM: field('radiusM'),

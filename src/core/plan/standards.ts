@@ -1,4 +1,15 @@
+import {defineMessages} from '@formatjs/intl';
+
+import {PlanProblem} from './problem';
 import type {Standard, ZonePolicy, ZoneType} from './records';
+
+const m = defineMessages({
+  rising: {
+    id: 'rule.exitsNeeded',
+    defaultMessage:
+      'Each row of exits needed must have more people, and more exits, than the row before',
+  },
+});
 
 const POLICY_DENSITIES: [ZoneType, safe: number, max: number][] = [
   ['vip', 1.5, 3],
@@ -106,6 +117,21 @@ export function withShippedRules(
 ): Record<string, unknown> {
   const shipped =
     SHIPPED_STANDARDS.find(({id}) => id === standard.id) ?? DEFAULT_STANDARD;
-  const rules = SINCE_VERSION_2.map(key => [key, shipped[key]]);
-  return {...Object.fromEntries(rules), ...standard};
+  // Scripts write null for a value that is left out. Only people to a metre can be none.
+  const rules = SINCE_VERSION_2.map(key => [
+    key,
+    key === 'peoplePerExitM' && standard[key] === null
+      ? null
+      : (standard[key] ?? shipped[key]),
+  ]);
+  return {...standard, ...Object.fromEntries(rules)};
+}
+
+export function checkExitsNeeded(
+  rows: Standard['exitsNeeded'],
+): PlanProblem | null {
+  const rises = rows
+    .slice(1)
+    .every(([people, exits], i) => people > rows[i]![0] && exits > rows[i]![1]);
+  return rises ? null : new PlanProblem(m.rising);
 }

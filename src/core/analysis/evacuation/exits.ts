@@ -23,7 +23,7 @@ export type Place = Doors & {
 export type Stretch = {exits: number[]; widthM: number};
 
 /** Exits nearer than this, edge to edge, can be lost to one blockage. */
-const SEPARATE_M = 5;
+export const SEPARATE_M = 5;
 const TOUCHING_M = 1e-3;
 
 /** A gate's edge is its mouth's. Any other exit may face any way, so its edge is a circle. */

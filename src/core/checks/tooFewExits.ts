@@ -1,0 +1,105 @@
+import {defineMessages} from '@formatjs/intl';
+
+import {SEPARATE_M} from '../analysis/evacuation/exits';
+import {least} from '../geometry/vectors';
+import {greatestOf} from '../lists';
+import type {Check, Measured} from './check';
+import {addExits} from './fixes/addExits';
+import {admitFewer} from './fixes/admitFewer';
+import {otherExits} from './fixes/otherExits';
+import {centreOfZone, occupiedIds, occupiedZones} from './subjects';
+import {ruleWords} from './words';
+
+const m = defineMessages({
+  title: {id: 'finding.title.tooFewExits', defaultMessage: 'Too few exits'},
+  text: {
+    id: 'finding.tooFewExits',
+    defaultMessage:
+      '{people, plural, one {# person needs} other {# people need}} {needed, number} separate exits, and the site has {count, number}.{merged, select, true { Exits under {apart} apart count as one.} other {}}',
+  },
+  advice: {
+    id: 'advice.tooFewExits',
+    defaultMessage: 'Add exits, well apart, or admit fewer people.',
+  },
+  rule: {
+    id: 'requirement.separateExits',
+    description: 'Exits that are far enough apart not to be blocked together',
+    defaultMessage: 'Separate exits',
+  },
+  value: {id: 'standard.exitsNeeded', defaultMessage: 'Exits needed'},
+});
+
+type Detail = {
+  people: number;
+  needed: number;
+  count: number;
+  /** Some exits are so near each other that they count as one. */
+  merged: boolean;
+};
+
+function countOf({plan, figures: {site, waysOut}}: Measured): Detail {
+  return {
+    people: site.population,
+    needed: greatestOf(plan.standard.exitsNeeded, ([above, exits]) =>
+      site.population > above ? exits : 0,
+    ),
+    count: waysOut.separateExits.length,
+    merged: waysOut.separateExits.some(ids => ids.length > 1),
+  };
+}
+
+export const tooFewExits: Check<Detail> = {
+  title: m.title,
+  values: [
+    {
+      form: 'table',
+      key: 'exitsNeeded',
+      label: m.value,
+      group: 'exits',
+      credited: ['us-assembly'],
+    },
+  ],
+
+  detect(measured) {
+    const detail = countOf(measured);
+    if (detail.count >= detail.needed) return [];
+    const fullest = least(occupiedZones(measured), zone => -zone.population)!;
+    const at = centreOfZone(measured, fullest.id);
+    return [{at, subjects: [], excess: detail.needed / detail.count, detail}];
+  },
+  isCoveredBy: ({detail}, {kind}) =>
+    detail.count === 0 && (kind === 'no-exit' || kind === 'cut-off'),
+
+  describe: (detail, {format}) =>
+    format.intl.formatMessage(m.text, {
+      ...detail,
+      apart: format.length(SEPARATE_M),
+    }),
+  advice: m.advice,
+
+  fixes(found, trial) {
+    const {people, count} = found.detail;
+    const zoneIds = occupiedIds(trial);
+    const [served] = trial.plan.standard.exitsNeeded.find(
+      ([, exits]) => exits > count,
+    )!;
+    return [
+      ...otherExits(trial, zoneIds),
+      addExits(trial, found, zoneIds),
+      admitFewer(trial, zoneIds, people - served),
+    ];
+  },
+
+  requirement(wording) {
+    const {intl, number} = wording.format;
+    const {people, needed, count} = countOf(wording);
+    return {
+      label: m.rule,
+      required: intl.formatMessage(ruleWords.atLeast, {
+        limit: number(Math.max(1, needed)),
+      }),
+      provided: people > 0 ? number(count) : null,
+      isBroken: people > 0 && count === 0,
+    };
+  },
+};
