@@ -2,39 +2,55 @@ import {createReadStream} from 'node:fs';
 import {basename} from 'node:path';
 import {buffer} from 'node:stream/consumers';
 
-import {analyse} from '../core/analysis/analyser';
-import type {Analysis, Finding} from '../core/analysis/results';
+import {analyse, createAnalyser} from '../core/analysis/analyser';
+import type {Finding} from '../core/analysis/results';
+import {findFixes} from '../core/checks/fixes/findFixes';
 import {projectFromShapes} from '../core/formats/importing/projectFromShapes';
 import {readFile} from '../core/formats/importing/readFile';
 import {LIMITS} from '../core/plan/fieldRules';
 import {describeProblem} from '../core/plan/problem';
 import type {ObjectList, Plan} from '../core/plan/records';
 import {DEFAULT_STANDARD} from '../core/plan/standards';
+import {finish} from '../core/steps';
 import {describeFinding} from '../core/text/describeFinding';
 import {describeRemedy} from '../core/text/describeFix';
 import {english as intl} from '../core/text/english';
 import {createFormatter} from '../core/text/formatter';
 import {objectName} from '../core/text/objectName';
 
-export type Options = {pointsAsExits?: boolean};
+export type Options = {pointsAsExits?: boolean; runsFixes?: boolean};
 
 const format = createFormatter(intl, 'metric');
 
 /** Adds names and sentences, and leaves out what is only drawn on the map. */
-function forScripts(plan: Plan, analysis: Analysis): object {
+function forScripts(plan: Plan, runsFixes: boolean): object {
+  const analysis = analyse(plan);
+  const analyser = createAnalyser();
   const named = (list: ObjectList, items: {id: string}[]): object[] =>
     items.map(({id, ...own}) => ({
       id,
       name: objectName(intl, plan, {list, id}),
       ...own,
     }));
-  const inWords = (finding: Finding): object => ({
-    kind: finding.kind,
-    at: finding.at,
-    subjects: finding.subjects,
-    text: describeFinding(format, plan, analysis, finding),
-    remedy: describeRemedy(format, finding),
-  });
+  function inWords(finding: Finding): object {
+    const fixes = runsFixes
+      ? finish(findFixes(plan, analysis, finding, {analyser}))
+      : undefined;
+    return {
+      kind: finding.kind,
+      at: finding.at,
+      subjects: finding.subjects,
+      text: describeFinding(format, plan, analysis, finding),
+      remedy: describeRemedy(format, finding, fixes),
+      fixes: fixes?.map(({kind, label, note, at, verdict}) => ({
+        kind,
+        text: label(format),
+        note: note?.(format) ?? null,
+        at: at ?? null,
+        verdict,
+      })),
+    };
+  }
   const zones = analysis.zones.map(
     ({route: _route, cutOffGround: _ground, ...own}) => own,
   );
@@ -53,14 +69,14 @@ function forScripts(plan: Plan, analysis: Analysis): object {
 
 async function resultOf(
   path: string,
-  {pointsAsExits = false}: Options,
+  {pointsAsExits = false, runsFixes = false}: Options,
 ): Promise<object> {
   // One byte past the limit is enough to refuse a file of any size.
   const bytes = await buffer(
     createReadStream(path, {end: LIMITS.fileBytes, highWaterMark: 2 ** 20}),
   );
   const file = await readFile(bytes);
-  if (file.kind === 'project') return forScripts(file.plan, analyse(file.plan));
+  if (file.kind === 'project') return forScripts(file.plan, runsFixes);
 
   const {plan, skipped, barePoints} = projectFromShapes(file, {
     intl,
@@ -69,7 +85,7 @@ async function resultOf(
     standard: DEFAULT_STANDARD,
   });
   return {
-    ...forScripts(plan, analyse(plan)),
+    ...forScripts(plan, runsFixes),
     skipped: skipped.map(({name, problem}) => ({
       name,
       reason: problem.message,

@@ -2,13 +2,14 @@ import {parseArgs} from 'node:util';
 
 import {analyseFile} from './analyseFile';
 
-const USAGE = `Usage: crowd-capacity analyse [--points-as-exits] FILE…
-       npm run -s analyse -- [--points-as-exits] FILE…
+const USAGE = `Usage: crowd-capacity analyse [--points-as-exits] [--fixes] FILE…
+       npm run -s analyse -- [--points-as-exits] [--fixes] FILE…
 
 Prints one line of JSON for each project file, GeoJSON, KML or KMZ, in order:
 its analysis in the active scenario, or {"error": "reason"}.
 
   --points-as-exits  Make each plain point a 2 m exit of its nearest zone
+  --fixes            Work out each finding's fixes, by running them. Slower
   -h, --help         Show this text
 
 Exit status: 0 if every file was read, whatever its verdict; 1 if any was
@@ -19,6 +20,7 @@ async function main(): Promise<void> {
     allowPositionals: true,
     options: {
       'points-as-exits': {type: 'boolean'},
+      fixes: {type: 'boolean'},
       help: {type: 'boolean', short: 'h'},
     },
   });
@@ -28,6 +30,7 @@ async function main(): Promise<void> {
   for (const path of paths) {
     const result = await analyseFile(path, {
       pointsAsExits: values['points-as-exits'],
+      runsFixes: values.fixes,
     });
     if ('error' in result) process.exitCode = 1;
     console.log(JSON.stringify(result));

@@ -7,6 +7,7 @@ import {least} from '../geometry/vectors';
 import {sumOf} from '../lists';
 import type {Position} from '../plan/records';
 import type {Check, Measured} from './check';
+import {addExits} from './fixes/addExits';
 import {closeToPublic} from './fixes/closeToPublic';
 import {cutGapTo} from './fixes/cutGap';
 import {otherExits} from './fixes/otherExits';
@@ -67,11 +68,15 @@ export const cutOff: Check<CheckedZone> = {
       area: wording.format.area(cutOffM2),
     }),
   advice: m.advice,
-  fixes: ({detail: zone}, trial) => [
-    ...closeToPublic(trial.plan, zone),
-    ...otherExits(trial, [zone.id]),
-    cutGapTo(trial, zone.cutOffGround),
-  ],
+  fixes(found, trial) {
+    const zone = found.detail;
+    return [
+      ...closeToPublic(trial.plan, zone),
+      ...otherExits(trial, [zone.id]),
+      cutGapTo(trial, zone.cutOffGround),
+      addExits(trial, found, [zone.id], {isForWalk: true}),
+    ];
+  },
 
   requirement(wording) {
     const {format} = wording;

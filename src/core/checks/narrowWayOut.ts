@@ -3,7 +3,7 @@ import {defineMessages} from '@formatjs/intl';
 import {oneExitLimit} from '../analysis/evacuation/formula';
 import type {Crowding} from '../analysis/results';
 import type {Check} from './check';
-import {admitShare} from './fixes/admitFewer';
+import {thinCrowd} from './fixes/admitFewer';
 import {widenWays} from './fixes/widenWays';
 import {shareASubject, subjectsOfCrowding} from './subjects';
 import {overOneExitRow, zoneNames} from './words';
@@ -57,13 +57,13 @@ export const narrowWayOut: Check<Crowding & {minimumM: number}> = {
   advice: m.advice,
 
   fixes(found, trial) {
-    const {zoneIds, people} = found.detail;
+    const limit = oneExitLimit(trial.plan.standard);
     return [
       widenWays(trial, found, ({openings, minimumM}) => ({
         openings,
         eachM: minimumM,
       })),
-      admitShare(trial, zoneIds, oneExitLimit(trial.plan.standard) / people),
+      thinCrowd(trial, found.detail, limit / found.detail.people),
     ];
   },
 

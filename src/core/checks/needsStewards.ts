@@ -19,7 +19,7 @@ const m = defineMessages({
   text: {
     id: 'condition.needsStewards',
     defaultMessage:
-      'If everybody makes for their nearest exit, the site needs {time} to clear. The target is {target}.',
+      'The site clears in {directed} only if the crowd is directed. If everybody makes for their nearest exit it takes {time}, and the target is {target}.',
   },
   send: {
     id: 'condition.needsStewards.send',
@@ -47,6 +47,7 @@ const m = defineMessages({
 const MOST_EXITS = 3;
 
 type Detail = {
+  tClearMin: number;
   nearestMin: number;
   targetMin: number;
   /** For each exit that people must be sent away from, most people first. */
@@ -86,18 +87,22 @@ export const needsStewards: Check<Detail> = {
         subjects: refsTo('exits', exitIds),
         excess: nearestMin / targetMin,
         isCondition: true,
-        detail: {nearestMin, targetMin, moves, queue},
+        detail: {tClearMin, nearestMin, targetMin, moves, queue},
       },
     ];
   },
   isSame: () => true,
 
-  describe({nearestMin, targetMin, moves}, wording) {
-    const {intl, against} = wording.format;
+  describe({tClearMin, nearestMin, targetMin, moves}, wording) {
+    const {intl, against, minutes} = wording.format;
     const {value, limit} = against('minutes', nearestMin, targetMin);
     const rest = moves.slice(MOST_EXITS);
     return [
-      intl.formatMessage(m.text, {time: value, target: limit}),
+      intl.formatMessage(m.text, {
+        directed: minutes(tClearMin, targetMin),
+        time: value,
+        target: limit,
+      }),
       ...moves.slice(0, MOST_EXITS).map(own => sendAway(own, wording)),
       ...(rest.length > 0
         ? [

@@ -5,7 +5,7 @@ import type {Crowding} from '../analysis/results';
 import {openingNames} from '../text/bottleneck';
 import type {Check} from './check';
 import {addExits} from './fixes/addExits';
-import {admitShare} from './fixes/admitFewer';
+import {thinCrowd} from './fixes/admitFewer';
 import {cutAnotherGap} from './fixes/cutGap';
 import {otherExits} from './fixes/otherExits';
 import {isAtGaps, isSameCrowd, subjectsOfCrowding} from './subjects';
@@ -68,7 +68,7 @@ export const oneWayOut: Check<Detail> = {
       ...otherExits(trial, zoneIds),
       cutAnotherGap(trial, found.detail),
       addExits(trial, found, zoneIds),
-      admitShare(trial, zoneIds, limit / people),
+      thinCrowd(trial, found.detail, limit / people),
     ];
   },
 

@@ -1,10 +1,14 @@
 import {defineMessages} from '@formatjs/intl';
 
+import {minutesToWalk, movingMin} from '../analysis/evacuation/formula';
 import type {Bottleneck} from '../analysis/results';
+import {greatestOf} from '../lists';
+import {FIELD_LABELS} from '../plan/fieldLabels';
 import {describeBottleneck} from '../text/bottleneck';
 import {terms} from '../text/words';
-import {FIELD_LABELS} from '../plan/fieldLabels';
-import type {Check} from './check';
+import type {Check, Measured} from './check';
+import {addExits} from './fixes/addExits';
+import {otherExits} from './fixes/otherExits';
 import {relieve, shortfallOfQueue} from './fixes/relieve';
 import {isAtGaps, subjectsOfCrowding} from './subjects';
 import {ruleWords} from './words';
@@ -20,6 +24,15 @@ const m = defineMessages({
     defaultMessage:
       'Widen the gap, cut another, or admit fewer people. A wider exit will not help.',
   },
+  tooFar: {
+    id: 'finding.slowQueue.tooFar',
+    defaultMessage:
+      '{queue} Even with no queue, {distance} is too far to walk in time.',
+  },
+  walkAdvice: {
+    id: 'advice.slowWalk',
+    defaultMessage: 'Add an exit nearer to the people who are farthest away.',
+  },
   delayHint: {
     id: 'standard.startDelayHint',
     description: 'Pre-movement time. PD 7974-6 is a British document',
@@ -28,7 +41,23 @@ const m = defineMessages({
   },
 });
 
-export const slowQueue: Check<Bottleneck> = {
+/** `tooFarM` is a walk of its people that alone misses the target. */
+type Detail = Bottleneck & {tooFarM: number | null};
+
+function tooFarFor(
+  {plan, figures}: Measured,
+  {zoneIds}: Bottleneck,
+): number | null {
+  const farthestM = greatestOf(figures.zones, zone =>
+    zoneIds.includes(zone.id) ? (zone.farthestM ?? 0) : 0,
+  );
+  const {standard} = plan;
+  return minutesToWalk(standard, farthestM) > movingMin(standard)
+    ? farthestM
+    : null;
+}
+
+export const slowQueue: Check<Detail> = {
   title: m.title,
   values: [
     {
@@ -78,13 +107,26 @@ export const slowQueue: Check<Bottleneck> = {
         at: queue.openings[0]!.at,
         subjects: subjectsOfCrowding(queue),
         excess: queue.clearMin / plan.standard.targetClearMin,
-        detail: queue,
+        detail: {...queue, tooFarM: tooFarFor({plan, figures}, queue)},
       })),
 
-  describe: (queue, {format, plan}) => describeBottleneck(format, plan, queue),
-  advice: queue => (isAtGaps(queue) ? m.gapAdvice : m.advice),
+  describe(detail, {format, plan}) {
+    const queue = describeBottleneck(format, plan, detail);
+    if (detail.tooFarM === null) return queue;
+    const distance = format.distance(detail.tooFarM);
+    return format.intl.formatMessage(m.tooFar, {queue, distance});
+  },
+  advice(queue) {
+    if (queue.tooFarM !== null) return m.walkAdvice;
+    return isAtGaps(queue) ? m.gapAdvice : m.advice;
+  },
   fixes: (found, trial) =>
-    relieve(trial, found, queue => shortfallOfQueue(trial.plan, queue)),
+    found.detail.tooFarM === null
+      ? relieve(trial, found, queue => shortfallOfQueue(trial.plan, queue))
+      : [
+          ...otherExits(trial, found.detail.zoneIds),
+          addExits(trial, found, found.detail.zoneIds),
+        ],
 
   requirement({format, plan, figures: {site}}) {
     const {targetClearMin} = plan.standard;

@@ -1,6 +1,7 @@
 import {defineMessages} from '@formatjs/intl';
 
 import type {Bottleneck, Crowding} from '../analysis/results';
+import {exitIdsOf} from '../checks/subjects';
 import type {Plan} from '../plan/records';
 import type {Formatter} from './formatter';
 import {listNames, objectName, objectNames} from './objectName';
@@ -25,12 +26,11 @@ export function openingNames(
   plan: Plan,
   {openings}: Pick<Crowding, 'openings'>,
 ): string {
-  const names = openings.flatMap(opening =>
-    opening.kind === 'exit'
-      ? objectName(intl, plan, {list: 'exits', id: opening.exitId})
-      : [],
-  );
-  const count = openings.length - names.length;
+  const ids = new Set(exitIdsOf(openings));
+  const names = plan.exits
+    .filter(({id}) => ids.has(id))
+    .map(({id}) => objectName(intl, plan, {list: 'exits', id}));
+  const count = openings.filter(({kind}) => kind === 'gap').length;
   if (count > 0) names.unshift(intl.formatMessage(m.gaps, {count}));
   return listNames(intl, names, MOST_NAMES);
 }

@@ -45,7 +45,7 @@ const PLACES = 72;
 type Options = {
   /** The width that the crowd lacks. */
   lackingM?: number;
-  /** The finding is at the point that is farthest from an exit. */
+  /** The finding is at the place that needs an exit near it. */
   isForWalk?: boolean;
 };
 

@@ -1,12 +1,16 @@
 import {defineMessages} from '@formatjs/intl';
 
 import {holdsCrowd, populationUsed} from '../../analysis/occupancy';
-import {sumOf} from '../../lists';
+import type {Crowding, Route} from '../../analysis/results';
+import {linkSegments} from '../../geometry/closest';
+import {frameAt} from '../../geometry/frame';
+import {greatestOf, groupBy, sumOf} from '../../lists';
 import {scenarioOf} from '../../plan/edits';
 import type {Plan, Zone} from '../../plan/records';
 import type {Steps} from '../../steps';
 import {listNames} from '../../text/objectName';
 import type {Fix, Trial} from '../check';
+import {exitIdsOf, occupiedIds} from '../subjects';
 import {MOST_NAMES, zoneName} from '../words';
 
 const m = defineMessages({
@@ -22,6 +26,8 @@ const m = defineMessages({
       'Lowers the typed population of {zones}{scenarios, plural, one {} other {, in every scenario}}.',
   },
 });
+
+const TOUCHING_M = 0.01;
 
 /** A stage keeps its crew, unless the finding is about stages alone. */
 function zonesToLower(plan: Plan, zoneIds: string[]): Zone[] {
@@ -97,15 +103,54 @@ export function admitFewer(
   );
 }
 
-/** The same, where about this share of their people can stay. */
-export function admitShare(
+/** Those of a crowd's zones that send much of their people through its openings. */
+function chiefZones({figures}: Trial, {openings, zoneIds}: Crowding): string[] {
+  const {toPoint} = frameAt(figures.origin);
+  const exitIds = exitIdsOf(openings);
+  const gaps = openings.flatMap(opening =>
+    opening.kind === 'gap' ? [opening.line.map(toPoint)] : [],
+  );
+  const passes = ({exitId, path}: Route): boolean =>
+    exitIds.includes(exitId) ||
+    gaps.some(([a, b]) =>
+      path
+        .slice(1)
+        .some(
+          (to, i) => linkSegments(path[i]!, to, a!, b!).length < TOUCHING_M,
+        ),
+    );
+  const routes = groupBy(figures.routes, ({zoneId}) => zoneId);
+  const shares = zoneIds.map(id => {
+    const own = routes.get(id) ?? [];
+    const through = sumOf(own, route => (passes(route) ? route.people : 0));
+    return through && through / sumOf(own, ({people}) => people);
+  });
+  const most = greatestOf(shares, share => share);
+  return zoneIds.filter((_, i) => shares[i]! >= most / 2);
+}
+
+/**
+ * Brings a crowd down to about this share. A zone that adds only a few to it is spared
+ * if it can be, and the rest of the site is asked only if the crowd's zones are not enough.
+ */
+export function* thinCrowd(
   trial: Trial,
-  zoneIds: string[],
+  crowd: Crowding,
   share: number,
 ): Steps<Fix | null> {
-  const ids = new Set(zoneIds);
-  const people = sumOf(trial.figures.zones, ({id, population}) =>
-    ids.has(id) ? population : 0,
-  );
-  return admitFewer(trial, zoneIds, people * (1 - share));
+  let tried = 0;
+  for (const ids of [
+    chiefZones(trial, crowd),
+    crowd.zoneIds,
+    occupiedIds(trial),
+  ]) {
+    if (ids.length === tried) continue;
+    tried = ids.length;
+    const people = sumOf(trial.figures.zones, ({id, population}) =>
+      ids.includes(id) ? population : 0,
+    );
+    const fix = yield* admitFewer(trial, ids, people * (1 - share));
+    if (fix) return fix;
+  }
+  return null;
 }

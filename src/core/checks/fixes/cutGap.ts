@@ -1,5 +1,6 @@
 import {defineMessages} from '@formatjs/intl';
 
+import {GATE_M} from '../../analysis/ground/gates';
 import type {Crowding} from '../../analysis/results';
 import {ceilDecimal} from '../../analysis/rounding';
 import type {Point} from '../../geometry/frame';
@@ -23,6 +24,7 @@ const USUAL_WIDTH_M = 2;
 const BESIDE_M = 1;
 /** Each try is a whole analysis, and the best places come first. */
 const MOST_TRIES = 5;
+const MOST_SIDES = 40;
 
 type Spot = {barrier: Barrier; at: Point; across: Point};
 
@@ -35,12 +37,31 @@ const spotOn = (barrier: Barrier, [a, b]: Point[], at: Point): Spot => ({
   across: leftOf(heading(a!, b!)),
 });
 
-/** A gap in the site's own fence would be an exit that nobody has counted. */
 const isInner = (site: SiteOutlines, {barrier, at, across}: Spot): boolean =>
   [-1, 1].every(side => {
     const beside = step(at, across, side * (barrier.thicknessM + BESIDE_M));
     return site.isInZone(beside) && !site.isBuiltOn(beside);
   });
+
+/**
+ * Between zones if there is such a spot. A pen may also stand on open ground, but a fence
+ * with a gate in it is the site's own, and a gap there would be an exit that nobody has counted.
+ */
+function fitSpots({plan}: Trial, site: SiteOutlines, spots: Spot[]): Spot[] {
+  const inner = spots.filter(spot => isInner(site, spot));
+  if (inner.length > 0) return inner;
+  const exits = plan.exits.map(({point}) =>
+    site.frame.toPoint(point.coordinates),
+  );
+  const gated = site.fences
+    .filter(({barrier, line}) =>
+      exits.some(
+        at => footOn(line, at).offM <= barrier.thicknessM / 2 + GATE_M,
+      ),
+    )
+    .map(({barrier}) => barrier);
+  return spots.filter(({barrier}) => !gated.includes(barrier));
+}
 
 function cut(plan: Plan, {id}: Barrier, at: Position, widthM: number): Fix {
   const gap = {id: newId(), at, widthM};
@@ -61,7 +82,7 @@ function cut(plan: Plan, {id}: Barrier, at: Position, widthM: number): Fix {
 
 function* firstThatClears(
   trial: Trial,
-  {frame}: SiteOutlines,
+  site: SiteOutlines,
   spots: Spot[],
   lackingM: number,
 ): Steps<Fix | null> {
@@ -70,8 +91,11 @@ function* firstThatClears(
     Math.max(USUAL_WIDTH_M, plan.standard.minExitWidthM, lackingM),
     1,
   );
-  for (const {barrier, at} of spots.slice(0, MOST_TRIES)) {
-    const fix = cut(plan, barrier, frame.toPosition(at), widthM);
+  for (const {barrier, at} of fitSpots(trial, site, spots).slice(
+    0,
+    MOST_TRIES,
+  )) {
+    const fix = cut(plan, barrier, site.frame.toPosition(at), widthM);
     if (yield* trial.clears(fix)) return fix;
   }
   return null;
@@ -99,10 +123,7 @@ export function* cutAnotherGap(
       edgesOf(line).map(edge => spotOn(barrier, edge, between(...edge, 0.5))),
     )
     .sort((a, b) => distance(b.at, middle) - distance(a.at, middle));
-  const inner = spots.filter(spot => isInner(site, spot));
-  // A pen may stand on open ground, with no zone round it.
-  const choice = inner.length > 0 ? inner : spots;
-  return yield* firstThatClears(trial, site, choice, lackingM);
+  return yield* firstThatClears(trial, site, spots, lackingM);
 }
 
 /** A gap from cut-off ground to the rest of the site, on the longest side that they share. */
@@ -116,16 +137,14 @@ export function* cutGapTo(
     .flatMap(ring => edgesOf(ring.map(site.frame.toPoint)))
     .sort((a, b) => distance(...b) - distance(...a));
   const spots: Spot[] = [];
-  for (const side of sides) {
-    if (spots.length === MOST_TRIES) break;
+  for (const side of sides.slice(0, MOST_SIDES)) {
     const middle = between(...side, 0.5);
     const nearest = least(
       site.fences.map(fence => ({...fence, ...footOn(fence.line, middle)})),
       ({offM}) => offM,
     );
     if (nearest && nearest.offM <= nearest.barrier.thicknessM + BESIDE_M) {
-      const spot = spotOn(nearest.barrier, side, nearest.at);
-      if (isInner(site, spot)) spots.push(spot);
+      spots.push(spotOn(nearest.barrier, side, nearest.at));
     }
     yield;
   }

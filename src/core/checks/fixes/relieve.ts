@@ -1,11 +1,10 @@
 import type {Bottleneck, Crowding} from '../../analysis/results';
 import type {Plan} from '../../plan/records';
-import type {Steps} from '../../steps';
-import type {Attempt, Fix, Trial} from '../check';
+import type {Attempt, Trial} from '../check';
 import {occupiedIds} from '../subjects';
 import type {Found} from '../types';
 import {addExits} from './addExits';
-import {admitShare} from './admitFewer';
+import {thinCrowd} from './admitFewer';
 import {cutAnotherGap} from './cutGap';
 import {otherExits} from './otherExits';
 import {widenWays} from './widenWays';
@@ -22,18 +21,6 @@ export function shortfallOfQueue(
   return leftMin > 0 ? {...queue, factor: queue.queueMin / leftMin} : null;
 }
 
-/** Other zones may queue once these no longer do. */
-function* admitFewerTo(
-  trial: Trial,
-  {zoneIds, factor}: Shortfall,
-): Steps<Fix | null> {
-  const all = occupiedIds(trial);
-  const own = yield* admitShare(trial, zoneIds, 1 / factor);
-  return own || zoneIds.length === all.length
-    ? own
-    : yield* admitShare(trial, all, 1 / factor);
-}
-
 /** Every way to get a crowd through openings that are too narrow for it. */
 export function relieve<Detail>(
   trial: Trial,
@@ -42,12 +29,14 @@ export function relieve<Detail>(
 ): Attempt[] {
   const short = shortfallOf(found.detail);
   if (!short) return [addExits(trial, found, occupiedIds(trial))];
-  const lackingM = short.widthM * (short.factor - 1);
+  // A new way out also shortens the walk, which widening cannot.
+  const lackingM =
+    short.widthM * Math.min(short.factor - 1, 2 * (found.excess - 1));
   return [
     widenWays(trial, found, shortfallOf),
     ...otherExits(trial, short.zoneIds),
     cutAnotherGap(trial, short, lackingM),
     addExits(trial, found, short.zoneIds, {lackingM}),
-    admitFewerTo(trial, short),
+    thinCrowd(trial, short, 1 / short.factor),
   ];
 }

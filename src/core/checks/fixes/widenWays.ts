@@ -54,7 +54,12 @@ function widenOne(plan: Plan, widened: Widened): Plan {
     : next;
 }
 
-function widening(plan: Plan, all: Widened[]): Fix {
+function widening(plan: Plan, chosen: Widened[]): Fix {
+  const placeOf = ({opening}: Widened): number =>
+    plan.exits.findIndex(
+      ({id}) => opening.kind === 'exit' && opening.exitId === id,
+    );
+  const all = [...chosen].sort((a, b) => placeOf(a) - placeOf(b));
   const withGaps = all.map(
     one =>
       one.opening.kind === 'exit' &&
