@@ -31,7 +31,7 @@ export function useCamera(
     const {centre, zoom} = plan.project;
     const positions = planPositions(plan);
     return positions.length > 0
-      ? cameraFitting(positions, blank)
+      ? cameraFitting(positions, clearOf(blank))
       : {centre: [centre.lng, centre.lat], zoom};
   });
 
@@ -70,7 +70,7 @@ export function useCamera(
         glide(from =>
           cameraPinning(position, from.focus, zoom ?? from.zoom, from),
         ),
-      fit: (positions = planPositions(plan), covered = {}) =>
+      fit: (positions = planPositions(plan), covered) =>
         glide(from => cameraFitting(positions, clearOf(from, covered))),
       reveal: positions => glide(from => cameraRevealing(positions, from)),
       zoomBy: levels =>
