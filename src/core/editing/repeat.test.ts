@@ -13,6 +13,7 @@ import {checkCount, checkSpacing, edgeGuide, layRow} from './repeat';
 import {site, trueMetres} from './testing/site';
 import {barrier} from './tools/barrier';
 import {circle} from './tools/circle';
+import {corridor} from './tools/corridor';
 import {exit} from './tools/exit';
 import {polygon} from './tools/polygon';
 import {rectangle} from './tools/rectangle';
@@ -91,6 +92,18 @@ test('copies stand clear of a fence, and pass over what is in the way', () => {
     [5.5, 13.5, 17.5].map(x => [x, 1.75]),
   );
   expect(() => repeat(s, first, guide)).toThrow('No copy fits');
+});
+
+test('a row leaves exits, gaps and corridors free', () => {
+  const s = site();
+  const fence = s.draw(barrier, [0, 0], [32, 0]);
+  const gaps = [{id: 'gap', at: s.at(13.5, 0), widthM: 2}];
+  s.plan = putRecord(s.plan, 'barriers', {...fence, gaps});
+  s.draw(exit, [5.5, 0]);
+  s.draw(corridor, [21.5, 1], [21.5, 20]);
+  const first = s.draw(stall, [1.5, 1]);
+  const copies = repeat(s, first, edgeAt(s, first, 28, 0));
+  expect(centres(s, copies).map(([x]) => x)).toEqual([9.5, 17.5, 25.5, 29.5]);
 });
 
 test('an edge refuses more than fit, and a drawn line runs on', () => {

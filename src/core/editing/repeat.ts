@@ -17,11 +17,16 @@ import {
   step,
 } from '../geometry/vectors';
 import {zoneRings} from '../geometry/zoneRings';
-import {areaOfShape, halfWidthOf} from '../objects/footprint';
+import {
+  areaOfShape,
+  coverOf,
+  halfWidthOf,
+  type Footprint,
+} from '../objects/footprint';
 import {kindOf} from '../objects/registry';
 import {findRecord} from '../plan/edits';
 import {PlanProblem} from '../plan/problem';
-import type {ObjectRef, Plan, Position, Zone} from '../plan/records';
+import type {ObjectRef, Plan, Position} from '../plan/records';
 import {copyObjects, withFences, type Placing} from './copies';
 import {nearestPlace, outlinesNear} from './nearby';
 import {centreOf, isZone, type AreaObject} from './objects';
@@ -260,6 +265,33 @@ function* placesAlong(
   }
 }
 
+/**
+ * What no copy may stand on: a structure, a stage, and for a zone, another of
+ * about its size. A structure also leaves exits, gaps and corridors free.
+ */
+function groundTaken(plan: Plan, original: AreaObject): Footprint[] {
+  const largestM2 = isZone(original) ? 2 * areaOfShape(original) : 0;
+  const zones = plan.zones.filter(
+    zone => zone.type === 'stage' || areaOfShape(zone) < largestM2,
+  );
+  const areas = [...plan.structures, ...zones].map((shape): Footprint => ({
+    form: 'area',
+    shape,
+  }));
+  if (isZone(original)) return areas;
+  const openings = [
+    ...plan.exits.map(({point, widthM}) => ({at: point.coordinates, widthM})),
+    ...plan.barriers.flatMap(({gaps = []}) => gaps),
+  ];
+  return [
+    ...areas,
+    ...openings.map(({at, widthM}): Footprint => ({form: 'disc', at, widthM})),
+    ...plan.corridors.map(one =>
+      kindOf('corridors').footprint(one, plan.standard),
+    ),
+  ];
+}
+
 /** The plan with a row of copies. @throws PlanProblem when they do not fit. */
 export function layRow(
   plan: Plan,
@@ -276,13 +308,12 @@ export function layRow(
   const layout = layoutOf(rings, line, guide, settings);
   const runsOn = guide.isDrawn && count !== null;
 
-  // A copy may stand in a field, but not on a structure, a stage or another pen.
-  const isPen = (zone: Zone): boolean =>
-    isZone(original) && areaOfShape(zone) < 2 * areaM2;
-  const taken = [
-    ...plan.structures,
-    ...plan.zones.filter(zone => zone.type === 'stage' || isPen(zone)),
-  ].map(area => covered(zoneRings(area, frame)));
+  const taken = groundTaken(plan, original)
+    .flatMap(footprint => coverOf(footprint).polygons)
+    .map(coordinates => {
+      const geometry = {type: 'Polygon', coordinates} as const;
+      return covered(zoneRings({shape: 'polygon', geometry}, frame));
+    });
 
   const places: Place[] = [];
   for (const place of placesAlong(rings, line, layout, spacingM, runsOn)) {

@@ -18,6 +18,7 @@ type TileProps = Omit<PressableProps, 'style'> & {
   isOn: boolean;
   /** The word beside the icon, not under it. */
   wide?: boolean;
+  small?: boolean;
 };
 
 /** An icon with its word. Tiles in a row share its width. */
@@ -26,6 +27,7 @@ export function Tile({
   word,
   isOn,
   wide = false,
+  small = false,
   ...props
 }: TileProps): ReactElement {
   return (
@@ -41,7 +43,7 @@ export function Tile({
       <Text
         variant="label"
         maxFontSizeMultiplier={1.4}
-        style={!wide && styles.word}>
+        style={!wide && (small ? styles.smallWord : styles.word)}>
         {word}
       </Text>
     </Pressable>
@@ -64,6 +66,9 @@ type Props<Value> = {
   style?: StyleProp<ViewStyle>;
 };
 
+/** That fit across a phone. */
+const MOST_AT_FULL_SIZE = 6;
+
 /** One of several options in a single row, where `Choice` would take two or three. */
 export function Tiles<Value>({
   label,
@@ -80,6 +85,7 @@ export function Tiles<Value>({
           role="radio"
           aria-label={option.label}
           aria-checked={option.value === value}
+          small={options.length > MOST_AT_FULL_SIZE}
           icon={option.icon}
           word={option.word ?? option.label}
           isOn={option.value === value}
@@ -102,4 +108,5 @@ const styles = StyleSheet.create({
   wide: {flexDirection: 'row', gap: space.m, paddingHorizontal: space.m},
   on: {backgroundColor: colours.paleBlue},
   word: {fontSize: 13},
+  smallWord: {fontSize: 12},
 });

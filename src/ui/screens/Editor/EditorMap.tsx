@@ -45,7 +45,7 @@ export function EditorMap({insets}: {insets: Insets}): ReactElement {
   const preview = useEditorState(state => state.drag?.preview);
   const task = useEditorState(state => state.task);
   const object = useSelectedObject();
-  const marks = useMarks(analysis?.findings, object);
+  const marks = useMarks(analysis, object);
   const {centre, zoom} = plan.project;
 
   const [analyser] = useState(() => createCapacityAnalyser());

@@ -1,15 +1,14 @@
 import {useFocusEffect} from '@react-navigation/native';
 import {useCallback} from 'react';
 
-import {redo, remove, stepOut, undo} from './state/commands';
-import {finishDraft} from './state/drawing';
+import {finish, redo, remove, stepOut, undo} from './state/commands';
 import {useEditor} from './state/EditorContext';
 import type {Editor} from './state/editorStore';
 
 type Command = (editor: Editor) => unknown;
 
 const PLAIN: Record<string, Command> = {
-  enter: finishDraft,
+  enter: finish,
   delete: remove,
   backspace: remove,
 };
@@ -45,8 +44,8 @@ export function useKeys(): void {
         tabbed ||= event.key === 'Tab';
         isOurs = !isTyping() && !isModalOpen();
         if (!isOurs) return;
-        if (event.key === 'Enter' && (tabbed || !editor.store.getState().tool))
-          return;
+        const {tool, task} = editor.store.getState();
+        if (event.key === 'Enter' && (tabbed || !(tool ?? task))) return;
         const command = commandFor(event);
         if (!command) return;
         event.preventDefault();

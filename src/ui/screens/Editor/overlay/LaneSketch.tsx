@@ -21,6 +21,8 @@ const m = defineMessages({
 });
 
 const RING = 36;
+/** Clear of the crosshair, and of a snap's word above it. */
+const WORD_BELOW = 44;
 
 /** The ground that a vehicle would drive over, with each bend that it could not take. */
 export function LaneSketch({lane}: {lane: Lane}): ReactElement {
@@ -44,7 +46,7 @@ export function LaneSketch({lane}: {lane: Lane}): ReactElement {
         <Pin key={`ring${i}`} at={{x, y}}>
           <View style={styles.ring} />
         </Pin>,
-        <Pin key={`word${i}`} at={{x, y: y - RING}}>
+        <Pin key={`word${i}`} at={{x, y: y + WORD_BELOW}}>
           <Tag
             text={formatMessage(m.tooTight)}
             tone="danger"

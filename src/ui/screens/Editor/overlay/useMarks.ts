@@ -1,7 +1,7 @@
 import {useMemo} from 'react';
 import {useIntl} from 'react-intl';
 
-import type {Finding} from '../../../../core/analysis/results';
+import type {Analysis} from '../../../../core/analysis/results';
 import type {MapObject} from '../../../../core/editing/objects';
 import {findingTitles} from '../../../../core/text/describeFinding';
 import {useProject} from '../../../contexts/ProjectContext';
@@ -9,12 +9,15 @@ import {labelKey} from '../../../map/labels/planLabels';
 import {pointLabel} from '../../../map/labels/pointLabel';
 import {ALERT} from '../../../map/labels/tags';
 import type {Label, PlanMapHandle} from '../../../map/types';
+import {colours} from '../../../theme';
 import {useEditor, useEditorState} from '../state/EditorContext';
 import {LENGTH_REACH, visibleHandles} from '../state/visibleHandles';
 
 /** With more findings than this, or while editing, only the one on show is named. */
 const FEW_FINDINGS = 3;
 const MOST_FINDINGS = 20;
+/** A condition fails nothing, and is marked only while it is on show. */
+const CAUTION = {fill: colours.risk.moderate, ink: colours.text};
 /** Half the room that a handle takes, in pixels. */
 const REACH = {
   corner: 10,
@@ -46,7 +49,7 @@ function roomForHandles(
 
 /** What the editor adds to the map's labels: where the plan fails, and room for handles. */
 export function useMarks(
-  findings: Finding[] | undefined,
+  analysis: Analysis | null,
   object: MapObject | undefined,
 ): Label[] {
   const {formatMessage} = useIntl();
@@ -61,14 +64,16 @@ export function useMarks(
 
   const failures = useMemo(() => {
     // A selected zone's sheet says it, and leaves the zone its label.
-    const all = (findings ?? []).filter(
+    const all = (analysis?.findings ?? []).filter(
       ({subjects: [chief]}) =>
         !(chief?.list === 'zones' && chief.id === selectedId),
     );
     return [
-      ...all.filter(({id}) => id === findingId),
+      ...[...all, ...(analysis?.conditions ?? [])].filter(
+        ({id}) => id === findingId,
+      ),
       ...all.filter(({id}) => id !== findingId).slice(0, MOST_FINDINGS),
-    ].map(({id, kind, at, subjects: [chief]}) => {
+    ].map(({id, kind, at, isCondition, subjects: [chief]}) => {
       const isNamed =
         id === findingId || (!isBusy && all.length <= FEW_FINDINGS);
       const title = isNamed ? formatMessage(findingTitles[kind]) : undefined;
@@ -77,12 +82,12 @@ export function useMarks(
         key:
           chief?.list === 'congestionPoints' && !isNamed ? labelKey(chief) : id,
         at,
-        tag: {icon: 'priority-high', title, ...ALERT},
+        tag: {icon: 'priority-high', title, ...(isCondition ? CAUTION : ALERT)},
         // A name on the spot would hide the gap or the crossing that it is about.
         where: isNamed ? 'beside' : 'either',
       });
     });
-  }, [findings, findingId, selectedId, isBusy, formatMessage]);
+  }, [analysis, findingId, selectedId, isBusy, formatMessage]);
 
   return useMemo(
     () => (shape ? [roomForHandles(shape, map), ...failures] : failures),

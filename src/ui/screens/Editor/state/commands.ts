@@ -1,9 +1,9 @@
 import {findRecord} from '../../../../core/plan/edits';
-import {chooseTool, takeBack} from './drawing';
+import {chooseTool, finishDraft, takeBack} from './drawing';
 import type {Editor} from './editorStore';
 import {deleteGroup} from './grouping';
 import {select} from './outcomes';
-import {clearGuide} from './repeating';
+import {addRow, clearGuide} from './repeating';
 import {
   deleteSelected,
   removeSelectedCorner,
@@ -35,6 +35,12 @@ export function undo(editor: Editor): void {
 
 export function redo(editor: Editor): void {
   if (editor.store.getState().points.length === 0) travel(editor, 'redo');
+}
+
+/** Saves the shape or the row in hand. */
+export function finish(editor: Editor): void {
+  if (editor.store.getState().tool) finishDraft(editor);
+  else addRow(editor);
 }
 
 /** Removes the smallest thing in hand: a point, a corner or an object. */
