@@ -10,6 +10,8 @@ const {
 } = require('../support');
 const {lineOf, near} = require('./plans');
 
+const {boxOf} = require('../../src/core/geometry/planar');
+
 test('leaving a tool or the screen asks before dropping a shape', async ({
   page,
   site,
@@ -46,11 +48,37 @@ function expectInView({toScreen, insets, width, height}, positions) {
   }
 }
 
-test('one button shows the whole site', async ({page, site}) => {
-  const plan = await openPlan(page, 'evacuation/festival-site');
-  await site.press('Show the whole site');
-  expectInView(await site.view(), plan.zones.flatMap(lineOf));
-});
+for (const [name, screen] of [
+  ['evacuation/festival-site', {width: 390, height: 844}],
+  ['capacity/rectangle', {width: 360, height: 640}],
+  ['evacuation/festival-site', {width: 844, height: 390}],
+]) {
+  test(`one button shows all of ${name} at ${screen.width} px, clear of the buttons`, async ({
+    page,
+    site,
+  }) => {
+    await page.setViewportSize(screen);
+    const plan = await openPlan(page, name);
+    await site.press('Show the whole site');
+    const view = await site.view();
+    const corners = plan.zones.flatMap(lineOf);
+    expectInView(view, corners);
+
+    const {minX, minY, maxX, maxY} = boxOf(corners.map(view.toScreen));
+    const buttons = await page
+      .getByRole('button')
+      .filter({visible: true})
+      .all();
+    const boxes = await Promise.all(buttons.map(one => one.boundingBox()));
+    expect(boxes.length).toBeGreaterThan(15);
+    expect(
+      boxes.filter(
+        ({x, y, width, height}) =>
+          x < maxX && minX < x + width && y < maxY && minY < y + height,
+      ),
+    ).toEqual([]);
+  });
+}
 
 test("the list of objects opens an object's sheet, with it in view", async ({
   page,

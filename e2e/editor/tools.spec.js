@@ -60,7 +60,7 @@ test('freehand: an overshoot closes cleanly, with few corners', async ({
   for (const point of rest) await touch.move(point, 1);
   await touch.up();
   await expect(page.getByTestId('zone-usable-area')).toContainText(
-    /2,[678]\d\d/,
+    /2,[78]\d\d/,
   );
 
   const [zone] = (await storedPlan(page)).zones;
@@ -78,6 +78,51 @@ test('measure: shows each leg and the total, and clears on closing', async ({
   await site.press('Close tool');
   await expect(page.getByTestId('editor.leg')).toHaveCount(0);
   await expect(button(page, 'Undo')).toBeDisabled();
+});
+
+test('measure: a pan or a pinch adds no leg, and the crosshair still can', async ({
+  page,
+  site,
+  touch,
+}) => {
+  const total = page.getByTestId('editor.running');
+  await site.taps('Measure', [-30, 0], [0, 0], [30, 40]);
+  await site.centreOn([30, 15]);
+  await touch.pinch((await site.view()).focus, 100, 130);
+  await site.view();
+  await expect(total).toHaveText('Total 80 m');
+  await expect(page.getByTestId(/^editor\.(leg|nextLeg)/)).toHaveCount(2);
+
+  await site.centreOn([30, 10]);
+  await site.press('Add point');
+  await site.centreOn([10, 10]);
+  await expect(page.getByTestId('editor.nextLeg')).toHaveText(/^(20|19\.9)/);
+  await expect(total).toHaveText(/^Total (110|109\.9)/);
+});
+
+test('polygon: the area shown after a pan is the one that Finish keeps', async ({
+  page,
+  site,
+}) => {
+  await site.taps('Polygon', [-20, -20], [20, -20], [20, 10]);
+  await site.centreOn([-25, 30]);
+  await expect(page.getByTestId('editor.nextLeg')).toBeVisible();
+  await expect(page.getByTestId('editor.running')).toHaveText('Area 600 m²');
+  await site.press('Finish');
+  await expect(page.getByTestId('zone-usable-area')).toContainText('600');
+});
+
+test('corridor: a bend that is too tight is marked until it is mended', async ({
+  page,
+  site,
+}) => {
+  const marks = page.getByTestId('editor.tightBend');
+  await site.taps('Corridor', [-30, 0], [10, 0]);
+  await site.centreOn([10, 5]);
+  await expect(marks).toHaveText('Too tight for EMS');
+  await site.centreOn([10, 25]);
+  await expect(marks).toHaveCount(0);
+  await expect(page.getByTestId('editor.lane')).toBeVisible();
 });
 
 test('barrier: by the crosshair, with a typed edge', async ({page, site}) => {
