@@ -1,5 +1,6 @@
 import {defineMessages} from '@formatjs/intl';
 
+import {isVehicleGate} from '../objects/exit';
 import type {Check} from './check';
 import {addExits} from './fixes/addExits';
 import {otherExits} from './fixes/otherExits';
@@ -38,7 +39,7 @@ export const noExit: Check<string[]> = {
       .filter(({evacuation}) => evacuation === 'no-exit')
       .map(({id}) => id);
     // A plan with no exit at all has one thing to put right, however many its zones.
-    const isBare = ids.length > 0 && measured.plan.exits.length === 0;
+    const isBare = ids.length > 0 && measured.plan.exits.every(isVehicleGate);
     return (isBare ? [ids] : ids.map(id => [id])).map(zoneIds => ({
       at: centreOfZone(measured, zoneIds[0]!),
       subjects: refsTo('zones', zoneIds),

@@ -4,6 +4,7 @@ import {ActivityIndicator, StyleSheet, View} from 'react-native';
 
 import type {Risk, ZoneFigures} from '../../core/analysis/results';
 import {describeVerdict} from '../../core/text/describeFinding';
+import type {TextIntl} from '../../core/text/formatter';
 import {riskWords, verdictWords} from '../../core/text/words';
 import {colours, radius, space} from '../theme';
 import {Icon, type IconName} from './Icon';
@@ -19,6 +20,15 @@ export function verdictToShow<Known extends BadgeVerdict>(
 ): Known | 'stale' | 'failed' {
   return status === 'current' ? (verdict ?? 'stale') : status;
 }
+
+export const verdictWord = (
+  intl: TextIntl,
+  verdict: BadgeVerdict,
+  conditions: number = 0,
+): string =>
+  verdict === 'pass'
+    ? describeVerdict(intl, verdict, conditions)
+    : intl.formatMessage(verdictWords[verdict]);
 
 /** A zone with nobody in it has passed nothing. */
 export const zoneVerdict = (zone: ZoneFigures): BadgeVerdict =>
@@ -62,9 +72,9 @@ export function Badge(props: Props): ReactElement {
   const kind = 'risk' in props ? props.risk : props.verdict;
   const {fill, ink, icon} = LOOKS[kind];
   const word =
-    kind === 'pass'
-      ? describeVerdict(intl, kind, props.conditions ?? 0)
-      : intl.formatMessage({...riskWords, ...verdictWords}[kind]);
+    'risk' in props
+      ? intl.formatMessage(riskWords[props.risk])
+      : verdictWord(intl, props.verdict, props.conditions);
   return (
     <View
       style={[

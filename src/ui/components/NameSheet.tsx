@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {useController, useForm} from 'react-hook-form';
 import {useIntl} from 'react-intl';
 
@@ -16,6 +16,8 @@ type Props = {
   initialName?: string;
   submitLabel?: string;
   rule?: FieldName;
+  /** Anything else to choose, under the name. */
+  children?: ReactNode;
   /** The caller closes the sheet. If this throws, it says why and stays. */
   onSubmit: (name: string) => unknown;
   onClose: () => void;
@@ -35,6 +37,7 @@ function NameForm({
   initialName = '',
   submitLabel,
   rule = 'name',
+  children,
   onSubmit,
   onClose,
 }: Props): ReactElement {
@@ -82,6 +85,7 @@ function NameForm({
         autoFocus
         selectTextOnFocus
       />
+      {children}
     </Sheet>
   );
 }

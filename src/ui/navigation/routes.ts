@@ -6,7 +6,8 @@ export type Routes = {
   ProjectList: undefined;
   Import: undefined;
   Settings: undefined;
-  Standard: {standardId: string};
+  /** A shared standard, or without an id the open project's. */
+  Standard: {standardId?: string};
   // These work on the open project.
   Editor:
     | {

@@ -1,16 +1,15 @@
+import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 
-import {withStandard} from '../../../core/plan/copies';
-import type {PlanProblem} from '../../../core/plan/problem';
-import type {Standard} from '../../../core/plan/records';
 import {standardName} from '../../../core/text/standardName';
 import {terms} from '../../../core/text/words';
 import {Button} from '../../components/Button';
-import {EvacuationFields} from '../../components/EvacuationFields';
 import {Section} from '../../components/Section';
+import {StandardValueFields} from '../../components/StandardValueFields';
 import {Text} from '../../components/Text';
 import {useProject} from '../../contexts/ProjectContext';
+import {useProjectStandard} from '../../hooks/useProjectStandard';
 import {StandardPicker} from './StandardPicker';
 
 const m = defineMessages({
@@ -23,27 +22,19 @@ const m = defineMessages({
     id: 'evacuation.ownStandard',
     defaultMessage: 'This project’s own copy. Settings no longer changes it.',
   },
+  all: {
+    id: 'evacuation.allValues',
+    defaultMessage: 'Exit rules and all other values',
+  },
 });
 
 export function StandardFields(): ReactElement {
   const intl = useIntl();
   const {formatMessage} = intl;
+  const {navigate} = useNavigation();
   const standard = useProject(({plan}) => plan.standard);
-  const edit = useProject(state => state.edit);
+  const {change} = useProjectStandard();
   const [isPicking, setIsPicking] = useState(false);
-  const [typing, setTyping] = useState<{mergeKey: string; from: Standard}>();
-
-  function change(
-    changes: Partial<Standard>,
-    {mergeKey}: {mergeKey: string},
-  ): PlanProblem | null {
-    // Each keystroke starts from the standard before the typing, so that a
-    // value that is put back leaves the project on the shared one.
-    const from = typing?.mergeKey === mergeKey ? typing.from : standard;
-    setTyping({mergeKey, from});
-    const changed = {...from, ...changes};
-    return edit(plan => withStandard(plan, changed), {mergeKey});
-  }
 
   return (
     <Section
@@ -53,10 +44,7 @@ export function StandardFields(): ReactElement {
         <Button
           variant="text"
           label={formatMessage(m.change)}
-          onPress={() => {
-            setTyping(undefined);
-            setIsPicking(true);
-          }}
+          onPress={() => setIsPicking(true)}
         />
       }>
       <Text variant="strong">
@@ -66,7 +54,12 @@ export function StandardFields(): ReactElement {
           {formatMessage(standard.projectId ? m.own : m.shared)}
         </Text>
       </Text>
-      <EvacuationFields standard={standard} onChange={change} />
+      <StandardValueFields group="time" standard={standard} onChange={change} />
+      <Button
+        variant="outlined"
+        label={formatMessage(m.all)}
+        onPress={() => navigate('Standard', {})}
+      />
       {isPicking && <StandardPicker onClose={() => setIsPicking(false)} />}
     </Section>
   );

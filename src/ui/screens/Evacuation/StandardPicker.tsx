@@ -1,7 +1,9 @@
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {defineMessages} from 'react-intl';
 
+import {ownValuesLost} from '../../../core/checks/ownValues';
 import {withStandard} from '../../../core/plan/copies';
+import type {Standard} from '../../../core/plan/records';
 import {describeStandard} from '../../../core/text/describeStandard';
 import {standardName} from '../../../core/text/standardName';
 import {terms} from '../../../core/text/words';
@@ -10,6 +12,7 @@ import {Sheet} from '../../components/Sheet';
 import {useProject} from '../../contexts/ProjectContext';
 import {useFormatter} from '../../hooks/useFormatter';
 import {useLibrary} from '../../hooks/useLibrary';
+import {OwnValuesSheet} from './OwnValuesSheet';
 
 const m = defineMessages({
   own: {
@@ -24,6 +27,23 @@ export function StandardPicker({onClose}: {onClose: () => void}): ReactElement {
   const current = useProject(({plan}) => plan.standard);
   const edit = useProject(state => state.edit);
   const shared = useLibrary(library => library.standards);
+  const [asked, setAsked] = useState<{
+    picked: Standard;
+    own: Partial<Standard>;
+  }>();
+
+  function choose(standard: Standard): void {
+    edit(plan => withStandard(plan, standard));
+    onClose();
+  }
+  function pick(picked: Standard): void {
+    const own = ownValuesLost(current, picked, shared);
+    if (Object.keys(own).length > 0) setAsked({picked, own});
+    else choose(picked);
+  }
+
+  if (asked)
+    return <OwnValuesSheet {...asked} onChoose={choose} onClose={onClose} />;
   return (
     <Sheet flush title={formatMessage(terms.standard)} onClose={onClose}>
       {(current.projectId ? [current, ...shared] : shared).map(standard => (
@@ -39,10 +59,7 @@ export function StandardPicker({onClose}: {onClose: () => void}): ReactElement {
           }
           subtitle={describeStandard(format, standard)}
           selected={standard.id === current.id}
-          onPress={() => {
-            edit(plan => withStandard(plan, standard));
-            onClose();
-          }}
+          onPress={() => pick(standard)}
         />
       ))}
     </Sheet>

@@ -26,9 +26,16 @@ const m = defineMessages({
     defaultMessage: 'Tap a finding to see it on the map.',
   },
   pass: {
-    id: 'findings.pass',
+    id: 'findings.passes',
     defaultMessage:
-      'The site clears in {time}, within the target of {target}. No zone is over its safe capacity, and no corridor or congestion point fails.',
+      'The site clears in {time}, within the target of {target}. Every zone is within its safe capacity, the exit rules are met, and no corridor or congestion point fails.',
+  },
+  conditions: {
+    id: 'findings.conditions',
+    description:
+      'A condition is something that the organiser must do or accept',
+    defaultMessage:
+      '{count, plural, one {# thing} other {# things}} to do or accept',
   },
   evacuation: {
     id: 'findings.seeEvacuation',
@@ -41,41 +48,51 @@ type Props = {analysis: Analysis | null; status: AnalysisStatus};
 export function PlanVerdict({analysis, status}: Props): ReactElement {
   const format = useFormatter();
   const {formatMessage} = format.intl;
-  const navigation = useNavigation();
   const target = useProject(({plan}) => plan.standard.targetClearMin);
   const verdict = verdictToShow(status, analysis?.site.verdict);
   const count = analysis?.findings.length ?? 0;
+  const conditions = analysis?.conditions.length ?? 0;
+  const heading =
+    count === 0 && conditions > 0
+      ? formatMessage(m.conditions, {count: conditions})
+      : formatMessage(m.count, {count});
 
   return (
-    <>
-      <VerdictBanner
-        testID="plan-verdict"
-        label={formatMessage(m.label)}
-        verdict={verdict}>
-        {(verdict === 'pass' || count > 0) && (
-          <Dated status={status}>
-            <Text variant="heading">{formatMessage(m.count, {count})}</Text>
-          </Dated>
-        )}
-        <Text>
-          {formatMessage({...m, ...statusWords}[verdict], {
-            time: format.minutes(analysis?.site.tClearMin, target),
-            target: format.target(target),
-          })}
-        </Text>
-      </VerdictBanner>
-      {analysis && verdict === 'pass' && (
-        <Section>
-          <SiteFigureRows site={analysis.site} status={status} />
-          <Button
-            variant="outlined"
-            label={formatMessage(m.evacuation)}
-            onPress={() =>
-              navigation.navigate('Evacuation', undefined, {pop: true})
-            }
-          />
-        </Section>
+    <VerdictBanner
+      testID="plan-verdict"
+      label={formatMessage(m.label)}
+      verdict={verdict}
+      conditions={conditions}>
+      {(verdict === 'pass' || count > 0) && (
+        <Dated status={status}>
+          <Text variant="heading">{heading}</Text>
+        </Dated>
       )}
-    </>
+      <Text>
+        {formatMessage({...m, ...statusWords}[verdict], {
+          time: format.minutes(analysis?.site.tClearMin, target),
+          target: format.target(target),
+        })}
+      </Text>
+    </VerdictBanner>
+  );
+}
+
+/** The figures of a plan that passes. They come after its conditions. */
+export function PassFigures({analysis, status}: Props): ReactElement | null {
+  const {formatMessage} = useFormatter().intl;
+  const navigation = useNavigation();
+  if (status !== 'current' || analysis?.site.verdict !== 'pass') return null;
+  return (
+    <Section>
+      <SiteFigureRows site={analysis.site} status={status} />
+      <Button
+        variant="outlined"
+        label={formatMessage(m.evacuation)}
+        onPress={() =>
+          navigation.navigate('Evacuation', undefined, {pop: true})
+        }
+      />
+    </Section>
   );
 }

@@ -4,25 +4,38 @@ import {FlatList} from 'react-native';
 
 import type {Fix} from '../../../core/checks/check';
 import {describeProblem} from '../../../core/plan/problem';
-import type {Plan} from '../../../core/plan/records';
+import type {Plan, Position} from '../../../core/plan/records';
 import {actionWords} from '../../../core/text/words';
 import {Button} from '../../components/Button';
+import {IconButton} from '../../components/IconButton';
 import {Notice} from '../../components/Notice';
 import {Screen} from '../../components/Screen';
+import {Section} from '../../components/Section';
 import {useOpenProject, useProject} from '../../contexts/ProjectContext';
 import {useAnalysis} from '../../hooks/useAnalysis';
 import {useFormatter} from '../../hooks/useFormatter';
-import {column} from '../../theme';
+import {useShowOnMap} from '../../hooks/useShowOnMap';
+import {colours, column} from '../../theme';
 import {FindingRow} from './FindingRow';
-import {PlanVerdict} from './PlanVerdict';
+import {PassFigures, PlanVerdict} from './PlanVerdict';
 import {createFixRunner} from './useFixes';
 
 const m = defineMessages({
   applied: {id: 'findings.applied', defaultMessage: 'Applied: {fix}'},
+  conditions: {
+    id: 'findings.conditionsTitle',
+    description: 'Things that the organiser must do or accept',
+    defaultMessage: 'Conditions',
+  },
+  conditionsNote: {
+    id: 'findings.conditionsNote',
+    defaultMessage:
+      'These do not fail the plan. The organiser must meet or accept them.',
+  },
 });
 
 /** `plan` is what the fix left: after any other edit, Undo would undo that. */
-type Outcome = {plan: Plan; message: string; isApplied: boolean};
+type Outcome = {plan: Plan; message: string; isApplied: boolean; at?: Position};
 
 export function FindingsScreen(): ReactElement {
   const format = useFormatter();
@@ -31,6 +44,7 @@ export function FindingsScreen(): ReactElement {
   const plan = useProject(state => state.plan);
   const {analysis, status} = useAnalysis();
   const [outcome, setOutcome] = useState<Outcome | null>(null);
+  const showOnMap = useShowOnMap();
   const [runner] = useState(createFixRunner);
 
   function apply(fix: Fix): void {
@@ -40,6 +54,7 @@ export function FindingsScreen(): ReactElement {
       plan: store.getState().plan,
       message: problem ? describeProblem(format, problem) : done,
       isApplied: !problem,
+      at: fix.at,
     });
   }
 
@@ -47,6 +62,14 @@ export function FindingsScreen(): ReactElement {
     <Notice
       tone={outcome.isApplied ? 'info' : 'danger'}
       message={outcome.message}>
+      {outcome.isApplied && outcome.at && (
+        <IconButton
+          icon="place"
+          colour={colours.blue}
+          label={intl.formatMessage(actionWords.showOnMap)}
+          onPress={() => showOnMap({focus: outcome.at})}
+        />
+      )}
       {outcome.isApplied && (
         <Button
           variant="text"
@@ -66,14 +89,27 @@ export function FindingsScreen(): ReactElement {
         ListHeaderComponent={
           <PlanVerdict analysis={analysis} status={status} />
         }
-        renderItem={({item}) => (
-          <FindingRow
-            finding={item}
-            analysis={analysis!}
-            status={status}
-            runner={runner}
-            onFix={apply}
-          />
+        ListFooterComponent={
+          <PassFigures analysis={analysis} status={status} />
+        }
+        renderItem={({item, index}) => (
+          <>
+            {item.isCondition &&
+              index > 0 &&
+              item === analysis!.conditions[0] && (
+                <Section
+                  title={intl.formatMessage(m.conditions)}
+                  note={intl.formatMessage(m.conditionsNote)}
+                />
+              )}
+            <FindingRow
+              finding={item}
+              analysis={analysis!}
+              status={status}
+              runner={runner}
+              onFix={apply}
+            />
+          </>
         )}
       />
     </Screen>

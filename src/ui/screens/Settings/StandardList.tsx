@@ -13,10 +13,10 @@ import {ListRow} from '../../components/ListRow';
 import {NameSheet} from '../../components/NameSheet';
 import {Section} from '../../components/Section';
 import {usePreferences} from '../../contexts/PreferencesContext';
+import {useProjectStandard} from '../../hooks/useProjectStandard';
 import {useDefaultStandard} from '../../hooks/useDefaultStandard';
 import {useFormatter} from '../../hooks/useFormatter';
 import {useLibrary} from '../../hooks/useLibrary';
-import {useOwnStandard} from '../../hooks/useOwnStandard';
 
 const m = defineMessages({
   title: {id: 'settings.standards', defaultMessage: 'Occupancy standards'},
@@ -38,7 +38,7 @@ export function StandardList(): ReactElement {
   const {navigate} = useNavigation();
   const {standards, saveStandard} = useLibrary();
   const set = usePreferences(preferences => preferences.set);
-  const own = useOwnStandard();
+  const {standard: own} = useProjectStandard();
   const chosen = useDefaultStandard();
   const [isAdding, setIsAdding] = useState(false);
 
@@ -58,7 +58,12 @@ export function StandardList(): ReactElement {
     <IconButton
       icon="edit"
       label={formatMessage(m.edit, {name: standardName(format.intl, standard)})}
-      onPress={() => navigate('Standard', {standardId: standard.id})}
+      onPress={() =>
+        navigate(
+          'Standard',
+          standard.projectId ? {} : {standardId: standard.id},
+        )
+      }
     />
   );
 
@@ -75,7 +80,7 @@ export function StandardList(): ReactElement {
           trailing={editButton(standard)}
         />
       ))}
-      {own && (
+      {own?.projectId && (
         <ListRow
           compact
           icon="map"

@@ -4,7 +4,7 @@ import {useIntl} from 'react-intl';
 import {FIELD_LABELS} from '../../../core/plan/fieldLabels';
 import {NumberField} from '../../components/NumberField';
 import {Row} from '../../components/Row';
-import type {ChangeOf} from './useStandardEdit';
+import type {ChangeOf} from '../../hooks/useProjectStandard';
 
 export const DENSITIES = ['safeDensity', 'maxDensity'] as const;
 type Densities = Record<(typeof DENSITIES)[number], number>;

@@ -7,9 +7,9 @@ import {zoneTypeWords} from '../../../core/text/words';
 import {Notice} from '../../components/Notice';
 import {SwitchRow} from '../../components/SwitchRow';
 import {TextField} from '../../components/TextField';
+import type {ChangeOf} from '../../hooks/useProjectStandard';
 import {space} from '../../theme';
 import {DENSITIES, DensityFields} from './DensityFields';
-import type {ChangeOf} from './useStandardEdit';
 
 const m = defineMessages({
   none: {id: 'standard.noPolicy', defaultMessage: 'Uses the densities above'},

@@ -33,10 +33,14 @@ const m = defineMessages({
   },
 });
 
-type Props = {standard: Standard; isInUse: boolean};
+type Props = {standard: Standard; isShared: boolean; isInUse: boolean};
 
 /** A standard that ships can be reset; one of the user's can be deleted, but not a project's own. */
-export function StandardActions({standard, isInUse}: Props): ReactElement {
+export function StandardActions({
+  standard,
+  isShared,
+  isInUse,
+}: Props): ReactElement {
   const intl = useIntl();
   const {formatMessage} = intl;
   const navigation = useNavigation();
@@ -73,7 +77,7 @@ export function StandardActions({standard, isInUse}: Props): ReactElement {
         title={formatMessage(actionWords.duplicate)}
         onPress={duplicate}
       />
-      {!standard.projectId && (
+      {isShared && (
         <ListRow
           compact
           danger

@@ -4,19 +4,20 @@ import {defineMessages, useIntl} from 'react-intl';
 import {checkNameIsFree} from '../../../core/plan/copies';
 import {ZONE_TYPES} from '../../../core/plan/records';
 import {usesStandard} from '../../../core/plan/summary';
+import {documentOf} from '../../../core/text/describeStandard';
 import {
   plainStandardName,
   reservedNames,
 } from '../../../core/text/standardName';
 import {terms} from '../../../core/text/words';
-import {EvacuationFields} from '../../components/EvacuationFields';
 import {Notice} from '../../components/Notice';
 import {Screen} from '../../components/Screen';
 import {Section} from '../../components/Section';
+import {StandardValueFields} from '../../components/StandardValueFields';
+import {Text} from '../../components/Text';
 import {TextField} from '../../components/TextField';
 import {useLibrary} from '../../hooks/useLibrary';
 import type {ScreenProps} from '../../navigation/routes';
-import {DensityFields} from './DensityFields';
 import {PolicyFields} from './PolicyFields';
 import {StandardActions} from './StandardActions';
 import {useStandardEdit} from './useStandardEdit';
@@ -32,6 +33,17 @@ const m = defineMessages({
     defaultMessage:
       'This is the open project’s own standard. A change here recalculates that project alone. Duplicate it to use it in others.',
   },
+  shared: {
+    id: 'evacuation.sharedStandard',
+    defaultMessage: 'Changing a value here gives this project its own copy.',
+  },
+  after: {
+    id: 'standard.after',
+    defaultMessage:
+      'After {document}. Only the values marked so are from that source. Check its current edition.',
+  },
+  exits: {id: 'standard.exitRules', defaultMessage: 'Exit rules'},
+  vehicles: {id: 'standard.vehicles', defaultMessage: 'Emergency vehicles'},
   policies: {id: 'standard.policies', defaultMessage: 'Zone policies'},
   policiesNote: {
     id: 'standard.policiesNote',
@@ -45,7 +57,9 @@ export function StandardScreen({
   const intl = useIntl();
   const {formatMessage} = intl;
   const {standards, projects} = useLibrary();
-  const {standard, change} = useStandardEdit(route.params.standardId);
+  const {standardId} = route.params;
+  const isShared = standardId !== undefined;
+  const {standard, change} = useStandardEdit(standardId);
   // It has just been deleted, and the screen is closing.
   if (!standard) return null;
 
@@ -53,15 +67,16 @@ export function StandardScreen({
     usesStandard(project, standard),
   ).length;
   // A project's own standard is marked as such wherever it is listed with others.
-  const reserved = standard.projectId
-    ? []
-    : reservedNames(intl, standards, standard);
+  const reserved = isShared ? reservedNames(intl, standards, standard) : [];
+  const ofProject = standard.projectId ? m.own : m.shared;
+  const document = documentOf(intl, standard);
+  const fields = {standard, onChange: change, showsSources: true};
 
   return (
-    <Screen key={standard.id}>
+    <Screen key={standardId}>
       <Section>
         <Notice
-          message={formatMessage(standard.projectId ? m.own : m.users, {count})}
+          message={formatMessage(isShared ? m.users : ofProject, {count})}
         />
         <TextField
           label={formatMessage(terms.name)}
@@ -72,10 +87,19 @@ export function StandardScreen({
             change({name}, step)
           }
         />
-        <DensityFields densities={standard} onChange={change} />
+        {document && (
+          <Text variant="note">{formatMessage(m.after, {document})}</Text>
+        )}
+        <StandardValueFields group="crowd" {...fields} />
       </Section>
       <Section title={formatMessage(terms.evacuation)}>
-        <EvacuationFields standard={standard} onChange={change} />
+        <StandardValueFields group="time" {...fields} />
+      </Section>
+      <Section title={formatMessage(m.exits)}>
+        <StandardValueFields group="exits" {...fields} />
+      </Section>
+      <Section title={formatMessage(m.vehicles)}>
+        <StandardValueFields group="vehicles" {...fields} />
       </Section>
       <Section
         flush
@@ -90,7 +114,11 @@ export function StandardScreen({
           />
         ))}
       </Section>
-      <StandardActions standard={standard} isInUse={count > 0} />
+      <StandardActions
+        standard={standard}
+        isShared={isShared}
+        isInUse={count > 0}
+      />
     </Screen>
   );
 }

@@ -27,11 +27,17 @@ export function FindingCard({
   const plan = useProject(state => state.plan);
   const findingId = useEditorState(state => state.findingId);
   const {analysis, status} = useAnalysis();
-  const finding = analysis?.findings.find(({id}) => id === findingId);
+  const isShown = ({id}: {id: string}): boolean => id === findingId;
+  const finding =
+    analysis?.findings.find(isShown) ?? analysis?.conditions.find(isShown);
   if (!analysis || !finding) return null;
   return (
     <View
-      style={[styles.card, floating ? shadow : styles.docked]}
+      style={[
+        styles.card,
+        finding.isCondition && styles.condition,
+        floating ? shadow : styles.docked,
+      ]}
       testID="editor.finding">
       <Dated status={status} style={styles.words}>
         <Text variant="label" maxFontSizeMultiplier={MOST_FONT_SCALE}>
@@ -60,6 +66,7 @@ const styles = StyleSheet.create({
     backgroundColor: colours.paleDanger,
     borderRadius: radius.sheet - space.s,
   },
+  condition: {backgroundColor: colours.paleWarning},
   docked: {margin: space.s, marginBottom: 0},
   words: {flex: 1, gap: 2, padding: space.m, paddingRight: 0},
 });

@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 
+import {isVehicleGate} from '../../../../core/objects/exit';
 import {OBJECT_LISTS} from '../../../../core/plan/records';
 import {Notice} from '../../../components/Notice';
 import {useProject} from '../../../contexts/ProjectContext';
@@ -30,7 +31,7 @@ function nextStep({plan, canUndo}: ProjectState): keyof typeof m | null {
     return isEmpty && !canUndo ? 'zone' : null;
   }
   if (plan.zones.every(({population}) => population === 0)) return 'people';
-  return plan.exits.length === 0 ? 'exit' : null;
+  return plan.exits.every(isVehicleGate) ? 'exit' : null;
 }
 
 /** Leads a new plan as far as its first clearance time. */

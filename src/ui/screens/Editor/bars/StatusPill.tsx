@@ -3,12 +3,13 @@ import type {ReactElement} from 'react';
 import {defineMessages} from 'react-intl';
 import {Pressable, StyleSheet, View} from 'react-native';
 
-import {verdictWords} from '../../../../core/text/words';
-import {Badge, verdictToShow} from '../../../components/Badge';
+import {isVehicleGate} from '../../../../core/objects/exit';
+import {Badge, verdictWord} from '../../../components/Badge';
 import {Text} from '../../../components/Text';
 import {useProject} from '../../../contexts/ProjectContext';
 import {useAnalysis, type Figures} from '../../../hooks/useAnalysis';
 import {useFormatter} from '../../../hooks/useFormatter';
+import {useVerdict} from '../../../hooks/useVerdict';
 import {colours, shadow, sizes, space} from '../../../theme';
 
 const m = defineMessages({
@@ -28,6 +29,8 @@ const m = defineMessages({
   nothing: {id: 'status.noZones', defaultMessage: 'No zones yet'},
   clears: {id: 'status.clears', defaultMessage: 'Clears in {time}'},
   stuck: {id: 'status.stuck', defaultMessage: 'Cannot clear'},
+  noExit: {id: 'status.noExitYet', defaultMessage: 'No exit yet'},
+  placeExit: {id: 'status.placeExit', defaultMessage: 'Place one next'},
   label: {
     id: 'status.summary',
     defaultMessage: '{summary}. Show findings',
@@ -36,41 +39,50 @@ const m = defineMessages({
 
 const MOST_FONT_SCALE = 1.3;
 
-/** People are set against what is permitted: the ground may hold far more than can get out. */
+/**
+ * People are set against what is permitted: the ground may hold far more than can get out.
+ * Where nobody is permitted, the line below says why.
+ */
 function headline({capacity, analysis, status}: Figures): keyof typeof m {
-  const permitted = status === 'failed' ? undefined : analysis?.site.permitted;
   if (capacity.zones.length === 0) return 'nothing';
-  if (capacity.site.population === 0 && !permitted) return 'ground';
-  return permitted === undefined ? 'people' : 'permitted';
+  if (status !== 'failed' && analysis?.site.permitted) return 'permitted';
+  return capacity.site.population === 0 ? 'ground' : 'people';
 }
 
-/** The site at a glance. An old analysis shows no verdict and no time. */
+/** The site at a glance. A long run shows its time, then its verdict, as each is known. */
 export function StatusPill(): ReactElement {
   const format = useFormatter();
-  const {formatMessage} = format.intl;
+  const {intl} = format;
+  const {formatMessage} = intl;
   const navigation = useNavigation();
   const name = useProject(({plan}) => plan.project.name);
   const targetMin = useProject(({plan}) => plan.standard.targetClearMin);
+  const hasExit = useProject(({plan}) => !plan.exits.every(isVehicleGate));
   const figures = useAnalysis();
   const {capacity, analysis, status} = figures;
+  const {verdict, conditions, site, share} = useVerdict();
 
-  const site = status === 'current' ? analysis?.site : undefined;
-  const verdict = verdictToShow(status, site?.verdict);
   const kind = headline(figures);
   const people = formatMessage(m[kind], {
     people: capacity.site.population,
     permitted: analysis?.site.permitted,
     ground: capacity.site.safeCapacity,
   });
+  // The plan fails, but its author has not yet come to the exits.
+  const isUnfinished = !hasExit && site?.evacuation === 'fail';
+  const word = isUnfinished
+    ? formatMessage(m.noExit)
+    : verdictWord(intl, verdict, conditions);
   let time = '';
-  if (site?.population === 0) time = name;
+  if (isUnfinished) time = formatMessage(m.placeExit);
+  else if (site?.evacuation === 'empty') time = name;
   else if (site?.tClearMin === null) time = formatMessage(m.stuck);
   else if (site) {
     time = formatMessage(m.clears, {
       time: format.minutes(site.tClearMin, targetMin),
     });
   }
-  const summary = [formatMessage(verdictWords[verdict]), people, time];
+  const summary = [word, people, time];
 
   return (
     <Pressable
@@ -84,13 +96,20 @@ export function StatusPill(): ReactElement {
       <Text
         variant="label"
         colour={
-          kind === 'permitted' && !site ? colours.hairline : colours.ground
+          kind === 'permitted' && status !== 'current'
+            ? colours.hairline
+            : colours.ground
         }
         maxFontSizeMultiplier={MOST_FONT_SCALE}>
         {people}
       </Text>
-      <View style={styles.verdict}>
-        <Badge small verdict={verdict} testID="editor.verdict" />
+      <View style={[styles.verdict, time !== name && styles.wraps]}>
+        <Badge
+          small
+          verdict={isUnfinished ? 'failed' : verdict}
+          label={word}
+          testID="editor.verdict"
+        />
         <Text
           variant="note"
           colour={colours.paleBlue}
@@ -100,6 +119,11 @@ export function StatusPill(): ReactElement {
           {time}
         </Text>
       </View>
+      {share !== null && share > 0 && (
+        <View style={styles.track} testID="editor.progress">
+          <View style={[styles.done, {width: `${100 * share}%`}]} />
+        </View>
+      )}
     </Pressable>
   );
 }
@@ -122,7 +146,16 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.xs + 2,
+    justifyContent: 'center',
+    columnGap: space.xs + 2,
   },
+  wraps: {flexWrap: 'wrap'},
   time: {flexShrink: 1},
+  track: {
+    position: 'absolute',
+    bottom: 0,
+    left: sizes.touch / 2,
+    right: sizes.touch / 2,
+  },
+  done: {height: 2, backgroundColor: colours.paleBlue},
 });
