@@ -58,7 +58,7 @@ test('prints a line for each file in order, and exits with 1 on a refusal', () =
 
 test('takes points as exits only when told to', () => {
   const site = collection(
-    feature('Polygon', [square()], {object: 'zone', population: 500}),
+    feature('Polygon', [square()], {object: 'zone', population: 50}),
     feature('Point', square()[0]),
   );
   const file = saved('site.geojson', JSON.stringify(site));
@@ -69,6 +69,21 @@ test('takes points as exits only when told to', () => {
   expect(plain.status).toBe(0);
   expect(analyse('--points-as-exits', file).lines()).toMatchObject([
     {site: {verdict: 'pass'}},
+  ]);
+});
+
+test('gives advice, and with --fixes the fixes that it has run', () => {
+  const file = fixturePath('cases/exit-rules/narrow-exit.json');
+  const [plain] = analyse(file).lines()[0].findings;
+  expect(plain.remedy).toBe('Widen it, or close it to the public.');
+  expect(analyse('--fixes', file).lines()[0].findings).toMatchObject([
+    {
+      remedy: 'Widen Exit 4 to 1.05 m, or close Exit 4.',
+      fixes: [
+        {kind: 'widen', verdict: 'pass'},
+        {kind: 'close', verdict: 'pass'},
+      ],
+    },
   ]);
 });
 

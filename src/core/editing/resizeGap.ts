@@ -1,5 +1,3 @@
-import {defineMessages} from '@formatjs/intl';
-
 import {IN_GAP_M} from '../analysis/paths/gaps';
 import {frameAt} from '../geometry/frame';
 import {placeOn, trackOf} from '../geometry/track';
@@ -11,13 +9,7 @@ import type {End} from './barrierEnds';
 import {findGap, gapsNear, refOf, type Gap} from './gap';
 import {gapWords, openGap} from './gapCut';
 import {isJoinable, joinEnds} from './joinEnds';
-import type {LengthQuestion} from './outcome';
 import {metresBetween, towards} from './paths';
-
-const m = defineMessages({
-  title: {id: 'editing.gap.resize', defaultMessage: 'Change this gap'},
-  action: {id: 'editing.gap.setWidth', defaultMessage: 'Set the width'},
-});
 
 const SHORTEST_EDGE_M = 0.01;
 const CLOSE_ENOUGH_M = 0.0005;
@@ -152,23 +144,4 @@ export function widenGapAt(
     if (error instanceof PlanProblem) return null;
     throw error;
   }
-}
-
-export function askNewGapWidth(
-  plan: Plan,
-  gap: Gap,
-  metres: number = gap.widthM,
-): LengthQuestion {
-  return {
-    kind: 'length',
-    title: m.title,
-    label: gapWords.label,
-    action: m.action,
-    metres,
-    answer: widthM => ({
-      kind: 'change',
-      plan: changeGap(plan, gap, {widthM}),
-      select: null,
-    }),
-  };
 }
