@@ -17,6 +17,7 @@ import {PlanProblem} from '../plan/problem';
 import type {Barrier, Plan, Zone} from '../plan/records';
 import {endsOf, facingEnd} from './barrierEnds';
 import {outlinesNear} from './nearby';
+import type {MapObject} from './objects';
 import {added, type Change} from './outcome';
 
 const m = defineMessages({
@@ -64,13 +65,17 @@ export function followedZone(plan: Plan, barrier: Barrier): Zone | undefined {
   return !followsZoneId || zone?.id === followsZoneId ? zone : undefined;
 }
 
+/** A fence all round the zone that it follows is shaped through that zone. */
+export const takesZonesShape = (object: MapObject): boolean =>
+  'thicknessM' in object && !!object.followsZoneId && lineOf(object).closed;
+
 export function setFollowing(plan: Plan, fence: Barrier, isOn: boolean): Plan {
   const followsZoneId = (isOn && zoneUnder(plan, fence)?.id) || null;
   return updateRecord(plan, 'barriers', fence.id, {followsZoneId});
 }
 
 /** All round, but for gaps. */
-export function isFenced(plan: Plan, zone: Zone): boolean {
+function isFenced(plan: Plan, zone: Zone): boolean {
   const fences = barriersOn(plan, zone);
   const aroundM = sumOf(fences, fence => lineOf(fence).lengthM);
   const ends = fences.flatMap(endsOf);

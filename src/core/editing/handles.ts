@@ -1,6 +1,7 @@
 import {frameAt, type Point} from '../geometry/frame';
 import {between, boxOf, distance, signedArea} from '../geometry/planar';
-import type {Position} from '../plan/records';
+import {kindOf} from '../objects/registry';
+import type {ObjectRef, Position} from '../plan/records';
 import {isFreeForm, type CornerRef} from './corners';
 import {centreOf, isCircle, isArea, pathsOf, type MapObject} from './objects';
 import {edgesOf} from './paths';
@@ -101,6 +102,14 @@ export function handlesOf(object: MapObject, metresPerPixel: number): Handle[] {
     });
   });
   return handles;
+}
+
+/** A tap on a gate, a gap or a congestion point means that, not the corner or the midpoint beside it. */
+export function tappable(handles: Handle[], under: ObjectRef[]): Handle[] {
+  const isOnOpening = under.some(
+    ({list, gapId}) => gapId ?? kindOf(list).gis.shapeType === 'Point',
+  );
+  return handles.filter(({kind}) => !isOnOpening || kind === 'length');
 }
 
 export function handleAt(

@@ -1,8 +1,10 @@
 import {frameAt, type Frame} from '../geometry/frame';
+import {placeOn, trackOf} from '../geometry/track';
 import {heightOf} from '../objects/drawing';
 import {halfWidthOf} from '../objects/footprint';
 import {kindOf, OBJECT_LISTS} from '../objects/registry';
 import type {ObjectRef, Plan, Position} from '../plan/records';
+import {gapsNear, refOf} from './gap';
 import {
   covers,
   nearestPlace,
@@ -10,14 +12,19 @@ import {
   sizeOf,
   type Outline,
 } from './nearby';
+import {metresBetween} from './paths';
 
 const SAME_SIZE_M2 = 0.01;
 /** From afar a finger covers a whole market, and no list of it would help. */
 const MOST_HITS = 8;
 
 /** From the frame's origin to the object's edge. A barrier's gaps are not part of it. */
-function metresTo({ref, object, paths}: Outline, frame: Frame): number {
-  const footprint = kindOf(ref.list).footprint(object);
+function metresTo(
+  plan: Plan,
+  {ref, object, paths}: Outline,
+  frame: Frame,
+): number {
+  const footprint = kindOf(ref.list).footprint(object, plan.standard);
   const standing =
     footprint.form === 'strip'
       ? footprint.lines.map(line => ({
@@ -27,6 +34,19 @@ function metresTo({ref, object, paths}: Outline, frame: Frame): number {
       : paths;
   if (standing.length === 0) return Infinity;
   return nearestPlace({paths: standing}).awayM - halfWidthOf(footprint);
+}
+
+/** The gap that the finger is abreast of. A small one takes any tap near its middle. */
+function gapAt(plan: Plan, position: Position, reachM: number): ObjectRef[] {
+  const gap = gapsNear(plan, position, reachM).find(({line, at}) => {
+    const track = trackOf(line);
+    const {stationM} = placeOn(track, position);
+    return (
+      (stationM > 0 && stationM < track.lengthM) ||
+      metresBetween(at, position) <= reachM
+    );
+  });
+  return gap ? [refOf(gap)] : [];
 }
 
 /**
@@ -46,7 +66,7 @@ export function objectsAt(
       size: Math.round(sizeOf(outline) / SAME_SIZE_M2),
       height: heightOf(outline.ref.list),
       inside: covers(outline),
-      awayM: metresTo(outline, frame),
+      awayM: metresTo(plan, outline, frame),
     }))
     .filter(hit => hit.inside || hit.awayM <= reachM)
     .sort(
@@ -54,7 +74,7 @@ export function objectsAt(
     );
   // Just outside a pen, the finger may as well mean the field that it is on.
   const top = hits.find(hit => hit.inside || hit.size === 0);
-  return hits
+  const refs = hits
     .filter(hit => {
       if (!top || hit === top || hit.size + 1 < top.size) return true;
       if (!top.inside) return hit.awayM <= reachM;
@@ -64,4 +84,10 @@ export function objectsAt(
     })
     .slice(0, MOST_HITS)
     .map(hit => hit.ref);
+  // In a gap there is no barrier to mean, and the ground can be tapped elsewhere.
+  const gap = gapAt(plan, position, reachM);
+  if (gap.length === 0) return refs;
+  const isOver = ({list}: ObjectRef): boolean =>
+    list !== 'barriers' && heightOf(list) > heightOf('structures');
+  return [...refs.filter(isOver), ...gap];
 }

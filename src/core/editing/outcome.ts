@@ -10,7 +10,7 @@ export type Question = {
   kind: 'question';
   title: MessageDescriptor;
   /** For the answers' details. */
-  values: Record<string, string>;
+  values: Record<string, string | number>;
   answers: {
     icon: string;
     label: MessageDescriptor;

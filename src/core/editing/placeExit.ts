@@ -4,6 +4,8 @@ import {holdsCrowd} from '../analysis/occupancy';
 import {frameAt} from '../geometry/frame';
 import {trackOf} from '../geometry/track';
 import {least} from '../geometry/vectors';
+import {distinct} from '../lists';
+import {sameItems} from '../memo';
 import {isVehicleGate} from '../objects/exit';
 import {newExit} from '../plan/create';
 import type {Barrier, Exit, Plan, Position, Zone} from '../plan/records';
@@ -44,6 +46,36 @@ export function nearestZone(plan: Plan, at: Position): Zone | undefined {
     .sort((a, b) => a.awayM - b.awayM);
   const nearest = ranked.filter(({awayM}) => awayM < ranked[0]!.awayM + 0.01);
   return least(nearest, ({zone}) => sizeOf(zone))?.zone.object as Zone;
+}
+
+/** An exit this near a zone still serves it. */
+const BESIDE_ZONE_M = 2;
+
+function relinked(before: Plan, after: Plan, old: Exit, exit: Exit): Exit {
+  const at = exit.point.coordinates;
+  const from = nearestZone(before, old.point.coordinates);
+  const to = nearestZone(after, at);
+  if (!to || from?.id === to.id || isVehicleGate(exit)) return exit;
+  const hasLeft = !outlinesNear(after, ['zones'], frameAt(at), BESIDE_ZONE_M)
+    .filter(({ref}) => ref.id === from?.id)
+    .some(zone => covers(zone) || nearestPlace(zone).awayM <= BESIDE_ZONE_M);
+  const zoneIds = hasLeft
+    ? [to.id, ...exit.zoneIds.filter(id => id !== from?.id)]
+    : [...exit.zoneIds, to.id];
+  return {...exit, zoneIds: distinct(zoneIds)};
+}
+
+/** An exit that is taken to another zone serves that one, and not the one that it has left. */
+export function relinkMovedExits(before: Plan, after: Plan): Plan {
+  if (before.exits === after.exits) return after;
+  const olds = new Map(before.exits.map(exit => [exit.id, exit]));
+  const exits = after.exits.map(exit => {
+    const old = olds.get(exit.id);
+    return old && old.point !== exit.point && old.zoneIds === exit.zoneIds
+      ? relinked(before, after, old, exit)
+      : exit;
+  });
+  return sameItems(exits, after.exits) ? after : {...after, exits};
 }
 
 /** What parts two zones here. Without a barrier, it is a gap in one. */

@@ -2,7 +2,6 @@ import {gapWidthAt} from '../analysis/congestion';
 import {barrierRuns} from '../objects/barrierRuns';
 import {between, holds} from '../testing/arbitraries';
 import {pairs, planOf, rectangle as ring} from '../testing/sites';
-import {fenceZone} from './fence';
 import {findGap, refOf} from './gap';
 import {changeGap, closeGap, gapNear, widenGapAt} from './resizeGap';
 import {site} from './testing/site';
@@ -12,8 +11,7 @@ import {gap} from './tools/gap';
 import {rectangle} from './tools/rectangle';
 
 const cut = (s, at, widthM) => s.apply(s.use(gap, at).answer(widthM));
-const pen = (s, ...corners) =>
-  s.apply(fenceZone(s.plan, s.draw(rectangle, ...corners)));
+const pen = (s, ...corners) => s.fence(s.draw(rectangle, ...corners));
 const gapAt = (s, place) => gapNear(s.plan, s.at(...place));
 const runs = s =>
   s.plan.barriers.flatMap(barrierRuns).map(run => run.map(s.xy).join(' '));

@@ -55,7 +55,7 @@ export function drawingOf(
           closedInScenario: closed.has(record.id),
           emphasis,
         };
-        const footprint = kind.footprint(record, plan.standard);
+        const footprint = kind.footprint(record, plan.standard, shown.figures);
         const look = kind.look(record, shown);
         return {
           list,

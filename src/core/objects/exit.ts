@@ -3,7 +3,10 @@ import * as v from 'valibot';
 
 import type {ExitFigures} from '../analysis/evacuation/figures';
 import type {Position} from '../geometry/shapes';
+import {tidyLine} from '../geometry/tidy';
+import {placeOn, trackOf} from '../geometry/track';
 import {keysIn, type Owner} from '../plan/keys';
+import {sameValue} from '../plan/sameValue';
 import {
   field,
   links,
@@ -75,6 +78,9 @@ export function newExit(plan: Owner, at: Position, zoneIds: string[]): Exit {
   };
 }
 
+/** People a metre a minute, after the Green Guide. */
+export const STEPS_FLOW_RATE = 66;
+
 export const isVehicleGate = ({use}: Exit): boolean => use === 'vehicles';
 
 /** What the plan itself says comes first, since the figures may be old. */
@@ -85,6 +91,20 @@ function stateOf(
   if (!exit.enabled || closedInScenario) return 'closed';
   if (isVehicleGate(exit)) return 'vehicles';
   return figures.state === 'fenced-in' ? 'fenced-in' : 'open';
+}
+
+/** A gate's line is never farther from its exit, so any other span is from before a move. */
+const SPAN_REACH_M = 1.6;
+const spans = new WeakMap<Position, Position[]>();
+
+/** The same array from one analysis to the next, so that the map does not draw it again. */
+function spanAt(at: Position, span: Position[]): Position[] | undefined {
+  if (sameValue(spans.get(at), span)) return spans.get(at);
+  const line = tidyLine(span);
+  if (line.length < 2 || placeOn(trackOf(line), at).offM > SPAN_REACH_M)
+    return undefined;
+  spans.set(at, span);
+  return span;
 }
 
 const VEHICLE_ICON = 'local-shipping';
@@ -127,10 +147,11 @@ export const exits: ObjectKind<Exit, ExitFigures> = {
     set: (exit, zoneIds) => ({...exit, zoneIds}),
   },
 
-  footprint: ({point, widthM}) => ({
+  footprint: ({point: {coordinates: at}, widthM}, _, figures) => ({
     form: 'disc',
-    at: point.coordinates,
+    at,
     widthM,
+    span: figures?.span && spanAt(at, figures.span),
   }),
   traits: () => NO_TRAITS,
 

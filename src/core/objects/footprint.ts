@@ -3,13 +3,15 @@ import {frameAt} from '../geometry/frame';
 import {signedArea} from '../geometry/planar';
 import type {Position, ZoneShape} from '../geometry/shapes';
 import {stripOutline} from '../geometry/strips';
+import {tidyLine} from '../geometry/tidy';
 import {zonePositions, zoneRings} from '../geometry/zoneRings';
 
 /** The ground that an object stands on. */
 export type Footprint =
   | {form: 'area'; shape: ZoneShape}
   | {form: 'strip'; lines: Position[][]; widthM: number}
-  | {form: 'disc'; at: Position; widthM: number};
+  /** With a `span`, it is drawn as a bar along that line. */
+  | {form: 'disc'; at: Position; widthM: number; span?: Position[]};
 
 /** A footprint at its true size, ready to draw. */
 export type Cover = {
@@ -24,6 +26,9 @@ export type Cover = {
 /** How far a footprint reaches to each side of its lines or its point. */
 export const halfWidthOf = (footprint: Footprint): number =>
   footprint.form === 'area' ? 0 : footprint.widthM / 2;
+
+/** Enough to cover a usual fence. */
+const BAR_DEPTH_M = 0.9;
 
 function stripRings(line: Position[], widthM: number): Position[][] {
   const frame = frameAt(line[0]!);
@@ -43,6 +48,9 @@ function drawn(footprint: Footprint): Omit<Cover, 'sizeM2'> {
       return {polygons: lines.map(line => stripRings(line, widthM)), lines};
     }
     case 'disc': {
+      const {span} = footprint;
+      if (span)
+        return {polygons: [stripRings(tidyLine(span), BAR_DEPTH_M)], lines: []};
       const [lng, lat] = footprint.at;
       const radiusM = footprint.widthM / 2;
       const rings = zonePositions({
@@ -57,7 +65,8 @@ function drawn(footprint: Footprint): Omit<Cover, 'sizeM2'> {
 
 /** The part of a record that an edit to its name or people leaves as it was. */
 function sourceOf(footprint: Footprint): [part: object, sizeM: number] {
-  if (footprint.form === 'disc') return [footprint.at, footprint.widthM];
+  if (footprint.form === 'disc')
+    return [footprint.span ?? footprint.at, footprint.widthM];
   if (footprint.form === 'strip') {
     return [footprint.lines[0] ?? footprint.lines, footprint.widthM];
   }

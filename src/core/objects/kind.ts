@@ -69,8 +69,12 @@ export type ObjectKind<R, Figures = {id: string}> = {
   ): R;
   zoneLinks?: {of(record: R): string[]; set(record: R, ids: string[]): R};
 
-  /** With a standard, as a vehicle takes it; without, as it was drawn. */
-  footprint(record: R, standard?: {turnRadiusM: number}): Footprint;
+  /** With a standard, as a vehicle takes it; without, as it was drawn. Figures give an exit its line. */
+  footprint(
+    record: R,
+    standard?: {turnRadiusM: number},
+    figures?: Partial<Figures>,
+  ): Footprint;
   traits(record: R): Traits;
 
   layer: Layer;

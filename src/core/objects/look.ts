@@ -71,7 +71,7 @@ export function blend(
   return `rgba(${channels.join(',')},${alpha})`;
 }
 
-/** A disc of its true width, under its marker. */
+/** A disc or a bar of its true width, under its marker. */
 export const pointLook = (
   key: string,
   legend: MessageDescriptor,

@@ -46,7 +46,7 @@ test.each([
   ['the aisle beside a stall', [11, 13.5], ['Stall 1', 'Square']],
   ['a pond', [45, 22], ['Water 5']],
   ['closed ground', [45, 70], ['Closed area 6']],
-  ['the gap in a fence', [60.2, 40], ['Square']],
+  ['the gap in a fence', [60.2, 40], ['Gap in Barrier 1']],
   ['the fence beside its gap', [60.2, 45], ['Barrier 1', 'Square']],
   ['a vehicle gate', [30, 82], ['Vehicle gate 3']],
 ])('a tap on %s', (_, at, names) => {

@@ -55,6 +55,16 @@ function checkKeys(plan: Plan): PlanProblem | null {
   return null;
 }
 
+function checkGapIds({barriers}: Plan): PlanProblem | null {
+  for (const [index, barrier] of barriers.entries()) {
+    const ids = barrier.gaps?.map(({id}) => id) ?? [];
+    if (new Set(ids).size === ids.length) continue;
+    const id = ids.find((one, i) => ids.indexOf(one) < i)!;
+    return about('repeatedId', id).in(subjectOf('barriers', barrier, index));
+  }
+  return null;
+}
+
 function checkTargets<L extends RecordList>(
   plan: Plan,
   from: L,
@@ -103,6 +113,7 @@ function checkProject({
 export function checkLinks(plan: Plan): PlanProblem | null {
   return (
     checkKeys(plan) ??
+    checkGapIds(plan) ??
     checkZoneLinks(plan) ??
     checkTargets(plan, 'scenarios', 'exits', one => one.disabledExitIds) ??
     checkProject(plan)

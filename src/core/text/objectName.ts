@@ -7,6 +7,7 @@ import type {ObjectList, ObjectRef, Plan, RecordOf} from '../plan/records';
 import type {TextIntl} from './formatter';
 
 const m = defineMessages({
+  gap: {id: 'object.gapIn', defaultMessage: 'Gap in {barrier}'},
   pair: {id: 'list.pair', defaultMessage: '{first} and {last}'},
   more: {id: 'list.more', defaultMessage: '{count, number} more'},
 });
@@ -18,8 +19,12 @@ const indexes = createMemo<Map<string, RecordOf<ObjectList>>>();
 export function objectName(
   intl: TextIntl,
   plan: Plan,
-  {list, id}: ObjectRef,
+  {list, id, gapId}: ObjectRef,
 ): string {
+  if (gapId) {
+    const barrier = objectName(intl, plan, {list, id});
+    return intl.formatMessage(m.gap, {barrier});
+  }
   const records = plan[list];
   const record = indexes
     .get([records], () => new Map(records.map(one => [one.id, one])))

@@ -13,7 +13,8 @@ import {useProject} from '../contexts/ProjectContext';
 import {useFormatter} from '../hooks/useFormatter';
 import {useRecordEdit} from '../hooks/useRecordEdit';
 import {useScenarioName} from '../hooks/useScenarioName';
-import {GapNotice} from './GapNotice';
+import {ExitFlow} from './ExitFlow';
+import {ExitUse} from './ExitUse';
 import {Links} from './Links';
 import {OptionalName} from './OptionalName';
 import {SheetFrame, type SheetProps} from './SheetFrame';
@@ -61,7 +62,13 @@ export function ExitSheet({record, frame}: SheetProps<Exit>): ReactElement {
         />
         <OptionalName {...bind('name')} target={frame.target} />
       </Row>
-      <GapNotice typedM={record.widthM} countedM={current?.widthM} />
+      {figures && (
+        <ExitUse
+          typedM={record.widthM}
+          figures={figures}
+          isCurrent={!!current}
+        />
+      )}
       {figures?.state === 'fenced-in' && (
         <Notice tone="danger" message={formatMessage(m.fencedIn)} />
       )}
@@ -96,7 +103,12 @@ export function ExitSheet({record, frame}: SheetProps<Exit>): ReactElement {
             value={forVehicles}
             onChange={isOn => use.onChange(isOn ? 'vehicles' : undefined)}
           />
-          {!forVehicles && <Links list="zones" ownerId={record.id} />}
+          {!forVehicles && (
+            <>
+              <Links list="zones" ownerId={record.id} />
+              <ExitFlow exit={record} />
+            </>
+          )}
         </>
       }
     />

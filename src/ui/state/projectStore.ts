@@ -1,5 +1,6 @@
 import {createStore, type StoreApi} from 'zustand';
 
+import {carryAlong} from '../../core/editing/carryAlong';
 import {isSamePlan} from '../../core/plan/changes';
 import {followStandard, settleStandard} from '../../core/plan/copies';
 import {editedNow, type Edit} from '../../core/plan/edits';
@@ -30,7 +31,7 @@ export type ProjectState = {
   canUndo: boolean;
   canRedo: boolean;
   saveState: SaveState;
-  /** Saves the edit, or refuses it and returns why. One that changes nothing is no step. */
+  /** Saves the edit with all that it carries along, or refuses it and returns why. One that changes nothing is no step. */
   edit(change: Edit, step?: EditStep): PlanProblem | null;
   undo(): void;
   redo(): void;
@@ -40,6 +41,15 @@ export type ProjectState = {
 
 export type ProjectStore = StoreApi<ProjectState> & {close(): void};
 
+/** The newest step, while more can be merged into it, and what it pushed out. */
+type OpenStep = {
+  mergeKey?: string;
+  past: Plan[];
+  future: Plan[];
+  /** Before anything was carried along, so that the "2" of a typed "25" pushes no gate aside. */
+  typed: Plan;
+};
+
 export function createProjectStore(
   opened: Plan,
   library: StoreApi<Library>,
@@ -47,8 +57,7 @@ export function createProjectStore(
 ): ProjectStore {
   let past: Plan[] = [];
   let future: Plan[] = [];
-  /** The newest step, while more can be merged into it, and what it pushed out. */
-  let open: {mergeKey?: string; past: Plan[]; future: Plan[]} | null = null;
+  let open: OpenStep | null = null;
 
   const store = createStore<ProjectState>((set, get) => {
     function save(plan: Plan, by?: PlanChange['by']): void {
@@ -77,7 +86,7 @@ export function createProjectStore(
       save(editedNow(restored(earlier)), by);
     }
 
-    function dropStep(step: NonNullable<typeof open>): null {
+    function dropStep(step: OpenStep): null {
       const start = past.at(-1)!;
       ({past, future} = step);
       open = null;
@@ -96,15 +105,21 @@ export function createProjectStore(
         const merged = step && open?.mergeKey === step.mergeKey ? open : null;
         if (merged && step?.isTakenBack) return dropStep(merged);
         const before = get().plan;
-        const changed = change(before);
-        if (changed === before) return null;
-        const problem = checkEdit(before, changed);
+        const {project, standard} = before;
+        const base = merged ? {...merged.typed, project, standard} : before;
+        const typed = change(base);
+        if (typed === base) return null;
+        const refusal = checkEdit(base, typed);
+        if (refusal) return refusal;
+        const changed = carryAlong(merged ? past.at(-1)! : before, typed);
+        const problem = changed === typed ? null : checkEdit(typed, changed);
         if (problem) return problem;
         const after = settleStandard(changed, library.getState().standards);
         if (isSamePlan(before, after)) return null;
         if (merged && isSamePlan(past.at(-1)!, after)) return dropStep(merged);
-        if (!merged) {
-          open = {mergeKey: step?.mergeKey, past, future};
+        if (merged) merged.typed = typed;
+        else {
+          open = {mergeKey: step?.mergeKey, past, future, typed};
           past = [...past, before].slice(-UNDO_DEPTH);
           future = [];
         }

@@ -5,6 +5,7 @@ import {newPlan} from '../../plan/create';
 import {DEFAULT_STANDARD} from '../../plan/standards';
 import {LONDON} from '../../testing/sites';
 import {english as intl} from '../../text/english';
+import {fenceZone} from '../fence';
 
 const context = {intl, metresPerPixel: 0.1};
 
@@ -30,6 +31,7 @@ export function site(origin = LONDON) {
       self.plan = plan;
       return select && plan[select.list].find(({id}) => id === select.id);
     },
+    fence: zone => self.apply(fenceZone(self.plan, zone)),
     draw: (tool, ...points) => self.apply(self.use(tool, ...points)),
   };
   return self;

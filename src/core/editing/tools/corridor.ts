@@ -3,7 +3,7 @@ import {defineMessages} from '@formatjs/intl';
 import {tidyLine} from '../../geometry/tidy';
 import {corridorPath} from '../../objects/corridorPath';
 import {newCorridor} from '../../plan/create';
-import {added} from '../outcome';
+import {placeCorridor} from '../placeCorridor';
 import {lineSketch, type Tool} from './tool';
 
 const m = defineMessages({
@@ -19,7 +19,7 @@ export const corridor: Tool = {
   icon: 'add-road',
   ...m,
   minPoints: 2,
-  snapsAs: 'outline',
+  snapsAs: 'lane',
   sketch(points, plan) {
     const sketch = lineSketch(points);
     const coordinates = tidyLine(points);
@@ -29,5 +29,5 @@ export const corridor: Tool = {
     const bends = tightBends.map(({at}) => at);
     return {...sketch, lane: {line, widthM: draft.widthM, tightBends: bends}};
   },
-  finish: (plan, points) => added(plan, 'corridors', newCorridor(plan, points)),
+  finish: placeCorridor,
 };

@@ -1,13 +1,16 @@
 import type {ReactElement} from 'react';
 
+import {findGap} from '../../../../core/editing/gap';
 import type {Handle} from '../../../../core/editing/handles';
 import {pathsOf, type MapObject} from '../../../../core/editing/objects';
 import {describeProblem} from '../../../../core/plan/problem';
+import {useProject} from '../../../contexts/ProjectContext';
 import {useFormatter} from '../../../hooks/useFormatter';
 import {useViewport} from '../../../map/ViewportContext';
 import {colours} from '../../../theme';
 import {useEditorState} from '../state/EditorContext';
 import {visibleHandles} from '../state/visibleHandles';
+import {GapOverlay} from './GapOverlay';
 import {Knob} from './Knob';
 import {Pin} from './Pin';
 import {SketchLayer} from './SketchLayer';
@@ -25,6 +28,22 @@ export function HandleOverlay({object}: {object: MapObject}): ReactElement {
   const view = useViewport();
   const drag = useEditorState(state => state.drag);
   const corner = useEditorState(state => state.corner);
+  const selection = useEditorState(state => state.selection);
+  const gap = useProject(({plan}) => findGap(drag?.preview ?? plan, selection));
+
+  const refusal = drag?.problem && (
+    <Pin at={{x: view.focus.x, y: view.insets.top + 20}}>
+      <Tag text={describeProblem(format, drag.problem)} tone="danger" />
+    </Pin>
+  );
+  if (gap) {
+    return (
+      <>
+        <GapOverlay gap={gap} />
+        {refusal}
+      </>
+    );
+  }
 
   const handles = visibleHandles(drag?.object ?? object, view).filter(
     ({kind}) => !drag || kind === 'length',
@@ -56,11 +75,7 @@ export function HandleOverlay({object}: {object: MapObject}): ReactElement {
           {draw(handle)}
         </Pin>
       ))}
-      {drag?.problem && (
-        <Pin at={{x: view.focus.x, y: view.insets.top + 20}}>
-          <Tag text={describeProblem(format, drag.problem)} tone="danger" />
-        </Pin>
-      )}
+      {refusal}
     </>
   );
 }

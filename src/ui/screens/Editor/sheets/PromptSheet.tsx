@@ -8,6 +8,7 @@ import {Sheet} from '../../../components/Sheet';
 import {ObjectRow} from '../../Objects/ObjectRow';
 import {useEditor, useEditorState} from '../state/EditorContext';
 import {attempt, carryOut, select} from '../state/outcomes';
+import {GapRow} from './GapRow';
 import {LengthSheet} from './LengthSheet';
 
 const m = defineMessages({
@@ -61,14 +62,17 @@ export function PromptSheet(): ReactElement | null {
           onClose={close}
           flush
           testID="editor.pick">
-          {prompt.refs.slice(0, MOST_TO_PICK).map(ref => (
-            <ObjectRow
-              key={ref.id}
-              compact
-              target={ref}
-              onPress={() => select(editor, ref, prompt.at)}
-            />
-          ))}
+          {prompt.refs.slice(0, MOST_TO_PICK).map(ref => {
+            const Row = ref.gapId ? GapRow : ObjectRow;
+            return (
+              <Row
+                key={ref.id}
+                compact
+                target={ref}
+                onPress={() => select(editor, ref, prompt.at)}
+              />
+            );
+          })}
         </Sheet>
       );
     case 'question':

@@ -1,3 +1,4 @@
+import {findGap} from '../../../../core/editing/gap';
 import {findRecord} from '../../../../core/plan/edits';
 import {chooseTool, finishDraft, takeBack} from './drawing';
 import type {Editor} from './editorStore';
@@ -12,7 +13,7 @@ import {
 
 function travel(editor: Editor, way: 'undo' | 'redo'): void {
   editor.project.getState()[way]();
-  const {task} = editor.store.getState();
+  const {task, selection} = editor.store.getState();
   const {plan} = editor.project.getState();
   const hasLostSource =
     task?.kind === 'row' && !findRecord(plan, task.source.list, task.source.id);
@@ -21,7 +22,8 @@ function travel(editor: Editor, way: 'undo' | 'redo'): void {
     toast: null,
     task: hasLostSource ? null : task,
   });
-  if (!selectedObject(editor)) editor.store.setState({selection: null});
+  const left = selection?.gapId ? findGap(plan, selection) : selectedObject(editor);
+  if (!left) editor.store.setState({selection: null});
 }
 
 /** While a shape is being drawn, this takes back its last point; of a row, its guide. */

@@ -7,10 +7,16 @@ import {
   setEdgeLength,
 } from '../../../../core/editing/corners';
 import {duplicateObject} from '../../../../core/editing/duplicate';
-import {handleAt, type Handle} from '../../../../core/editing/handles';
+import {findGap} from '../../../../core/editing/gap';
+import {
+  handleAt,
+  tappable,
+  type Handle,
+} from '../../../../core/editing/handles';
 import {objectsAt} from '../../../../core/editing/hitTest';
 import {isCircle, type MapObject} from '../../../../core/editing/objects';
 import {added} from '../../../../core/editing/outcome';
+import {closeGap} from '../../../../core/editing/resizeGap';
 import {findRecord, putRecord, removeRecord} from '../../../../core/plan/edits';
 import {FIELD_LABELS} from '../../../../core/plan/fieldLabels';
 import {objectName} from '../../../../core/text/objectName';
@@ -88,18 +94,19 @@ function tapHandle(editor: Editor, object: MapObject, handle: Handle): boolean {
 export function tapToSelect(editor: Editor, touch: MapTouch): void {
   const {position, pointer, viewport} = touch;
   const {metresPerPixel} = viewport;
-  const object = selectedObject(editor);
-  if (object) {
-    const reachM = HANDLE_PIXELS[pointer] * metresPerPixel;
-    const handle = handleAt(visibleHandles(object, viewport), position, reachM);
-    if (handle && tapHandle(editor, object, handle)) return;
-  }
   const {plan} = editor.project.getState();
   const refs = objectsAt(
     plan,
     position,
     SELECT_PIXELS[pointer] * metresPerPixel,
   );
+  const object = selectedObject(editor);
+  if (object && !findGap(plan, editor.store.getState().selection)) {
+    const reachM = HANDLE_PIXELS[pointer] * metresPerPixel;
+    const handles = visibleHandles(object, viewport);
+    const handle = handleAt(tappable(handles, refs), position, reachM);
+    if (handle && tapHandle(editor, object, handle)) return;
+  }
   if (refs.length < 2) select(editor, refs[0] ?? null, position);
   else editor.store.setState({prompt: {kind: 'pick', refs, at: position}});
 }
@@ -125,7 +132,8 @@ export function deleteSelected(editor: Editor): void {
   const ref = editor.store.getState().selection;
   if (!ref) return;
   const {plan} = editor.project.getState();
-  const next = removeRecord(plan, ref.list, ref.id);
+  const gap = findGap(plan, ref);
+  const next = gap ? closeGap(plan, gap) : removeRecord(plan, ref.list, ref.id);
   attempt(editor, () => {
     carryOut(editor, {kind: 'change', plan: next, select: null});
     editor.store.setState({

@@ -1,3 +1,4 @@
+import {takesZonesShape} from '../../../../core/editing/fence';
 import {handlesOf, type Handle} from '../../../../core/editing/handles';
 import {cornersOf, type MapObject} from '../../../../core/editing/objects';
 import {boxWithin} from '../../../../core/geometry/boxWithin';
@@ -85,6 +86,7 @@ function freeSpot(wish: Point, open: Box, taken: Point[]): Point {
 
 /** The handles on screen. While an object shows, its knobs stay within reach. */
 export function visibleHandles(object: MapObject, view: Viewport): Handle[] {
+  if (takesZonesShape(object)) return [];
   const open = openBox(view);
   if (!boxesMeet(open, boxOf(cornersOf(object).map(view.toScreen)))) return [];
   const all = handlesOf(object, view.metresPerPixel);
