@@ -146,7 +146,7 @@ test('an object is duplicated, and the first one deleted', async ({
   await site.press('Delete');
   await expect(text(page, 'Deleted Zone 1.')).toBeVisible();
   const {zones} = await storedPlan(page);
-  expect(zones).toMatchObject([{name: 'Zone 1 copy'}]);
+  expect(zones).toMatchObject([{name: 'Zone 2'}]);
   expect(sidesOf(zones[0])).toEqual(near([30, 20, 30, 20]));
 });
 

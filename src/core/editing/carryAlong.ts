@@ -8,7 +8,13 @@ import {
   type Track,
 } from '../geometry/track';
 import {findRecord} from '../plan/edits';
-import type {Barrier, Plan, Position} from '../plan/records';
+import type {
+  Barrier,
+  CongestionPoint,
+  Exit,
+  Plan,
+  Position,
+} from '../plan/records';
 import {sameValue} from '../plan/sameValue';
 import {carrier, type Span} from './carrier';
 import {followedZone, lineOf, outlineOf, stretchOn} from './fence';
@@ -25,9 +31,11 @@ type Move = {
   carry?: (stationM: number) => number;
 };
 
+/** By id: what to do to a record, once all spans are in. */
+type Changes<R> = Map<string, (record: R) => R>;
+
 /** Less than this is no move, and leaves a record as it was. */
 const STILL_M = 0.001;
-const POINT_LISTS = ['exits', 'congestionPoints'] as const;
 
 const byId = <R extends {id: string}>(records: R[]): Map<string, R> =>
   new Map(records.map(record => [record.id, record]));
@@ -45,7 +53,7 @@ function replaced<R extends {id: string}>(before: R[], after: R[]): [R, R][] {
 /** The same list if `changes` has none of its records. */
 const withChanges = <R extends {id: string}>(
   records: R[],
-  changes: Map<string, (record: R) => R>,
+  changes: Changes<R>,
 ): R[] => {
   const next = records.map(one => changes.get(one.id)?.(one) ?? one);
   return next.some((one, i) => one !== records[i]) ? next : records;
@@ -122,13 +130,37 @@ function holdGaps(old: Barrier, move: Move): (barrier: Barrier) => Barrier {
       : barrier;
 }
 
+/** Gates go with what they stand on, unless the edit moved them itself. */
+function holdPoints<R extends Exit | CongestionPoint>(
+  before: Plan,
+  records: R[],
+  moves: Map<Holder, Move>,
+): Changes<R> {
+  const holders = [...moves.keys()];
+  const changes: Changes<R> = new Map();
+  for (const old of records) {
+    const at = old.point.coordinates;
+    const holder =
+      holders.some(one => isBeside(one, at)) && holderOf(before, old);
+    const move = holder && moves.get(holder);
+    if (!move) continue;
+    const place = holdPlace(move, at, old.widthM);
+    changes.set(old.id, record =>
+      record.point !== old.point || place() === at
+        ? record
+        : {...record, point: {type: 'Point', coordinates: place()}},
+    );
+  }
+  return changes;
+}
+
 function follow(before: Plan, after: Plan): Plan {
   const moves = movesOf(before, after);
   if (moves.size === 0) return after;
   const zones = before.zones.filter(zone => moves.has(zone));
 
   // Fences go with their zones, unless the edit reshaped them itself. Gaps go with their barriers.
-  const barriers = new Map<string, (barrier: Barrier) => Barrier>();
+  const barriers: Changes<Barrier> = new Map();
   const kept = byId(after.barriers);
   for (const old of before.barriers) {
     const own = moves.get(old);
@@ -149,32 +181,13 @@ function follow(before: Plan, after: Plan): Plan {
     }));
   }
 
-  // Gates go with what they stand on, unless the edit moved them itself.
-  const holders = [...moves.keys()];
-  const [exits, congestionPoints] = POINT_LISTS.map(list => {
-    type Record = Plan[typeof list][number];
-    const changes = new Map<string, <R extends Record>(record: R) => R>();
-    for (const old of before[list]) {
-      const at = old.point.coordinates;
-      const holder =
-        holders.some(one => isBeside(one, at)) && holderOf(before, old);
-      const move = holder && moves.get(holder);
-      if (!move) continue;
-      const place = holdPlace(move, at, old.widthM);
-      changes.set(old.id, record =>
-        record.point !== old.point || place() === at
-          ? record
-          : {...record, point: {type: 'Point', coordinates: place()}},
-      );
-    }
-    return changes;
-  });
-
+  const exits = holdPoints(before, before.exits, moves);
+  const points = holdPoints(before, before.congestionPoints, moves);
   return {
     ...after,
     barriers: withChanges(after.barriers, barriers),
-    exits: withChanges(after.exits, exits!),
-    congestionPoints: withChanges(after.congestionPoints, congestionPoints!),
+    exits: withChanges(after.exits, exits),
+    congestionPoints: withChanges(after.congestionPoints, points),
   };
 }
 
@@ -182,7 +195,7 @@ function follow(before: Plan, after: Plan): Plan {
 function dropStaleLinks(before: Plan, after: Plan): Plan {
   if (before.barriers === after.barriers) return after;
   const olds = byId(before.barriers);
-  const changes = new Map<string, (barrier: Barrier) => Barrier>();
+  const changes: Changes<Barrier> = new Map();
   for (const barrier of after.barriers) {
     const old = olds.get(barrier.id);
     const {followsZoneId, ...unlinked} = barrier;

@@ -6,11 +6,12 @@ import type {
   Barrier,
   CongestionPoint,
   Exit,
+  ObjectRef,
   Plan,
   Position,
   Zone,
 } from '../plan/records';
-import {followedZone, lineOf, outlineOf} from './fence';
+import {followedZone, lineOf, outlineOf, stretchOn} from './fence';
 import {gapsNear} from './gap';
 import {outlinesNear} from './nearby';
 
@@ -57,4 +58,23 @@ export function holderOf(
   return least(beside('zones'), ({id}) =>
     zoneIds.includes(id) ? zoneIds.indexOf(id) : Infinity,
   );
+}
+
+/** The fences that follow these zones, and their gates. */
+export function fencingOf(plan: Plan, zoneIds: string[]): ObjectRef[] {
+  const zones = plan.zones.filter(({id}) => zoneIds.includes(id));
+  const fences = plan.barriers.filter(
+    barrier =>
+      zones.some(zone => stretchOn(zone, barrier)) &&
+      zones.includes(followedZone(plan, barrier)!),
+  );
+  const gates = plan.exits.filter(
+    exit =>
+      fences.some(fence => isBeside(fence, exit.point.coordinates)) &&
+      fences.includes(holderOf(plan, exit) as Barrier),
+  );
+  return [
+    ...fences.map(({id}): ObjectRef => ({list: 'barriers', id})),
+    ...gates.map(({id}): ObjectRef => ({list: 'exits', id})),
+  ];
 }

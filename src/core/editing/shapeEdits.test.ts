@@ -1,6 +1,5 @@
 import fc from 'fast-check';
 
-import {english as intl} from '../text/english';
 import {addCorner, moveCorner, removeCorner, setEdgeLength} from './corners';
 import {duplicateObject} from './duplicate';
 import {centreOf, cornersOf} from './objects';
@@ -131,8 +130,8 @@ test("a zone's copy lies beside it and keeps its exits", () => {
   const s = site();
   const zone = s.draw(rectangle, [0, 0], [20, 10]);
   s.draw(exit, [0, 5]);
-  const copy = s.apply(duplicateObject(s.plan, 'zones', zone, 4, intl));
-  expect(copy.name).toBe('Zone 1 copy');
+  const copy = s.apply(duplicateObject(s.plan, 'zones', zone, 4));
+  expect(copy.name).toBe('Zone 2');
   expect(s.xy(centreOf(copy))).toEqual([32, 5]);
   expect(s.plan.exits[0].zoneIds).toEqual([zone.id, copy.id]);
 });

@@ -86,7 +86,6 @@ test('a copy stands beside its original, with the next number', () => {
     'structures',
     plan.structures[2],
     0,
-    intl,
   ).plan;
   expect(namesAt(copied, 20.5, 11.5)).toEqual(['Stall 7']);
   expect(copied.exits).toBe(plan.exits);

@@ -42,7 +42,7 @@ test.each([
 
 test('a new exit and a copy take the next numbers, not the free ones', () => {
   const plan = putRecord(without(0, 2), 'exits', newExit(five, LONDON, []));
-  const copied = duplicateObject(plan, 'exits', plan.exits[0], 1, intl).plan;
+  const copied = duplicateObject(plan, 'exits', plan.exits[0], 1).plan;
   expect(namesOf(copied)).toEqual([
     'Exit 2',
     'Exit 4',

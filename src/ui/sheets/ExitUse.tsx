@@ -81,7 +81,7 @@ export function ExitUse({typedM, figures, isCurrent}: Props): ReactElement {
         <FigureRow
           testID="exit-needed-width"
           label={formatMessage(m.needed)}
-          value={format.width(neededWidthM)}
+          value={format.neededWidth(neededWidthM)}
           colour={quiet ?? (isShort ? colours.danger : undefined)}
           note={neededWidthM === null ? formatMessage(m.tooFar) : undefined}
         />

@@ -1,4 +1,8 @@
-import {step} from '../../geometry/vectors';
+import type {Point} from '../../geometry/frame';
+import {itemsNear} from '../../geometry/nearby';
+import {boxOf} from '../../geometry/planar';
+import {footOn} from '../../geometry/stations';
+import {heading, least, step} from '../../geometry/vectors';
 import {groupBy, sumOf} from '../../lists';
 import {trafficOf, type Traffic} from '../flows/network';
 import {ceilDecimal, roundDecimal} from '../rounding';
@@ -9,6 +13,27 @@ import type {Site} from './site';
 import {isOpenIn} from './survey';
 
 const EAST = {x: 1, y: 0};
+/** An exit this near a zone's outline is drawn along it. */
+const ON_OUTLINE_M = 1;
+
+/** A gate spans its mouth, and a narrowed exit its gap. Any other may face any way. */
+function spanOf({plan, survey, shapes}: Site, index: number): Point[] {
+  const {point, widthM} = plan.exits[index]!;
+  const place = survey.places[index];
+  const span = survey.spans[index];
+  if (span && (!place || place.gate || place.narrowedBy)) return span;
+  const at = shapes.frame.toPoint(point.coordinates);
+  const edge = least(
+    itemsNear(shapes.zones, boxOf([at], ON_OUTLINE_M)).map(({rings}) => {
+      const line = [...rings[0]!, rings[0]![0]!];
+      const {leg, offM} = footOn(line, at);
+      return {way: heading(line[leg - 1]!, line[leg]!), offM};
+    }),
+    ({offM}) => (offM <= ON_OUTLINE_M ? offM : Infinity),
+  );
+  if (span && !edge) return span;
+  return [-0.5, 0.5].map(side => step(at, edge?.way ?? EAST, side * widthM));
+}
 
 const trafficByExit = ({problem, routing}: Departure): Map<number, Traffic[]> =>
   groupBy(trafficOf(problem, routing), ({route}) => route.exit);
@@ -30,7 +55,7 @@ export function exitFigures(
 ): ExitFigures[] {
   const {plan, survey, shapes, scenario} = site;
   const {standard} = plan;
-  const {toPoint, toPosition} = shapes.frame;
+  const {toPosition} = shapes.frame;
   const traffic = trafficByExit(directed);
   const [people, nearestPeople] = [traffic, trafficByExit(nearest)].map(
     byExit =>
@@ -54,10 +79,6 @@ export function exitFigures(
         ? each.people / (movingMin(standard) - each.route.walkMin)
         : Infinity,
     );
-    const at = toPoint(exit.point.coordinates);
-    const span =
-      survey.spans[index] ??
-      [-0.5, 0.5].map(side => step(at, EAST, side * exit.widthM));
     const shut = isOpenIn(exit, scenario) ? 'vehicles' : 'closed';
     return {
       id: exit.id,
@@ -65,7 +86,7 @@ export function exitFigures(
       widthM: roundDecimal(ownWidthM - sharedM, 6),
       ownWidthM,
       narrowedBy: place?.narrowedBy ?? (sharedM > 0 ? 'other-exit' : null),
-      span: span.map(toPosition),
+      span: spanOf(site, index).map(toPosition),
       people: people![index]!,
       nearestPeople: nearestPeople![index]!,
       neededWidthM:

@@ -124,7 +124,7 @@ export function duplicateSelected(editor: Editor): void {
   const {plan} = editor.project.getState();
   const offsetM = COPY_OFFSET_PIXELS * view.metresPerPixel;
   attempt(editor, () =>
-    carryOut(editor, duplicateObject(plan, list, object, offsetM, editor.intl)),
+    carryOut(editor, duplicateObject(plan, list, object, offsetM)),
   );
 }
 
