@@ -180,6 +180,29 @@ test('each group says what it becomes, and can be changed or left out', async ({
   expect(exits).toMatchObject([{widthM: 3, zoneIds: [zones[0].id]}]);
 });
 
+test('of many groups, all can be left out and one picked', async ({
+  page,
+  site,
+  touch,
+}) => {
+  const features = Array.from({length: 9}, (_, i) =>
+    tagged(
+      {layer: `Row ${i}`, name: `Pitch ${i}`},
+      'Polygon',
+      box(5 * i, 0, 3),
+    ),
+  );
+  await start(page, 'Rows.geojson', JSON.stringify(features));
+  await site.press('Leave all out');
+  await expect(page.getByTestId('import.confirm')).toBeDisabled();
+  await touch.unshielded(group(page, 'Row 2'));
+  await group(page, 'Row 2').tap();
+  await expect(page.getByRole('dialog')).toContainText('Pitch 2');
+  await site.choose('Stall');
+  await expect(page.getByTestId('import.structures')).toHaveText('Structures1');
+  await expect(page.getByTestId('import.zones')).toBeHidden();
+});
+
 test('a file that is imported twice adds nothing the second time', async ({
   page,
   site,

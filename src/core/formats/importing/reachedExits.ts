@@ -8,18 +8,15 @@ export function linkedByReach(plan: Plan, exitIds: Set<string>): Exit[] {
   if (exitIds.size === 0 || zoneIds.length === 0) return plan.exits;
   const trial: Plan = {
     ...plan,
-    zones: plan.zones.map(zone => ({...zone, population: 0})),
     exits: plan.exits.map(exit => ({
       ...exit,
       enabled: true,
       zoneIds: exitIds.has(exit.id) ? zoneIds : [],
     })),
-    congestionPoints: [],
-    corridors: [],
     scenarios: plan.scenarios.map(one => ({...one, disabledExitIds: []})),
   };
-  const reached = finish(createAnalyser().checked(trial)).zones.map(
-    zone => new Set(zone.exitIds),
+  const reached = finish(createAnalyser().exitsReached(trial)).map(
+    ids => new Set(ids),
   );
   return plan.exits.map(exit =>
     exitIds.has(exit.id)

@@ -35,6 +35,8 @@ export type ShapeGroup = {
   /** Why it is left out unless asked for. Plain points need no reason. */
   why?: MessageDescriptor;
   count: number;
+  /** Of those of its shapes that have one. */
+  names: Set<string>;
 };
 
 export type GroupedFeature = SourceFeature & {
@@ -43,7 +45,7 @@ export type GroupedFeature = SourceFeature & {
   groups: ShapeGroup[];
 };
 
-type Reading = Omit<ShapeGroup, 'key' | 'count'>;
+type Reading = Omit<ShapeGroup, 'key' | 'count' | 'names'>;
 
 const NAME_KEYS = ['name', 'title', 'label'];
 const CATEGORY_KEY = /(^object|type|category|class|kind)$/;
@@ -130,19 +132,21 @@ export function groupShapes(sources: SourceFeature[]): {
       .filter(Boolean),
   );
   const known = new Map<string, ShapeGroup>();
-  const features = sources.map(feature => ({
-    ...feature,
-    name: nameIn(feature.attributes),
-    groups: feature.parts.map(part => {
+  const features = sources.map(feature => {
+    const name = nameIn(feature.attributes);
+    const groups = feature.parts.map(part => {
       const read = reading(feature, part, shapeNames);
       const {title, form, marked, usual, why} = read;
       const key = [form, marked ?? usual, why?.id, title].join('|');
-      if (!known.has(key)) known.set(key, {...read, key, count: 0});
+      if (!known.has(key))
+        known.set(key, {...read, key, count: 0, names: new Set()});
       const group = known.get(key)!;
       group.count++;
+      if (name) group.names.add(clipText(name, TITLE_LENGTH));
       return group;
-    }),
-  }));
+    });
+    return {...feature, name, groups};
+  });
   const isOut = ({usual}: ShapeGroup): number => Number(usual === 'nothing');
   const groups = [...known.values()].sort(
     (a, b) => isOut(a) - isOut(b) || b.count - a.count,

@@ -8,7 +8,9 @@ import {
   entryFor,
   type Use,
 } from '../../../core/formats/importing/uses';
+import {listNames} from '../../../core/text/objectName';
 import {objectListWords} from '../../../core/text/words';
+import {Button} from '../../components/Button';
 import {ListRow} from '../../components/ListRow';
 import {Section} from '../../components/Section';
 import {Sheet} from '../../components/Sheet';
@@ -21,7 +23,7 @@ const m = defineMessages({
   title: {id: 'import.groups', defaultMessage: 'In the file'},
   note: {
     id: 'import.groups.note',
-    defaultMessage: 'Tap a row to change what it becomes, or to leave it out.',
+    defaultMessage: 'Tap a row to change what it becomes.',
   },
   untitled: {
     id: 'import.group.untitled',
@@ -33,7 +35,16 @@ const m = defineMessages({
       '{form, select, area {{count, plural, one {# area} other {# areas}}} line {{count, plural, one {# line} other {# lines}}} other {{count, plural, one {# point} other {# points}}}}',
   },
   leaveOut: {id: 'import.group.leaveOut', defaultMessage: 'Leave out'},
+  leaveAllOut: {
+    id: 'import.groups.leaveAllOut',
+    defaultMessage: 'Leave all out',
+  },
+  reset: {id: 'import.groups.reset', defaultMessage: 'Start again'},
 });
+
+/** With more groups than this, it is quicker to pick the few that are wanted. */
+const FEW_GROUPS = 8;
+const MOST_NAMES = 5;
 
 type Props = {
   groups: ShapeGroup[];
@@ -59,9 +70,22 @@ export function GroupList({groups, uses, onChange}: Props): ReactElement {
   const {formatMessage} = intl;
   const [open, setOpen] = useState<ShapeGroup | null>(null);
   const chosen = (group: ShapeGroup): Use => uses[group.key] ?? group.usual;
+  const areAllOut = groups.every(group => chosen(group) === 'nothing');
+  const allOut = groups.map(({key}) => [key, 'nothing']);
+  const shortcut = groups.length > FEW_GROUPS && (
+    <Button
+      variant="text"
+      label={formatMessage(areAllOut ? m.reset : m.leaveAllOut)}
+      onPress={() => onChange(areAllOut ? {} : Object.fromEntries(allOut))}
+    />
+  );
 
   return (
-    <Section flush title={formatMessage(m.title)} note={formatMessage(m.note)}>
+    <Section
+      flush
+      trailing={shortcut}
+      title={formatMessage(m.title)}
+      note={formatMessage(m.note)}>
       <ShortList items={groups} first={20}>
         {group => (
           <GroupRow
@@ -77,7 +101,9 @@ export function GroupList({groups, uses, onChange}: Props): ReactElement {
       {open && (
         <Sheet flush title={titleOf(intl, open)} onClose={() => setOpen(null)}>
           <Text variant="note" style={styles.facts}>
-            {factsOf(intl, open)}
+            {[factsOf(intl, open), listNames(intl, [...open.names], MOST_NAMES)]
+              .filter(Boolean)
+              .join('\n')}
           </Text>
           <View role="radiogroup" aria-label={titleOf(intl, open)}>
             {choicesFor(open).map(use => (
