@@ -118,7 +118,8 @@ export function createAnalyser(): Analyser {
       report(DONE.routes + share * (DONE.exitsLost - DONE.routes)),
     );
     const {tClearMin} = clearance;
-    const worst = tClearMin === null ? null : yield* worstExitLost(site, lost);
+    const worst =
+      tClearMin === null ? null : yield* worstExitLost(site, time, lost);
     yield;
     const routes = routesOf(site, led);
     yield;
@@ -174,8 +175,8 @@ export function createAnalyser(): Analyser {
     report(DONE.exitsLost, {settled});
     const reach = yield* emsReach(site, result.corridors);
     const permitted = yield* permittedOf(site, {
-      routing: time.routing,
-      lost,
+      whole: time,
+      lost: lost.all,
       criticalAbove: (options.riskThresholds ?? DEFAULT_RISK_THRESHOLDS)[2],
       passes: verdict === 'pass',
       onProgress: share =>

@@ -7,12 +7,14 @@ import {overExits, type Site} from './site';
 import type {Trap} from './traps';
 import {createWalker, type Walker, type ZoneWalks} from './zoneWalks';
 
-/** The site with one separate exit closed. */
+/** The site with some exits closed. */
 export type Loss = Trap & {
   /** By opening: the exit's are shut, and those that end on its gate now count. */
   capacities: number[];
   /** By zone, for those that can still get out. Any farthest distance that cannot matter may be long. */
   zones: ({walks: ZoneWalks; exitsPpm: number} | null)[];
+  /** Some ground has no way out. */
+  strandsSome: boolean;
 };
 
 function capacitiesWithout(
@@ -71,6 +73,7 @@ export function* lossOf(
   );
   const zones: Loss['zones'] = site.zones.map(() => null);
   const passed = new Map<readonly number[], number>();
+  let strandsSome = false;
   let walker: Walker | undefined;
   for (const zone of site.order) {
     const ways = site.zones[zone]!;
@@ -83,6 +86,7 @@ export function* lossOf(
       );
       walks = yield* walker.walksOf(site.shapes.zones[zone]!, ways, enoughM);
     }
+    strandsSome ||= ways.walks !== null && !walks?.isWhole;
     if (!walks) continue;
     if (!passed.has(ways.exits)) {
       passed.set(
@@ -92,5 +96,5 @@ export function* lossOf(
     }
     zones[zone] = {walks, exitsPpm: passed.get(ways.exits)!};
   }
-  return {...trap, capacities, zones};
+  return {...trap, capacities, zones, strandsSome};
 }

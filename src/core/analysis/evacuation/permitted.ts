@@ -2,9 +2,10 @@ import {groupBy, indexesOf, sumOf} from '../../lists';
 import type {Steps} from '../../steps';
 import {fairShares, type Row, type Rule} from '../flows/fairShares';
 import {flowRule} from '../flows/flowRule';
-import type {Routing} from '../flows/network';
+import {steadyFlows} from '../flows/steadyFlows';
 import {populationUsed} from '../occupancy';
 import {floorDecimal} from '../rounding';
+import type {SiteTime} from './directed';
 import type {Lost} from './exitLost';
 import type {PermittedLimit, ZonePermitted} from './figures';
 import {isPastLimit, minutesToWalk, movingMin, oneExitLimit} from './formula';
@@ -22,11 +23,12 @@ type Limit = Row<PermittedLimit>;
 
 /** The flows are left this much to spare, since the same people will be routed afresh once typed in. */
 const TO_SPARE = 0.994;
+const FAR_OVER = 1.25;
 /** An empty zone's weight is so small that it grows only once the others have stopped. */
 const EMPTY_WEIGHT = 1e-9;
 
 export type PermittedInputs = {
-  routing: Routing;
+  whole: SiteTime;
   lost: Lost[];
   /** The density above which any zone is critical. */
   criticalAbove: number;
@@ -99,7 +101,7 @@ function exitsServe(site: Site, zones: number[]): number {
 function* rulesOf(
   site: Site,
   most: number[],
-  {routing, lost}: PermittedInputs,
+  {whole, lost}: PermittedInputs,
 ): Steps<Rule<PermittedLimit>[]> {
   const {plan, groups, capacities} = site;
   const {loseWorstExit, peoplePerExitM} = plan.standard;
@@ -109,7 +111,7 @@ function* rulesOf(
   );
   const withinMin = Math.max(0, movingMin(plan.standard)) * TO_SPARE;
   const losses = loseWorstExit ? lost : [];
-  const whole = site.zones.map(
+  const open = site.zones.map(
     ({walks, exits}) =>
       walks && {
         walks,
@@ -123,7 +125,7 @@ function* rulesOf(
     ...(yield* narrowlyServed(site)).map(stands =>
       oneExitRow(site, stands, 'narrow-way-out'),
     ),
-    ...formulaRows(site, whole, 'exits'),
+    ...formulaRows(site, open, 'exits'),
     ...losses.flatMap(({zones}) => formulaRows(site, zones, 'exit-lost')),
   ].filter(
     row =>
@@ -131,6 +133,11 @@ function* rulesOf(
   );
 
   const rules: Rule<PermittedLimit>[] = [{rows}];
+  // Routes that were made for a much longer time are a poor start.
+  const isFar = whole.minutes > FAR_OVER * withinMin;
+  const routing = isFar
+    ? (yield* steadyFlows(problemOf(site), site.shortest, {withinMin})).routing
+    : whole.routing;
   rules.push(
     yield* flowRule<PermittedLimit>(
       shares,
@@ -148,7 +155,7 @@ function* rulesOf(
         problem,
         groups,
         most,
-        loss.routing,
+        isFar ? routing : loss.routing,
         withinMin,
         'exit-lost',
       ),

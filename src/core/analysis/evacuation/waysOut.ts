@@ -169,7 +169,7 @@ function* fullest(site: Site, start: Routing): Steps<WaysOut['fullest']> {
       distinct(traffic.map(({source}) => site.groups.of[source]!)),
       peopleOf(traffic),
     ),
-    ratio: roundDecimal(answer, 3),
+    ratio: roundDecimal(answer, 6),
   };
 }
 

@@ -14,7 +14,13 @@ import type {Survey} from './survey';
 import type {Start, ZoneWays} from './zoneWays';
 
 /** The shortest walks from a zone to the middles of its exits. */
-export type ZoneWalks = {travelM: number; path: Point[]; farthest: Farthest};
+export type ZoneWalks = {
+  travelM: number;
+  path: Point[];
+  farthest: Farthest;
+  /** Every start has a walk. */
+  isWhole: boolean;
+};
 
 /** The zone's centre of mass, or else the nearest point of its ground. */
 function travelStart(
@@ -94,6 +100,7 @@ export function createWalker(
       if (!way) return null;
       const {path, owner} = search.walkFrom(way.node);
       return {
+        isWhole: parcels.length === ways.starts.length,
         travelM: distance(from, way.at) + way.restM,
         path: [...pointsOf(graph, from, path), places[owner]!.at],
         farthest: yield* farthest(

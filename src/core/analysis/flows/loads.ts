@@ -54,6 +54,8 @@ export function createLoads(
   const prices = capacities.map(capacity => (capacity === 0 ? Infinity : 0));
   const tally = createTally();
   const watched: number[] = [];
+  /** How many were watched when the choices last took note. */
+  let picked = 0;
   /** Of the fullest opening. */
   let fullness = 0;
 
@@ -93,10 +95,15 @@ export function createLoads(
     for (let i = 0; i < offered.length; i++)
       coming[offered[i]!]! += flows[offered[i]!]!;
     watchThose(offered, coming);
+    const hasGrown = watched.length > picked;
+    picked = watched.length;
     const pick = createPicker(isWatched);
     yield* eachSource(own => {
-      for (let c = 0; c < own.length; c++)
-        own[c]!.watched = pick(own[c]!.route);
+      for (let c = 0; c < own.length; c++) {
+        const choice = own[c]!;
+        if (hasGrown || choice.watched.length === 0)
+          pick(choice.route, choice.watched);
+      }
     });
   }
 

@@ -45,6 +45,8 @@ const MOST_ROUNDS = 150;
 const PATIENCE = 8;
 /** How sharply a price rises with fullness. */
 const STEEPNESS = {cold: 4, warm: 12, growth: 2, most: 3000};
+const FEWEST_TOLD = 100;
+const TOLD_SHARE = 0.35;
 const SWEEPS = 5;
 /** No one price of walking suits every source, so the rounds take these multiples in turn. */
 const WALK_PRICES = [1, 0.4, 2];
@@ -163,6 +165,7 @@ function* addCheaperRoutes(
     );
     yield;
     const {costs, prices: toPay, lengthsM: toWalk} = search;
+    const found: {member: Member; leg: number; saving: number}[] = [];
     for (let s = 0; s < seeking.length; s++) {
       const {member, cost: known} = seeking[s]!;
       const {legs} = member.source;
@@ -179,11 +182,18 @@ function* addCheaperRoutes(
         best = leg;
       }
       paid += member.people * (best < 0 ? known : cost);
-      if (best >= 0) {
-        const route = router.routeBy(legs, best);
-        member.choices.push(loads.offer(route, member.people));
-      }
+      if (best >= 0) found.push({member, leg: best, saving: 1 - cost / known});
       if (s % 64 === 63) yield;
+    }
+    // Those who save most will fill the room, so the rest need not be told of it.
+    const told = Math.max(FEWEST_TOLD, set.length * TOLD_SHARE);
+    for (const {member, leg} of found
+      .sort((a, b) => b.saving - a.saving)
+      .slice(0, told)) {
+      member.choices.push(
+        loads.offer(router.routeBy(member.source.legs, leg), member.people),
+      );
+      yield;
     }
   }
   return paid;

@@ -8,6 +8,7 @@ import type {Problem, Route, Traffic} from './network';
 /** What is left for a route whose walk takes all the time, or more. */
 export const NO_TIME_MIN = 1e-9;
 
+const NONE: number[] = [];
 let lastMark = 0;
 
 export type Tally = {
@@ -54,24 +55,27 @@ export function createTally(): Tally {
 /** Gives those of a route's openings that are wanted, in order. `isWanted` is by opening, and must not change. */
 export function createPicker(
   isWanted: readonly unknown[],
-): (route: Route) => number[] {
+): (route: Route, into?: number[]) => number[] {
   const mark = ++lastMark;
-  return ({crossings}) => {
-    const picked: number[] = [];
+  return ({crossings}, picked = []) => {
+    let count = 0;
     for (let c = 0; c < crossings.length; c++) {
       const crossing = crossings[c]!;
       if (crossing.pickMark !== mark) {
         const {openings} = crossing;
-        const own: number[] = [];
+        let own = NONE;
         for (let i = 0; i < openings.length; i++) {
-          if (isWanted[openings[i]!]) own.push(openings[i]!);
+          if (!isWanted[openings[i]!]) continue;
+          if (own === NONE) own = [];
+          own.push(openings[i]!);
         }
         crossing.pickMark = mark;
         crossing.picked = own;
       }
       const own = crossing.picked;
-      for (let i = 0; i < own.length; i++) picked.push(own[i]!);
+      for (let i = 0; i < own.length; i++) picked[count++] = own[i]!;
     }
+    picked.length = count;
     return picked;
   };
 }
