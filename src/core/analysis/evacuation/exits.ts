@@ -3,7 +3,8 @@ import {createComponents} from '../../geometry/components';
 import type {Point} from '../../geometry/frame';
 import {nearby} from '../../geometry/nearby';
 import {boxOf, distance} from '../../geometry/planar';
-import {least} from '../../geometry/vectors';
+import {atStation} from '../../geometry/stations';
+import {least, stationsOf} from '../../geometry/vectors';
 import {distinct, groupBy, indexesOf} from '../../lists';
 import type {Gate} from '../ground/gates';
 import type {Doors} from '../paths/doors';
@@ -87,17 +88,25 @@ function overlap(a: Place, b: Place): boolean {
   );
 }
 
+/** A gate that runs into its barrier's end has its middle elsewhere than the exit. */
+function middleOf({gate, at}: Place): Point {
+  if (!gate) return at;
+  const stations = stationsOf(gate.mouth);
+  return atStation(gate.mouth, stations, stations.at(-1)! / 2).at;
+}
+
 /** Cuts the exits' widths into stretches, so that where some overlap, that width counts once. */
 export function stretchesOf(places: Place[]): Stretch[] {
   return setsOf(places, overlap).flatMap(set => {
     if (set.length === 1)
       return {exits: [set[0]!.index], widthM: set[0]!.widthM};
     // They are laid along one line by their distance from the outermost, which can only add to an overlap.
-    const end = least(set, ({at}) => -distance(at, set[0]!.at))!.at;
-    const spans = set.map(({index, at, widthM}) => ({
+    const middles = set.map(middleOf);
+    const end = least(middles, at => -distance(at, middles[0]!))!;
+    const spans = set.map(({index, widthM}, i) => ({
       index,
-      fromM: widthOf(distance(end, at) - widthM / 2),
-      toM: widthOf(distance(end, at) + widthM / 2),
+      fromM: widthOf(distance(end, middles[i]!) - widthM / 2),
+      toM: widthOf(distance(end, middles[i]!) + widthM / 2),
     }));
     const cuts = distinct(spans.flatMap(({fromM, toM}) => [fromM, toM])).sort(
       (a, b) => a - b,

@@ -1,6 +1,13 @@
 import {groupBy, indexesOf, sumOf} from '../../lists';
 import type {Steps} from '../../steps';
-import {fairShares, type Row, type Rule} from '../flows/fairShares';
+import {
+  fairShares,
+  loadOf,
+  type Claim,
+  type Row,
+  type Rule,
+  type Share,
+} from '../flows/fairShares';
 import {flowRule} from '../flows/flowRule';
 import {steadyFlows} from '../flows/steadyFlows';
 import {populationUsed} from '../occupancy';
@@ -24,6 +31,10 @@ type Limit = Row<PermittedLimit>;
 /** The flows are left this much to spare, since the same people will be routed afresh once typed in. */
 const TO_SPARE = 0.994;
 const FAR_OVER = 1.25;
+/** Past this many losses × parcels, routing every loss afresh at every level takes too long. */
+const MOST_SHARED_AT_ONCE = 12_000;
+const SUITS_UP_TO = {small: 1.06, large: 1.15};
+const SMALL_CUT = 1.03;
 /** An empty zone's weight is so small that it grows only once the others have stopped. */
 const EMPTY_WEIGHT = 1e-9;
 
@@ -98,27 +109,17 @@ function exitsServe(site: Site, zones: number[]): number {
   );
 }
 
-function* rulesOf(
-  site: Site,
-  most: number[],
-  {whole, lost}: PermittedInputs,
-): Steps<Rule<PermittedLimit>[]> {
-  const {plan, groups, capacities} = site;
-  const {loseWorstExit, peoplePerExitM} = plan.standard;
-  const shares = problemOf(
-    site,
-    most.map(() => 1),
-  );
-  const withinMin = Math.max(0, movingMin(plan.standard)) * TO_SPARE;
-  const losses = loseWorstExit ? lost : [];
+/** The rows that need no routes. */
+function* plainRows(site: Site, losses: Lost[]): Steps<Limit[]> {
   const open = site.zones.map(
     ({walks, exits}) =>
       walks && {
         walks,
-        exitsPpm: overExits(site, exits, opening => capacities[opening]!),
+        exitsPpm: overExits(site, exits, opening => site.capacities[opening]!),
       },
   );
-  const rows = [
+  yield;
+  return [
     ...(yield* trapsOf(site)).map(({stands}) =>
       oneExitRow(site, stands, 'one-way-out'),
     ),
@@ -127,57 +128,98 @@ function* rulesOf(
     ),
     ...formulaRows(site, open, 'exits'),
     ...losses.flatMap(({zones}) => formulaRows(site, zones, 'exit-lost')),
-  ].filter(
-    row =>
-      sumOf(row.groups, (zone, i) => row.each[i]! * most[zone]!) > row.room,
-  );
+  ];
+}
 
-  const rules: Rule<PermittedLimit>[] = [{rows}];
+/** Each zone's share, when the site may hold `counted` people at most. */
+function* sharesOf(
+  site: Site,
+  claims: Claim[],
+  counted: Limit,
+  {whole, lost, passes, onProgress}: PermittedInputs,
+): Steps<Share<PermittedLimit>[]> {
+  const {plan, groups, capacity} = site;
+  const {loseWorstExit, peoplePerExitM} = plan.standard;
+  const most = claims.map(claim => claim.most);
+  const each = problemOf(
+    site,
+    most.map(() => 1),
+  );
+  const withinMin = Math.max(0, movingMin(plan.standard)) * TO_SPARE;
+  const terms = {groups, most, withinMin};
+  const losses = loseWorstExit ? lost : [];
+  const isLarge = losses.length * site.sources.length > MOST_SHARED_AT_ONCE;
+
   // Routes that were made for a much longer time are a poor start.
   const isFar = whole.minutes > FAR_OVER * withinMin;
-  const routing = isFar
+  const start = isFar
     ? (yield* steadyFlows(problemOf(site), site.shortest, {withinMin})).routing
     : whole.routing;
-  rules.push(
-    yield* flowRule<PermittedLimit>(
-      shares,
-      groups,
-      most,
-      routing,
-      withinMin,
-      'exits',
-    ),
-  );
-  for (const loss of losses) {
-    const problem = {...shares, capacities: loss.capacities};
-    rules.push(
-      yield* flowRule<PermittedLimit>(
-        problem,
-        groups,
-        most,
-        isFar ? routing : loss.routing,
-        withinMin,
-        'exit-lost',
-      ),
-    );
-  }
+  const inTime = yield* flowRule<PermittedLimit>(each, start, {
+    ...terms,
+    reason: 'exits',
+  });
+  const rows = [counted, ...(yield* plainRows(site, losses))];
+  const rules: Rule<PermittedLimit>[] = [
+    {rows: rows.filter(row => loadOf(row, most) > row.room)},
+    inTime,
+  ];
   if (peoplePerExitM !== null) {
     const problem = {
-      ...shares,
+      ...each,
       capacities: capacitiesByWidth(site, peoplePerExitM),
     };
     rules.push(
-      yield* flowRule<PermittedLimit>(
-        problem,
-        groups,
-        most,
-        routing,
-        WALKS_ASIDE_MIN,
-        'exit-width',
-      ),
+      yield* flowRule(problem, start, {
+        ...terms,
+        withinMin: WALKS_ASIDE_MIN,
+        reason: 'exit-width',
+      }),
     );
   }
-  return rules;
+  for (const {capacities, routing} of isLarge ? [] : losses) {
+    rules.push(
+      yield* flowRule({...each, capacities}, isFar ? start : routing, {
+        ...terms,
+        reason: 'exit-lost',
+      }),
+    );
+  }
+  const shares = yield* fairShares(claims, rules, {
+    from: passes ? 1 : 0,
+    suitsUpTo: isLarge ? SUITS_UP_TO.large : SUITS_UP_TO.small,
+    onProgress: share => onProgress(isLarge ? share / 2 : share),
+  });
+  if (!isLarge) return shares;
+
+  // A large site is shared out whole, and the shares are then cut in proportion until they bear each loss.
+  const shared = shares.map(({people}) => people);
+  const cuts: Rule<PermittedLimit>[] = [];
+  for (const {capacities} of losses) {
+    const {rows: own} = yield* flowRule<PermittedLimit>(
+      {...each, capacities},
+      inTime.routing(),
+      {
+        ...terms,
+        most: shared,
+        reason: 'exit-lost',
+        enough: SMALL_CUT,
+      },
+    );
+    onProgress(0.5 + cuts.push({rows: own}) / losses.length / 2);
+  }
+  const kept = yield* fairShares(
+    shared.map((people, zone) => {
+      const isSettled = passes || site.shapes.zones[zone]!.isStage;
+      const fewest = isSettled
+        ? Math.min(people, capacity[zone]!.population)
+        : 0;
+      return {fewest, weight: people - fewest, most: people};
+    }),
+    cuts,
+    {from: 0, suitsUpTo: 1, onProgress: () => {}},
+  );
+  return kept.map((share, zone) => (share.reason ? share : shares[zone]!));
 }
 
 /** The most that can be typed for a zone without the multiplier taking it past this. */
@@ -195,36 +237,27 @@ export function* permittedOf(
   const {capacity, shapes, scenario} = site;
   const zones = indexesOf(capacity);
   const limits = zones.map(zone => ownLimit(site, zone, inputs.criticalAbove));
-  const most = limits.map(limit => limit.most);
-  // A stage has all its crew before any other zone has much of its crowd.
-  const weights = capacity.map(({population, safeCapacity}, zone) =>
-    shapes.zones[zone]!.isStage
+  const claims = capacity.map(({population, safeCapacity}, zone): Claim => {
+    // A stage has all its crew before any other zone has much of its crowd.
+    const weight = shapes.zones[zone]!.isStage
       ? population / EMPTY_WEIGHT
-      : population || safeCapacity * EMPTY_WEIGHT,
-  );
+      : population || safeCapacity * EMPTY_WEIGHT;
+    return {fewest: 0, weight, most: limits[zone]!.most};
+  });
 
   // Only zones that get people bring their exits to the count, so it may have to be taken again.
-  for (
-    let room = exitsServe(
-      site,
-      zones.filter(zone => most[zone]! > 0),
-    );
-    ;
-  ) {
+  let room = exitsServe(
+    site,
+    zones.filter(zone => claims[zone]!.most > 0),
+  );
+  for (;;) {
     const counted: Limit = {
       groups: zones,
       each: zones.map(() => 1),
       room,
       reason: 'too-few-exits',
     };
-    const rules = [{rows: [counted]}, ...(yield* rulesOf(site, most, inputs))];
-    const shares = yield* fairShares(
-      weights,
-      most,
-      rules,
-      inputs.passes ? 1 : 0,
-      inputs.onProgress,
-    );
+    const shares = yield* sharesOf(site, claims, counted, inputs);
     const figures = shares.map(({people, reason}, zone) => {
       const permittedTyped = typedFor(
         Math.floor(people + 1e-6),

@@ -5,6 +5,9 @@
 import {least} from '../../geometry/vectors';
 import type {Steps} from '../../steps';
 
+/** A group has `fewest` + `weight` × level people, up to `most`. */
+export type Claim = {fewest: number; weight: number; most: number};
+
 /** Σ `each` × the group's people may be no more than `room`. */
 export type Row<Reason> = {
   groups: number[];
@@ -29,23 +32,40 @@ export type Rule<Reason> = {
 
 export type Share<Reason> = {people: number; reason: Reason | null};
 
-/** Rows that were made for one level are near the best up to this much above it. */
-const SUITS_UP_TO = 1.06;
+export type Filling = {
+  /** No group stops below this level. */
+  from: number;
+  /** Rows that were made for one level are taken as the best up to this multiple of it. */
+  suitsUpTo: number;
+  onProgress: (share: number) => void;
+};
 
-/** Each group's people, and the row that stopped it short of `most`. None stops below `leastLevel`. */
+/** A rule is only asked to fit a level this near to its own. */
+const WITHIN_REACH = 1.5;
+
+export function loadOf({groups, each}: Row<unknown>, people: number[]): number {
+  let load = 0;
+  for (let i = 0; i < groups.length; i++)
+    load += each[i]! * people[groups[i]!]!;
+  return load;
+}
+
+/** Each group's people, and the row that stopped it short of its most. */
 export function* fairShares<Reason>(
-  weights: number[],
-  most: number[],
+  claims: Claim[],
   rules: Rule<Reason>[],
-  leastLevel: number,
-  onProgress: (share: number) => void,
+  {from, suitsUpTo, onProgress}: Filling,
 ): Steps<Share<Reason>[]> {
-  const shares = most.map((people): Share<Reason> => ({people, reason: null}));
-  const peopleAt = (level: number, group: number): number =>
-    Math.min(shares[group]!.people, weights[group]! * level);
-  let level = leastLevel;
-  const grows = (group: number, from: number): boolean =>
-    weights[group]! * from < shares[group]!.people * (1 - 1e-12);
+  let level = from;
+  const reasons = claims.map((): Reason | null => null);
+  /** By group: the level at which it stops. */
+  const stops = claims.map(({fewest, weight, most}) =>
+    weight > 0 ? (most - fewest) / weight : 0,
+  );
+  const peopleAt = (at: number, group: number): number =>
+    claims[group]!.fewest + claims[group]!.weight * Math.min(at, stops[group]!);
+  const allAt = (at: number): number[] =>
+    claims.map((_, group) => peopleAt(at, group));
 
   /** The level at which the row fills, by Newton's method. Under the present one if it is over. */
   function levelOf({groups, each, room}: Row<Reason>): number {
@@ -56,26 +76,18 @@ export function* fairShares<Reason>(
       for (let i = 0; i < groups.length; i++) {
         const group = groups[i]!;
         load += each[i]! * peopleAt(at, group);
-        if (!grows(group, at)) continue;
-        slope += each[i]! * weights[group]!;
-        nextStop = Math.min(nextStop, shares[group]!.people / weights[group]!);
+        if (stops[group]! <= at) continue;
+        slope += each[i]! * claims[group]!.weight;
+        if (stops[group]! < nextStop) nextStop = stops[group]!;
       }
-      if (slope === 0) return at === level || load <= room ? Infinity : at;
-      const full = at + (room - load) / slope;
-      if (full <= nextStop) return full;
-      at = full;
+      if (slope === 0) return Infinity;
+      at += (room - load) / slope;
+      if (at <= nextStop) return at;
     }
   }
-  const fits = ({groups, each, room}: Row<Reason>): boolean =>
-    groups.reduce(
-      (load, group, i) => load + each[i]! * peopleAt(level, group),
-      0,
-    ) <=
-    room * (1 + 1e-9);
 
-  type Tightest = {row?: Row<Reason>; level: number};
-  function tightest(rows: Row<Reason>[]): Tightest {
-    let found: Tightest = {level: Infinity};
+  function tightest(rows: Row<Reason>[]): {row?: Row<Reason>; level: number} {
+    let found: ReturnType<typeof tightest> = {level: Infinity};
     for (const row of rows) {
       const own = levelOf(row);
       if (own < found.level) found = {row, level: own};
@@ -86,63 +98,67 @@ export function* fairShares<Reason>(
   const states = rules.map(({rows, improve}) => ({
     rows,
     improve,
-    /** A rule fills no sooner than this, since groups that stop only leave more room. */
+    /** It fills no sooner than this, since groups that stop only leave more room. */
     atLeast: -Infinity,
     bestUpTo: improve ? -Infinity : Infinity,
     hasTriedToFit: false,
   }));
+
+  /** Improves a rule until it fits the level at which another is sure to stop somebody, or is at its best. */
+  function* improve(state: (typeof states)[number]): Steps<void> {
+    for (let goesOn = true; goesOn;) {
+      const at = Math.max(level, state.atLeast);
+      const sure = least(states, ({atLeast, bestUpTo}) =>
+        atLeast <= bestUpTo ? atLeast : Infinity,
+      );
+      const sureAt =
+        Math.max(level, sure?.atLeast ?? Infinity) * 1.001 + Number.MIN_VALUE;
+      if (at >= sureAt || at <= state.bestUpTo || at === Infinity) return;
+      const justFit = !state.hasTriedToFit && sureAt <= WITHIN_REACH * at;
+      const aim = justFit ? sureAt : at;
+      const {rows, isBest, keep} = yield* state.improve!(
+        allAt(aim),
+        stops.map(stop => stop <= level),
+        justFit,
+      );
+      const people = allAt(level);
+      const fits = (row: Row<Reason>): boolean =>
+        loadOf(row, people) <= row.room * (1 + 1e-9);
+      const next = tightest(rows).level;
+      const isBetter =
+        next >= state.atLeast && (rows.every(fits) || !state.rows.every(fits));
+      if (isBetter) {
+        keep();
+        Object.assign(state, {rows, atLeast: next});
+      }
+      state.hasTriedToFit = justFit && isBest;
+      if (!justFit || (isBest && isBetter && next * suitsUpTo >= aim))
+        state.bestUpTo = aim * suitsUpTo;
+      goesOn = isBest;
+    }
+  }
+
   for (;;) {
     yield;
     const state = least(states, ({atLeast}) => atLeast);
-    if (!state) return shares;
+    if (!state)
+      return claims.map((_, group) => ({
+        people: peopleAt(Infinity, group),
+        reason: reasons[group]!,
+      }));
     const now = tightest(state.rows);
     if (now.level > state.atLeast) {
       state.atLeast = now.level;
-      continue;
-    }
-    const at = Math.max(level, now.level);
-
-    if (at > state.bestUpTo) {
-      // Another rule is known to stop somebody at `known`, so it may be enough to fit that.
-      const known = least(states, other =>
-        other.atLeast <= other.bestUpTo ? other.atLeast : Infinity,
-      );
-      const justFit =
-        !state.hasTriedToFit && known !== undefined && known.atLeast > at;
-      const aim = justFit ? known.atLeast * 1.001 : at;
-      const {rows, isBest, keep} = yield* state.improve!(
-        weights.map((_, group) => peopleAt(aim, group)),
-        weights.map((_, group) => !grows(group, level)),
-        justFit,
-      );
-      const next = tightest(rows);
-      const isBetter =
-        next.level >= now.level &&
-        (rows.every(fits) || !state.rows.every(fits));
-      if (isBetter) {
-        keep();
-        state.rows = rows;
-        state.atLeast = next.level;
+    } else if (Math.max(level, now.level) > state.bestUpTo) {
+      yield* improve(state);
+    } else {
+      level = Math.max(level, now.level);
+      for (const group of now.row!.groups) {
+        if (stops[group]! <= level) continue;
+        stops[group] = level;
+        reasons[group] = now.row!.reason;
       }
-      state.hasTriedToFit = justFit;
-      if (!justFit || (isBest && isBetter && next.level * SUITS_UP_TO >= aim)) {
-        state.bestUpTo = aim * SUITS_UP_TO;
-      }
-      continue;
+      onProgress(stops.filter(stop => stop <= level).length / stops.length);
     }
-
-    level = at;
-    for (const group of now.row!.groups) {
-      if (grows(group, level)) {
-        shares[group] = {
-          people: peopleAt(level, group),
-          reason: now.row!.reason,
-        };
-      }
-    }
-    onProgress(
-      weights.filter((_, group) => !grows(group, level)).length /
-        weights.length,
-    );
   }
 }

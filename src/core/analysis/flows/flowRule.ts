@@ -1,5 +1,5 @@
 import type {Steps} from '../../steps';
-import type {Row, Rule} from './fairShares';
+import {loadOf, type Row, type Rule} from './fairShares';
 import {trafficOf, type Problem, type Routing} from './network';
 import {roomLeft, type Groups} from './ownTimes';
 import {steadyFlows} from './steadyFlows';
@@ -8,18 +8,22 @@ import {createPicker, flowsOf, NO_TIME_MIN} from './tally';
 /** A group that has stopped keeps its routes once it passes an opening that such groups fill this far. */
 const NEARLY_FULL = 0.9;
 
-/**
- * That everybody gets out in time, as a rule for `fairShares`. `shares.people`
- * is each source's share of its group, and `most` is by group.
- */
+export type FlowTerms<Reason> = {
+  groups: Groups;
+  /** By group. */
+  most: number[];
+  withinMin: number;
+  reason: Reason;
+  /** The first routes are worked at until the most people overfill nothing by more than this. */
+  enough?: number;
+};
+
+/** That everybody gets out in time, as a rule for `fairShares`. `shares.people` is each source's share of its group. */
 export function* flowRule<Reason>(
   shares: Problem,
-  groups: Groups,
-  most: number[],
   start: Routing,
-  withinMin: number,
-  reason: Reason,
-): Steps<Rule<Reason>> {
+  {groups, most, withinMin, reason, enough = Infinity}: FlowTerms<Reason>,
+): Steps<Rule<Reason> & {routing: () => Routing}> {
   const {capacities} = shares;
   const problemFor = (people: number[]): Problem => ({
     ...shares,
@@ -72,11 +76,13 @@ export function* flowRule<Reason>(
 
   let {routing} = yield* steadyFlows(problemFor(most), start, {
     withinMin,
-    enough: Infinity,
+    enough,
+    isWarm: true,
   });
   let rows = yield* rowsOf(routing);
   return {
     rows,
+    routing: () => routing,
     *improve(people, hasStopped, justFit) {
       const stopped = people.map((own, group) => (hasStopped[group] ? own : 0));
       const pinned = people.map(() => 0);
@@ -107,11 +113,4 @@ export function* flowRule<Reason>(
       };
     },
   };
-}
-
-function loadOf({groups, each}: Row<unknown>, people: number[]): number {
-  let load = 0;
-  for (let i = 0; i < groups.length; i++)
-    load += each[i]! * people[groups[i]!]!;
-  return load;
 }

@@ -8,7 +8,15 @@ import type {CrossingFinder} from './crossings';
 import {MIN_GAP_M} from './gaps';
 import type {FreeExit, Layout} from './layout';
 import {edgesOf, faceAt, facesIn, spotAt, type Spot} from './locate';
-import {FREE, GATE, SOLID, STAGE, wallsFor} from './mesh';
+import {
+  FREE,
+  GATE,
+  GATES_OPEN,
+  SOLID,
+  STAGE,
+  wallsFor,
+  type Vertex,
+} from './mesh';
 import {widthOf} from './shortestLines';
 import {sees} from './sight';
 
@@ -34,9 +42,21 @@ export type Doors = {
 
 const OFF_FACE_M = 1e-3;
 const SHORTEST_STRETCH_M = 0.2;
-const DOOR_SPACING_M = 3;
+const DOOR_SPACING_M = 1;
 const MOST_DOORS_IN_STRETCH = 9;
 const DIRECTIONS = 180;
+
+/** Whether anything but a gate's own sides meets at the vertex. */
+function isOnObstacle(vertex: Vertex): boolean {
+  let spoke = vertex.edge;
+  do {
+    const {covers, face, twin} = spoke;
+    if (covers & GATES_OPEN || covers !== (face.cover | twin!.face.cover))
+      return true;
+    spoke = twin!.next;
+  } while (spoke !== vertex.edge);
+  return false;
+}
 
 /** The middles of the stretches of a gate that nothing else touches, and more along wide ones. */
 function doorStations(
@@ -50,6 +70,7 @@ function doorStations(
       edgesOf(face).map(({from}) => from),
     ),
   )
+    .filter(isOnObstacle)
     .map(vertex => footOn(mouth, vertex))
     .filter(({offM}) => offM <= thicknessM)
     .map(({at, leg}) => stations[leg - 1]! + distance(mouth[leg - 1]!, at))
@@ -63,7 +84,7 @@ function doorStations(
     // An odd number, so that one is in the middle.
     const count = Math.min(
       MOST_DOORS_IN_STRETCH,
-      2 * Math.floor(lengthM / DOOR_SPACING_M) + 1,
+      2 * Math.round(lengthM / (2 * DOOR_SPACING_M) - 0.01) + 1,
     );
     for (let i = 0; i < count; i++)
       found.push(fromM + (lengthM * (i + 0.5)) / count);
@@ -84,7 +105,10 @@ export function gateDoors(
   const stations = stationsOf(mouth);
   const near = faceAt(mesh, centre);
   const doors: Doorway[] = [];
-  const narrowest: (number | undefined)[] = [];
+  const narrowest: Record<'ground' | 'stage', (number | undefined)[]> = {
+    ground: [],
+    stage: [],
+  };
   for (const stationM of doorStations(layout, gate, stations)) {
     const {at, leg} = atStation(mouth, stations, stationM);
     const across = leftOf(heading(mouth[leg - 1]!, mouth[leg]!));
@@ -96,10 +120,17 @@ export function gateDoors(
         near,
       ),
     );
-    if (!one || !other || !sees(one, other, SOLID)) continue;
-    const crossed = crossings(one, other).filter(i => !sections[i]!.endsOnGate);
-    narrowest.push(least(crossed, i => sections[i]!.widthM));
+    if (!one || !other) continue;
     const sides = [one, other].filter(({face}) => face.cover === FREE);
+    if (
+      sides.length === 0 ||
+      !sees(one, other, sides.length === 2 ? GATES_OPEN : SOLID)
+    )
+      continue;
+    const crossed = crossings(one, other).filter(i => !sections[i]!.endsOnGate);
+    narrowest[sides.length === 2 ? 'ground' : 'stage'].push(
+      least(crossed, i => sections[i]!.widthM),
+    );
     for (const [from, to] of [
       [one, other],
       [other, one],
@@ -110,7 +141,7 @@ export function gateDoors(
   }
   const mouthM = widthOf(stations.at(-1)!);
   const betweenM = sumOf(
-    distinct(narrowest),
+    distinct(narrowest.ground.length > 0 ? narrowest.ground : narrowest.stage),
     i => sections[i!]?.widthM ?? Infinity,
   );
   const widthM = Math.min(mouthM, widthOf(betweenM));

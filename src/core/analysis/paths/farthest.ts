@@ -5,10 +5,10 @@ import type {Point} from '../../geometry/frame';
 import {boxOf, centreOfMass, distance, turn} from '../../geometry/planar';
 import type {Steps} from '../../steps';
 import {spotIn, type Spot} from './locate';
-import type {Edge} from './mesh';
+import {wallsFor, type Edge} from './mesh';
 import {isOnGround, type Cell} from './ownGround';
 import {midline, partLeftOf, type Parcel} from './parcels';
-import {sees} from './sight';
+import {wallAhead} from './sight';
 
 /** Whoever sees `at` has a walk of their distance to it, plus `restM`. */
 export type Waypoint = {at: Point; restM: number};
@@ -46,16 +46,15 @@ function tryWaypoint(patch: Patch, {at, restM}: Waypoint): void {
   const centre = spotIn(face, centreOfMass(rings));
   // All of the cell sees the point if its sight lines all cross the same edges.
   let isSeenWhole = true;
-  const noteEdge = ({from, next}: Edge): boolean => {
+  const noteEdge = ({from, next}: Edge): void => {
     isSeenWhole &&= rings.every(ring =>
       ring.every(
         point =>
           turn(point, at, from) < 1e-6 && turn(point, at, next.from) > -1e-6,
       ),
     );
-    return true;
   };
-  if (!sees(centre, at, undefined, noteEdge)) return;
+  if (wallAhead(centre, at, wallsFor(face), noteEdge)) return;
   if (isSeenWhole) boundBy(patch, at, restM);
   else boundBy(patch, centre, restM + distance(centre, at));
 }

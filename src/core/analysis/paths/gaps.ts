@@ -9,7 +9,16 @@ import {finish, type Steps} from '../../steps';
 import {layLine} from './connect';
 import {findCorners} from './corners';
 import {edgesOf, facesIn, spotAt} from './locate';
-import {FREE, GATE, OFF_GROUND, SOLID, type Mesh, type Vertex} from './mesh';
+import {
+  FREE,
+  GATE,
+  GATES_OPEN,
+  OFF_GROUND,
+  SOLID,
+  STAGE,
+  type Mesh,
+  type Vertex,
+} from './mesh';
 import {passageAt} from './passage';
 import {
   endOn,
@@ -42,12 +51,17 @@ export function wallUp(mesh: Mesh, lines: Line[], cover: number): void {
   }
 }
 
-/** Walls up the openings that are too narrow: for everybody, and then for walks on the ground. */
-export function* closeNarrowGaps(mesh: Mesh): Steps<void> {
+/** Walls up the openings that are too narrow: for everybody, then between stages and gates' posts, then for walks on the ground. */
+export function* closeNarrowGaps(
+  mesh: Mesh,
+  hasStagesAndGates: boolean,
+): Steps<void> {
   for (const [walls, cover] of [
     [SOLID, SOLID],
+    [GATES_OPEN, STAGE],
     [OFF_GROUND, GATE],
   ] as const) {
+    if (cover === STAGE && !hasStagesAndGates) continue;
     const corners = yield* findCorners(mesh, [walls]);
     const lines = yield* shortestLines(corners, MIN_GAP_M);
     wallUp(

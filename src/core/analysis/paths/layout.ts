@@ -8,6 +8,7 @@ import {cutAtGates, stretchesOpened, type Gate} from '../ground/gates';
 import type {Obstacles} from '../ground/obstacles';
 import {isClear, layLine} from './connect';
 import {findCorners} from './corners';
+import {linesAcrossFlares} from './flares';
 import {closeNarrowGaps, gapsAt, verticesOf} from './gaps';
 import {GATES_OPEN, OFF_GROUND, SOLID, type Mesh} from './mesh';
 import {obstacleMesh} from './obstacleMesh';
@@ -61,7 +62,7 @@ export function* walledMesh(
     gates: cut.flatMap(({opened}) => opened),
     stages: stages.flatMap(({rings}) => rings),
   });
-  yield* closeNarrowGaps(mesh);
+  yield* closeNarrowGaps(mesh, stages.length > 0 && gates.length > 0);
   return mesh;
 }
 
@@ -132,8 +133,10 @@ export function* layOut(
 ): Steps<Layout> {
   const mesh = yield* walledMesh(obstacles, gates);
   const corners = yield* findCorners(mesh, [GATES_OPEN]);
+  const flares = yield* linesAcrossFlares(mesh, longestM);
   const lines = (yield* shortestLines(corners, longestM)).concat(
     yield* linesOnStages(mesh, obstacles, longestM),
+    flares.ends,
   );
   const gaps = new Set<Line>();
   const gapsOf = new Map<FreeExit, number[]>();
@@ -156,8 +159,9 @@ export function* layOut(
     }
   }
   yield;
-  const sections = lines.map(
-    ({ends: [a, b], widthM, endsOnGate}): CrossSection => ({
+  const sections = lines
+    .concat(flares.along)
+    .map(({ends: [a, b], widthM, endsOnGate}): CrossSection => ({
       a: step(a.at, a.inward, HAIR_M),
       b: step(b.at, b.inward, HAIR_M),
       widthM,
@@ -166,8 +170,7 @@ export function* layOut(
         widthM < BLOCKABLE_M &&
         !endsOnGate &&
         joined.of(a.wall.from.id) === joined.of(b.wall.from.id),
-    }),
-  );
+    }));
   yield* layIn(mesh, lines, sections, gaps);
   yield;
   return {obstacles, mesh, sections, rooms: roomsOf(mesh), gapsOf};

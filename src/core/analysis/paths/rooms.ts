@@ -38,7 +38,7 @@ export function roomsOf(mesh: Mesh): Rooms {
             to: beyond.room,
             section: edge.section,
           });
-        } else if (edge.covers === (FREE | STAGE)) {
+        } else if (edge.covers === (start.cover ^ beyond.cover)) {
           rooms.steps.push(
             start.cover === STAGE
               ? {from: room, to: beyond.room}

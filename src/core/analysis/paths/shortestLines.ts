@@ -20,7 +20,7 @@ export type Line = {
 };
 
 /** Walls this close to parallel, in radians, have a shortest line at both ends. */
-const PARALLEL = 2e-3;
+export const PARALLEL = 2e-3;
 /** A line that ends this near a vertex ends on it. */
 const SAME_END_M = 2e-3;
 /**

@@ -94,25 +94,32 @@ export function viewFrom<Sought extends Spot>(
   return view;
 }
 
-/** Follows a sight line to the target; `passes` may veto each edge on the way. */
-export function sees(
+/** The first wall on the sight line to the target. `onCrossing` is told of each edge before it. */
+export function wallAhead(
   spot: Spot,
   target: Point,
-  walls: number = wallsFor(spot.face),
-  passes?: (edge: Edge) => boolean,
-): boolean {
+  walls: number,
+  onCrossing?: (edge: Edge) => void,
+): Edge | null {
   let edge = spot.face.edge;
   for (let tries = 0; ; tries++, edge = edge.next) {
-    if (tries === 3) return true;
+    if (tries === 3) return null;
     const isAhead =
       turn(spot, target, edge.from) < 0 &&
       turn(spot, target, edge.next.from) >= 0;
     if (isAhead) break;
   }
   while (turn(edge.from, edge.next.from, target) < 0) {
-    if (edge.covers & walls || (passes && !passes(edge))) return false;
+    if (edge.covers & walls) return edge;
+    onCrossing?.(edge);
     const {next} = edge.twin!;
     edge = turn(spot, target, next.next.from) >= 0 ? next : next.next;
   }
-  return true;
+  return null;
 }
+
+export const sees = (
+  spot: Spot,
+  target: Point,
+  walls: number = wallsFor(spot.face),
+): boolean => wallAhead(spot, target, walls) === null;

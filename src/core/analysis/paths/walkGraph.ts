@@ -61,7 +61,12 @@ function stepsOff({edges}: Mesh): [Spot, Spot][] {
   const pairs: [Spot, Spot][] = [];
   for (let e = 0; e < edges.length; e++) {
     const {covers, face, from, next, twin} = edges[e]!;
-    if (covers !== (FREE | STAGE) || face.cover !== STAGE) continue;
+    if (
+      covers !== (FREE | STAGE) ||
+      face.cover !== STAGE ||
+      twin!.face.cover !== FREE
+    )
+      continue;
     const count = Math.min(
       MOST_STEPS_ON_EDGE,
       Math.ceil(distance(from, next.from) / STEP_SPACING_M),
