@@ -6,7 +6,8 @@ import {finish, type Steps} from '../steps';
 import {createCapacityAnalyser} from './capacity';
 import {congestionFigures} from './congestion';
 import {createCorridorAnalyser} from './corridors';
-import {emsReach} from './corridors/reach';
+import {nearestReach, zoneReach} from './corridors/reach';
+import {reachBands} from './corridors/reachBands';
 import {directed, siteTime, type SiteTime} from './evacuation/directed';
 import {exitFigures} from './evacuation/exitFigures';
 import {withEachLost, worstExitLost} from './evacuation/exitLost';
@@ -28,6 +29,7 @@ import type {
   Figures,
   PermittedLimit,
   Progress,
+  ReachBand,
 } from './results';
 
 export type Analyser = {
@@ -39,6 +41,8 @@ export type Analyser = {
   /** All but permitted occupancy: enough to tell whether a fix works. */
   checked: (plan: Plan, options?: AnalysisOptions) => Steps<CheckedPlan>;
   steps: (plan: Plan, options?: AnalysisOptions) => Steps<Analysis>;
+  /** The zones' ground by its walk to an EMS corridor. No analysis includes it. */
+  reachBands: (plan: Plan, options?: AnalysisOptions) => Steps<ReachBand[]>;
 };
 
 /** The share of the work that is done after each stage, for a large site. */
@@ -128,6 +132,7 @@ export function createAnalyser(): Analyser {
       bottlenecks: bottlenecksOf(site, unled),
     };
     yield;
+    const access = yield* corridorsOf(plan, site.shapes, site.scenario);
     const figures: Figures = {
       scenarioId: site.scenario.id,
       origin: site.shapes.frame.origin,
@@ -149,12 +154,9 @@ export function createAnalyser(): Analyser {
       nearestExit: nearest,
       redirections: redirectionsOf(site, led, unled),
       waysOut,
-      congestionPoints: congestionFigures(
-        plan,
-        site.shapes.frame,
-        site.survey.layout.mesh,
-      ),
-      corridors: corridorsOf(plan, site.shapes),
+      congestionPoints: yield* congestionFigures(site, routes),
+      corridors: access.corridors,
+      emsReach: yield* nearestReach(site, access),
     };
     yield;
     const {findings, conditions} = checkPlan(plan, figures);
@@ -165,15 +167,18 @@ export function createAnalyser(): Analyser {
       findings,
       conditions,
     };
-    return {result, site, time, lost, report};
+    return {result, site, time, lost, access, report};
   }
 
   function* steps(plan: Plan, options: AnalysisOptions = {}): Steps<Analysis> {
-    const {result, site, time, lost, report} = yield* checked(plan, options);
+    const {result, site, time, lost, access, report} = yield* checked(
+      plan,
+      options,
+    );
     const {verdict} = result.site;
     const settled = {verdict, conditions: result.conditions.length};
     report(DONE.exitsLost, {settled});
-    const reach = yield* emsReach(site, result.corridors);
+    const reach = yield* zoneReach(site, access);
     const permitted = yield* permittedOf(site, {
       whole: time,
       lost: lost.all,
@@ -213,6 +218,13 @@ export function createAnalyser(): Analyser {
       return (yield* checked(plan, options)).result;
     },
     steps,
+    *reachBands(plan, options = {}) {
+      const scenario = scenarioOf(plan, options.scenarioId);
+      const shapes = shapesOf(plan);
+      const access = yield* corridorsOf(plan, shapes, scenario);
+      const survey = yield* surveyOf(plan, shapes, scenario);
+      return yield* reachBands({plan, shapes, survey}, access);
+    },
   };
 }
 

@@ -1,46 +1,147 @@
+import type {Point} from '../geometry/frame';
 import {itemsNear} from '../geometry/nearby';
-import {boxOf} from '../geometry/planar';
-import type {Frame, Point} from '../geometry/frame';
-import type {Plan, Position} from '../plan/records';
-import {finish} from '../steps';
-import {obstaclesOf, type Obstacles} from './ground/obstacles';
+import {boxOf, turn} from '../geometry/planar';
+import {footOn} from '../geometry/stations';
+import {step} from '../geometry/vectors';
+import {sumOf} from '../lists';
+import {createMemo} from '../memo';
+import {LANE_RATES_PPM} from '../objects/congestionPoint';
+import type {CongestionPoint, Plan, Position, Standard} from '../plan/records';
+import type {Steps} from '../steps';
+import type {CongestionFigures, ServiceLevel} from './congestionFigures';
+import type {Route} from './evacuation/figures';
+import type {Site} from './evacuation/site';
+import type {Survey} from './evacuation/survey';
+import {obstaclesOf} from './ground/obstacles';
 import {createSiteShapes} from './ground/shapes';
-import {gapsAt} from './paths/gaps';
-import {walledMesh} from './paths/layout';
-import type {Mesh} from './paths/mesh';
-import type {CongestionFigures} from './results';
-import {decimal} from './rounding';
+import {policyFor} from './occupancy';
+import {gapsAt, IN_GAP_M} from './paths/gaps';
+import {BLOCKABLE_M} from './paths/layout';
+import {gapsAmong} from './paths/shutGaps';
+import {ceilDecimal, decimal} from './rounding';
 
 /** A new object starts as wide as the gap that it stands in, up to this. */
 export const MAX_GAP_M = 30;
 
-const gapWidthIn = (mesh: Mesh, point: Point, widestM: number): number | null =>
-  gapsAt(mesh, point, widestM)[0]?.widthM ?? null;
+/** Fruin's levels for walkways, in people a metre a minute. A stops short of its figure. */
+const LEVEL_A_UNDER = 23;
+const LEVELS_UP_TO: [ServiceLevel, number][] = [
+  ['B', 33],
+  ['C', 49],
+  ['D', 66],
+  ['E', 82],
+];
+/** A route that grazes a gap's end still crosses it. */
+const HAIR_M = 1e-4;
 
-export function congestionFigures(
-  {congestionPoints, standard}: Plan,
-  frame: Frame,
-  mesh: Mesh,
-): CongestionFigures[] {
-  return congestionPoints.map(({id, point, expectedFlowPpm, ...typed}) => {
-    const at = frame.toPoint(point.coordinates);
-    const widthM = gapWidthIn(mesh, at, typed.widthM) ?? typed.widthM;
-    const capacityPpm = decimal(widthM * standard.flowRatePpmPerM);
-    const ratio = decimal(expectedFlowPpm / capacityPpm);
-    return {id, widthM, capacityPpm, ratio, flagged: ratio > 1};
+/** What a point stands in. `exits` are by their place in the plan. */
+type Place = {widthM: number; gap: [Point, Point] | null; exits: number[]};
+
+const levelOf = (flowPpmPerM: number): ServiceLevel =>
+  flowPpmPerM < LEVEL_A_UNDER
+    ? 'A'
+    : (LEVELS_UP_TO.find(([, most]) => flowPpmPerM <= most)?.[0] ?? 'F');
+
+/** The figures that follow from what was typed, and the width that the point really has. */
+export function flowFigures(
+  {expectedFlowPpm, lanes, laneRatePpm, peakMin}: CongestionPoint,
+  widthM: number,
+  standard: Standard,
+): Omit<CongestionFigures, 'id' | 'evacuationPpm'> {
+  // Lanes of no stated rate are taken at the slowest.
+  const ratePpm = laneRatePpm ?? (lanes ? LANE_RATES_PPM.bagSearch : null);
+  const widthPpm = decimal(widthM * standard.flowRatePpmPerM);
+  const lanesPpm = lanes ? decimal(lanes * ratePpm!) : Infinity;
+  const capacityPpm = Math.min(widthPpm, lanesPpm);
+  const ratio = decimal(expectedFlowPpm / capacityPpm);
+  const flowPpmPerM = decimal(expectedFlowPpm / widthM);
+  const waiting =
+    typeof peakMin === 'number'
+      ? Math.max(0, expectedFlowPpm - capacityPpm) * peakMin
+      : null;
+  const queue = waiting && ceilDecimal(waiting);
+  return {
+    widthM,
+    capacityPpm,
+    limitedBy: lanesPpm <= widthPpm ? 'lanes' : 'width',
+    ratio,
+    flagged: ratio > 1,
+    neededWidthM: ceilDecimal(expectedFlowPpm / standard.flowRatePpmPerM, 1),
+    flowPpmPerM,
+    level: levelOf(flowPpmPerM),
+    neededLanes: ratePpm && Math.max(1, ceilDecimal(expectedFlowPpm / ratePpm)),
+    queue,
+    waitMin: waiting && decimal(waiting / capacityPpm),
+    queueAreaM2:
+      queue && ceilDecimal(queue / policyFor(standard, 'queue').safeDensity),
+  };
+}
+
+function placeOf({layout, places}: Survey, at: Point, typedM: number): Place {
+  const [gap] = gapsAt(layout.mesh, at, Math.max(typedM, BLOCKABLE_M));
+  const exits = places.flatMap(place =>
+    place &&
+    footOn(place.gate?.mouth ?? [place.at, place.at], at).offM <= IN_GAP_M
+      ? place
+      : [],
+  );
+  const gatesM = sumOf(exits, ({gate, widthM}) => (gate ? widthM : 0));
+  const ends = gap?.ends.map(end => step(end.at, end.inward, HAIR_M));
+  return {
+    widthM: Math.min(typedM, gap?.widthM ?? Infinity, gatesM || Infinity),
+    gap: ends ? [ends[0]!, ends[1]!] : null,
+    exits: exits.map(({index}) => index),
+  };
+}
+
+const crosses = (path: Point[], [a, b]: [Point, Point]): boolean =>
+  path.slice(1).some((to, i) => {
+    const from = path[i]!;
+    return (
+      turn(a, b, from) > 0 !== turn(a, b, to) > 0 &&
+      turn(from, to, a) > 0 !== turn(from, to, b) > 0
+    );
   });
+
+const known = createMemo<Place>();
+
+export function* congestionFigures(
+  {plan, shapes, survey}: Pick<Site, 'plan' | 'shapes' | 'survey'>,
+  routes: Route[],
+): Steps<CongestionFigures[]> {
+  if (plan.congestionPoints.length === 0) return [];
+  const boxed = routes.map(route => ({route, box: boxOf(route.path)}));
+  const figures: CongestionFigures[] = [];
+  for (const record of plan.congestionPoints) {
+    const {id, point, widthM: typedM} = record;
+    const at = shapes.frame.toPoint(point.coordinates);
+    const {widthM, gap, exits} = known.get([survey, point, typedM], () =>
+      placeOf(survey, at, typedM),
+    );
+    const exitIds = exits.map(exit => plan.exits[exit]!.id);
+    const goesThrough = ({path}: Route): boolean =>
+      gap
+        ? crosses(path, gap)
+        : exits.length === 0 && footOn(path, at).offM <= widthM / 2;
+    const through = new Set([
+      ...routes.filter(({exitId}) => exitIds.includes(exitId)),
+      ...itemsNear(boxed, boxOf(gap ?? [at], widthM / 2))
+        .map(({route}) => route)
+        .filter(goesThrough),
+    ]);
+    figures.push({
+      id,
+      ...flowFigures(record, widthM, plan.standard),
+      evacuationPpm: sumOf([...through], ({flowPpm}) => flowPpm),
+    });
+    yield;
+  }
+  return figures;
 }
 
 /** The width of the gap at this place. It looks no farther than it must, to answer a tap. */
 export function gapWidthAt(plan: Plan, position: Position): number | null {
   const shapes = createSiteShapes()(plan);
   const point = shapes.frame.toPoint(position);
-  const around = boxOf([point], 2 * MAX_GAP_M);
-  const {barriers, solids, stages} = obstaclesOf(shapes);
-  const near: Obstacles = {
-    barriers: itemsNear(barriers, around),
-    solids: itemsNear(solids, around),
-    stages: itemsNear(stages, around),
-  };
-  return gapWidthIn(finish(walledMesh(near)), point, MAX_GAP_M);
+  return gapsAmong(obstaclesOf(shapes), point, MAX_GAP_M)[0]?.widthM ?? null;
 }

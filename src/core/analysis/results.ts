@@ -2,7 +2,7 @@ import type {Condition, Finding} from '../checks/types';
 import type {Position, RiskThresholds} from '../plan/records';
 import type {SiteCapacity, ZoneCapacity} from './capacityFigures';
 import type {CongestionFigures} from './congestionFigures';
-import type {CorridorFigures} from './corridors/figures';
+import type {CorridorFigures, EmsReach} from './corridors/figures';
 import type {
   Clearance,
   ExitFigures,
@@ -52,6 +52,8 @@ export type Figures = Leaving & {
   exits: ExitFigures[];
   congestionPoints: CongestionFigures[];
   corridors: CorridorFigures[];
+  /** For each stage and stall, as long as some EMS corridor passes. */
+  emsReach: EmsReach[];
   /** When everybody keeps to their nearest exit. */
   nearestExit: Leaving;
   /** Most people first. */

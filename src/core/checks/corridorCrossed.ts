@@ -1,7 +1,9 @@
 import {defineMessages} from '@formatjs/intl';
 
+import {findRecord} from '../plan/edits';
 import {objectName} from '../text/objectName';
 import type {Check} from './check';
+import {addVehicleGate} from './fixes/vehicleGates';
 
 const m = defineMessages({
   title: {
@@ -14,7 +16,8 @@ const m = defineMessages({
   },
   advice: {
     id: 'advice.corridorCrossed',
-    defaultMessage: 'Cut a gap in the barrier, or move one of the two.',
+    defaultMessage:
+      'Put an open gate or a gap in the barrier, or move one of the two.',
   },
 });
 
@@ -38,4 +41,10 @@ export const corridorCrossed: Check<{id: string; barrierId: string}> = {
       barrier: objectName(intl, plan, {list: 'barriers', id: barrierId}),
     }),
   advice: m.advice,
+  fixes({at, detail}, trial) {
+    const corridor = findRecord(trial.plan, 'corridors', detail.id)!;
+    return corridor.kind === 'ems' ? [addVehicleGate(trial, corridor, at)] : [];
+  },
+  isSame: ({detail: a}, {detail: b}) =>
+    a.id === b.id && a.barrierId === b.barrierId,
 };

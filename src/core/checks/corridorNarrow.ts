@@ -1,10 +1,12 @@
 import {defineMessages} from '@formatjs/intl';
 
+import {least} from '../geometry/vectors';
 import type {Corridor} from '../plan/records';
-import {objectName} from '../text/objectName';
 import type {Check} from './check';
+import {corridorName} from './corridorWords';
 import {widenObject} from './fixes/widenObject';
 import {refsTo} from './subjects';
+import {ruleWords} from './words';
 
 const m = defineMessages({
   title: {
@@ -16,6 +18,11 @@ const m = defineMessages({
     defaultMessage: '{name} is {width} wide. It needs {minimum}.',
   },
   advice: {id: 'advice.corridorNarrow', defaultMessage: 'Widen the corridor.'},
+  label: {
+    id: 'requirement.clearWidth',
+    defaultMessage: 'Clear width of corridors',
+  },
+  crossed: {id: 'requirement.crossed', defaultMessage: 'Crossed by a barrier'},
 });
 
 export const corridorNarrow: Check<Corridor> = {
@@ -31,7 +38,7 @@ export const corridorNarrow: Check<Corridor> = {
       })),
   describe: ({id, widthM, minWidthM}, {format, plan}) =>
     format.intl.formatMessage(m.text, {
-      name: objectName(format.intl, plan, {list: 'corridors', id}),
+      name: corridorName({format, plan}, id),
       width: format.width(widthM, minWidthM),
       minimum: format.neededWidth(minWidthM),
     }),
@@ -39,4 +46,31 @@ export const corridorNarrow: Check<Corridor> = {
   fixes: ({detail: {id, minWidthM}}, {plan}) => [
     widenObject(plan, 'corridors', id, minWidthM),
   ],
+
+  requirement({format, plan, figures}) {
+    const {formatMessage} = format.intl;
+    const minimums = new Map(
+      plan.corridors.map(one => [one.id, one.minWidthM]),
+    );
+    const worst = least(figures.corridors, ({id, clearWidthM, crossings}) =>
+      crossings.length > 0 ? -1 : clearWidthM / minimums.get(id)!,
+    );
+    if (!worst) return null;
+    const minWidthM = minimums.get(worst.id);
+    const isCrossed = worst.crossings.length > 0;
+    return {
+      label: m.label,
+      required: formatMessage(ruleWords.atLeast, {
+        limit: format.neededWidth(minWidthM),
+      }),
+      provided: formatMessage(ruleWords.of, {
+        figure: isCrossed
+          ? formatMessage(m.crossed)
+          : format.width(worst.clearWidthM, minWidthM),
+        name: corridorName({format, plan}, worst.id),
+      }),
+      isBroken:
+        isCrossed || figures.corridors.some(({obstructed}) => obstructed),
+    };
+  },
 };

@@ -1,7 +1,10 @@
 import {defineMessages} from '@formatjs/intl';
 
-import {objectName} from '../text/objectName';
+import type {Blocker} from '../analysis/results';
+import type {Corridor} from '../plan/records';
 import type {Check} from './check';
+import {blockerName, corridorName} from './corridorWords';
+import {widenGateAt} from './fixes/vehicleGates';
 import {refsTo} from './subjects';
 
 const m = defineMessages({
@@ -11,7 +14,8 @@ const m = defineMessages({
   },
   text: {
     id: 'finding.corridorObstructed',
-    defaultMessage: '{name} narrows to {width} clear. It needs {minimum}.',
+    defaultMessage:
+      '{name} narrows to {width} clear at {blocker}. It needs {minimum}.',
   },
   advice: {
     id: 'advice.corridorObstructed',
@@ -19,7 +23,7 @@ const m = defineMessages({
   },
 });
 
-type Detail = {id: string; clearWidthM: number; minWidthM: number};
+type Detail = {corridor: Corridor; clearWidthM: number; blocker: Blocker};
 
 export const corridorObstructed: Check<Detail> = {
   title: m.title,
@@ -27,19 +31,24 @@ export const corridorObstructed: Check<Detail> = {
     figures.corridors.flatMap((own, i) => {
       const {id, clearWidthM, obstructed, crossings, narrowestAt} = own;
       if (!obstructed || crossings.length > 0) return [];
-      const {minWidthM} = plan.corridors[i]!;
+      const corridor = plan.corridors[i]!;
       return {
         at: narrowestAt!,
         subjects: refsTo('corridors', [id]),
-        excess: Math.min(2, minWidthM / clearWidthM),
-        detail: {id, clearWidthM, minWidthM},
+        excess: Math.min(2, corridor.minWidthM / clearWidthM),
+        detail: {corridor, clearWidthM, blocker: own.narrowedBy!},
       };
     }),
-  describe: ({id, clearWidthM, minWidthM}, {format, plan}) =>
-    format.intl.formatMessage(m.text, {
-      name: objectName(format.intl, plan, {list: 'corridors', id}),
+  describe({corridor: {id, minWidthM}, clearWidthM, blocker}, wording) {
+    const {format} = wording;
+    return format.intl.formatMessage(m.text, {
+      name: corridorName(wording, id),
       width: format.width(clearWidthM, minWidthM),
+      blocker: blockerName(wording, blocker),
       minimum: format.neededWidth(minWidthM),
-    }),
+    });
+  },
   advice: m.advice,
+  fixes: ({at, detail: {corridor, blocker}}, trial) =>
+    blocker.list === 'barriers' ? widenGateAt(trial, corridor, at) : [],
 };

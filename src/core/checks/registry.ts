@@ -3,18 +3,24 @@ import {congestion} from './congestion';
 import {corridorCrossed} from './corridorCrossed';
 import {corridorNarrow} from './corridorNarrow';
 import {corridorObstructed} from './corridorObstructed';
+import {corridorTooTight} from './corridorTooTight';
+import {corridorUnreachable} from './corridorUnreachable';
 import {cutOff} from './cutOff';
+import {deadEnd} from './deadEnd';
 import {denseZone} from './denseZone';
+import {emsReach} from './emsReach';
 import {exitLost} from './exitLost';
 import {exitWidth} from './exitWidth';
 import {longWalk} from './longWalk';
 import {narrowExit} from './narrowExit';
 import {narrowWayOut} from './narrowWayOut';
 import {needsStewards} from './needsStewards';
+import {noEmsCorridor} from './noEmsCorridor';
 import {noExit} from './noExit';
 import {noFrontZone} from './noFrontZone';
 import {oneWayOut} from './oneWayOut';
 import {overCapacity} from './overCapacity';
+import {sharedGate} from './sharedGate';
 import {slowQueue} from './slowQueue';
 import {tooFewExits} from './tooFewExits';
 import {travelLimit} from './travelLimit';
@@ -41,6 +47,12 @@ const CHECKS = {
   'corridor-narrow': corridorNarrow,
   'corridor-crossed': corridorCrossed,
   'corridor-obstructed': corridorObstructed,
+  'corridor-too-tight': corridorTooTight,
+  'corridor-unreachable': corridorUnreachable,
+  'no-ems-corridor': noEmsCorridor,
+  'dead-end': deadEnd,
+  'shared-gate': sharedGate,
+  'ems-reach': emsReach,
 };
 
 export type CheckKind = keyof typeof CHECKS;

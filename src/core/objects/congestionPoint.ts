@@ -23,6 +23,13 @@ const m = defineMessages({
   },
 });
 
+/** People a minute through one lane: the Green Guide's turnstile, and trade guidance for searches. */
+export const LANE_RATES_PPM = {
+  turnstile: 11,
+  handSearch: 10,
+  bagSearch: 4,
+} as const;
+
 const schema = v.object({
   ...objectEntries,
   point,
@@ -94,6 +101,12 @@ export const congestionPoints: ObjectKind<CongestionPoint, CongestionFigures> =
         laneRatePpm: 'number',
         peakMin: 'number',
       },
-      results: ({ratio, flagged}) => ({ratio, flagged}),
+      results: ({ratio, flagged, level, queue, waitMin}) => ({
+        ratio,
+        flagged,
+        level,
+        queue,
+        waitMin,
+      }),
     },
   };

@@ -62,6 +62,16 @@ export function newCorridor(
   };
 }
 
+/** What changes with its kind. Its width stays, and so does a stricter minimum that was typed. */
+export function asKind(
+  {kind: before, minWidthM}: Corridor,
+  kind: Corridor['kind'],
+): Pick<Corridor, 'kind' | 'minWidthM'> {
+  const usualM = CORRIDOR_DEFAULTS[kind].minWidthM;
+  const wasTyped = minWidthM !== CORRIDOR_DEFAULTS[before].minWidthM;
+  return {kind, minWidthM: wasTyped ? Math.max(minWidthM, usualM) : usualM};
+}
+
 const lane = (
   key: string,
   legend: MessageDescriptor,
@@ -95,7 +105,7 @@ export const corridors: ObjectKind<Corridor, CorridorFigures> = {
   create: (plan, {coordinates}, {kind}) =>
     newCorridor(plan, coordinates, kind === 'egress' ? kind : 'ems'),
 
-  footprint: (corridor, standard?: {turnRadiusM: number}) => ({
+  footprint: (corridor, standard) => ({
     form: 'strip',
     lines: [
       standard

@@ -13,6 +13,8 @@ import {Section} from '../components/Section';
 import {useFormatter} from '../hooks/useFormatter';
 import {useRecordEdit} from '../hooks/useRecordEdit';
 import {colours} from '../theme';
+import {CheckpointFields} from './CheckpointFields';
+import {FlowFigures, QueueFigures} from './CongestionDetails';
 import {GapNotice} from './GapNotice';
 import {OptionalName} from './OptionalName';
 import {SheetFrame, type SheetProps} from './SheetFrame';
@@ -23,7 +25,13 @@ const m = defineMessages({
   noFlow: {id: 'congestion.noFlow', defaultMessage: 'No flow'},
   passes: {
     id: 'congestion.passes',
-    defaultMessage: 'It can pass {flow}, and is flagged above a ratio of 1.',
+    defaultMessage:
+      '{limit, select, lanes {Its lanes} other {It}} can pass {flow}. It is flagged above a ratio of 1.',
+  },
+  checkpoint: {
+    id: 'checkpoint.title',
+    description: 'Where tickets are checked or people are searched, in lanes',
+    defaultMessage: 'Checkpoint',
   },
 });
 
@@ -70,6 +78,7 @@ export function CongestionSheet({
             value={format.ratio(figures.ratio)}
             colour={figures.flagged ? colours.danger : undefined}
             note={formatMessage(m.passes, {
+              limit: figures.limitedBy,
               flow: format.flow(figures.capacityPpm),
             })}
           />
@@ -83,6 +92,7 @@ export function CongestionSheet({
             limit={1}
             scale={Math.max(1.25, figures.ratio)}
           />
+          <FlowFigures figures={figures} />
         </Dated>
       )}
     </>
@@ -91,7 +101,17 @@ export function CongestionSheet({
     <SheetFrame
       frame={frame}
       badge={<Badge verdict={verdict} label={word && formatMessage(word)} />}
-      lead={lead}>
+      lead={lead}
+      fields={
+        <Section title={formatMessage(m.checkpoint)}>
+          <CheckpointFields record={record} />
+          {figures && (
+            <Dated status={status}>
+              <QueueFigures figures={figures} />
+            </Dated>
+          )}
+        </Section>
+      }>
       <Section>
         <OptionalName {...bind('name')} target={frame.target} />
       </Section>

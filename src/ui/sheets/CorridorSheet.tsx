@@ -1,9 +1,11 @@
 import type {ReactElement} from 'react';
 import {defineMessages} from 'react-intl';
 
-import {CORRIDOR_DEFAULTS} from '../../core/objects/corridor';
+import {asKind} from '../../core/objects/corridor';
 import {updateRecord} from '../../core/plan/edits';
 import type {Corridor} from '../../core/plan/records';
+import type {Finding} from '../../core/analysis/results';
+import {blockerName} from '../../core/checks/corridorWords';
 import {isAbout} from '../../core/checks/subjects';
 import {describeFinding} from '../../core/text/describeFinding';
 import {corridorKindWords, terms} from '../../core/text/words';
@@ -15,6 +17,7 @@ import {Notice} from '../components/Notice';
 import {NumberField} from '../components/NumberField';
 import {Row} from '../components/Row';
 import {Section} from '../components/Section';
+import {Text} from '../components/Text';
 import {useProject} from '../contexts/ProjectContext';
 import {useAnalysis} from '../hooks/useAnalysis';
 import {useFormatter} from '../hooks/useFormatter';
@@ -24,18 +27,21 @@ import {OptionalName} from './OptionalName';
 import {SheetFrame, type SheetProps} from './SheetFrame';
 import {useSheetFigures} from './useSheetFigures';
 
-const m = defineMessages({kind: {id: 'corridor.kind', defaultMessage: 'Kind'}});
+const m = defineMessages({
+  kind: {id: 'corridor.kind', defaultMessage: 'Kind'},
+  narrowedBy: {
+    id: 'corridor.narrowedBy',
+    defaultMessage: 'Narrowest at {name}',
+  },
+  vehicle: {
+    id: 'corridor.vehicle',
+    description: 'The vehicle is an ambulance or a fire engine',
+    defaultMessage:
+      'For a vehicle that needs {width} and turns on a radius of {radius}. Turns at junctions are not checked.',
+  },
+});
 
 const KINDS = ['ems', 'egress'] as const;
-
-/** Widths still at the old kind's defaults follow; typed ones stay. */
-function asKind(corridor: Corridor, kind: Corridor['kind']): Partial<Corridor> {
-  const follow = (key: 'widthM' | 'minWidthM'): number =>
-    corridor[key] === CORRIDOR_DEFAULTS[corridor.kind][key]
-      ? CORRIDOR_DEFAULTS[kind][key]
-      : corridor[key];
-  return {kind, widthM: follow('widthM'), minWidthM: follow('minWidthM')};
-}
 
 export function CorridorSheet({
   record,
@@ -48,9 +54,22 @@ export function CorridorSheet({
   const bind = useRecordEdit('corridors', record);
   const {analysis} = useAnalysis();
   const {figures, status} = useSheetFigures('corridors', frame);
-  const reasons = analysis?.findings
-    .filter(finding => isAbout(finding, {list: 'corridors', id: record.id}))
-    .map(finding => describeFinding(format, plan, analysis, finding));
+  const notice = (tone: 'danger' | 'warning', found: Finding): ReactElement => (
+    <Notice
+      key={found.id}
+      tone={tone}
+      message={describeFinding(format, plan, analysis!, found)}
+    />
+  );
+  const own = (all: Finding[] = []): Finding[] =>
+    status === 'current'
+      ? all.filter(found => isAbout(found, frame.target))
+      : [];
+  const narrowedBy =
+    figures?.narrowedBy &&
+    formatMessage(m.narrowedBy, {
+      name: blockerName({format, plan}, figures.narrowedBy),
+    });
 
   const lead = (
     <>
@@ -73,12 +92,12 @@ export function CorridorSheet({
           testID="corridor-clear-width"
           label={formatMessage(terms.clearWidth)}
           value={format.width(figures?.clearWidthM, record.minWidthM)}
+          note={narrowedBy ?? undefined}
         />
       </Dated>
+      {own(analysis?.findings).map(found => notice('danger', found))}
+      {own(analysis?.conditions).map(found => notice('warning', found))}
       <LineLength line={record} list="corridors" preview={frame.preview} />
-      {status === 'current' && !!reasons?.length && (
-        <Notice tone="danger" message={reasons.join(' ')} />
-      )}
       <Choice
         label={formatMessage(m.kind)}
         value={record.kind}
@@ -92,6 +111,14 @@ export function CorridorSheet({
           )
         }
       />
+      {record.kind === 'ems' && (
+        <Text variant="note">
+          {formatMessage(m.vehicle, {
+            width: format.neededWidth(record.minWidthM),
+            radius: format.limit('length', plan.standard.turnRadiusM),
+          })}
+        </Text>
+      )}
     </>
   );
   const verdict = verdictToShow(

@@ -2,6 +2,9 @@ import type {Point} from '../../geometry/frame';
 import {between, distance} from '../../geometry/planar';
 import {MITRE_LIMIT} from '../../geometry/strips';
 
+/** A corridor may end against a barrier, so its clear width leaves this out at each end. */
+export const WIDTH_MARGIN_M = 1;
+
 /** The cosine of the sharpest turn that a strip has a full mitre for. */
 const HAIRPIN_COSINE = 2 / MITRE_LIMIT ** 2 - 1;
 

@@ -2,20 +2,20 @@ import fc from 'fast-check';
 
 import {frameAt} from '../../geometry/frame';
 import {updateRecord} from '../../plan/edits';
+import {parsePlan} from '../../plan/validate';
 import {between, holds, placements} from '../../testing/arbitraries';
 import {casesOf, expectFigures, readCase} from '../../testing/cases';
 import {LONDON, pairs, planOf, rectangle} from '../../testing/sites';
 import {createSiteShapes} from '../ground/shapes';
-import {createCorridorAnalyser} from '.';
+import {corridorsOf, createCorridorsOf} from './testing/corridorsOf';
 import {discPasses} from './testing/discPasses';
 
-const analyse = plan =>
-  createCorridorAnalyser()(plan, createSiteShapes()(plan));
 const lane = (line, barriers, placement) =>
-  analyse(
+  corridorsOf(
     planOf(
       {
-        corridors: [{line: pairs(line)}],
+        // Only an egress corridor keeps its corners.
+        corridors: [{line: pairs(line), kind: 'egress'}],
         barriers: barriers.map(b => ({line: pairs(b)})),
       },
       placement,
@@ -25,7 +25,7 @@ const lane = (line, barriers, placement) =>
 test.each(casesOf('corridors').filter(([, want]) => want.corridors))(
   'worked plan %s',
   (file, want) => {
-    const figures = analyse(readCase('corridors', file));
+    const figures = corridorsOf(parsePlan(readCase('corridors', file)));
     expect(figures.map(({id}) => id)).toEqual(Object.keys(want.corridors));
     for (const got of figures) expectFigures(got, want.corridors[got.id]);
   },
@@ -126,7 +126,7 @@ test('a width in feet passes the same minimum, though it rounds down', () => {
   const corridors = [
     {line: pairs('0,0 40,0'), widthM: 1.524, minWidthM: 1.524},
   ];
-  expect(analyse(planOf({corridors}))[0].passes).toBe(true);
+  expect(corridorsOf(planOf({corridors}))[0].passes).toBe(true);
 });
 
 test('a stage over the whole corridor shuts it, until it stops being a stage', () => {
@@ -134,11 +134,92 @@ test('a stage over the whole corridor shuts it, until it stops being a stage', (
     corridors: [{line: pairs('0,0 40,0')}],
     zones: [{rings: [rectangle(-10, -10, 60, 20)], type: 'stage'}],
   });
-  const shapesOf = createSiteShapes();
-  const corridorsOf = createCorridorAnalyser();
-  expect(corridorsOf(plan, shapesOf(plan))[0].clearWidthM).toBe(0);
+  const analyse = createCorridorsOf();
+  expect(analyse(plan)[0].clearWidthM).toBe(0);
   const edited = updateRecord(plan, 'zones', 'zones0', {type: 'ga'});
-  expect(corridorsOf(edited, shapesOf(edited))[0].clearWidthM).toBe(4);
+  expect(analyse(edited)[0].clearWidthM).toBe(4);
+});
+
+const FENCE = {line: pairs('20,-20 20,20')};
+const GAP = ['20,-20 20,-3', '20,3 20,20'].map(line => ({line: pairs(line)}));
+const exit = more => [{at: [20, 0], widthM: 6, ...more}];
+const closedGround = [{rings: [rectangle(15, -9, 9, 18)], kind: 'no-public'}];
+
+test.each([
+  ['a public gate', {barriers: [FENCE], exits: exit()}, true, true, 1],
+  [
+    'a vehicle gate',
+    {barriers: [FENCE], exits: exit({use: 'vehicles'})},
+    true,
+    false,
+    0,
+  ],
+  [
+    'a closed gate',
+    {barriers: [FENCE], exits: exit({enabled: false})},
+    false,
+    false,
+    0,
+  ],
+  [
+    'a gate in a rope',
+    {barriers: [{...FENCE, blocksFlow: false}], exits: exit()},
+    true,
+    true,
+    1,
+  ],
+  [
+    'a gate to one side',
+    {barriers: [FENCE], exits: exit({at: [20, 9]})},
+    false,
+    false,
+    0,
+  ],
+  ['an exit in a gap', {barriers: GAP, exits: exit()}, true, true, 1],
+  [
+    'a vehicle exit in a gap',
+    {barriers: GAP, exits: exit({use: 'vehicles'})},
+    true,
+    false,
+    0,
+  ],
+  [
+    'a closed exit in a gap',
+    {barriers: GAP, exits: exit({enabled: false})},
+    false,
+    false,
+    0,
+  ],
+  ['closed ground', {structures: closedGround}, true, false, 0],
+  [
+    'a hole in a zone',
+    {zones: [{rings: [rectangle(5, -20, 30, 40), rectangle(15, -9, 9, 18)]}]},
+    false,
+    false,
+    0,
+  ],
+])('EMS and egress corridors through %s', (_, drawn, ems, egress, shared) => {
+  const line = pairs('0,0 40,0');
+  const corridors = [{line}, {line, kind: 'egress'}];
+  holds(4, placements, placement => {
+    const figures = corridorsOf(planOf({...drawn, corridors}, placement));
+    expect(figures.map(({passes}) => passes)).toEqual([ems, egress]);
+    expect(figures[0].sharedExitIds).toHaveLength(shared);
+  });
+});
+
+test('a stall inside a bend narrows it once the standard’s vehicle turns wider', () => {
+  const plan = planOf({
+    corridors: [{line: pairs('0,0 30,0 30,30')}],
+    structures: [{rings: [rectangle(23, 4, 3, 3)]}],
+  });
+  const analyse = createCorridorsOf();
+  expect(analyse(plan)[0]).toMatchObject({clearWidthM: 4, passes: true});
+  const standard = {...plan.standard, turnRadiusM: 11.4};
+  expect(analyse({...plan, standard})[0]).toMatchObject({
+    narrowedBy: {list: 'structures', id: 'structures0'},
+    passes: false,
+  });
 });
 
 const bendyLines = fc
@@ -177,7 +258,7 @@ const clutter = fc.array(
 test('the clear width is the widest disc that a shrunken strip lets through', () => {
   holds(150, bendyLines, clutter, between(2, 6), (line, things, widthM) => {
     const plan = planOf({
-      corridors: [{line, widthM}],
+      corridors: [{line, widthM, kind: 'egress'}],
       barriers: things
         .filter(thing => thing[4])
         .map(([x, y, dx, dy]) => ({
@@ -196,7 +277,7 @@ test('the clear width is the widest disc that a shrunken strip lets through', ()
         })),
     });
     const shapes = createSiteShapes()(plan);
-    const [{clearWidthM}] = analyse(plan);
+    const [{clearWidthM}] = corridorsOf(plan);
     expect(discPasses(shapes, clearWidthM + 0.02)).toBe(false);
     if (clearWidthM > 0.02)
       expect(discPasses(shapes, clearWidthM - 0.02)).toBe(true);

@@ -4,7 +4,7 @@ import {intersection} from '../../geometry/clip';
 import {boxDistance, linkRings} from '../../geometry/closest';
 import {insideConvex} from '../../geometry/coverage';
 import type {Point} from '../../geometry/frame';
-import {nearby} from '../../geometry/nearby';
+import {itemsNear, nearby} from '../../geometry/nearby';
 import {
   between,
   boxOf,
@@ -12,39 +12,37 @@ import {
   signedArea,
   type Box,
 } from '../../geometry/planar';
-import {piecesNear, type Outline, type Strip} from '../ground/shapes';
+import type {Blocker} from './figures';
 import {laneAlong, type Lane, type Side} from './lane';
+import {ringsOf, type Solid} from './solids';
 
-export type Obstacles = {barriers: Strip[]; stages: Outline[]};
 /** No place while nothing is narrower than the corridor itself. */
-export type Opening = {widthM: number; at: Point | null};
+export type Opening = {widthM: number; at: Point | null; by: Blocker | null};
 
 /** The part of an obstacle that lies in one cell. */
-type Block = {ring: Point[]; box: Box; cell: number};
+type Block = {ring: Point[]; box: Box; cell: number; by: Blocker};
 
 /** Less than this is an obstacle that only touches the strip. */
 const TOUCHING_M2 = 1e-6;
 const SHUT_M = 0.005;
 
-function blocksIn({cells}: Lane, {barriers, stages}: Obstacles): Block[] {
+function blocksIn({cells}: Lane, solids: Solid[]): Block[] {
   return cells.flatMap(({ring: cellRing, box}, cell) =>
-    [
-      ...piecesNear(barriers, box).map(({ring}) =>
-        insideConvex(ring, cellRing),
-      ),
-      ...nearby(stages, box).flatMap(i =>
-        intersection([cellRing], stages[i]!.rings),
-      ),
-    ]
-      .filter(ring => signedArea(ring) > TOUCHING_M2)
-      .map(ring => ({ring, box: boxOf(ring), cell})),
+    itemsNear(solids, box).flatMap(({pieces, isBarrier, blocker}) =>
+      (isBarrier
+        ? itemsNear(pieces, box).map(({ring}) => insideConvex(ring, cellRing))
+        : intersection([cellRing], ringsOf(pieces))
+      )
+        .filter(ring => signedArea(ring) > TOUCHING_M2)
+        .map(ring => ({ring, box: boxOf(ring), cell, by: blocker})),
+    ),
   );
 }
 
-function openingBetween({ring}: Block, other: Point[]): Opening {
+function openingBetween({ring, by}: Block, other: Point[]): Opening {
   const {from, to, length} = linkRings(ring, other);
   const at = length < SHUT_M ? centreOfMass([ring]) : between(from, to, 0.5);
-  return {widthM: length, at};
+  return {widthM: length, at, by};
 }
 
 function openingToSide(
@@ -73,11 +71,11 @@ const wider = (a: Opening, b: Opening): Opening =>
 export function narrowestOpening(
   line: Point[],
   widthM: number,
-  obstacles: Obstacles,
+  solids: Solid[],
 ): Opening {
   const lane = laneAlong(line, widthM);
-  const blocks = blocksIn(lane, obstacles);
-  let narrowest: Opening = {widthM, at: null};
+  const blocks = blocksIn(lane, solids);
+  let narrowest: Opening = {widthM, at: null, by: null};
   const fromLeft = blocks.map(block =>
     openingToSide(lane, block, 'left', narrowest),
   );

@@ -1,92 +1,116 @@
 import type {Point} from '../../geometry/frame';
-import {between, distance, nearestOnSegment} from '../../geometry/planar';
+import {centreOfMass} from '../../geometry/planar';
+import {grown} from '../../geometry/clip';
+import {sumOf} from '../../lists';
+import {createMemo} from '../../memo';
+import {structureTraits} from '../../objects/structure';
 import type {Steps} from '../../steps';
 import type {Site} from '../evacuation/site';
-import {zoneGround} from '../evacuation/survey';
-import {farthest, type Waypoint} from '../paths/farthest';
-import {spotIn, type Spot} from '../paths/locate';
-import {createSearch, type End, type Legs} from '../paths/search';
-import {sees} from '../paths/sight';
-import type {CorridorFigures} from './figures';
+import {zoneGround, type ZoneGround} from '../evacuation/survey';
+import {areaFor, type Area} from '../ground/obstacles';
+import {farthest} from '../paths/farthest';
+import {ceilDecimal} from '../rounding';
+import type {Access} from '.';
+import type {EmsReach} from './figures';
+import {pointsRound, walksToLanes, type WalksToLanes} from './walksToLanes';
 
-/** Long legs are cut, so that one which is partly hidden still offers its other parts. */
-const LONGEST_PART_M = 20;
-/** A walk that goes straight to a corridor goes to one of the few nearest parts. */
-const PARTS_TRIED = 6;
+export type Ground = Pick<Site, 'plan' | 'shapes' | 'survey'>;
 
-function partsOf(line: Point[]): [Point, Point][] {
-  return line.slice(1).flatMap((to, leg) => {
-    const from = line[leg]!;
-    const count = Math.ceil(distance(from, to) / LONGEST_PART_M);
-    return Array.from({length: count}, (_, i): [Point, Point] => [
-      between(from, to, i / count),
-      between(from, to, (i + 1) / count),
-    ]);
-  });
-}
+const SPACING_M = 2;
+const OFF_CORNER_M = 0.01;
+/** As for a zone's exits, less than this without a walk is a speck. */
+const CUT_OFF_M2 = 1;
 
-/** By zone: the longest walk from its ground to the centre line of an EMS corridor that passes. */
-export function* emsReach(
-  site: Site,
-  corridors: CorridorFigures[],
-): Steps<(number | null)[]> {
-  const {shapes, survey} = site;
-  const {graph} = survey;
-  const parts = shapes.corridors
-    .filter(({isEms}, i) => isEms && corridors[i]!.passes)
-    .flatMap(({line}) => partsOf(line));
-  if (parts.length === 0) return shapes.zones.map(() => null);
+const known = createMemo<number | null>();
 
-  const inSight = (spot: Spot): Point | undefined =>
-    parts
-      .map(([a, b]) => nearestOnSegment(spot, a, b))
-      .sort((a, b) => distance(spot, a) - distance(spot, b))
-      .slice(0, PARTS_TRIED)
-      .find(foot => sees(spot, foot));
-  const ends: End<null>[] = [];
-  for (const {index, at, wall} of graph.corners) {
-    const foot = inSight(spotIn(wall.face, at));
-    if (foot)
-      ends.push({
-        node: index,
-        price: 0,
-        restM: distance(at, foot),
-        crossed: [],
-        owner: null,
-      });
+function* shortestWalk(area: Area, walks: WalksToLanes): Steps<number | null> {
+  const {rings} = areaFor(area);
+  const starts = [
+    ...grown(rings, OFF_CORNER_M).flat(),
+    ...pointsRound(rings, SPACING_M),
+  ]
+    .map((at: Point) => ({at, atLeastM: walks.straightFrom(at)}))
+    .sort((a, b) => a.atLeastM - b.atLeastM);
+  let shortestM = Infinity;
+  for (const {at, atLeastM} of starts) {
+    if (atLeastM >= shortestM) break;
+    shortestM = Math.min(shortestM, walks.walkFrom(at));
     yield;
   }
-  const search = createSearch<null>(graph);
-  search.start(ends, null, 1);
+  return shortestM < Infinity ? ceilDecimal(shortestM, 1) : null;
+}
 
-  function wayFrom(
-    spot: Spot,
-    legs: Legs = graph.legsFrom(spot),
-  ): Waypoint | null {
-    const foot = inSight(spot);
-    const node = legs.others[search.cheapestLeg(legs)];
-    const round =
-      node === undefined
-        ? null
-        : {at: graph.nodes[node]!.at, restM: search.lengthsM[node]!};
-    return foot &&
-      (!round || distance(spot, foot) <= distance(spot, round.at) + round.restM)
-      ? {at: foot, restM: 0}
-      : round;
+function* longestWalk(
+  {rings, parcels}: ZoneGround,
+  {wayFrom}: WalksToLanes,
+): Steps<number | null> {
+  const reached = [];
+  for (const parcel of parcels) {
+    const way = wayFrom(parcel.at, parcel.legs);
+    if (way) reached.push({parcel, way});
+    yield;
   }
+  const cutOffM2 =
+    sumOf(parcels, ({areaM2}) => areaM2) -
+    sumOf(reached, ({parcel}) => parcel.areaM2);
+  if (reached.length === 0 || cutOffM2 >= CUT_OFF_M2) return null;
+  return (yield* farthest(rings, reached, wayFrom)).lengthM;
+}
 
-  const reach: (number | null)[] = [];
-  for (let zone = 0; zone < shapes.zones.length; zone++) {
-    const ground = yield* zoneGround(survey, shapes, zone);
-    const parcels = ground.parcels.flatMap(parcel => {
-      const way = wayFrom(parcel.at, parcel.legs);
-      return way ? {parcel, way} : [];
+const reachOf = (area: Area, walks: WalksToLanes): Steps<number | null> =>
+  known.steps([walks, area], () => shortestWalk(area, walks));
+
+/** For each stage and stall, as long as some EMS corridor passes. */
+export function* nearestReach(
+  {plan, shapes, survey}: Ground,
+  {ems}: Access,
+): Steps<EmsReach[]> {
+  if (!ems) return [];
+  const wanted = [
+    ...plan.zones.flatMap(({id, type}, i) =>
+      type === 'stage'
+        ? {list: 'zones' as const, id, area: shapes.zones[i]!}
+        : [],
+    ),
+    ...plan.structures.flatMap((structure, i) =>
+      structureTraits(structure).needsEmsReach
+        ? {
+            list: 'structures' as const,
+            id: structure.id,
+            area: shapes.structures[i]!,
+          }
+        : [],
+    ),
+  ];
+  const found: EmsReach[] = [];
+  for (const {area, ...object} of wanted) {
+    const walkM = yield* reachOf(area, yield* walksToLanes(survey, ems));
+    found.push({
+      ...object,
+      at: shapes.frame.toPosition(centreOfMass(area.rings)),
+      walkM,
     });
-    reach.push(
-      parcels.length > 0
-        ? (yield* farthest(ground.rings, parcels, wayFrom)).lengthM
-        : null,
-    );
+  }
+  return found;
+}
+
+/** By zone: the longest walk from its ground, and for a stage the shortest. Null if some has none. */
+export function* zoneReach(
+  {shapes, survey}: Ground,
+  {ems}: Access,
+): Steps<(number | null)[]> {
+  if (!ems) return shapes.zones.map(() => null);
+  const reach: (number | null)[] = [];
+  for (const [index, zone] of shapes.zones.entries()) {
+    const walks = yield* walksToLanes(survey, ems);
+    if (zone.isStage) {
+      reach.push(yield* reachOf(zone, walks));
+    } else {
+      const ground = yield* zoneGround(survey, shapes, index);
+      reach.push(
+        yield* known.steps([walks, ground], () => longestWalk(ground, walks)),
+      );
+    }
   }
   return reach;
 }
