@@ -49,7 +49,7 @@ test('prints a line for each file in order, and exits with 1 on a refusal', () =
     fixturePath('cases/capacity/no-exit.json'),
   );
   expect(run.lines()).toMatchObject([
-    {site: {verdict: 'pass', population: 4034}},
+    {site: {evacuation: 'pass', verdict: 'fail', population: 4034}},
     {error: expect.stringContaining('missing.json')},
     {site: {verdict: 'fail'}, findings: Array(3).fill({kind: 'no-exit'})},
   ]);

@@ -7,13 +7,13 @@ import {between, centreOfMass, distance} from '../../geometry/planar';
 import {bearing, least} from '../../geometry/vectors';
 import {distinct, sumOf} from '../../lists';
 import {newExit} from '../../plan/create';
-import type {Exit} from '../../plan/records';
+import type {Exit, Plan} from '../../plan/records';
 import type {Steps} from '../../steps';
 import {listNames} from '../../text/objectName';
 import type {Fix, Trial} from '../check';
 import type {Found} from '../types';
 import {exitPlaces, placesRound, type ExitPlace} from './exitPlaces';
-import {outlinesOf} from './siteOutlines';
+import {outlinesOf, type SiteOutlines} from './siteOutlines';
 
 const m = defineMessages({
   label: {
@@ -38,9 +38,13 @@ const USUAL_WIDTH_M = 2;
 const WIDE_EXIT_M = 8;
 /** Each try is a whole analysis. Giving up only offers no fix. */
 const MOST_EXITS = 6;
-const MOST_MISSES = 5;
+const MOST_TRIES = 9;
 const MOST_ZONES = 8;
 const PLACES = 72;
+/** A new exit keeps this much farther from the others than it must. */
+const SPARE_M = 1;
+/** Two runs of one plan may differ by less than this. */
+const EASED = 0.98;
 
 type Options = {
   /** The width that the crowd lacks. */
@@ -50,27 +54,28 @@ type Options = {
 };
 
 type Crowd = {at: Point; people: number}[];
-type Door = {at: Point; widthM: number};
+
+const exitsOf = ({plan, figures}: Trial, zoneIds: string[]): Exit[] =>
+  plan.exits.filter(
+    (exit, i) =>
+      figures.exits[i]!.state === 'open' &&
+      exit.zoneIds.some(id => zoneIds.includes(id)),
+  );
 
 function widthFor(
-  {plan, figures}: Trial,
-  zoneIds: string[],
+  {standard}: Plan,
+  others: Exit[],
   {lackingM, isForWalk}: Options,
 ): number {
-  const own = figures.exits.filter(
-    ({state}, i) =>
-      state === 'open' &&
-      plan.exits[i]!.zoneIds.some(id => zoneIds.includes(id)),
-  );
   // As wide as the others, so that it can stand in for one of them.
   const likeOthersM =
-    isForWalk || own.length === 0
+    isForWalk || others.length === 0
       ? 0
-      : sumOf(own, ({widthM}) => widthM) / own.length;
+      : sumOf(others, ({widthM}) => widthM) / others.length;
   const wantedM = lackingM
     ? lackingM / Math.min(MOST_EXITS / 2, Math.ceil(lackingM / WIDE_EXIT_M))
     : Math.min(likeOthersM, WIDE_EXIT_M);
-  const widthM = Math.max(USUAL_WIDTH_M, plan.standard.minExitWidthM, wantedM);
+  const widthM = Math.max(USUAL_WIDTH_M, standard.minExitWidthM, wantedM);
   return ceilDecimal(widthM * 2) / 2;
 }
 
@@ -81,9 +86,13 @@ const costOf = (crowd: Crowd, walks: number[], {at}: ExitPlace): number =>
     (part, i) => part.people * Math.min(walks[i]!, distance(part.at, at)) ** 2,
   );
 
-function adding(exits: Exit[], places: ExitPlace[]): Fix {
+/** A suggested exit, and whether it was seen to ease the finding. */
+type Added = {exit: Exit; place: ExitPlace; hasEased: boolean};
+
+function adding(added: Added[]): Fix {
+  const exits = added.map(({exit}) => exit);
   const sides = distinct(
-    places.map(({outward}) => (Math.round(bearing(outward) / 45) + 8) % 8),
+    added.map(({place}) => (Math.round(bearing(place.outward) / 45) + 8) % 8),
   );
   return {
     kind: 'add-exit',
@@ -104,6 +113,44 @@ function adding(exits: Exit[], places: ExitPlace[]): Fix {
   };
 }
 
+/** An exit that eased nothing may still be one of a pair, as at the two ends of a street. */
+function* withNoneToSpare(trial: Trial, added: Added[], fix: Fix): Steps<Fix> {
+  let best = {added, fix};
+  for (const doubtful of added.filter(({hasEased}) => !hasEased)) {
+    const rest = best.added.filter(one => one !== doubtful);
+    const without = adding(rest);
+    if (yield* trial.clears(without)) best = {added: rest, fix: without};
+  }
+  return best.fix;
+}
+
+/** Places round the fullest of these zones, and where their people stand. */
+function sample(
+  site: SiteOutlines,
+  zoneIds: string[],
+  widthM: number,
+): {starts: ExitPlace[]; crowd: Crowd} {
+  const count = Math.ceil(PLACES / Math.min(zoneIds.length, MOST_ZONES));
+  const zones = site.zones
+    .filter(({zone}) => zoneIds.includes(zone.id))
+    .sort((a, b) => b.zone.population - a.zone.population)
+    .slice(0, MOST_ZONES)
+    .map(({zone, rings}) => ({
+      people: zone.population,
+      centre: centreOfMass(rings),
+      edge: placesRound(rings[0]!, count, widthM),
+    }));
+  return {
+    starts: zones.flatMap(({edge}) => edge),
+    crowd: zones.flatMap(({people, centre, edge}) =>
+      edge.map(({at}) => ({
+        at: between(centre, at, 2 / 3),
+        people: people / edge.length,
+      })),
+    ),
+  };
+}
+
 /** Adds exits on the site's edge, each where it shortens these zones' walks most, until the finding is gone. */
 export function* addExits(
   trial: Trial,
@@ -114,86 +161,54 @@ export function* addExits(
   const {plan} = trial;
   const site = outlinesOf(trial);
   const {toPoint, toPosition} = site.frame;
-  const widthM = widthFor(trial, zoneIds, options);
+  const pointOf = ({point}: Exit): Point => toPoint(point.coordinates);
+  const serving = exitsOf(trial, zoneIds);
+  const widthM = widthFor(plan, serving, options);
+  const isApart = (place: ExitPlace, exit: Exit): boolean =>
+    distance(pointOf(exit), place.at) >
+    SEPARATE_M + SPARE_M + (exit.widthM + widthM) / 2;
 
-  const zones = site.zones
-    .filter(({zone}) => zoneIds.includes(zone.id))
-    .sort((a, b) => b.zone.population - a.zone.population)
-    .slice(0, MOST_ZONES)
-    .map(({zone, rings}) => ({
-      people: zone.population,
-      centre: centreOfMass(rings),
-      edge: placesRound(
-        rings[0]!,
-        Math.ceil(PLACES / Math.min(zoneIds.length, MOST_ZONES)),
-        widthM,
-      ),
-    }));
-  const wholeCrowd: Crowd = zones.flatMap(({people, centre, edge}) =>
-    edge.map(({at}) => ({
-      at: between(centre, at, 2 / 3),
-      people: people / edge.length,
-    })),
+  const {starts, crowd} = sample(site, zoneIds, widthM);
+  let places = (yield* exitPlaces(site, starts, widthM)).filter(place =>
+    plan.exits.every(exit => isApart(place, exit)),
   );
-  const starts = zones.flatMap(({edge}) => edge);
-  let places = yield* exitPlaces(site, starts, widthM);
-
-  const doorOf = (exit: Exit): Door => ({
-    at: toPoint(exit.point.coordinates),
-    widthM: exit.widthM,
-  });
-  const isApartFrom = (doors: Door[]) => (place: ExitPlace) =>
-    doors.every(
-      door =>
-        distance(door.at, place.at) >
-        SEPARATE_M + (door.widthM + widthM) / 2 + 1,
-    );
-  places = places.filter(isApartFrom(plan.exits.map(doorOf)));
-  const serving = plan.exits
-    .filter(
-      (exit, i) =>
-        trial.figures.exits[i]!.state === 'open' &&
-        exit.zoneIds.some(id => zoneIds.includes(id)),
-    )
-    .map(doorOf);
-
-  const exits: Exit[] = [];
-  const taken: ExitPlace[] = [];
+  const added: Added[] = [];
   let left = found;
-  for (let misses = 0; exits.length < MOST_EXITS && misses < MOST_MISSES;) {
-    const crowd = options.isForWalk
-      ? [{at: toPoint(left.at), people: 1}]
-      : wholeCrowd;
+
+  function bestPlace(): ExitPlace | undefined {
+    const needy = toPoint(left.at);
+    if (options.isForWalk) return least(places, ({at}) => distance(at, needy));
+    const doors = [...serving, ...added.map(({exit}) => exit)].map(pointOf);
     const walks = crowd.map(({at}) =>
-      options.isForWalk
-        ? Infinity
-        : Math.min(...serving.map(door => distance(door.at, at))),
+      Math.min(...doors.map(door => distance(door, at))),
     );
-    const place = least(places, one => costOf(crowd, walks, one));
+    return least(places, place => costOf(crowd, walks, place));
+  }
+
+  for (
+    let tries = 0;
+    tries < MOST_TRIES && added.length < MOST_EXITS;
+    tries++
+  ) {
+    const place = bestPlace();
     if (!place) return null;
     const exit = {...newExit(plan, toPosition(place.at), zoneIds), widthM};
-    places = places.filter(isApartFrom([doorOf(exit)]));
+    places = places.filter(other => isApart(other, exit));
 
-    const fix = adding([...exits, exit], [...taken, place]);
+    const all = [...added, {exit, place, hasEased: true}];
+    const fix = adding(all);
     const after = yield* trial.after(fix);
-    const isUsed = after?.figures.zones.some(({exitIds}) =>
-      exitIds.includes(exit.id),
-    );
-    if (after && isUsed && (yield* trial.clears(fix))) return fix;
-    const now = after?.left;
-    const helps =
-      isUsed &&
-      now &&
-      (now.excess < left.excess ||
-        distance(toPoint(now.at), toPoint(left.at)) > 1);
-    if (!helps) {
-      misses++;
+    if (!after?.figures.zones.some(({exitIds}) => exitIds.includes(exit.id)))
       continue;
-    }
-    exits.push(exit);
-    taken.push(place);
-    serving.push(doorOf(exit));
-    left = now;
+    if (yield* trial.clears(fix))
+      return yield* withNoneToSpare(trial, all, fix);
+    if (!after.left) continue;
+    added.push({
+      exit,
+      place,
+      hasEased: after.left.excess < EASED * left.excess,
+    });
+    left = after.left;
   }
   return null;
 }
