@@ -8,7 +8,7 @@ const USAGE = `Usage: crowd-capacity analyse [--points-as-exits] [--fixes] FILEâ
 Prints one line of JSON for each project file, GeoJSON, KML or KMZ, in order:
 its analysis in the active scenario, or {"error": "reason"}.
 
-  --points-as-exits  Make each plain point a 2 m exit of its nearest zone
+  --points-as-exits  Make each plain point an exit of the zones that reach it
   --fixes            Work out each finding's fixes, by running them. Slower
   -h, --help         Show this text
 
