@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 import {Linking, Platform, StyleSheet, View} from 'react-native';
 
+import type {Box} from '../../core/geometry/planar';
 import {Text} from '../components/Text';
 import {usePreferences} from '../contexts/PreferencesContext';
 import {colours, space} from '../theme';
@@ -24,6 +25,24 @@ const m = defineMessages({
 const OSM_COPYRIGHT = 'https://www.openstreetmap.org/copyright';
 /** Apple and Google put their own marks in the same corner. */
 const PLATFORM_MARK = 30;
+
+/** The scale bar over one line of credits, at the usual text size. */
+const FOOTER = {width: 172, height: 38};
+
+const liftOf = (): number =>
+  canShowMap() && Platform.OS !== 'web' ? PLATFORM_MARK : 0;
+
+/** How much of the map's foot a fitted site keeps clear of, with its exits' markers. */
+export const footerRoom = (): number =>
+  liftOf() + space.s + FOOTER.height + space.l;
+
+/** What the footer and the platform's mark cover of the open part of the map. */
+export const footerBox = ({minX, maxY}: Box, fontScale: number): Box => ({
+  minX,
+  minY: maxY - liftOf() - space.s - FOOTER.height * fontScale,
+  maxX: minX + space.s + FOOTER.width * fontScale,
+  maxY,
+});
 
 function ScaleBar(): ReactElement {
   const intl = useIntl();
@@ -62,14 +81,13 @@ export function MapFooter({basemap}: {basemap: Basemap}): ReactElement {
   const {left, right, bottom} = useViewport().insets;
   const hasMap = canShowMap();
   const hasStreets = basemap.layer !== 'satellite' && basemap.tiles.length > 0;
-  const lift = hasMap && Platform.OS !== 'web' ? PLATFORM_MARK : 0;
   const small = {
     colour: colours.text,
     maxFontSizeMultiplier: 1.4,
     style: styles.credit,
   };
   return (
-    <View style={[styles.footer, {left, right, bottom: bottom + lift}]}>
+    <View style={[styles.footer, {left, right, bottom: bottom + liftOf()}]}>
       <ScaleBar />
       {!hasMap && <Text {...small}>{formatMessage(m.noKey)}</Text>}
       {hasMap && basemap.layer !== 'street' && (

@@ -6,6 +6,7 @@ export const looks = {
   casing: {stroke: colours.ground, strokeWidth: 6},
   selected: {stroke: colours.blue, strokeWidth: 3},
   linked: {stroke: colours.blue, strokeWidth: 3, dash: LONG_DASH},
+  failing: {stroke: colours.danger, strokeWidth: 3.5, dash: LONG_DASH},
   grid: {
     ground: blend(colours.hairline, 0.36),
     minor: blend(colours.hairline, 0.62),

@@ -61,6 +61,8 @@ export type Tag = {
   icon?: IconName;
   title?: string;
   detail?: string;
+  /** A third line, for why something fails. */
+  note?: string;
   /** Cuts a long title short, at about the width of a density. */
   narrow?: boolean;
   /** No plate without it. */
@@ -80,6 +82,8 @@ export type Room = {
 export type Label = {
   key: string;
   placements: (room: Room) => Iterable<Placement>;
+  /** Of a mark: placed before the labels of failing zones, and other marks after them. */
+  isUrgent?: boolean;
   /** Room that later labels leave free, for something drawn over them. */
   reserves?: (view: Viewport) => Box[];
 };
@@ -106,6 +110,10 @@ export type PlanMapProps = {
   heat?: boolean;
   /** Placed before the plan's own labels, which then keep clear of them. */
   marks?: Label[];
+  /** Why each zone fails, by its id. It is outlined, and its label says so. */
+  failures?: Map<string, string>;
+  /** Laid over the zones, and under all that stands on them. */
+  shading?: MapShape[];
   /** Read once. 'fit' opens on the whole site. */
   initialCamera: Camera | 'fit';
   /** The plan in mid-drag. Only records that differ from `plan` are redrawn. */

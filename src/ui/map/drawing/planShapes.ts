@@ -51,12 +51,38 @@ const lineShapes = (drawn: Drawn): MapShape[] =>
     })),
   );
 
-/** Lowest first. Shapes that look alike stay together, to be drawn as one. */
-export function planShapes({drawing}: Scene): MapShape[] {
-  return byLook(drawing).flatMap(({look, objects}) => [
+/** Shapes that look alike stay together, to be drawn as one. */
+const shapesOf = (drawing: Drawn[]): MapShape[] =>
+  byLook(drawing).flatMap(({look, objects}) => [
     ...objects.flatMap(groundShapes),
     ...(look.line ? objects.flatMap(lineShapes) : []),
   ]);
+
+const outline = (
+  objects: Drawn[],
+  role: 'casing' | 'linked' | 'selected' | 'failing',
+): MapShape[] => objects.flatMap(one => areas(one, role, looks[role]));
+
+/** Lowest first, with any shading between the zones and what stands on them. */
+export function planShapes(
+  {drawing}: Scene,
+  shading: MapShape[] = [],
+): MapShape[] {
+  const isGround = ({list}: Drawn): boolean => kindOf(list).layer === 'ground';
+  return [
+    ...shapesOf(drawing.filter(isGround)),
+    ...shading,
+    ...shapesOf(drawing.filter(one => !isGround(one))),
+  ];
+}
+
+/** A red outline round each of these zones, whatever the colour of its risk. */
+export function failureShapes(
+  {drawing}: Scene,
+  failures: Map<string, string>,
+): MapShape[] {
+  const zones = drawing.filter(({record}) => failures.has(record.id));
+  return [...outline(zones, 'casing'), ...outline(zones, 'failing')];
 }
 
 /** An outline round the selected object, and a dashed one round its zones. */
@@ -71,10 +97,6 @@ export function selectionShapes(
   const zones = drawing.filter(
     one => one.list === 'zones' && linked.has(one.record.id),
   );
-  const outline = (
-    objects: Drawn[],
-    role: 'casing' | 'linked' | 'selected',
-  ): MapShape[] => objects.flatMap(one => areas(one, role, looks[role]));
   return [
     ...outline([...zones, ...own], 'casing'),
     ...outline(zones, 'linked'),

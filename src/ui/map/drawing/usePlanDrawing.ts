@@ -6,7 +6,7 @@ import {OBJECT_LISTS, type Plan} from '../../../core/plan/records';
 import {useFormatter} from '../../hooks/useFormatter';
 import {planLabels} from '../labels/planLabels';
 import type {Label, MapShape, PlanMapProps} from '../types';
-import {planShapes, selectionShapes} from './planShapes';
+import {failureShapes, planShapes, selectionShapes} from './planShapes';
 import {changedIds, createScene, type ChangedIds} from './scene';
 
 export type PlanDrawing = {
@@ -42,6 +42,7 @@ export function usePlanDrawing(props: PlanMapProps): PlanDrawing {
   const plan = useDrawnPlan(props.plan);
   const {preview, previewFigures, capacity, analysis, heat, marks, draft} =
     props;
+  const {failures, shading} = props;
   const format = useFormatter();
   const {list, id} = props.selection ?? {};
   const selection = useMemo(() => (list && id ? {list, id} : null), [list, id]);
@@ -63,14 +64,19 @@ export function usePlanDrawing(props: PlanMapProps): PlanDrawing {
       ),
     [plan, moving, capacity, analysis, heat],
   );
-  const shapes = useSameList(useMemo(() => planShapes(still), [still]));
+  const shapes = useSameList(
+    useMemo(() => planShapes(still, shading), [still, shading]),
+  );
   const highlights = useMemo(
-    () => (selection ? selectionShapes(still, selection) : []),
-    [still, selection],
+    () => [
+      ...(failures ? failureShapes(still, failures) : []),
+      ...(selection ? selectionShapes(still, selection) : []),
+    ],
+    [still, selection, failures],
   );
   const labels = useMemo(
-    () => planLabels(still, format, marks),
-    [still, format, marks],
+    () => planLabels(still, format, marks, failures),
+    [still, format, marks, failures],
   );
 
   const live = useMemo(() => {

@@ -5,6 +5,7 @@ import {boxOf, type Box} from '../../../core/geometry/planar';
 import {Icon} from '../../components/Icon';
 import {colours, fonts} from '../../theme';
 import {openBox} from '../drawing/flatten';
+import {footerBox} from '../MapFooter';
 import type {Label, Tag, Viewport} from '../types';
 import {useViewport} from '../ViewportContext';
 import {placeLabels, TAG} from './placeLabels';
@@ -16,6 +17,7 @@ export const TagPlate = memo(function TagPlate({
   icon,
   title,
   detail,
+  note,
   fill,
   ink,
 }: Tag): ReactElement {
@@ -43,6 +45,7 @@ export const TagPlate = memo(function TagPlate({
         <View style={[styles.lines, icon && styles.afterIcon]}>
           {line(title, fonts.medium)}
           {line(detail, fonts.regular)}
+          {line(note, fonts.bold)}
         </View>
       ) : null}
     </View>
@@ -73,24 +76,27 @@ export const LabelLayer = memo(function LabelLayer({
   const view = useViewport();
   const fontScale = Math.min(useWindowDimensions().fontScale, MOST_FONT_SCALE);
   const open = openPart(screen ?? view, view);
-  return placeLabels(labels, view, fontScale, open).map(({key, tag, box}) => (
-    <View
-      key={key}
-      testID={`map.label.${key}`}
-      style={[
-        styles.place,
-        {
-          width: box.maxX - box.minX,
-          height: box.maxY - box.minY,
-          transform: [
-            {translateX: Math.round(box.minX)},
-            {translateY: Math.round(box.minY)},
-          ],
-        },
-      ]}>
-      <TagPlate {...tag} />
-    </View>
-  ));
+  const footer = open && footerBox(open, fontScale);
+  return placeLabels(labels, view, fontScale, open, footer).map(
+    ({key, tag, box}) => (
+      <View
+        key={key}
+        testID={`map.label.${key}`}
+        style={[
+          styles.place,
+          {
+            width: box.maxX - box.minX,
+            height: box.maxY - box.minY,
+            transform: [
+              {translateX: Math.round(box.minX)},
+              {translateY: Math.round(box.minY)},
+            ],
+          },
+        ]}>
+        <TagPlate {...tag} />
+      </View>
+    ),
+  );
 });
 
 const styles = StyleSheet.create({

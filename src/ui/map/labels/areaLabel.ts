@@ -11,6 +11,7 @@ import {TAG} from './placeLabels';
 const ROWS = [0.5, 0.36, 0.64, 0.22, 0.78, 0.1, 0.9];
 /** An area that shows smaller than this gets no label, in pixels. */
 const SMALLEST = 14;
+const URGENT_OVERHANG = 24;
 
 /** Where the ground under a label is looked at, in half widths and heights. */
 const PROBES = [-1, 0, 1].flatMap(dx =>
@@ -65,12 +66,14 @@ type AreaLabel = {
   groundAt: (at: Position) => 'own' | 'built on' | 'taken';
   /** Where no tag fits: show none, let the shortest hang over, or put the fullest beside it. */
   effort: 'fit' | 'overhang' | 'insist';
+  /** Its shorter wordings may hang over a small area, rather than go unsaid. */
+  isUrgent?: boolean;
 };
 
 /** In `box`: the part of the area that is in view. */
 function* placementsIn(
   box: Box,
-  {shape, tags, groundAt, effort}: AreaLabel,
+  {shape, tags, groundAt, effort, isUrgent}: AreaLabel,
   {view, open, sizeOf}: Room,
 ): Iterable<Placement> {
   const [across, down] = [box.maxX - box.minX, box.maxY - box.minY];
@@ -118,10 +121,13 @@ function* placementsIn(
     if (down > 4 * clear) yield* inside(fullest, Infinity);
     for (const y of [box.maxY + clear, box.minY - clear]) {
       const isSeen = y > open.minY && y < open.maxY;
-      if (isSeen || !boxesMeet(box, open)) yield {tag: fullest, centre: {x, y}};
+      const centre = {x, y};
+      if (groundAt(view.toPosition(centre)) === 'taken') continue;
+      if (isSeen || !boxesMeet(box, open)) yield {tag: fullest, centre};
     }
   }
-  for (const tag of shorter) yield* inside(tag, -2);
+  for (const tag of shorter)
+    yield* inside(tag, isUrgent ? URGENT_OVERHANG : -2);
   // The shortest is mostly padding, which may hang over.
   if (effort !== 'fit')
     yield* inside(shorter.at(-1) ?? fullest, 2 * TAG.padding);

@@ -16,6 +16,8 @@ export const TAG = {
   narrow: 56,
 };
 const MOST_LABELS = 250;
+/** How much wider bold type runs. */
+const BOLD = 1.06;
 
 /** In ems, near enough for Rubik. Text that outruns it ends in an ellipsis. */
 function textWidth(text: string = ''): number {
@@ -33,15 +35,16 @@ function textWidth(text: string = ''): number {
 const textWidths = new WeakMap<Tag, number>();
 
 function tagSize(tag: Tag, fontScale: number): Size {
-  const {icon, title, detail} = tag;
+  const {icon, title, detail, note} = tag;
   const text =
     textWidths.get(tag) ??
     Math.max(
       Math.min(tag.narrow ? TAG.narrow : TAG.widest, textWidth(title)),
       textWidth(detail),
+      textWidth(note) * BOLD,
     );
   textWidths.set(tag, text);
-  const lines = Number(!!title) + Number(!!detail);
+  const lines = Number(!!title) + Number(!!detail) + Number(!!note);
   const side = icon ? TAG.icon : 0;
   return {
     width: side + (lines ? Math.ceil(text * fontScale) + 2 * TAG.padding : 0),
@@ -49,12 +52,13 @@ function tagSize(tag: Tag, fontScale: number): Size {
   };
 }
 
-/** Earlier labels take their pick, no two overlap, and the edge of `open` cuts no words. */
+/** Earlier labels take their pick, no two overlap, and neither the edge of `open` nor the footer cuts any words. */
 export function placeLabels(
   labels: Label[],
   view: Viewport,
   fontScale: number = 1,
   open: Box = viewBox(view, 0),
+  footer?: Box,
 ): PlacedLabel[] {
   const sizeOf = (tag: Tag): Size => tagSize(tag, fontScale);
   const seen = viewBox(view, 0);
@@ -78,7 +82,9 @@ export function placeLabels(
       )
         continue;
       if (reserved.some(box => boxesMeet(box, room))) continue;
-      const isCut = boxesMeet(around(0), open) && !boxWithin(around(0), open);
+      const isCut =
+        (boxesMeet(around(0), open) && !boxWithin(around(0), open)) ||
+        (footer && boxesMeet(around(0), footer));
       if (isCut && (tag.title || tag.detail)) continue;
       placed.push({key, tag, box: around(0)});
       break;

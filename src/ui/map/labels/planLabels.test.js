@@ -3,12 +3,13 @@ import MaterialIcons from '@expo/vector-icons/MaterialIcons';
 import {boxWithin} from '../../../core/geometry/boxWithin';
 import {boxesMeet} from '../../../core/geometry/nearby';
 import {ringsContain} from '../../../core/geometry/planar';
+import {footOn} from '../../../core/geometry/stations';
 import {zonePositions} from '../../../core/geometry/zoneRings';
 import {kindOf} from '../../../core/objects/registry';
 import {market, place, structureAt} from '../../../core/objects/testing/market';
 import {newZone} from '../../../core/plan/create';
 import {fixturePlan} from '../../../core/testing/fixturePlan';
-import {planOf, rectangle} from '../../../core/testing/sites';
+import {pairs, planOf, rectangle} from '../../../core/testing/sites';
 import {english as intl} from '../../../core/text/english';
 import {createFormatter} from '../../../core/text/formatter';
 import {viewBox} from '../drawing/flatten';
@@ -142,4 +143,28 @@ test.each([
   ]);
   expect(icons.length).toBeGreaterThan(10);
   expect(icons.filter(icon => !(icon in MaterialIcons.glyphMap))).toEqual([]);
+});
+
+test('a label keeps from under the scale bar', () => {
+  const plan = fixturePlan('capacity/rectangle');
+  const view = viewOf(plan);
+  const labels = planLabels(sceneOf(plan), createFormatter(intl, 'metric'));
+  const [{box: footer}] = placeLabels(labels, view);
+  const [moved] = placeLabels(labels, view, 1, viewBox(view, 0), footer);
+  expect(moved.tag.title).toBe(plan.zones[0].name);
+  expect(boxesMeet(moved.box, footer)).toBe(false);
+});
+
+test('a corridor is captioned on itself, also when its middle is taken', () => {
+  const lane = line => ({line: pairs(line)});
+  const plan = planOf({corridors: [lane('0,30 60,30'), lane('30,0 30,60')]});
+  const view = viewOf(plan);
+  const labels = labelsOf(plan, view);
+  for (const {id, geometry} of plan.corridors) {
+    const {box} = labels.find(({key}) => key === `corridor.${id}`);
+    const middle = {x: (box.minX + box.maxX) / 2, y: (box.minY + box.maxY) / 2};
+    expect(
+      footOn(geometry.coordinates.map(view.toScreen), middle).offM,
+    ).toBeLessThan(1);
+  }
 });

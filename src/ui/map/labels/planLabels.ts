@@ -1,4 +1,3 @@
-import {wrapLongitude} from '../../../core/geometry/frame';
 import {nearby, type Boxed} from '../../../core/geometry/nearby';
 import {boxOf} from '../../../core/geometry/planar';
 import {createMemo} from '../../../core/memo';
@@ -14,8 +13,9 @@ import type {Scene} from '../drawing/scene';
 import type {Label, Tag, Viewport} from '../types';
 import {createViewport} from '../viewport';
 import {areaLabel} from './areaLabel';
+import {lineLabel} from './lineLabel';
 import {pointLabel} from './pointLabel';
-import {captionTag, markerTag} from './tags';
+import {captionTag, failingTags, markerTag} from './tags';
 
 /** Metres to a pixel, past which captions would bury the plan. */
 const COARSEST_CAPTION = 0.75;
@@ -26,14 +26,10 @@ const FEW_ZONES = 4;
 export const labelKey = ({list, id}: ObjectRef): string =>
   `${kindOf(list).gis.object}.${id}`;
 
-const keyOf = ({list, record: {id}}: Drawn): string => labelKey({list, id});
+/** Of the name beside a point's marker. */
+export const captionKey = (ref: ObjectRef): string => `name.${labelKey(ref)}`;
 
-/** Halfway along the middle leg. */
-export function middleOf(line: Position[]): Position {
-  const leg = Math.floor(line.length / 2);
-  const [a, b] = [line[leg - 1] ?? line[leg]!, line[leg]!];
-  return [a[0] + wrapLongitude(b[0] - a[0]) / 2, (a[1] + b[1]) / 2];
-}
+const keyOf = ({list, record: {id}}: Drawn): string => labelKey({list, id});
 
 /** An edit to one object words and measures no other object's label again. */
 const knownTags = createMemo<Tag[]>();
@@ -80,11 +76,13 @@ export function planLabels(
   scene: Scene,
   format: Formatter,
   marks: Label[] = [],
+  failures?: Map<string, string>,
 ): Label[] {
   const {drawing} = scene;
   const areas = drawing.filter(({footprint}) => footprint.form === 'area');
   const topmostAt = topmostAmong(areas);
   const isGround = ({list}: Drawn): boolean => kindOf(list).layer === 'ground';
+  const isFailing = ({record}: Drawn): boolean => !!failures?.has(record.id);
   const zones = areas.filter(isGround).reverse();
   const middleLat =
     zones.reduce((sum, {cover}) => sum + cover.lines[0]![0]![1], 0) /
@@ -94,12 +92,17 @@ export function planLabels(
     areaLabel({
       key: keyOf(drawn),
       shape: groundShapes(drawn)[0]!,
-      tags: () => tagsOf(drawn, scene, format),
+      tags() {
+        const tags = tagsOf(drawn, scene, format);
+        const reason = failures?.get(drawn.record.id);
+        return reason ? failingTags(tags[0]!, reason) : tags;
+      },
       groundAt(at) {
         const top = topmostAt(at);
         if (!top || top === drawn) return 'own';
         return top.list === drawn.list ? 'taken' : 'built on';
       },
+      isUrgent: isFailing(drawn),
       effort: !isGround(drawn)
         ? 'fit'
         : zones.length <= FEW_ZONES
@@ -135,7 +138,7 @@ export function planLabels(
       return [
         pointLabel({
           ...words,
-          key: `name.${keyOf(drawn)}`,
+          key: captionKey({list: drawn.list, id: drawn.record.id}),
           at,
           where: 'beside',
           north,
@@ -143,16 +146,7 @@ export function planLabels(
       ];
     }
     const line = footprint.form === 'strip' && footprint.lines[0];
-    return line
-      ? [
-          pointLabel({
-            ...words,
-            key: keyOf(drawn),
-            at: middleOf(line),
-            where: 'on',
-          }),
-        ]
-      : [];
+    return line ? [lineLabel({...words, key: keyOf(drawn), line})] : [];
   }
 
   const isExit = ({list}: Drawn): boolean => kindOf(list).layer === 'exits';
@@ -162,14 +156,19 @@ export function planLabels(
   const marked = new Set(marks.map(mark => mark.key));
   const own = [
     ...drawing.filter(one => !isExit(one)).flatMap(marker),
-    ...zones.sort((a, b) => +isCritical(b) - +isCritical(a)).map(onArea),
+    ...zones
+      .filter(zone => !isFailing(zone))
+      .sort((a, b) => +isCritical(b) - +isCritical(a))
+      .map(onArea),
     ...topmostFirst.flatMap(caption),
     ...areas.filter(one => !isGround(one)).map(onArea),
   ];
   return [
     // Nothing may hide an exit.
     ...drawing.filter(isExit).flatMap(marker),
-    ...marks,
+    ...marks.filter(({isUrgent}) => isUrgent),
+    ...zones.filter(isFailing).map(onArea),
+    ...marks.filter(({isUrgent}) => !isUrgent),
     ...own.filter(label => !marked.has(label.key)),
   ];
 }

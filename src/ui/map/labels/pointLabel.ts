@@ -5,6 +5,7 @@ import {viewBox} from '../drawing/flatten';
 import type {Label, Placement, Room, Tag} from '../types';
 import {clamp} from '../viewport';
 import {TAG} from './placeLabels';
+import {ALERT} from './tags';
 
 const SIDES = [
   [0, 1],
@@ -13,7 +14,7 @@ const SIDES = [
   [-1, 0],
 ] as const;
 
-type PointLabel = {
+export type PointLabel = {
   key: string;
   at: Position;
   /** Worded only once the place is in view. */
@@ -24,6 +25,8 @@ type PointLabel = {
   coarsest?: number;
   /** Tries north of the spot before south. */
   north?: boolean;
+  /** Tries east and west of it before either. */
+  sideways?: boolean;
 };
 
 export function pointLabel({
@@ -33,6 +36,7 @@ export function pointLabel({
   where,
   coarsest = Infinity,
   north = false,
+  sideways = false,
 }: PointLabel): Label {
   function* placements({view, open, sizeOf}: Room): Iterable<Placement> {
     if (view.metresPerPixel > coarsest) return;
@@ -61,7 +65,7 @@ export function pointLabel({
     if (where !== 'beside') yield {tag, centre: slid};
     if (where === 'on') return;
     const clear = TAG.icon + 2 * TAG.gap + 1;
-    for (const [across, down] of SIDES) {
+    for (const [across, down] of sideways ? [...SIDES].reverse() : SIDES) {
       const centre = across
         ? {x: x + (across * (width + clear)) / 2, y: slid.y}
         : {x: slid.x, y: y + ((north ? -down : down) * (height + clear)) / 2};
@@ -69,4 +73,27 @@ export function pointLabel({
     }
   }
   return {key, placements};
+}
+
+/** Names a fault beside its spot, which stays in view. With no room for words, its icon alone marks it. */
+export function alertLabel(
+  key: string,
+  at: Position,
+  {icon, title}: Pick<Tag, 'icon' | 'title'>,
+): Label {
+  const named = pointLabel({
+    key,
+    at,
+    tag: {icon, title, ...ALERT},
+    where: 'beside',
+  });
+  const bare = pointLabel({key, at, tag: {icon, ...ALERT}, where: 'either'});
+  return {
+    key,
+    isUrgent: true,
+    *placements(room) {
+      yield* named.placements(room);
+      yield* bare.placements(room);
+    },
+  };
 }

@@ -27,3 +27,12 @@ export const markerTag = ({marker, colour}: Look): Tag => ({
 });
 
 export const CONGESTION_TAG = markerTag(CONGESTION_LOOK);
+
+/** A failing zone's label, from its fullest wording to a bare warning. */
+export const failingTags = ({title, detail}: Tag, reason: string): Tag[] =>
+  [
+    {title, detail, note: reason},
+    {title: reason, detail},
+    {title: reason},
+    {icon: 'priority-high' as const},
+  ].map(words => ({...words, ...ALERT}));

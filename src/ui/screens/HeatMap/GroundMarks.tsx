@@ -1,9 +1,15 @@
 import {memo, useMemo, type ReactElement} from 'react';
 import {Defs, Path, Pattern, Rect} from 'react-native-svg';
 
-import type {Analysis, ZoneFigures} from '../../../core/analysis/results';
+import type {
+  Analysis,
+  Bottleneck,
+  ZoneFigures,
+} from '../../../core/analysis/results';
+import {SHORT_DASH} from '../../../core/objects/look';
 import {Anchored} from '../../map/drawing/Anchored';
 import {ShapeLayer} from '../../map/drawing/ShapeLayer';
+import {looks} from '../../map/palette';
 import type {MapShape} from '../../map/types';
 import {colours} from '../../theme';
 
@@ -33,7 +39,10 @@ function cutOffShapes({zones}: Analysis, hatchId: string): MapShape[] {
   );
 }
 
-function gapShapes({bottlenecks}: Analysis, failingOnly: boolean): MapShape[] {
+function gapShapes(
+  bottlenecks: Bottleneck[],
+  failingOnly: boolean,
+): MapShape[] {
   return bottlenecks.flatMap(({openings, passes}, queue) =>
     openings.flatMap((opening, index): MapShape[] =>
       opening.kind === 'gap' && !(passes && failingOnly)
@@ -42,7 +51,7 @@ function gapShapes({bottlenecks}: Analysis, failingOnly: boolean): MapShape[] {
               key: `${queue}:${index}`,
               kind: 'line',
               points: opening.line,
-              stroke: passes ? colours.darkBlue : colours.danger,
+              stroke: passes ? colours.text : colours.danger,
               strokeWidth: 4,
             },
           ]
@@ -52,23 +61,47 @@ function gapShapes({bottlenecks}: Analysis, failingOnly: boolean): MapShape[] {
 }
 
 const routeShapes = (points: ZoneFigures['route']): MapShape[] => [
-  {key: 'casing', kind: 'line', points, stroke: colours.ground, strokeWidth: 7},
+  {key: 'casing', kind: 'line', points, stroke: colours.ground, strokeWidth: 5},
   {
     key: 'route',
     kind: 'line',
     points,
-    stroke: colours.darkBlue,
-    strokeWidth: 3.5,
+    stroke: colours.text,
+    strokeWidth: 2,
+    dash: SHORT_DASH,
   },
 ];
 
-type Props = {analysis: Analysis; zone?: ZoneFigures; failingOnly?: boolean};
+/** Across whatever stops a vehicle on its way to a corridor. */
+const brokenWayShapes = ({corridors}: Analysis): MapShape[] =>
+  [looks.casing, looks.failing].flatMap((paint, coat) =>
+    corridors.flatMap(({id, brokenWay}): MapShape[] =>
+      brokenWay
+        ? [
+            {
+              key: `${coat}:${id}`,
+              kind: 'line',
+              points: brokenWay.line,
+              ...paint,
+            },
+          ]
+        : [],
+    ),
+  );
 
-/** Cut-off ground, the gaps that queues form at, and the picked zone's route. */
+type Props = {
+  analysis: Analysis;
+  queues?: Bottleneck[];
+  zone?: ZoneFigures;
+  failingOnly?: boolean;
+};
+
+/** Cut-off ground, the gaps that queues form at, broken ways in, and the picked zone's travel distance. */
 export const GroundMarks = memo(function GroundMarks({
   analysis,
   zone,
   failingOnly = false,
+  queues = failingOnly ? analysis.bottlenecks : undefined,
 }: Props): ReactElement {
   // In a browser, the screens of the stack share one page and its ids.
   const name = failingOnly ? 'editor' : 'heatMap';
@@ -78,8 +111,11 @@ export const GroundMarks = memo(function GroundMarks({
     [analysis, hatchId],
   );
   const gaps = useMemo(
-    () => gapShapes(analysis, failingOnly),
-    [analysis, failingOnly],
+    () => [
+      ...gapShapes(queues ?? [], failingOnly),
+      ...brokenWayShapes(analysis),
+    ],
+    [analysis, queues, failingOnly],
   );
   return (
     <Anchored stretch>

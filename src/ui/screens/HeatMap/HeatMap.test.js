@@ -7,7 +7,7 @@ import {removeRecord} from '../../../core/plan/edits';
 import {fixturePlan} from '../../../core/testing/fixturePlan';
 import {createPreferencesStore} from '../../../device/preferences/preferencesStore';
 import {PreferencesContext} from '../../contexts/PreferencesContext';
-import {useProject} from '../../contexts/ProjectContext';
+import {useOpenProject, useProject} from '../../contexts/ProjectContext';
 import {useAnalysis} from '../../hooks/useAnalysis';
 import {capacityOf, PHONE} from '../../map/testing/scenes';
 import {HeatMapScreen} from '.';
@@ -24,6 +24,7 @@ const analysed = fixturePlan('corridors/congestion-edge');
 
 function show(status, plan = analysed) {
   useProject.mockImplementation(select => select({plan}));
+  useOpenProject.mockReturnValue({store: {getState: () => ({plan})}});
   useAnalysis.mockReturnValue({
     status,
     analysis: analyse(analysed),

@@ -1,153 +1,92 @@
-import type {ReactElement, ReactNode} from 'react';
-import {defineMessages} from 'react-intl';
+import type {ReactElement} from 'react';
+import {defineMessages, useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
-import Svg, {Rect} from 'react-native-svg';
 
-import type {Analysis, Risk} from '../../../core/analysis/results';
-import {FAILING_CORRIDOR_LOOK} from '../../../core/objects/corridor';
-import {riskWords} from '../../../core/text/words';
-import {Text} from '../../components/Text';
-import {usePreferences} from '../../contexts/PreferencesContext';
-import {useFormatter} from '../../hooks/useFormatter';
-import {TagPlate} from '../../map/labels/LabelLayer';
-import {CONGESTION_TAG} from '../../map/labels/tags';
-import {colours, space} from '../../theme';
-import {Hatch} from './GroundMarks';
-import {BOTTLENECK_TAG} from './heatMarks';
+import {scenarioOf} from '../../../core/plan/edits';
+import {FindingsButton} from '../../components/FindingsButton';
+import {Dated} from '../../components/Dated';
+import {Notice} from '../../components/Notice';
+import {useProject} from '../../contexts/ProjectContext';
+import {useScenarioName} from '../../hooks/useScenarioName';
+import {space} from '../../theme';
+import {CrowdSwitch} from './CrowdSwitch';
+import {Keys} from './Keys';
+import {ReachScale, RiskScale} from './Scale';
+import type {HeatMap} from './useHeatMap';
 
 const m = defineMessages({
-  title: {id: 'heatMap.legend', defaultMessage: 'Risk, by {unit}'},
-  hint: {id: 'heatMap.hint', defaultMessage: 'Tap a zone for its route'},
-  congestion: {
-    id: 'heatMap.key.congestion',
-    defaultMessage: 'Congestion: flow ÷ capacity',
+  scenario: {id: 'heatMap.scenario', defaultMessage: 'Scenario: {name}'},
+  empty: {
+    id: 'heatMap.empty',
+    defaultMessage: 'Draw a zone in the map editor to see its risk here.',
   },
-  bottleneck: {
-    id: 'heatMap.key.bottleneck',
-    defaultMessage: 'Bottleneck: queue ÷ target time',
+  checking: {
+    id: 'heatMap.checking',
+    defaultMessage: 'Checking routes, queues and corridors…',
   },
-  corridor: {id: 'heatMap.key.corridor', defaultMessage: 'Failing corridor'},
-  cutOff: {id: 'heatMap.key.cutOff', defaultMessage: 'Cut off from exits'},
+  old: {
+    id: 'heatMap.oldMarks',
+    defaultMessage: 'Checking… The times and marks shown are old.',
+  },
+  failed: {
+    id: 'heatMap.failed',
+    defaultMessage: 'Routes, queues and corridors could not be checked.',
+  },
 });
 
-const RISKS: Risk[] = ['low', 'moderate', 'high', 'critical'];
-
-function Key({
-  label,
-  children,
-}: {
-  label: string;
-  children: ReactNode;
-}): ReactElement {
+/** What the map is showing, and what its colours and marks mean. */
+export function Legend({heat}: {heat: HeatMap}): ReactElement {
+  const {formatMessage} = useIntl();
+  const nameOf = useScenarioName();
+  const scenario = useProject(({plan}) => scenarioOf(plan));
+  const hasZones = useProject(({plan}) => plan.zones.length > 0);
+  const {analysis, status, leaving} = heat;
   return (
-    <View style={styles.key}>
-      {children}
-      <Small>{label}</Small>
-    </View>
-  );
-}
-
-function Small({children}: {children: string}): ReactElement {
-  return (
-    <Text variant="note" maxFontSizeMultiplier={1.4} style={styles.small}>
-      {children}
-    </Text>
-  );
-}
-
-/** The risk scale, then a key for each kind of mark that the map shows. */
-export function Legend({analysis}: {analysis: Analysis | null}): ReactElement {
-  const format = useFormatter();
-  const {formatMessage} = format.intl;
-  const [low, moderate, high] = usePreferences(
-    preferences => preferences.riskThresholds,
-  ).map(threshold => format.figure('density', threshold));
-  const ranges = {
-    low: `< ${low}`,
-    moderate: `${low}–${moderate}`,
-    high: `${moderate}–${high}`,
-    critical: `> ${high}`,
-  };
-
-  return (
-    <View style={styles.legend} testID="heatMap.legend">
-      <View style={styles.heading}>
-        <Text variant="label" role="heading" maxFontSizeMultiplier={1.4}>
-          {formatMessage(m.title, {unit: format.unit('density')})}
-        </Text>
-        <Small>{formatMessage(m.hint)}</Small>
-      </View>
-      <View style={styles.scale}>
-        {RISKS.map(risk => (
-          <View key={risk} accessible style={styles.step}>
-            <Svg width="100%" height={12}>
-              <Rect width="100%" height={8} rx={4} fill={colours.risk[risk]} />
-            </Svg>
-            <Text variant="label" maxFontSizeMultiplier={1.2}>
-              {formatMessage(riskWords[risk])}
-            </Text>
-            <Small>{ranges[risk]}</Small>
-          </View>
-        ))}
+    <>
+      {!hasZones && <Notice message={formatMessage(m.empty)} />}
+      {!scenario.isBaseline && (
+        <Notice message={formatMessage(m.scenario, {name: nameOf(scenario)})} />
+      )}
+      {status !== 'current' && (
+        <Notice
+          tone="warning"
+          testID="heatMap.status"
+          message={formatMessage(
+            status === 'failed' ? m.failed : analysis ? m.old : m.checking,
+          )}
+        />
+      )}
+      {analysis && !!leaving?.routes.length && (
+        <Dated status={status}>
+          <CrowdSwitch
+            site={analysis.site}
+            value={heat.crowd}
+            onChange={heat.setCrowd}
+          />
+        </Dated>
+      )}
+      <View style={styles.legend} testID="heatMap.legend">
+        {heat.showsReach ? (
+          <ReachScale bands={heat.reach?.bands} />
+        ) : (
+          <RiskScale />
+        )}
+        {analysis && (
+          <Keys
+            analysis={analysis}
+            leaving={leaving}
+            hasFailingZone={!!heat.failures?.size}
+          />
+        )}
       </View>
       {analysis && (
-        <View style={styles.keys}>
-          {analysis.congestionPoints.length > 0 && (
-            <Key label={formatMessage(m.congestion)}>
-              <TagPlate {...CONGESTION_TAG} />
-            </Key>
-          )}
-          {analysis.bottlenecks.length > 0 && (
-            <Key label={formatMessage(m.bottleneck)}>
-              <TagPlate {...BOTTLENECK_TAG} />
-            </Key>
-          )}
-          {analysis.corridors.some(corridor => !corridor.passes) && (
-            <Key label={formatMessage(m.corridor)}>
-              <Svg width={22} height={22}>
-                <Rect
-                  x={1}
-                  y={7}
-                  width={20}
-                  height={8}
-                  {...FAILING_CORRIDOR_LOOK.area}
-                />
-              </Svg>
-            </Key>
-          )}
-          {analysis.zones.some(zone => zone.cutOffGround.length > 0) && (
-            <Key label={formatMessage(m.cutOff)}>
-              <Svg width={22} height={22}>
-                <Hatch id="cut-off-key" />
-                <Rect
-                  x={2}
-                  y={2}
-                  width={18}
-                  height={18}
-                  rx={4}
-                  fill="url(#cut-off-key)"
-                  stroke={colours.text}
-                />
-              </Svg>
-            </Key>
-          )}
-        </View>
+        <FindingsButton
+          count={analysis.findings.length}
+          conditions={analysis.conditions.length}
+        />
       )}
-    </View>
+    </>
   );
 }
 
-const styles = StyleSheet.create({
-  legend: {gap: space.s},
-  heading: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: space.m,
-  },
-  scale: {flexDirection: 'row', gap: space.xs},
-  step: {flex: 1},
-  keys: {flexDirection: 'row', flexWrap: 'wrap', columnGap: space.l, rowGap: 2},
-  key: {maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 6},
-  small: {flexShrink: 1, fontSize: 13},
-});
+const styles = StyleSheet.create({legend: {gap: space.s}});

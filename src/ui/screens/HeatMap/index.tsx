@@ -1,80 +1,68 @@
-import {useEffect, useMemo, useRef, useState, type ReactElement} from 'react';
+import {useEffect, useRef, useState, type ReactElement} from 'react';
 import {defineMessages} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {objectsAt} from '../../../core/editing/hitTest';
-import {scenarioOf} from '../../../core/plan/edits';
 import type {ObjectRef} from '../../../core/plan/records';
 import {objectName} from '../../../core/text/objectName';
-import {FindingsButton} from '../../components/FindingsButton';
 import {IconButton} from '../../components/IconButton';
-import {Notice} from '../../components/Notice';
 import {PANEL_INSET} from '../../components/Panel';
 import {useProject} from '../../contexts/ProjectContext';
 import {useAnalysis} from '../../hooks/useAnalysis';
 import {useFormatter} from '../../hooks/useFormatter';
 import {useIsWide} from '../../hooks/useIsWide';
-import {useScenarioName} from '../../hooks/useScenarioName';
 import {LayerButton} from '../../map/controls/LayerButton';
+import {footerRoom} from '../../map/MapFooter';
 import {PlanMap} from '../../map/PlanMap';
 import type {MapTouch, PlanMapHandle} from '../../map/types';
 import {ObjectSheet} from '../../sheets/ObjectSheet';
-import {colours, radius, shadow, space} from '../../theme';
+import {colours, radius, shadow, sizes, space} from '../../theme';
 import {GroundMarks} from './GroundMarks';
-import {heatMarks, routeMarks} from './heatMarks';
 import {Legend} from './Legend';
+import {Routes} from './Routes';
+import {useHeatMap} from './useHeatMap';
 import {ZonePanel} from './ZonePanel';
 
 const m = defineMessages({
   fit: {id: 'heatMap.fit', defaultMessage: 'Show the whole site'},
-  scenario: {id: 'heatMap.scenario', defaultMessage: 'Scenario: {name}'},
-  empty: {
-    id: 'heatMap.empty',
-    defaultMessage: 'Draw a zone in the map editor to see its risk here.',
-  },
-  checking: {
-    id: 'heatMap.checking',
-    defaultMessage: 'Checking routes, queues and corridors…',
-  },
-  old: {
-    id: 'heatMap.old',
-    defaultMessage:
-      'Checking… The routes, ratios and corridor marks shown are old.',
-  },
-  failed: {
-    id: 'heatMap.failed',
-    defaultMessage: 'Routes, queues and corridors could not be checked.',
+  reach: {
+    id: 'heatMap.reach',
+    description: 'Shades the ground by its walk to an EMS corridor',
+    defaultMessage: 'Walk to an EMS corridor',
   },
 });
 
 const TAP_REACH_PX = 14;
 const LEGEND_WIDTH = 340;
+const BUTTONS_HEIGHT = space.m + sizes.touch;
 
 export function HeatMapScreen(): ReactElement {
-  const nameOf = useScenarioName();
   const format = useFormatter();
   const {formatMessage} = format.intl;
   const plan = useProject(state => state.plan);
-  const {capacity, analysis: lastAnalysis, status} = useAnalysis();
-  const analysis = status === 'failed' ? null : lastAnalysis;
+  const {capacity} = useAnalysis();
   const isWide = useIsWide();
   const safe = useSafeAreaInsets();
   const map = useRef<PlanMapHandle>(null);
+  const wasTouched = useRef(false);
   const [picked, setPicked] = useState<ObjectRef | null>(null);
   const [legendHeight, setLegendHeight] = useState(0);
   const [panelHeight, setPanelHeight] = useState(0);
 
-  const zoneId = picked?.list === 'zones' ? picked.id : null;
+  const zoneId = picked?.list === 'zones' ? picked.id : undefined;
   const zoneCapacity = capacity.zones.find(({id}) => id === zoneId);
-  const zone = analysis?.zones.find(({id}) => id === zoneId);
-  const marks = useMemo(
-    () => [
-      ...(zone ? routeMarks(zone, format) : []),
-      ...(analysis ? heatMarks(plan, analysis, format) : []),
-    ],
-    [plan, analysis, zone, format],
-  );
+  const heat = useHeatMap(zoneId);
+  const {analysis, status, zone, leaving} = heat;
+
+  function fit(): void {
+    map.current?.fit(undefined, {bottom: footerRoom()});
+  }
+
+  // The legend grows when the analysis arrives. A map that was moved stays put.
+  useEffect(() => {
+    if (!wasTouched.current) fit();
+  }, [legendHeight]);
 
   useEffect(() => {
     if (zone?.farthestPoint)
@@ -90,7 +78,6 @@ export function HeatMapScreen(): ReactElement {
     setPicked(hits.find(hit => hit.list !== 'barriers') ?? null);
   }
 
-  const scenario = scenarioOf(plan);
   const sheet = {onHeight: setPanelHeight, onClose: () => setPicked(null)};
   const right = isWide && picked ? PANEL_INSET : safe.right;
   return (
@@ -103,28 +90,58 @@ export function HeatMapScreen(): ReactElement {
           plan={plan}
           capacity={capacity}
           analysis={analysis}
-          marks={marks}
+          marks={heat.marks}
+          failures={heat.failures}
+          shading={heat.reach?.shapes}
           initialCamera="fit"
           selection={picked}
           insets={{
-            top: 0,
+            top: BUTTONS_HEIGHT,
             left: safe.left + (isWide ? LEGEND_WIDTH + space.m : 0),
             right,
             bottom: isWide ? safe.bottom : Math.max(legendHeight, panelHeight),
           }}
           onTap={pick}
+          claimDrag={() => {
+            wasTouched.current = true;
+            return null;
+          }}
           underLabels={
-            analysis && <GroundMarks analysis={analysis} zone={zone} />
+            analysis && (
+              <>
+                {leaving && status === 'current' && (
+                  <Routes
+                    leaving={leaving}
+                    origin={analysis.origin}
+                    zoneId={zoneId}
+                  />
+                )}
+                <GroundMarks
+                  analysis={analysis}
+                  queues={leaving?.bottlenecks}
+                  zone={zone}
+                />
+              </>
+            )
           }
         />
       )}
       <View style={[styles.buttons, {right: right + space.m}]}>
+        {heat.hasReach && (
+          <IconButton
+            floating
+            icon="medical-services"
+            label={formatMessage(m.reach)}
+            selected={heat.showsReach}
+            onPress={() => heat.setShowsReach(!heat.showsReach)}
+          />
+        )}
         <LayerButton />
         <IconButton
           floating
           icon="fit-screen"
           label={formatMessage(m.fit)}
-          onPress={() => map.current?.fit()}
+          onPress={fit}
         />
       </View>
       <View
@@ -137,30 +154,13 @@ export function HeatMapScreen(): ReactElement {
         onLayout={event =>
           setLegendHeight(before => event.nativeEvent.layout.height || before)
         }>
-        {plan.zones.length === 0 && <Notice message={formatMessage(m.empty)} />}
-        {!scenario.isBaseline && (
-          <Notice
-            message={formatMessage(m.scenario, {name: nameOf(scenario)})}
-          />
-        )}
-        {status !== 'current' && (
-          <Notice
-            tone="warning"
-            testID="heatMap.status"
-            message={formatMessage(
-              status === 'failed' ? m.failed : analysis ? m.old : m.checking,
-            )}
-          />
-        )}
-        <Legend analysis={analysis} />
-        {analysis?.site.verdict === 'fail' && (
-          <FindingsButton count={analysis.findings.length} />
-        )}
+        <Legend heat={heat} />
       </View>
       {picked && zoneCapacity && (
         <ZonePanel
           name={objectName(format.intl, plan, picked)}
           capacity={zoneCapacity}
+          analysis={analysis}
           figures={zone}
           status={status}
           {...sheet}
@@ -175,7 +175,12 @@ export function HeatMapScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   screen: {flex: 1},
-  buttons: {position: 'absolute', top: space.m, gap: space.s},
+  buttons: {
+    position: 'absolute',
+    top: space.m,
+    flexDirection: 'row',
+    gap: space.s,
+  },
   card: {
     position: 'absolute',
     gap: space.s,
