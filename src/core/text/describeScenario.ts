@@ -1,7 +1,8 @@
 import {defineMessages} from '@formatjs/intl';
 
-import type {Scenario} from '../plan/records';
+import type {Plan, Scenario} from '../plan/records';
 import type {Formatter} from './formatter';
+import {objectNames} from './objectName';
 
 const m = defineMessages({
   asDrawn: {id: 'scenario.asDrawn', defaultMessage: 'The plan as drawn'},
@@ -14,13 +15,16 @@ const m = defineMessages({
     id: 'scenario.closed',
     defaultMessage: '{count, plural, one {# exit} other {# exits}} closed',
   },
+  named: {id: 'scenario.closedExits', defaultMessage: 'Closed: {exits}'},
 });
 
-/** How a scenario differs from the plan as drawn. */
+const MOST_NAMES = 8;
+
+/** How a scenario differs from the plan as drawn. Given the plan, it names the closed exits. */
 export function describeScenario(
   format: Formatter,
   scenario: Scenario,
-  separator: string = ' · ',
+  plan?: Plan,
 ): string {
   const {formatMessage} = format.intl;
   const {popMultiplier, airDeratePct, disabledExitIds} = scenario;
@@ -32,7 +36,17 @@ export function describeScenario(
         percent: format.measure('percent', airDeratePct),
       }),
     disabledExitIds.length > 0 &&
-      formatMessage(m.closed, {count: disabledExitIds.length}),
+      (plan
+        ? formatMessage(m.named, {
+            exits: objectNames(
+              format.intl,
+              plan,
+              'exits',
+              disabledExitIds,
+              MOST_NAMES,
+            ),
+          })
+        : formatMessage(m.closed, {count: disabledExitIds.length})),
   ];
-  return changes.filter(Boolean).join(separator) || formatMessage(m.asDrawn);
+  return changes.filter(Boolean).join(' · ') || formatMessage(m.asDrawn);
 }

@@ -10,6 +10,8 @@ type Props = {
   /** Under the row: the working, or what limits the figure. */
   note?: string;
   colour?: string;
+  /** The figure that a screen puts first. */
+  isMain?: boolean;
   /** After the value: a badge. */
   children?: ReactNode;
   testID?: string;
@@ -20,16 +22,22 @@ export function FigureRow({
   value,
   note,
   colour,
+  isMain = false,
   children,
   testID,
 }: Props): ReactElement {
   return (
     <View accessible testID={testID}>
       <View style={styles.row}>
-        <Text style={styles.label}>{label}</Text>
+        <Text variant={isMain ? 'strong' : 'body'} style={styles.label}>
+          {label}
+        </Text>
         <View style={styles.figure}>
           {value ? (
-            <Text variant="strong" colour={colour} style={styles.value}>
+            <Text
+              variant={isMain ? 'title' : 'strong'}
+              colour={colour}
+              style={styles.value}>
               {value}
             </Text>
           ) : null}

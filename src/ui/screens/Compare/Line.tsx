@@ -13,7 +13,7 @@ export type Column = Figures & {scenario: Scenario};
 type Props = {
   label?: string;
   columns: Column[];
-  cell: (column: Column) => ReactNode;
+  cell: (column: Column, index: number) => ReactNode;
   testID?: string;
 };
 
@@ -24,8 +24,8 @@ export function Line({label, columns, cell, testID}: Props): ReactElement {
     <View style={styles.line} testID={testID}>
       {label ? <Text variant="note">{label}</Text> : null}
       <View style={styles.cells}>
-        {columns.map(column => {
-          const content = cell(column);
+        {columns.map((column, index) => {
+          const content = cell(column, index);
           return (
             <View
               key={column.scenario.id}

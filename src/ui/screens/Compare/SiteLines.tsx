@@ -1,55 +1,82 @@
 import type {ReactElement} from 'react';
+import {defineMessages} from 'react-intl';
 
-import {describeScenario} from '../../../core/text/describeScenario';
-import {limitWords, objectListWords, terms} from '../../../core/text/words';
+import {
+  cautions,
+  limitWords,
+  objectListWords,
+  terms,
+} from '../../../core/text/words';
 import {Badge, verdictToShow} from '../../components/Badge';
 import {Section} from '../../components/Section';
 import {Text} from '../../components/Text';
 import {useProject} from '../../contexts/ProjectContext';
 import {useFormatter} from '../../hooks/useFormatter';
 import {colours} from '../../theme';
+import {ScenarioKey} from './Headings';
 import {Line, type Column} from './Line';
+
+const m = defineMessages({
+  target: {id: 'compare.target', defaultMessage: 'Target {target}'},
+  over: {id: 'compare.overTarget', defaultMessage: 'Over the target'},
+  tooFar: {id: 'compare.tooFar', defaultMessage: 'Past the travel limit'},
+  trapped: {id: 'compare.trapped', defaultMessage: 'No way out for some'},
+});
+
+type Time = {tClearMin: number | null; evacuation?: string};
 
 export function SiteLines({columns}: {columns: Column[]}): ReactElement {
   const format = useFormatter();
   const {formatMessage} = format.intl;
   const {standard, zones} = useProject(state => state.plan);
+  const {targetClearMin} = standard;
+  const target = formatMessage(m.target, {
+    target: format.target(targetClearMin),
+  });
 
   const line = (
     term: keyof typeof terms,
     cell: (column: Column) => ReactElement | string,
+    aside?: string,
   ): ReactElement => (
     <Line
       testID={`compare-${term}`}
-      label={formatMessage(terms[term])}
+      label={[formatMessage(terms[term]), aside].filter(Boolean).join(' · ')}
       columns={columns}
       cell={cell}
     />
   );
-  const time = (
-    result?: {tClearMin: number | null; evacuation: string} | null,
-  ): ReactElement => {
-    const fails = result?.evacuation === 'fail';
+
+  function time(result?: Time | null): ReactElement {
+    const minutes = result?.tClearMin ?? null;
+    const fault =
+      minutes !== null && minutes > targetClearMin
+        ? m.over
+        : result?.evacuation === 'fail' &&
+          (minutes === null ? m.trapped : m.tooFar);
+    const colour = fault ? colours.danger : undefined;
     return (
       <>
-        <Text variant="strong" colour={fails ? colours.danger : undefined}>
-          {format.minutes(result?.tClearMin, standard.targetClearMin)}
+        <Text variant="strong" colour={colour}>
+          {format.minutes(minutes, targetClearMin)}
         </Text>
-        {fails && <Badge verdict="fail" />}
+        {fault && (
+          <Text variant="note" colour={colour}>
+            {formatMessage(fault)}
+          </Text>
+        )}
       </>
     );
-  };
+  }
 
   return (
     <>
-      <Line
-        columns={columns}
-        cell={({scenario}) => (
-          <Text variant="note">{describeScenario(format, scenario, '\n')}</Text>
-        )}
-      />
+      <ScenarioKey columns={columns} />
       {line('verdict', ({analysis, status}) => (
-        <Badge verdict={verdictToShow(status, analysis?.site.verdict)} />
+        <Badge
+          verdict={verdictToShow(status, analysis?.site.verdict)}
+          conditions={analysis?.conditions.length}
+        />
       ))}
       {line('findings', ({analysis}) =>
         format.number(analysis?.findings.length),
@@ -69,9 +96,17 @@ export function SiteLines({columns}: {columns: Column[]}): ReactElement {
           )}
         </>
       ))}
-      {line('together', ({analysis}) => time(analysis?.site))}
-      {line('worstExitLost', ({analysis}) =>
-        time(analysis?.site.worstExitLost),
+      {line('together', ({analysis}) => time(analysis?.site), target)}
+      {line(
+        'nearestExit',
+        ({analysis}) =>
+          time({tClearMin: analysis?.site.nearestExitMin ?? null}),
+        target,
+      )}
+      {line(
+        'worstExitLost',
+        ({analysis}) => time(analysis?.site.worstExitLost),
+        target,
       )}
       {line('usableArea', ({capacity}) =>
         format.measure('area', capacity.site.usableM2, {digits: 0}),
@@ -79,8 +114,10 @@ export function SiteLines({columns}: {columns: Column[]}): ReactElement {
       {line('safeCapacity', ({capacity}) =>
         format.people(capacity.site.safeCapacity),
       )}
-      {line('maxCapacity', ({capacity}) =>
-        format.people(capacity.site.maxCapacity),
+      {line(
+        'maxCapacity',
+        ({capacity}) => format.people(capacity.site.maxCapacity),
+        formatMessage(cautions.maxCapacity),
       )}
       {zones.length > 0 && (
         <Section title={formatMessage(objectListWords.zones)} />

@@ -7,18 +7,16 @@ import {
   View,
 } from 'react-native';
 
-import {Text} from '../../components/Text';
 import {useProject} from '../../contexts/ProjectContext';
-import {useScenarioName} from '../../hooks/useScenarioName';
 import {colours, column} from '../../theme';
-import {Line, type Column} from './Line';
+import {Headings} from './Headings';
+import type {Column} from './Line';
 import {SiteLines} from './SiteLines';
 import {ZoneLine} from './ZoneLine';
 
 const COLUMN_WIDTH = 84;
 
 export function Table({columns}: {columns: Column[]}): ReactElement {
-  const nameOf = useScenarioName();
   const zones = useProject(({plan}) => plan.zones);
   // With large text the columns keep their room, and the table scrolls sideways.
   const {width, fontScale} = useWindowDimensions();
@@ -27,17 +25,7 @@ export function Table({columns}: {columns: Column[]}): ReactElement {
     <ScrollView horizontal>
       <View style={{width: Math.max(width, needed)}}>
         <View style={styles.names}>
-          <Line
-            columns={columns.map(each => ({...each, status: 'current'}))}
-            cell={({scenario}) => (
-              <Text
-                variant="strong"
-                colour={colours.darkBlue}
-                numberOfLines={2}>
-                {nameOf(scenario)}
-              </Text>
-            )}
-          />
+          <Headings columns={columns} />
         </View>
         <FlatList
           data={zones}

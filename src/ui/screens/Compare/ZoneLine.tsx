@@ -1,7 +1,8 @@
 import type {ReactElement} from 'react';
 
 import type {Zone} from '../../../core/plan/records';
-import {verdictWords} from '../../../core/text/words';
+import {objectName} from '../../../core/text/objectName';
+import {zoneStanding} from '../../../core/text/zoneStanding';
 import {Badge} from '../../components/Badge';
 import {Text} from '../../components/Text';
 import {useProject} from '../../contexts/ProjectContext';
@@ -11,33 +12,35 @@ import {Line, type Column} from './Line';
 
 type Props = {zone: Zone; index: number; columns: Column[]};
 
-export function ZoneLine({zone, index, columns}: Props): ReactElement {
+export function ZoneLine({zone: {id}, index, columns}: Props): ReactElement {
   const format = useFormatter();
-  const target = useProject(({plan}) => plan.standard.targetClearMin);
+  const plan = useProject(state => state.plan);
 
   function cell({capacity, analysis}: Column): ReactElement {
-    const {risk, density, usableM2} = capacity.zones[index]!;
-    const figures = analysis?.zones.find(({id}) => id === zone.id);
-    const time = figures?.tTogetherMin;
-    const failure =
-      figures &&
-      figures.evacuation !== 'pass' &&
-      format.intl.formatMessage(verdictWords[figures.evacuation]);
+    const {risk, density, maxDensity, usableM2} = capacity.zones[index]!;
+    const figures = analysis?.zones.find(zone => zone.id === id);
+    const standing = analysis && figures && zoneStanding(analysis, figures);
+    const time = figures?.population ? figures.tTogetherMin : null;
     return (
       <>
         <Badge risk={risk} />
         <Text variant="label">
-          {format.figure('density', density)}{' '}
+          {format.figure('density', density, {limit: maxDensity})}{' '}
           <Text variant="note">{format.unit('density')}</Text>
         </Text>
         <Text variant="label">
           {format.measure('area', usableM2, {digits: 0})}
         </Text>
-        <Text variant="label" colour={failure ? colours.danger : undefined}>
-          {[time !== null && format.minutes(time, target), failure]
-            .filter(Boolean)
-            .join(' · ')}
-        </Text>
+        {time !== null && (
+          <Text variant="label">
+            {format.minutes(time, plan.standard.targetClearMin)}
+          </Text>
+        )}
+        {standing && 'reason' in standing && (
+          <Text variant="label" colour={colours.danger}>
+            {format.intl.formatMessage(standing.reason)}
+          </Text>
+        )}
       </>
     );
   }
@@ -45,7 +48,7 @@ export function ZoneLine({zone, index, columns}: Props): ReactElement {
   return (
     <Line
       testID="compare-zone"
-      label={zone.name}
+      label={objectName(format.intl, plan, {list: 'zones', id})}
       columns={columns}
       cell={cell}
     />

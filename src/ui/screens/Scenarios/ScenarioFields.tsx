@@ -9,7 +9,7 @@ import {objectName} from '../../../core/text/objectName';
 import {plainScenarioName} from '../../../core/text/scenarioName';
 import {terms} from '../../../core/text/words';
 import {Badge, verdictToShow} from '../../components/Badge';
-import {Dated} from '../../components/Dated';
+import {CapacityRow} from '../../components/CapacityRow';
 import {Figure} from '../../components/Figure';
 import {FigureRow} from '../../components/FigureRow';
 import {NumberField} from '../../components/NumberField';
@@ -87,20 +87,19 @@ export function ScenarioFields({scenario}: {scenario: Scenario}): ReactElement {
               value={format.figure('area', capacity.site.usableM2, {digits: 0})}
               unit={format.unit('area')}
             />
-            <Figure
-              label={formatMessage(terms.safeCapacity)}
-              value={format.people(capacity.site.safeCapacity)}
-            />
           </Row>
-          <Dated status={status}>
-            <FigureRow
-              testID="scenario-permitted"
-              label={formatMessage(terms.permitted)}
-              value={format.people(analysis?.site.permitted)}
-            />
-          </Dated>
+          <CapacityRow
+            testID="scenario"
+            ground={capacity.site}
+            hasExit={plan.exits.length > 0}
+            figures={analysis?.site}
+            status={status}
+          />
           <FigureRow label={formatMessage(terms.verdict)}>
-            <Badge verdict={verdictToShow(status, analysis?.site.verdict)} />
+            <Badge
+              verdict={verdictToShow(status, analysis?.site.verdict)}
+              conditions={analysis?.conditions.length}
+            />
           </FigureRow>
         </View>
       </View>

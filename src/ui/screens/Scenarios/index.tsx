@@ -35,8 +35,9 @@ export function ScenariosScreen({
 }: ScreenProps<'Scenarios'>): ReactElement {
   const format = useFormatter();
   const {formatMessage} = format.intl;
-  const scenarios = useProject(({plan}) => plan.scenarios);
-  const activeId = useProject(({plan}) => plan.project.activeScenarioId);
+  const plan = useProject(state => state.plan);
+  const {scenarios} = plan;
+  const activeId = plan.project.activeScenarioId;
   const edit = useProject(state => state.edit);
   const [editingId, setEditingId] = useState<string | null>(null);
   const [isPicking, setIsPicking] = useState(false);
@@ -49,7 +50,7 @@ export function ScenariosScreen({
 
   function clone(source: Scenario): void {
     const id = newId();
-    edit(plan => cloneScenario(plan, source, id));
+    edit(current => cloneScenario(current, source, id));
     setEditingId(id);
   }
 
@@ -82,9 +83,11 @@ export function ScenariosScreen({
             key={scenario.id}
             testID="scenario"
             title={nameOf(scenario)}
-            subtitle={describeScenario(format, scenario)}
+            subtitle={describeScenario(format, scenario, plan)}
             selected={scenario.id === activeId}
-            onPress={() => edit(plan => activateScenario(plan, scenario.id))}
+            onPress={() =>
+              edit(current => activateScenario(current, scenario.id))
+            }
             trailing={
               <IconButton
                 icon="edit"
