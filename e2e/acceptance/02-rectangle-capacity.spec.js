@@ -13,8 +13,7 @@ test('2. 1500 people on 20 m × 50 m are a low risk, at 1.5 a square metre', asy
     'zone-usable-area': 'Usable area1,000 m²',
     'zone-density': 'Density1.5 people/m²',
     'zone-area-per-person': 'Area per person0.67 m²',
-    'zone-safe-capacity': 'Safe capacity2,000',
-    'zone-max-capacity': 'Maximum capacity5,000',
+    'zone-safe-capacity': /^Safe capacity2,000The ground alone/,
     'zone-risk': 'Low risk',
   };
   for (const [id, words] of Object.entries(figures)) {
@@ -27,4 +26,13 @@ test('2. 1500 people on 20 m × 50 m are a low risk, at 1.5 a square metre', asy
   const foot = await site.pointOf([0, -25]);
   const title = await page.getByRole('heading', {name: 'Zone 1'}).boundingBox();
   expect(foot.y).toBeLessThan(title.y);
+
+  await expect(page.getByTestId('zone-way-out')).toContainText(
+    'Next, place an exit',
+  );
+  await expect(site.sheet).not.toContainText('Permitted');
+  await site.sheet.getByText('Working').tap();
+  await expect(site.sheet).toContainText(
+    /Maximum capacity5,000.*Not a figure to plan for/,
+  );
 });

@@ -1,4 +1,5 @@
 import {analyse} from '../analysis/analyser';
+import {scenarioOf} from '../plan/edits';
 import {fixturePlan} from '../testing/fixturePlan';
 import {planOf, rectangle} from '../testing/sites';
 import {english} from './english';
@@ -11,7 +12,7 @@ const plain = text => text.replace(/\s/g, ' ');
 function capacityLines(plan) {
   const {seats} = plan.zones[0];
   const [zone] = analyse(plan).zones;
-  return capacityWorking(format, zone, plan.scenarios[0], seats).map(
+  return capacityWorking(format, zone, scenarioOf(plan), seats).map(
     ({label, value, sum}) => plain([label, value, sum].join('|')),
   );
 }
@@ -62,4 +63,26 @@ test('the start delay is a part of the time with everyone leaving', () => {
   expect(plain(sum)).toMatch(/^Start delay .* \+ Queue .* \+ Walk /);
   expect(parts[0]).toBe(plan.standard.startDelayMin);
   expect(parts[0] + parts[1] + parts[2]).toBeCloseTo(zone.tTogetherMin, 1);
+});
+
+test('the working has a line for each deduction that applies, and no other', () => {
+  expect(capacityLines(fixturePlan('capacity/air-derate'))).toEqual([
+    'Gross area|1,000 m²|',
+    'Air derate|− 200 m²|20 %',
+    'Usable area|800 m²|',
+    'Population|1,500|',
+    'Density|1.88 people/m²|1,500 ÷ 800 m²',
+    'Area per person|0.53 m²|',
+    'Safe capacity|1,600|800 m² × 2 people/m², rounded down',
+    'Maximum capacity|4,000|800 m² × 5 people/m², rounded down. Not a figure to plan for',
+  ]);
+});
+
+test('T_clear is shown with its sum', () => {
+  const plan = fixturePlan('capacity/clearance');
+  expect(
+    plain(clearanceSum(format, analyse(plan).zones[0], plan.standard)),
+  ).toBe(
+    'T_clear 5.8 min = 820 ÷ (2.0 m × 82 people/m/min) + 60 m ÷ (1.2 m/s × 60)',
+  );
 });

@@ -3,75 +3,99 @@ import {defineMessages} from 'react-intl';
 import {StyleSheet} from 'react-native';
 
 import type {SiteFigures} from '../../core/analysis/results';
-import {objectName} from '../../core/text/objectName';
-import {limitWords, terms} from '../../core/text/words';
+import {describeExitLost} from '../../core/text/describeExitLost';
+import {terms} from '../../core/text/words';
 import {useProject} from '../contexts/ProjectContext';
 import {useFormatter} from '../hooks/useFormatter';
 import {colours, space} from '../theme';
-import {Badge, verdictToShow, type AnalysisStatus} from './Badge';
+import type {AnalysisStatus} from './Badge';
+import {CapacityRow} from './CapacityRow';
 import {Dated} from './Dated';
 import {FigureRow} from './FigureRow';
 
 const m = defineMessages({
-  exitsLimit: {
-    id: 'evacuation.exitsLimit',
+  unled: {
+    id: 'evacuation.unled',
+    defaultMessage: 'If nobody directs the crowd. Within the target.',
+  },
+  unledLate: {
+    id: 'evacuation.unledLate',
+    defaultMessage: 'If nobody directs the crowd. Over the target.',
+  },
+  needsStewards: {
+    id: 'evacuation.needsStewards',
+    description: 'Stewards are the staff who direct a crowd',
     defaultMessage:
-      'Limited by exits. The ground alone holds {ground, number}.',
+      'Over the target if nobody directs the crowd, so stewards must.',
   },
-  without: {
-    id: 'evacuation.without',
-    defaultMessage: 'With {exit} closed. Not part of the verdict.',
+  noTime: {id: 'evacuation.noTime', defaultMessage: 'No way out'},
+  required: {
+    id: 'evacuation.lossRequired',
+    description: 'The site must clear in time with its worst exit closed',
+    defaultMessage: 'The standard does not allow this.',
   },
-  strands: {
-    id: 'evacuation.strands',
-    defaultMessage: 'Closing {exit} strands people. Not part of the verdict.',
+  condition: {
+    id: 'evacuation.lossCondition',
+    description: 'A condition is something that the organiser must accept',
+    defaultMessage: 'Under this standard it is a condition.',
   },
 });
 
 type Props = {site: SiteFigures; status: AnalysisStatus};
 
-/** What goes beside a verdict: people, permitted occupancy, worst exit lost. */
+/** What goes beside a verdict: the site's other times, its people, and how many it may hold. */
 export function SiteFigureRows({site, status}: Props): ReactElement {
   const format = useFormatter();
   const {formatMessage} = format.intl;
   const plan = useProject(state => state.plan);
-  const {targetClearMin} = plan.standard;
-  const lost = site.worstExitLost;
+  const {targetClearMin, loseWorstExit} = plan.standard;
+  const {nearestExitMin, worstExitLost: lost} = site;
+  const isLateUnled = (nearestExitMin ?? 0) > targetClearMin;
+  const isLateLost = lost?.evacuation === 'fail' && lost.tClearMin !== null;
+  const unled = site.evacuation === 'pass' ? m.needsStewards : m.unledLate;
   return (
-    <Dated status={status} style={styles.figures}>
-      <FigureRow
-        label={formatMessage(terms.population)}
-        value={format.people(site.population)}
-      />
-      <FigureRow
-        testID="site-permitted"
-        label={formatMessage(terms.permitted)}
-        value={format.people(site.permitted)}
-        colour={site.population > site.permitted ? colours.danger : undefined}
-        note={formatMessage(
-          site.permittedLimit === 'exits' ? m.exitsLimit : limitWords.ground,
-          {ground: site.safeCapacity},
+    <>
+      <Dated status={status} style={styles.figures}>
+        {nearestExitMin !== null && (
+          <FigureRow
+            testID="nearest-exit-time"
+            label={formatMessage(terms.nearestExit)}
+            value={format.minutes(nearestExitMin, targetClearMin)}
+            colour={isLateUnled ? colours.danger : undefined}
+            note={formatMessage(isLateUnled ? unled : m.unled)}
+          />
         )}
-      />
-      {lost && (
+        {lost && (
+          <FigureRow
+            testID="worst-exit-lost"
+            label={formatMessage(terms.worstExitLost)}
+            value={
+              lost.tClearMin === null
+                ? formatMessage(m.noTime)
+                : format.minutes(lost.tClearMin, targetClearMin)
+            }
+            colour={lost.evacuation === 'fail' ? colours.danger : undefined}
+            note={[
+              describeExitLost(format, plan, lost),
+              ...(isLateLost
+                ? [formatMessage(loseWorstExit ? m.required : m.condition)]
+                : []),
+            ].join(' ')}
+          />
+        )}
         <FigureRow
-          testID="worst-exit-lost"
-          label={formatMessage(terms.worstExitLost)}
-          value={
-            lost.tClearMin === null
-              ? undefined
-              : format.minutes(lost.tClearMin, targetClearMin)
-          }
-          note={formatMessage(lost.tClearMin === null ? m.strands : m.without, {
-            exit: objectName(format.intl, plan, {
-              list: 'exits',
-              id: lost.exitId,
-            }),
-          })}>
-          <Badge verdict={verdictToShow(status, lost.evacuation)} />
-        </FigureRow>
-      )}
-    </Dated>
+          label={formatMessage(terms.population)}
+          value={format.people(site.population)}
+        />
+      </Dated>
+      <CapacityRow
+        testID="site"
+        ground={site}
+        hasExit={plan.exits.length > 0}
+        figures={site}
+        status={status}
+      />
+    </>
   );
 }
 

@@ -4,7 +4,7 @@ import {defineMessages} from 'react-intl';
 import type {ZoneFigures} from '../../core/analysis/results';
 import {objectNames} from '../../core/text/objectName';
 import {objectListWords, terms} from '../../core/text/words';
-import {clearanceWorking} from '../../core/text/working';
+import {clearanceWorking, leavingWorking} from '../../core/text/working';
 import {useProject} from '../contexts/ProjectContext';
 import {useFormatter} from '../hooks/useFormatter';
 import {colours} from '../theme';
@@ -28,10 +28,6 @@ const m = defineMessages({
     defaultMessage:
       'Nobody is in this zone, so it does not count towards the site’s verdict.',
   },
-  together: {
-    id: 'clearance.together',
-    defaultMessage: 'The whole site at once. Target: {target}.',
-  },
   pastLimit: {
     id: 'clearance.pastLimit',
     defaultMessage: 'Past the limit of {limit}',
@@ -43,7 +39,7 @@ export function ZoneClearance({zone}: {zone: ZoneFigures}): ReactElement {
   const format = useFormatter();
   const {formatMessage} = format.intl;
   const plan = useProject(state => state.plan);
-  const {targetClearMin, maxTravelM} = plan.standard;
+  const {maxTravelM} = plan.standard;
 
   if (zone.tClearMin === null) {
     return zone.population === 0 ? (
@@ -59,13 +55,11 @@ export function ZoneClearance({zone}: {zone: ZoneFigures}): ReactElement {
   }
   return (
     <>
-      <Working lines={clearanceWorking(format, zone, plan.standard)} />
-      <FigureRow
-        label={formatMessage(terms.together)}
-        value={format.minutes(zone.tTogetherMin, targetClearMin)}
-        note={formatMessage(m.together, {
-          target: format.target(targetClearMin),
-        })}
+      <Working
+        lines={[
+          ...clearanceWorking(format, zone, plan.standard),
+          ...leavingWorking(format, zone, plan.standard),
+        ]}
       />
       <FigureRow
         label={formatMessage(terms.farthest)}
@@ -73,7 +67,9 @@ export function ZoneClearance({zone}: {zone: ZoneFigures}): ReactElement {
         colour={zone.pastTravelLimit ? colours.danger : undefined}
         note={
           zone.pastTravelLimit
-            ? formatMessage(m.pastLimit, {limit: format.distance(maxTravelM)})
+            ? formatMessage(m.pastLimit, {
+                limit: format.limit('distance', maxTravelM),
+              })
             : undefined
         }
       />

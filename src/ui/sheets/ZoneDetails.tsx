@@ -3,13 +3,8 @@ import {defineMessages} from 'react-intl';
 import {StyleSheet} from 'react-native';
 
 import type {ZoneFigures} from '../../core/analysis/results';
-import {limitWords, terms} from '../../core/text/words';
-import {
-  Badge,
-  verdictToShow,
-  zoneVerdict,
-  type AnalysisStatus,
-} from '../components/Badge';
+import {terms} from '../../core/text/words';
+import type {AnalysisStatus} from '../components/Badge';
 import {Dated} from '../components/Dated';
 import {FigureRow} from '../components/FigureRow';
 import {Section} from '../components/Section';
@@ -45,21 +40,10 @@ export const ZoneDetails = memo(function ZoneDetails({
   const {formatMessage} = format.intl;
   return (
     <>
-      <Section
-        title={formatMessage(terms.evacuation)}
-        trailing={
-          <Badge
-            verdict={verdictToShow(status, figures && zoneVerdict(figures))}
-          />
-        }>
+      <Section title={formatMessage(terms.evacuation)}>
         {figures && (
           <Dated status={status} style={styles.figures}>
             <ZoneClearance zone={figures} />
-            <FigureRow
-              label={formatMessage(terms.permitted)}
-              value={format.people(figures.permitted)}
-              note={formatMessage(limitWords[figures.permittedLimit])}
-            />
             <FigureRow
               label={formatMessage(terms.emsReach)}
               value={format.distance(figures.emsReachM)}

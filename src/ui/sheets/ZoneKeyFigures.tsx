@@ -2,11 +2,12 @@ import {useState, type ReactElement} from 'react';
 import {defineMessages} from 'react-intl';
 import {Pressable, StyleSheet, View} from 'react-native';
 
-import type {ZoneCapacity} from '../../core/analysis/results';
-import {scenarioOf} from '../../core/plan/edits';
+import type {ZoneCapacity, ZoneFigures} from '../../core/analysis/results';
+import {findRecord, scenarioOf} from '../../core/plan/edits';
 import {terms} from '../../core/text/words';
 import {capacityWorking} from '../../core/text/working';
 import type {AnalysisStatus} from '../components/Badge';
+import {CapacityRow} from '../components/CapacityRow';
 import {Figure} from '../components/Figure';
 import {Icon} from '../components/Icon';
 import {Meter} from '../components/Meter';
@@ -20,23 +21,27 @@ import {colours, sizes, space} from '../theme';
 const m = defineMessages({
   fullness: {id: 'zone.fullness', defaultMessage: '{percent} of safe capacity'},
   noRoom: {id: 'zone.noRoom', defaultMessage: 'No safe capacity'},
-  old: {id: 'zone.oldFigure', defaultMessage: '(old)'},
 });
 
 type Props = {
   zone: ZoneCapacity;
-  permitted: number | undefined;
+  figures: ZoneFigures | undefined;
   status: AnalysisStatus;
 };
 
-export function ZoneKeyFigures({zone, permitted, status}: Props): ReactElement {
+/** One capacity and the ground behind it. The other capacities are under "Working". */
+export function ZoneKeyFigures({zone, figures, status}: Props): ReactElement {
   const format = useFormatter();
   const {formatMessage} = format.intl;
   const scenario = useProject(({plan}) => scenarioOf(plan));
+  const seats = useProject(
+    ({plan}) => findRecord(plan, 'zones', zone.id)?.seats,
+  );
+  const isLinked = useProject(({plan}) =>
+    plan.exits.some(({zoneIds}) => zoneIds.includes(zone.id)),
+  );
   const [showsWorking, setShowsWorking] = useState(false);
   const isOver = zone.population > zone.safeCapacity;
-  const isOld = status !== 'current' && permitted !== undefined;
-  const isPastPermitted = zone.population > (permitted ?? Infinity);
   const area = (
     m2: number | null,
     digits?: number,
@@ -47,6 +52,13 @@ export function ZoneKeyFigures({zone, permitted, status}: Props): ReactElement {
 
   return (
     <View style={styles.figures}>
+      <CapacityRow
+        testID="zone"
+        ground={zone}
+        hasExit={isLinked}
+        figures={figures}
+        status={status}
+      />
       <Row>
         <Figure
           testID="zone-gross-area"
@@ -62,27 +74,6 @@ export function ZoneKeyFigures({zone, permitted, status}: Props): ReactElement {
           testID="zone-area-per-person"
           label={formatMessage(terms.areaPerPerson)}
           {...area(zone.areaPerPerson)}
-        />
-      </Row>
-      <Row>
-        <Figure
-          testID="zone-safe-capacity"
-          label={formatMessage(terms.safeCapacity)}
-          value={format.people(zone.safeCapacity)}
-        />
-        <Figure
-          testID="zone-permitted"
-          label={formatMessage(terms.permitted)}
-          value={format.people(permitted)}
-          unit={isOld ? formatMessage(m.old) : undefined}
-          colour={
-            isOld ? colours.quiet : isPastPermitted ? colours.danger : undefined
-          }
-        />
-        <Figure
-          testID="zone-max-capacity"
-          label={formatMessage(terms.maxCapacity)}
-          value={format.people(zone.maxCapacity)}
         />
       </Row>
       <Pressable
@@ -117,7 +108,7 @@ export function ZoneKeyFigures({zone, permitted, status}: Props): ReactElement {
         </View>
       </Pressable>
       {showsWorking && (
-        <Working lines={capacityWorking(format, zone, scenario)} />
+        <Working lines={capacityWorking(format, zone, scenario, seats)} />
       )}
     </View>
   );

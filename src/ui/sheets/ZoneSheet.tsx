@@ -70,11 +70,7 @@ export function ZoneSheet({record, frame}: SheetProps<Zone>): ReactElement {
       {capacity.population > 0 && (
         <ZoneWayOut figures={figures} status={status} />
       )}
-      <ZoneKeyFigures
-        zone={capacity}
-        permitted={figures?.permitted}
-        status={status}
-      />
+      <ZoneKeyFigures zone={capacity} figures={figures} status={status} />
     </>
   );
   return (

@@ -3,79 +3,86 @@ import {defineMessages} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 
 import type {ZoneFigures} from '../../core/analysis/results';
+import type {Plan} from '../../core/plan/records';
+import type {Formatter} from '../../core/text/formatter';
 import {terms} from '../../core/text/words';
+import {zoneStanding, type ZoneStanding} from '../../core/text/zoneStanding';
 import {Badge, verdictToShow, type AnalysisStatus} from '../components/Badge';
 import {Text} from '../components/Text';
 import {useProject} from '../contexts/ProjectContext';
+import {useAnalysis} from '../hooks/useAnalysis';
 import {useFormatter} from '../hooks/useFormatter';
 import {colours, radius, space} from '../theme';
 
 const m = defineMessages({
   clears: {id: 'wayOut.clears', defaultMessage: 'Clears in {time}'},
-  limited: {
-    id: 'wayOut.limited',
-    defaultMessage: 'Clears in {time}. Exits allow {permitted, number}.',
+  late: {
+    id: 'wayOut.late',
+    defaultMessage: 'Needs {time}. The target is {target}.',
   },
-  shared: {
-    id: 'wayOut.shared',
-    defaultMessage: 'Needs {time}, queueing with other zones',
-  },
-  crowded: {
-    id: 'wayOut.crowded',
-    defaultMessage: 'Too many people. Clears in {time}.',
-  },
-  tooFar: {
-    id: 'wayOut.tooFar',
-    defaultMessage: 'Part of it is past the travel limit',
-  },
+  fails: {id: 'wayOut.fails', defaultMessage: '{reason}. Clears in {time}.'},
+  empty: {id: 'wayOut.empty', defaultMessage: 'Nobody is in this zone'},
   place: {
-    id: 'wayOut.place',
-    defaultMessage: 'Place an exit with the Exit tool',
+    id: 'wayOut.placeNext',
+    defaultMessage: 'Next, place an exit with the Exit tool',
   },
-  link: {id: 'wayOut.link', defaultMessage: 'Link an open exit, below'},
+  link: {id: 'wayOut.linkExit', defaultMessage: 'Link an open exit to it'},
   cutOff: {id: 'wayOut.cutOff', defaultMessage: 'Part of it cannot get out'},
 });
 
-const isCrowded = (zone: ZoneFigures): boolean =>
-  zone.population > zone.safeCapacity || zone.risk === 'critical';
-
-function summaryOf(zone: ZoneFigures, hasExits: boolean): keyof typeof m {
-  if (zone.evacuation === 'no-exit') return hasExits ? 'link' : 'place';
-  if (zone.evacuation === 'cut-off') return 'cutOff';
-  if (zone.pastTravelLimit) return 'tooFar';
-  if (isCrowded(zone)) return 'crowded';
-  // Its permitted occupancy is for the zone alone, and would not explain this.
-  if (zone.evacuation === 'fail' && zone.population <= zone.permitted)
-    return 'shared';
-  return zone.permittedLimit === 'exits' ? 'limited' : 'clears';
+function summaryOf(
+  format: Formatter,
+  plan: Plan,
+  zone: ZoneFigures,
+  standing: ZoneStanding,
+): string {
+  const {formatMessage} = format.intl;
+  const {value: time, limit: target} = format.against(
+    'minutes',
+    zone.tTogetherMin,
+    plan.standard.targetClearMin,
+  );
+  switch (standing.verdict) {
+    case 'empty':
+      return formatMessage(m.empty);
+    case 'pass':
+      return formatMessage(m.clears, {time});
+    case 'no-exit':
+      return formatMessage(plan.exits.length > 0 ? m.link : m.place);
+    case 'cut-off':
+      return formatMessage(m.cutOff);
+    case 'fail':
+      return standing.kind === 'slow-queue' && zone.evacuation === 'fail'
+        ? formatMessage(m.late, {time, target})
+        : formatMessage(m.fails, {
+            time,
+            reason: formatMessage(standing.reason),
+          });
+  }
 }
 
 type Props = {figures: ZoneFigures | undefined; status: AnalysisStatus};
 
-/** Whether the crowd fits and gets out, kept in view: a zone at low risk can still fail. */
+/** The zone's time and its verdict, kept in view: a zone at low risk can still fail. */
 export function ZoneWayOut({figures, status}: Props): ReactElement {
   const format = useFormatter();
-  const {formatMessage} = format.intl;
-  const target = useProject(({plan}) => plan.standard.targetClearMin);
-  const hasExits = useProject(({plan}) => plan.exits.length > 0);
+  const plan = useProject(state => state.plan);
+  const {analysis} = useAnalysis();
   const zone = status === 'current' ? figures : undefined;
-  const verdict =
-    zone?.evacuation === 'pass' && isCrowded(zone) ? 'fail' : zone?.evacuation;
-  const fails = verdict && verdict !== 'pass';
+  const standing = zone && analysis && zoneStanding(analysis, zone);
+  // With no exit on the plan yet, this is the next step and not a fault.
+  const isFault = standing && 'reason' in standing && plan.exits.length > 0;
   return (
     <View
       accessible
       testID="zone-way-out"
-      style={[styles.strip, fails && styles.failing]}>
+      style={[styles.strip, isFault && styles.failing]}>
       <Text variant="label" style={styles.words}>
-        {zone
-          ? formatMessage(m[summaryOf(zone, hasExits)], {
-              time: format.minutes(zone.tTogetherMin, target),
-              permitted: zone.permitted,
-            })
-          : formatMessage(terms.evacuation)}
+        {standing
+          ? summaryOf(format, plan, zone, standing)
+          : format.intl.formatMessage(terms.evacuation)}
       </Text>
-      <Badge verdict={verdictToShow(status, verdict)} />
+      <Badge verdict={verdictToShow(status, standing?.verdict)} />
     </View>
   );
 }

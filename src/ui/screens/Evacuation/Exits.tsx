@@ -12,71 +12,109 @@ import {Text} from '../../components/Text';
 import {useProject} from '../../contexts/ProjectContext';
 import {useFormatter} from '../../hooks/useFormatter';
 import {useShowOnMap} from '../../hooks/useShowOnMap';
+import {colours} from '../../theme';
 
 const m = defineMessages({
   none: {
     id: 'evacuation.noExits',
     defaultMessage: 'Place one on the map with the Exit tool.',
   },
+  about: {
+    id: 'evacuation.exitsAbout',
+    defaultMessage:
+      'Who uses each when the crowd is directed, and the width that they need to be out by the target.',
+  },
   unlinked: {id: 'evacuation.unlinked', defaultMessage: 'No zones'},
   allZones: {id: 'evacuation.allZones', defaultMessage: 'All zones'},
-  inGap: {
-    id: 'evacuation.inGap',
-    defaultMessage: 'Counts as {width}, the width of its gap',
+  usable: {id: 'evacuation.usableWidth', defaultMessage: '{width} usable'},
+  needs: {
+    id: 'evacuation.exitNeeds',
+    defaultMessage:
+      '{people, plural, one {# person needs} other {# people need}} {width}',
   },
+  tooFar: {
+    id: 'evacuation.exitTooFar',
+    description: 'No width of exit would get them out by the target',
+    defaultMessage:
+      '{people, plural, one {# person} other {# people}}, some too far to be in time',
+  },
+  unused: {id: 'evacuation.exitUnused', defaultMessage: 'Nobody uses it'},
 });
 
-export function Exits({figures}: {figures?: ExitFigures[]}): ReactElement {
+function ExitRow({
+  exit,
+  figures,
+}: {
+  exit: Exit;
+  figures: ExitFigures | undefined;
+}): ReactElement {
   const format = useFormatter();
   const {formatMessage} = format.intl;
   const plan = useProject(state => state.plan);
   const showOnMap = useShowOnMap();
+  const select = {list: 'exits', id: exit.id} as const;
+  const open = figures?.state === 'open' ? figures : undefined;
 
-  function describe(record: Exit): string {
-    if (isVehicleGate(record)) return formatMessage(exitStateWords.vehicles);
-    const {id, widthM, zoneIds} = record;
-    const found = figures?.find(exit => exit.id === id);
-    const width = format.width(found?.widthM ?? widthM);
-    const servesAll =
-      zoneIds.length > 3 && zoneIds.length === plan.zones.length;
-    return [
-      found &&
-        found.state !== 'open' &&
-        formatMessage(exitStateWords[found.state]),
-      found?.state === 'open' &&
-        width !== format.width(widthM) &&
-        formatMessage(m.inGap, {width}),
-      servesAll
-        ? formatMessage(m.allZones)
-        : objectNames(format.intl, plan, 'zones', zoneIds, 3) ||
-          formatMessage(m.unlinked),
-    ]
-      .filter(Boolean)
-      .join(' · ');
+  function use({state, people, neededWidthM}: ExitFigures): string {
+    if (state !== 'open') return formatMessage(exitStateWords[state]);
+    if (people === 0) return formatMessage(m.unused);
+    return formatMessage(neededWidthM === null ? m.tooFar : m.needs, {
+      people,
+      width: format.neededWidth(neededWidthM),
+    });
   }
+  const {zoneIds} = exit;
+  const zones =
+    zoneIds.length > 3 && zoneIds.length === plan.zones.length
+      ? formatMessage(m.allZones)
+      : objectNames(format.intl, plan, 'zones', zoneIds, 3) ||
+        formatMessage(m.unlinked);
+  const facts = [
+    figures && use(figures),
+    open?.narrowedBy &&
+      formatMessage(m.usable, {
+        width: format.width(open.widthM, open.neededWidthM),
+      }),
+  ];
+  const lines = [
+    facts.filter(Boolean).join(' · '),
+    !isVehicleGate(exit) && zones,
+  ];
 
+  return (
+    <ListRow
+      compact
+      testID="evacuation-exit"
+      title={objectName(format.intl, plan, select)}
+      subtitle={lines.filter(Boolean).join('\n')}
+      trailing={
+        <Text
+          variant="strong"
+          colour={figures && !open ? colours.quiet : undefined}>
+          {format.width(exit.widthM, open?.neededWidthM)}
+        </Text>
+      }
+      onPress={() => showOnMap({select})}
+    />
+  );
+}
+
+export function Exits({figures}: {figures?: ExitFigures[]}): ReactElement {
+  const {formatMessage} = useFormatter().intl;
+  const exits = useProject(({plan}) => plan.exits);
   return (
     <Section
       flush
       title={formatMessage(objectListWords.exits)}
-      note={plan.exits.length === 0 ? formatMessage(m.none) : undefined}>
-      <ShortList items={plan.exits} first={6}>
-        {exit => {
-          const select = {list: 'exits', id: exit.id} as const;
-          return (
-            <ListRow
-              key={exit.id}
-              compact
-              testID="evacuation-exit"
-              title={objectName(format.intl, plan, select)}
-              subtitle={describe(exit)}
-              trailing={
-                <Text variant="strong">{format.width(exit.widthM)}</Text>
-              }
-              onPress={() => showOnMap({select})}
-            />
-          );
-        }}
+      note={formatMessage(exits.length === 0 ? m.none : m.about)}>
+      <ShortList items={exits} first={6}>
+        {exit => (
+          <ExitRow
+            key={exit.id}
+            exit={exit}
+            figures={figures?.find(({id}) => id === exit.id)}
+          />
+        )}
       </ShortList>
     </Section>
   );

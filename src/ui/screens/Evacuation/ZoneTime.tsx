@@ -5,11 +5,10 @@ import {Pressable, StyleSheet, View} from 'react-native';
 import type {ZoneFigures} from '../../../core/analysis/results';
 import {objectName} from '../../../core/text/objectName';
 import {actionWords, verdictWords} from '../../../core/text/words';
-import {clearanceSum} from '../../../core/text/working';
+import {clearanceSum, timeParts} from '../../../core/text/working';
 import {
   Badge,
   verdictToShow,
-  zoneVerdict,
   type AnalysisStatus,
 } from '../../components/Badge';
 import {Button} from '../../components/Button';
@@ -34,7 +33,11 @@ const m = defineMessages({
   },
 });
 
-export const TIME_COLOURS = {queue: colours.darkBlue, walk: colours.midBlue};
+export const TIME_COLOURS = {
+  startDelay: colours.outline,
+  queue: colours.darkBlue,
+  walk: colours.midBlue,
+};
 
 type Props = {zone: ZoneFigures; scale: number; status: AnalysisStatus};
 
@@ -47,8 +50,8 @@ export function ZoneTime({zone, scale, status}: Props): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   const ref = {list: 'zones', id: zone.id} as const;
   const target = plan.standard.targetClearMin;
-  const time = zone.tTogetherMin;
-  const walk = zone.togetherWalkMin ?? 0;
+  const isEmpty = zone.population === 0;
+  const time = isEmpty ? null : zone.tTogetherMin;
   const passes = zone.evacuation === 'pass';
 
   return (
@@ -62,17 +65,22 @@ export function ZoneTime({zone, scale, status}: Props): ReactElement {
           <Text variant="strong" style={styles.name}>
             {objectName(format.intl, plan, ref)}
           </Text>
-          <Dated status={status}>
-            <Text
-              variant="title"
-              colour={passes ? colours.text : colours.danger}>
-              {time === null
-                ? formatMessage(verdictWords[zone.evacuation])
-                : format.minutes(time, target)}
-            </Text>
-          </Dated>
+          {!isEmpty && (
+            <Dated status={status}>
+              <Text
+                variant="title"
+                colour={passes ? colours.text : colours.danger}>
+                {time === null
+                  ? formatMessage(verdictWords[zone.evacuation])
+                  : format.minutes(time, target)}
+              </Text>
+            </Dated>
+          )}
           <Badge
-            verdict={verdictToShow(status, passes ? zoneVerdict(zone) : 'fail')}
+            verdict={verdictToShow(
+              status,
+              isEmpty ? 'empty' : passes ? 'pass' : 'fail',
+            )}
           />
         </View>
         <Dated status={status}>
@@ -80,15 +88,15 @@ export function ZoneTime({zone, scale, status}: Props): ReactElement {
             <Meter
               limit={target}
               scale={scale}
-              parts={[
-                {value: time - walk, colour: TIME_COLOURS.queue},
-                {value: walk, colour: TIME_COLOURS.walk},
-              ]}
+              parts={timeParts(zone, plan.standard).map(({term, minutes}) => ({
+                value: minutes,
+                colour: TIME_COLOURS[term],
+              }))}
             />
           )}
           <View style={styles.foot}>
             <Text variant="note" style={styles.sum}>
-              {zone.population === 0
+              {isEmpty
                 ? formatMessage(m.nobody)
                 : clearanceSum(format, zone, plan.standard) ||
                   formatMessage(m.stranded, {count: zone.population})}

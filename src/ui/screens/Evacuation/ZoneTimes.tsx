@@ -20,9 +20,9 @@ const m = defineMessages({
     defaultMessage: 'Draw a zone on the map to see how fast it clears.',
   },
   about: {
-    id: 'evacuation.zoneTimes',
+    id: 'evacuation.zoneBars',
     defaultMessage:
-      'Each bar is the time with everyone leaving at once, which decides the verdict.',
+      'Each bar is the time with everyone leaving at once, against the target. T_clear is for the zone alone.',
   },
   target: {id: 'evacuation.targetKey', defaultMessage: 'Target {target}'},
 });
@@ -45,7 +45,9 @@ type Props = {zones: ZoneFigures[]; status: AnalysisStatus};
 export function ZoneTimes({zones, status}: Props): ReactElement {
   const format = useFormatter();
   const {formatMessage} = format.intl;
-  const target = useProject(({plan}) => plan.standard.targetClearMin);
+  const {targetClearMin: target, startDelayMin} = useProject(
+    ({plan}) => plan.standard,
+  );
   const sorted = useMemo(() => [...zones].sort(worseFirst), [zones]);
   const scale = Math.max(
     target * 1.15,
@@ -58,6 +60,12 @@ export function ZoneTimes({zones, status}: Props): ReactElement {
   return (
     <Section flush title={title} note={formatMessage(m.about)}>
       <View style={styles.legend} aria-hidden>
+        {startDelayMin > 0 && (
+          <Key
+            colour={TIME_COLOURS.startDelay}
+            label={formatMessage(terms.startDelay)}
+          />
+        )}
         <Key colour={TIME_COLOURS.queue} label={formatMessage(terms.queue)} />
         <Key colour={TIME_COLOURS.walk} label={formatMessage(terms.walk)} />
         <Key

@@ -1,24 +1,55 @@
 import type {ReactElement} from 'react';
+import {defineMessages, useIntl} from 'react-intl';
 
+import {Button} from '../../components/Button';
 import {FindingsButton} from '../../components/FindingsButton';
 import {Screen} from '../../components/Screen';
+import {Section} from '../../components/Section';
+import {SiteFigureRows} from '../../components/SiteFigureRows';
 import {useAnalysis} from '../../hooks/useAnalysis';
+import type {ScreenProps} from '../../navigation/routes';
 import {Bottlenecks} from './Bottlenecks';
 import {Exits} from './Exits';
 import {SiteTime} from './SiteTime';
 import {StandardFields} from './StandardFields';
 import {ZoneTimes} from './ZoneTimes';
 
-export function EvacuationScreen(): ReactElement {
+const m = defineMessages({
+  routes: {id: 'evacuation.seeRoutes', defaultMessage: 'See the routes'},
+});
+
+export function EvacuationScreen({
+  navigation,
+}: ScreenProps<'Evacuation'>): ReactElement {
+  const {formatMessage} = useIntl();
   const {analysis, status} = useAnalysis();
   const count = analysis?.findings.length ?? 0;
+  const conditions = analysis?.conditions.length ?? 0;
   return (
-    <Screen dock={count > 0 && <FindingsButton count={count} />}>
-      <SiteTime site={analysis?.site} status={status} />
+    <Screen
+      dock={
+        count + conditions > 0 && (
+          <FindingsButton count={count} conditions={conditions} />
+        )
+      }>
+      <SiteTime />
       {analysis && (
         <>
-          <ZoneTimes zones={analysis.zones} status={status} />
+          <Section>
+            <SiteFigureRows site={analysis.site} status={status} />
+            {analysis.routes.length > 0 && (
+              <Button
+                variant="outlined"
+                icon="alt-route"
+                label={formatMessage(m.routes)}
+                onPress={() =>
+                  navigation.navigate('HeatMap', undefined, {pop: true})
+                }
+              />
+            )}
+          </Section>
           <Bottlenecks bottlenecks={analysis.bottlenecks} status={status} />
+          <ZoneTimes zones={analysis.zones} status={status} />
         </>
       )}
       <Exits figures={status === 'current' ? analysis?.exits : undefined} />
