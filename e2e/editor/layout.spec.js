@@ -74,16 +74,15 @@ test('a fenced arena is laid out in 80 gestures', async ({page, site}) => {
   await site.type('Population', 5000);
   await site.press('Fence this zone');
 
+  await site.draw('Exit', [-25, -31]);
+  await site.type('Width', 4);
   for (const place of [
-    [-25, -31],
     [20, -29],
     [-46, -15],
     [44, -15],
     [46, 25],
   ]) {
     await site.draw('Exit', place);
-    if ((await site.field('Width').inputValue()) !== '4')
-      await site.type('Width', 4);
   }
 
   await site.tool('Rectangle');

@@ -179,3 +179,22 @@ test.describe('with three bars', () => {
     expect(await kinds()).toBe('stall stall stall');
   });
 });
+
+test('a fenced zone in a group takes its fence and its gate along', async ({
+  page,
+  site,
+}) => {
+  await site.rectangle([-10, 20], 30, 30);
+  await site.press('Fence this zone');
+  await site.draw('Exit', [5, 19]);
+  await site.closeSheet();
+  await site.press('Select several');
+  await site.tap([-30, 50]);
+  await site.tap([5, 35]);
+  await site.drag([5, 35], [15, 25]);
+
+  const {barriers, exits} = await storedPlan(page);
+  expect(await middles(page, site)).toEqual(near([[-20, 40]], 1));
+  expect(site.placeOf(lineOf(barriers[0])[0])).toEqual(near([0, 10], 1));
+  expect(site.placeOf(exits[0].point.coordinates)).toEqual(near([15, 10], 1));
+});

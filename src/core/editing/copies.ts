@@ -1,6 +1,7 @@
 import {byList, kindOf, type ObjectLists} from '../objects/registry';
 import {newId} from '../plan/create';
 import type {ObjectRef, Plan} from '../plan/records';
+import {fencingOf} from './holder';
 import {createNamer} from './names';
 import type {MapObject} from './objects';
 
@@ -61,15 +62,10 @@ export function copyObjects(
   return {plan: {...plan, ...lists, exits}, refs: made};
 }
 
-/** The objects, with the fences that follow the zones among them. */
+/** The objects, with the fences of the zones among them, and the gates in those. */
 export function withFences(plan: Plan, refs: ObjectRef[]): ObjectRef[] {
   const chosen = new Set(refs.map(({id}) => id));
-  const fences = plan.barriers.filter(
-    ({id, followsZoneId}) =>
-      followsZoneId && chosen.has(followsZoneId) && !chosen.has(id),
-  );
-  return [
-    ...refs,
-    ...fences.map(({id}): ObjectRef => ({list: 'barriers', id})),
-  ];
+  const zoneIds = refs.filter(({list}) => list === 'zones').map(({id}) => id);
+  const fencing = fencingOf(plan, zoneIds);
+  return [...refs, ...fencing.filter(({id}) => !chosen.has(id))];
 }

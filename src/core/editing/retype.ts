@@ -16,6 +16,7 @@ import type {
 } from '../plan/records';
 import type {TextIntl} from '../text/formatter';
 import {addZone, hasDefaultName} from './addZone';
+import {followedZone} from './fence';
 import {isArea, isZone, pathsOf, type AreaObject} from './objects';
 import {added, type Change} from './outcome';
 import {polygonOf} from './tools/areaTool';
@@ -105,7 +106,7 @@ export function retype(
 
 /** Whether the barrier is a ring of its own that no structure fills yet. */
 export function canFill(plan: Plan, barrier: Barrier): boolean {
-  if (barrier.followsZoneId || !pathsOf(barrier)[0]!.closed) return false;
+  if (!pathsOf(barrier)[0]!.closed || followedZone(plan, barrier)) return false;
   const ring = JSON.stringify(barrier.geometry.coordinates);
   return !plan.structures.some(
     one =>

@@ -1,4 +1,4 @@
-import {withFences} from '../../../../core/editing/copies';
+import {carryAlong} from '../../../../core/editing/carryAlong';
 import {
   duplicateObjects,
   moveObjects,
@@ -85,10 +85,10 @@ export function dragInGroup(editor: Editor, down: MapTouch): MapDrag {
 
   if (topmost(onlyThese(plan, refs), down)) {
     const moved = (from: Plan, {position}: MapTouch): Plan =>
-      moveObjects(from, withFences(from, refs), down.position, position);
+      moveObjects(from, refs, down.position, position);
     return {
       cancel,
-      move: touch => show({preview: moved(plan, touch)}),
+      move: touch => show({preview: carryAlong(plan, moved(plan, touch))}),
       end(touch) {
         if (!isLive()) return;
         cancel();
