@@ -74,11 +74,11 @@ test("a browser's doubled text breaks no figure's name in mid-word", async ({
     content: '[data-testid^="zone-"] > [dir] {font-size: 28px !important}',
   });
   const name = page
-    .getByTestId('zone-permitted')
-    .getByText('Permitted occupancy');
+    .getByTestId('zone-area-per-person')
+    .getByText('Area per person');
   const linesOfLastWord = await name.evaluate(({firstChild: words}) => {
     const range = document.createRange();
-    range.setStart(words, 'Permitted '.length);
+    range.setStart(words, 'Area per '.length);
     range.setEnd(words, words.length);
     return range.getClientRects().length;
   });

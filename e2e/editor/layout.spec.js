@@ -1,5 +1,5 @@
 const {button, createProject, expect, test} = require('../support');
-const {gapIn, lineOf, near, sidesOf, storedPlan} = require('./plans');
+const {lineOf, near, sidesOf, storedPlan} = require('./plans');
 
 /** Every touch lands a metre or so off, as a thumb's does. */
 async function layOutSite(site) {
@@ -55,7 +55,10 @@ test('a fenced site is laid out to the centimetre in 60 gestures', async ({
     ]),
   );
   expect(sidesOf(barriers[0])).toEqual(near([80, 60, 80, 60]));
-  expect(barriers.map(gapIn)).toEqual(near([0, 2]));
+  expect(barriers.map(({gaps}) => gaps)).toMatchObject([
+    undefined,
+    [{widthM: 2}],
+  ]);
   const [south, alsoSouth, west] = exits.map(exit =>
     site.placeOf(exit.point.coordinates),
   );

@@ -21,12 +21,10 @@ const sidesOf = object =>
     .slice(1)
     .map((end, i) => metres(lineOf(object)[i], end));
 
-const gapIn = fence => metres(lineOf(fence)[0], lineOf(fence).at(-1));
-
 /** Matches numbers, however nested, to 5 mm; or with 0 digits, to half a metre. */
 const near = (value, digits = 2) =>
   Array.isArray(value)
     ? value.map(item => near(item, digits))
     : expect.closeTo(value, digits);
 
-module.exports = {gapIn, lineOf, metres, near, sidesOf, storedPlan};
+module.exports = {lineOf, metres, near, sidesOf, storedPlan};

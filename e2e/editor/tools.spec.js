@@ -176,13 +176,8 @@ test('exit: between two zones it may be an opening, or a way out', async ({
   await site.answer('Way out');
 
   const {barriers, exits} = await storedPlan(page);
-  const ends = [0, -1].map(i => site.placeOf(lineOf(barriers[0]).at(i)));
-  expect(ends).toEqual(
-    near([
-      [-3.5, 10],
-      [-6.5, 10],
-    ]),
-  );
+  const [{at, widthM}] = barriers[0].gaps;
+  expect([site.placeOf(at), widthM]).toEqual(near([[-5, 10], 3]));
   expect(exits.map(exit => site.placeOf(exit.point.coordinates))).toEqual(
     near([[10, 25]]),
   );

@@ -1,13 +1,9 @@
-import {Platform} from 'react-native';
-
 import {boxOf} from '../../../core/geometry/planar';
 import type {Position} from '../../../core/plan/records';
 import type {Camera, Insets, Viewport} from '../types';
 import {cameraPinning, createViewport} from '../viewport';
 
 const PADDING = 32;
-/** The scale bar, the credits and half an exit's mark. Phones add the map's own mark. */
-const FOOTER = Platform.OS === 'web' ? 64 : 94;
 /** Close enough to draw, far enough to see where a lone point stands. */
 const CLOSEST_FIT = 20;
 
@@ -20,17 +16,14 @@ function roomIn({width, height, insets}: Viewport): {x: number; y: number} {
   };
 }
 
-/** The view without its scale bar, or what floats along its edges. The padding may lie under those. */
-export function clearOf(
-  view: Viewport,
-  covered: Partial<Insets> = {},
-): Viewport {
-  const inset = (side: keyof Insets, least: number = PADDING): number =>
-    view.insets[side] + Math.max(covered[side] ?? 0, least) - PADDING;
+/** The view without what floats along its edges. The padding may lie under that. */
+export function clearOf(view: Viewport, covered: Partial<Insets>): Viewport {
+  const inset = (side: keyof Insets): number =>
+    view.insets[side] + Math.max(0, (covered[side] ?? 0) - PADDING);
   return createViewport(view, view, {
     top: inset('top'),
     right: inset('right'),
-    bottom: inset('bottom', FOOTER),
+    bottom: inset('bottom'),
     left: inset('left'),
   });
 }

@@ -8,7 +8,8 @@ import {
 import {AccessibilityInfo} from 'react-native';
 
 import {planPositions} from '../../../core/geometry/objectGeometry';
-import type {Camera, PlanMapProps, Size, Viewport} from '../types';
+import {footerRoom} from '../MapFooter';
+import type {Camera, Insets, PlanMapProps, Size, Viewport} from '../types';
 import {cameraPinning, NO_INSETS} from '../viewport';
 import {
   createCameraControl,
@@ -16,6 +17,12 @@ import {
   type CameraState,
 } from './cameraControl';
 import {cameraFitting, cameraRevealing, clearOf} from './framing';
+
+/** A fitted site always keeps clear of the scale bar. */
+function uncovered(view: Viewport, covered: Partial<Insets> = {}): Viewport {
+  const bottom = Math.max(covered.bottom ?? 0, footerRoom());
+  return clearOf(view, {...covered, bottom});
+}
 
 /** Ties a camera to the map's size, its callbacks and its ref. */
 export function useCamera(
@@ -31,7 +38,7 @@ export function useCamera(
     const {centre, zoom} = plan.project;
     const positions = planPositions(plan);
     return positions.length > 0
-      ? cameraFitting(positions, clearOf(blank))
+      ? cameraFitting(positions, uncovered(blank))
       : {centre: [centre.lng, centre.lat], zoom};
   });
 
@@ -71,7 +78,7 @@ export function useCamera(
           cameraPinning(position, from.focus, zoom ?? from.zoom, from),
         ),
       fit: (positions = planPositions(plan), covered) =>
-        glide(from => cameraFitting(positions, clearOf(from, covered))),
+        glide(from => cameraFitting(positions, uncovered(from, covered))),
       reveal: positions => glide(from => cameraRevealing(positions, from)),
       zoomBy: levels =>
         glide(from =>

@@ -7,6 +7,7 @@ import {figuresIn, kindOf} from '../../../core/objects/registry';
 import {findRecord} from '../../../core/plan/edits';
 import type {ObjectRef} from '../../../core/plan/records';
 import {objectName} from '../../../core/text/objectName';
+import {zoneStanding} from '../../../core/text/zoneStanding';
 import {Badge} from '../../components/Badge';
 import type {IconName} from '../../components/Icon';
 import {ListRow} from '../../components/ListRow';
@@ -34,6 +35,11 @@ export function ObjectRow({
   const figures = figuresIn({...analysis, zones: capacity.zones}, list, id);
   const facts = kind.facts(object, format, figures ?? {});
   const zone = list === 'zones' ? figuresIn(capacity, list, id) : undefined;
+  const checked = zone && analysis?.zones.find(one => one.id === id);
+  // A zone has the verdict that its sheet shows.
+  const fails = checked
+    ? 'kind' in zoneStanding(analysis!, checked)
+    : analysis?.findings.some(finding => isAbout(finding, target));
   return (
     <ListRow
       compact={compact}
@@ -43,9 +49,7 @@ export function ObjectRow({
       trailing={
         <View style={styles.badges}>
           {zone?.risk && zone.population ? <Badge risk={zone.risk} /> : null}
-          {analysis?.findings.some(finding => isAbout(finding, target)) && (
-            <Badge verdict="fail" />
-          )}
+          {fails && <Badge verdict="fail" />}
         </View>
       }
       onPress={onPress}
