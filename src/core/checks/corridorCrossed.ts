@@ -3,7 +3,7 @@ import {defineMessages} from '@formatjs/intl';
 import {findRecord} from '../plan/edits';
 import {objectName} from '../text/objectName';
 import type {Check} from './check';
-import {addVehicleGate} from './fixes/vehicleGates';
+import {gateAtCrossing} from './fixes/vehicleGates';
 
 const m = defineMessages({
   title: {
@@ -43,7 +43,7 @@ export const corridorCrossed: Check<{id: string; barrierId: string}> = {
   advice: m.advice,
   fixes({at, detail}, trial) {
     const corridor = findRecord(trial.plan, 'corridors', detail.id)!;
-    return corridor.kind === 'ems' ? [addVehicleGate(trial, corridor, at)] : [];
+    return corridor.kind === 'ems' ? gateAtCrossing(trial, corridor, at) : [];
   },
   isSame: ({detail: a}, {detail: b}) =>
     a.id === b.id && a.barrierId === b.barrierId,

@@ -1,9 +1,8 @@
 import {defineMessages} from '@formatjs/intl';
 
+import {metresBetween} from '../editing/paths';
 import type {TightBend} from '../geometry/bends';
-import {frameAt} from '../geometry/frame';
-import {distance} from '../geometry/planar';
-import {least, ORIGIN} from '../geometry/vectors';
+import {least} from '../geometry/vectors';
 import type {Position} from '../plan/records';
 import type {Check} from './check';
 import {corridorName, hasEmsCorridor} from './corridorWords';
@@ -45,9 +44,8 @@ function turnsOf(bends: Bend[], radiusM: number): Bend[][] {
   const turns: Bend[][] = [];
   for (const bend of bends) {
     const before = turns.at(-1)?.at(-1);
-    const awayM =
-      before && distance(ORIGIN, frameAt(before.at).toPoint(bend.at));
-    if (awayM !== undefined && awayM < 2 * radiusM) turns.at(-1)!.push(bend);
+    if (before && metresBetween(before.at, bend.at) < 2 * radiusM)
+      turns.at(-1)!.push(bend);
     else turns.push([bend]);
   }
   return turns;
@@ -89,7 +87,7 @@ export const corridorTooTight: Check<{
 
   describe({id, radiusM, limitM}, wording) {
     const {format} = wording;
-    const {value, limit} = format.against('distance', radiusM, limitM);
+    const {value, limit} = format.against('length', radiusM, limitM);
     return format.intl.formatMessage(m.text, {
       name: corridorName(wording, id),
       radius: value,
@@ -109,7 +107,7 @@ export const corridorTooTight: Check<{
       ({radiusM}) => radiusM,
     );
     const {value, limit} = format.against(
-      'distance',
+      'length',
       worst?.radiusM,
       plan.standard.turnRadiusM,
     );

@@ -92,12 +92,20 @@ export const corridorUnreachable: Check<BrokenWay & {corridors: Corridor[]}> = {
     if (!hasEmsCorridor(wording)) return null;
     const {format, plan, figures} = wording;
     const {formatMessage} = format.intl;
-    const count = plan.corridors.filter(({kind}) => kind === 'ems').length;
-    const cutOff = figures.corridors.filter(({brokenWay}) => brokenWay).length;
+    const lanes = figures.corridors.filter(
+      (_, i) => plan.corridors[i]?.kind === 'ems',
+    );
+    const count = lanes.length;
+    const cutOff = lanes.filter(({brokenWay}) => brokenWay).length;
+    // No way in is looked for to a corridor that a vehicle does not fit in.
+    const isKnown =
+      cutOff > 0 || !lanes.some(lane => lane.tooNarrow || lane.obstructed);
     return {
       label: m.label,
       required: formatMessage(m.all),
-      provided: formatMessage(m.some, {reached: count - cutOff, count}),
+      provided: isKnown
+        ? formatMessage(m.some, {reached: count - cutOff, count})
+        : null,
     };
   },
 };

@@ -54,13 +54,15 @@ function rounded(line: Point[], radiusM: number): Rounded {
   const tightBends: TightBend[] = [];
   for (let i = 1; i < last; i++) {
     const at = line[i]!;
-    const share = Math.min(
-      shareOf(i, i - 1, claimsM[i - 1]!),
-      shareOf(i, i + 1, claimsM[i + 1]!),
-    );
-    if (share < 1) tightBends.push({at, radiusM: share * radiusM});
+    const shareBeside = (othersM: number[]): number =>
+      Math.min(
+        shareOf(i, i - 1, othersM[i - 1]!),
+        shareOf(i, i + 1, othersM[i + 1]!),
+      );
+    const isTight = shareBeside(claimsM) < 1;
+    if (isTight) tightBends.push({at, radiusM: shareBeside(takesM) * radiusM});
     const cutM = Math.hypot(radiusM, takesM[i]!) - radiusM;
-    if (share < 1 || cutM < CHORD_M) {
+    if (isTight || cutM < CHORD_M) {
       points.push(at);
     } else {
       const way = heading(line[i - 1]!, at);

@@ -23,7 +23,7 @@ const m = defineMessages({
   },
   evacuationNote: {
     id: 'congestion.evacuationFlow.note',
-    defaultMessage: 'What the routes of everyone leaving send through here',
+    defaultMessage: 'On the routes of everyone leaving',
   },
   neededLanes: {id: 'checkpoint.neededLanes', defaultMessage: 'Lanes needed'},
   queueNote: {

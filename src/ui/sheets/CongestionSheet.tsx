@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {defineMessages} from 'react-intl';
+import {StyleSheet} from 'react-native';
 
 import type {CongestionPoint} from '../../core/plan/records';
 import {terms} from '../../core/text/words';
@@ -12,7 +13,7 @@ import {Row} from '../components/Row';
 import {Section} from '../components/Section';
 import {useFormatter} from '../hooks/useFormatter';
 import {useRecordEdit} from '../hooks/useRecordEdit';
-import {colours} from '../theme';
+import {colours, space} from '../theme';
 import {CheckpointFields} from './CheckpointFields';
 import {FlowFigures, QueueFigures} from './CongestionDetails';
 import {GapNotice} from './GapNotice';
@@ -26,7 +27,7 @@ const m = defineMessages({
   passes: {
     id: 'congestion.passes',
     defaultMessage:
-      '{limit, select, lanes {Its lanes} other {It}} can pass {flow}. It is flagged above a ratio of 1.',
+      '{limit, select, lanes {Its lanes} other {It}} can pass {flow}. Flagged above 1.',
   },
   checkpoint: {
     id: 'checkpoint.title',
@@ -71,7 +72,7 @@ export function CongestionSheet({
         <GapNotice typedM={record.widthM} countedM={figures?.widthM} />
       )}
       {figures && (
-        <Dated status={status}>
+        <Dated status={status} style={styles.figures}>
           <FigureRow
             testID="congestion-ratio"
             label={formatMessage(terms.ratio)}
@@ -102,11 +103,12 @@ export function CongestionSheet({
       frame={frame}
       badge={<Badge verdict={verdict} label={word && formatMessage(word)} />}
       lead={lead}
+      restingHeight={390}
       fields={
         <Section title={formatMessage(m.checkpoint)}>
           <CheckpointFields record={record} />
           {figures && (
-            <Dated status={status}>
+            <Dated status={status} style={styles.figures}>
               <QueueFigures figures={figures} />
             </Dated>
           )}
@@ -118,3 +120,5 @@ export function CongestionSheet({
     </SheetFrame>
   );
 }
+
+const styles = StyleSheet.create({figures: {gap: space.s}});

@@ -158,6 +158,15 @@ test('marks the break once, for all the lanes that lie behind it', () => {
   expect([Math.round(x), Math.round(y)]).toEqual([3, 30]);
 });
 
+test('marks the fence where a lane stops at it', () => {
+  const [{brokenWay}] = corridorsOf(
+    planOf({zones, barriers, corridors: lanes('0,15 60,15 66,40')}),
+  );
+  const {x, y} = frameAt(LONDON).toPoint(brokenWay.at);
+  expect(Math.hypot(x, y - 15)).toBeLessThan(0.1);
+  expect(brokenWay.blocker).toEqual({list: 'barriers', id: 'barriers0'});
+});
+
 test('a scenario that closes the gate cuts the lane off', () => {
   const plan = planOf({...fenced, corridors: lanes('0,30 15,30')});
   const analyse = createCorridorsOf();

@@ -1,11 +1,11 @@
 import {defineMessages} from '@formatjs/intl';
 
-import {frameAt} from '../../geometry/frame';
-import {distance} from '../../geometry/planar';
-import {least, ORIGIN} from '../../geometry/vectors';
+import {metresBetween} from '../../editing/paths';
+import {vehicleGatesFor} from '../../editing/placeCorridor';
+import {least} from '../../geometry/vectors';
 import {newExit} from '../../objects/exit';
 import {putRecord, updateRecord} from '../../plan/edits';
-import type {Corridor, Position} from '../../plan/records';
+import type {Corridor, Exit, Position} from '../../plan/records';
 import type {Steps} from '../../steps';
 import type {Fix, Range, Trial} from '../check';
 import {exitName} from '../words';
@@ -24,23 +24,49 @@ const m = defineMessages({
 const widthsFor = ({widthM}: Corridor, aboveM: number): Range => ({
   from: Math.max(aboveM, widthM - 0.5),
   guess: widthM,
-  most: 3 * widthM,
+  most: 2 * widthM,
   step: 0.5,
 });
 
+const adding = (gate: Exit): Fix => ({
+  kind: 'add-vehicle-gate',
+  at: gate.point.coordinates,
+  apply: current => putRecord(current, 'exits', gate),
+  label: format =>
+    format.intl.formatMessage(m.add, {width: format.neededWidth(gate.widthM)}),
+});
+
+function exitAt(
+  exits: Exit[],
+  at: Position,
+  withinM: number,
+): Exit | undefined {
+  return least(exits, ({point}) => {
+    const awayM = metresBetween(at, point.coordinates);
+    return awayM <= withinM ? awayM : Infinity;
+  });
+}
+
+/** The gate that drawing the corridor would have offered for this crossing. */
+export function gateAtCrossing(
+  {plan}: Trial,
+  corridor: Corridor,
+  at: Position,
+): Fix[] {
+  const gate = exitAt(vehicleGatesFor(plan, corridor), at, corridor.widthM);
+  return gate ? [adding(gate)] : [];
+}
+
+/** For a barrier that the corridor stops at. */
 export function addVehicleGate(
   {plan, least: leastThatWorks}: Trial,
   corridor: Corridor,
   at: Position,
 ): Steps<Fix | null> {
   const gate = {...newExit(plan, at, []), use: 'vehicles' as const};
-  return leastThatWorks(widthsFor(corridor, 0), widthM => ({
-    kind: 'add-vehicle-gate',
-    at,
-    apply: current => putRecord(current, 'exits', {...gate, widthM}),
-    label: format =>
-      format.intl.formatMessage(m.add, {width: format.neededWidth(widthM)}),
-  }));
+  return leastThatWorks(widthsFor(corridor, 0), widthM =>
+    adding({...gate, widthM}),
+  );
 }
 
 /** For the exit that stands at this place, if one does. */
@@ -49,11 +75,7 @@ export function widenGateAt(
   corridor: Corridor,
   at: Position,
 ): Steps<Fix | null>[] {
-  const {toPoint} = frameAt(at);
-  const gate = least(plan.exits, ({point}) => {
-    const awayM = distance(ORIGIN, toPoint(point.coordinates));
-    return awayM <= corridor.widthM ? awayM : Infinity;
-  });
+  const gate = exitAt(plan.exits, at, corridor.widthM);
   if (!gate) return [];
   return [
     leastThatWorks(widthsFor(corridor, gate.widthM), widthM => ({

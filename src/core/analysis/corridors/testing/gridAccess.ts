@@ -1,5 +1,8 @@
-import {ringsContain} from '../../../geometry/planar';
-import {footOn} from '../../../geometry/stations';
+import {
+  distance,
+  nearestOnSegment,
+  ringsContain,
+} from '../../../geometry/planar';
 
 /** The random sites lie within this of their middle. */
 const HALF_M = 32;
@@ -13,36 +16,38 @@ const centreOf = cell => ({
 });
 const indexAt = metres => Math.floor((metres + HALF_M) / CELL_M);
 
-function paint(grid, outline, marginM, value, covers) {
-  const [xs, ys] = ['x', 'y'].map(axis => outline.map(point => point[axis]));
-  const range = values => [
-    Math.max(0, indexAt(Math.min(...values) - marginM)),
-    Math.min(SIDE - 1, indexAt(Math.max(...values) + marginM)),
-  ];
-  const [[left, right], [low, high]] = [range(xs), range(ys)];
+function cellsNear(outline, marginM, covers) {
+  const [[left, right], [low, high]] = ['x', 'y'].map(axis => {
+    const values = outline.map(point => point[axis]);
+    return [
+      Math.max(0, indexAt(Math.min(...values) - marginM)),
+      Math.min(SIDE - 1, indexAt(Math.max(...values) + marginM)),
+    ];
+  });
+  const cells = [];
   for (let row = low; row <= high; row++) {
     for (let cell = row * SIDE + left; cell <= row * SIDE + right; cell++) {
-      if (covers(centreOf(cell))) grid[cell] = value;
+      if (covers(centreOf(cell))) cells.push(cell);
     }
   }
+  return cells;
 }
 
-function paintArea(grid, {rings}, value) {
+function cellsIn({rings}) {
   const ring = points(rings[0]);
-  paint(grid, ring, 0, value, at => ringsContain([ring], at));
+  return cellsNear(ring, 0, at => ringsContain([ring], at));
 }
 
-function paintStrip(grid, [a, b], widthM, value, spares = () => false) {
-  paint(grid, [a, b], widthM, value, at => {
-    const foot = footOn([a, b], at);
+const cellsAlong = ([a, b], widthM, spares = () => false) =>
+  cellsNear([a, b], widthM / 2, at => {
+    const foot = nearestOnSegment(at, a, b);
     return (
-      foot.at !== a &&
-      foot.at !== b &&
-      foot.offM <= widthM / 2 &&
-      !spares(foot.at)
+      foot !== a &&
+      foot !== b &&
+      distance(at, foot) <= widthM / 2 &&
+      !spares(foot)
     );
   });
-}
 
 /** The cells that the disc's centre gets to from the grid's corner. */
 function reached(blocked, radiusM) {
@@ -75,31 +80,32 @@ function reached(blocked, radiusM) {
  */
 export function gridAccess({zones, structures, barriers, corridors}) {
   const grid = new Uint8Array(SIDE * SIDE);
+  const paint = (cells, value) => cells.forEach(cell => (grid[cell] = value));
   const isClosed = ({kind}) => kind === 'no-public';
-  for (const zone of zones) paintArea(grid, zone, 1);
-  for (const area of structures.filter(isClosed)) paintArea(grid, area, 0);
+  for (const zone of zones) paint(cellsIn(zone), 1);
+  for (const area of structures.filter(isClosed)) paint(cellsIn(area), 0);
   for (const {line, widthM} of corridors)
-    paintStrip(grid, points(line), widthM, 0);
+    paint(cellsAlong(points(line), widthM), 0);
   for (const {line, thicknessM, gate} of barriers) {
     const isOpened = at =>
       gate?.enabled &&
       Math.hypot(at.x - gate.at[0], at.y - gate.at[1]) < gate.widthM / 2;
-    paintStrip(grid, points(line), thicknessM, 1, isOpened);
+    paint(cellsAlong(points(line), thicknessM, isOpened), 1);
   }
-  for (const area of structures) if (!isClosed(area)) paintArea(grid, area, 1);
+  for (const area of structures) if (!isClosed(area)) paint(cellsIn(area), 1);
 
   return diameterM => {
     const seen = reached(grid, diameterM / 2);
     return corridors.map(({line, widthM}) => {
       const [a, b] = points(line);
-      const found = new Uint8Array(grid.length);
       const inward = 1 / Math.hypot(b.x - a.x, b.y - a.y);
       const inner = [inward, 1 - inward].map(share => ({
         x: a.x + (b.x - a.x) * share,
         y: a.y + (b.y - a.y) * share,
       }));
-      paintStrip(found, inner, Math.max(2 * CELL_M, widthM - diameterM), 1);
-      return found.some((isOn, cell) => isOn && seen[cell]);
+      return cellsAlong(inner, Math.max(2 * CELL_M, widthM - diameterM)).some(
+        cell => seen[cell],
+      );
     });
   };
 }
