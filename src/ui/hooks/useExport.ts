@@ -5,7 +5,9 @@ import {safeFileName} from '../../core/formats/exporting/fileName';
 import {PDF, type ExportFormat} from '../../core/formats/exporting/format';
 import type {ReportSource} from '../../core/formats/report/model';
 import {PlanProblem} from '../../core/plan/problem';
+import type {Units} from '../../core/text/quantities';
 import {files} from '../../device/files/files';
+import type {PaperSize} from '../../device/files/paper';
 import type {ExportRecord} from '../../device/storage/repository';
 import {afterPaint} from '../afterPaint';
 import {useOpenProject} from '../contexts/ProjectContext';
@@ -19,6 +21,8 @@ const m = defineMessages({
       'This plan could not be analysed, so there are no figures to export. Project JSON still works.',
   },
 });
+
+const PAPER_FOR: Record<Units, PaperSize> = {metric: 'A4', imperial: 'Letter'};
 
 type Exporter = {
   /** Null if it fails, and `error` then says why. */
@@ -67,8 +71,11 @@ export function useExport(): Exporter {
     const ending = suffix ? format.intl.formatMessage(suffix) : '';
     const name = safeFileName(plan.project.name, ending, extension);
 
-    if (mimeType === PDF.mimeType) await files.print(name, content as string);
-    else await files.share({name, mimeType, content});
+    if (mimeType === PDF.mimeType) {
+      await files.print(name, content as string, PAPER_FOR[format.units]);
+    } else {
+      await files.share({name, mimeType, content});
+    }
 
     return library.getState().addExport({
       projectId: plan.project.id,

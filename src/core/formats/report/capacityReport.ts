@@ -1,19 +1,19 @@
 import {defineMessages} from '@formatjs/intl';
 
-import {terms} from '../../text/words';
 import {reportDocument} from './document';
 import {sitePlanSection} from './drawing/sitePlan';
 import type {Report, ReportSource} from './model';
 import {assumptionsSection} from './sections/assumptions';
-import {leftOutSection, methodSection} from './sections/method';
+import {exitsSection} from './sections/exits';
+import {leftOutSection, limitsSection, methodSection} from './sections/method';
 import {
   bottlenecksSection,
   congestionSection,
   corridorsSection,
-  exitsSection,
 } from './sections/openings';
-import {keyFigures, siteSection} from './sections/site';
-import {findingBlocks, verdictBlock} from './sections/verdict';
+import {permittedSection} from './sections/permitted';
+import {siteSection} from './sections/site';
+import {openingSections} from './sections/verdict';
 import {zoneSections} from './sections/zones';
 
 const m = defineMessages({
@@ -25,23 +25,18 @@ const m = defineMessages({
 
 /** The full report: the Results screen, the text report and the PDF. */
 export function capacityReport(source: ReportSource): Report {
-  const {formatMessage} = source.format.intl;
-  const totals = siteSection(source);
-  const sitePlan = sitePlanSection(source);
-  return reportDocument(source, m.title, [
-    {blocks: [verdictBlock(source), keyFigures(source)]},
-    {title: formatMessage(terms.findings), blocks: findingBlocks(source)},
-    // Findings leave no room for the site plan on the first page.
-    ...(source.analysis.findings.length > 0
-      ? [totals, sitePlan]
-      : [sitePlan, totals]),
-    ...zoneSections(source),
+  return reportDocument(source, m.title, openingSections(source), [
+    sitePlanSection(source),
+    permittedSection(source),
     exitsSection(source),
     bottlenecksSection(source),
     congestionSection(source),
     corridorsSection(source),
+    siteSection(source),
+    ...zoneSections(source),
     assumptionsSection(source),
     methodSection(source),
+    limitsSection(source),
     leftOutSection(source),
   ]);
 }

@@ -1,14 +1,15 @@
 import {defineMessages} from '@formatjs/intl';
 
+import {scenarioOf} from '../../plan/edits';
+import {scenarioName} from '../../text/scenarioName';
 import {reportDocument} from './document';
-import type {Report, ReportSource} from './model';
+import {sitePlanSection} from './drawing/sitePlan';
+import type {Report, ReportSource, Section} from './model';
 import {assumptionsSection} from './sections/assumptions';
-import {leftOutSection} from './sections/method';
-import {exitsSection} from './sections/openings';
-import {keyFigures, summaryBlocks} from './sections/site';
-import {exitLostBlocks, findingBlocks, verdictBlock} from './sections/verdict';
-import {zoneColumns} from './sections/zoneColumns';
-import {objectTable} from './tables';
+import {exitsSection} from './sections/exits';
+import {leftOutSection, limitsSection} from './sections/method';
+import {permittedSection} from './sections/permitted';
+import {openingSections, verdictBlock} from './sections/verdict';
 
 const m = defineMessages({
   title: {id: 'certificate.title', defaultMessage: 'Occupancy certificate'},
@@ -17,14 +18,10 @@ const m = defineMessages({
     id: 'certificate.notValid',
     defaultMessage: 'For authority review · not fit for approval',
   },
-  zones: {
-    id: 'certificate.zones',
-    defaultMessage: 'Permitted occupancy of each zone',
-  },
-  notASum: {
-    id: 'certificate.notASum',
+  covers: {
+    id: 'certificate.covers',
     defaultMessage:
-      'No zone may hold more than its own figure, nor the site more than {people}. Zones share exits, so not every spread of people within these limits clears in time: only the populations listed here have been checked.',
+      'It is for a permitted occupancy of {people}, in the scenario “{scenario}”.',
   },
   signatures: {id: 'certificate.signatures', defaultMessage: 'Signatures'},
   unsigned: {
@@ -46,59 +43,47 @@ const lines = defineMessages({
   date: {id: 'certificate.line.date', defaultMessage: 'Date'},
 });
 
+/** The page that is signed can be shown without the first, so it repeats the verdict. */
+function signaturesSection(source: ReportSource): Section {
+  const {plan, analysis, format} = source;
+  const {formatMessage: t} = format.intl;
+  const {verdict, permitted} = analysis.site;
+  const scenario = scenarioOf(plan, analysis.scenarioId);
+  const covers = t(m.covers, {
+    people: format.people(permitted),
+    scenario: scenarioName(format.intl, plan.scenarios, scenario),
+  });
+  return {
+    title: t(m.signatures),
+    blocks: [
+      verdictBlock(source),
+      {
+        kind: 'text',
+        text: verdict === 'pass' ? `${t(m.unsigned)} ${covers}` : t(m.unsigned),
+      },
+      {
+        kind: 'signatures',
+        parties: [t(m.preparer), t(m.authority)],
+        lines: Object.values(lines).map(line => t(line)),
+      },
+    ],
+  };
+}
+
 /** Whatever fails comes first. No part of a failing plan is marked as a pass. */
 export function certificate(source: ReportSource): Report {
-  const {analysis, format} = source;
-  const {formatMessage: t} = format.intl;
-  const {site, zones} = analysis;
-  const c = zoneColumns(source);
-  const failedExitLoss = exitLostBlocks(source).filter(
-    ({kind}) => kind === 'warning',
-  );
-
-  const report = reportDocument(source, m.title, [
-    {
-      blocks: [
-        verdictBlock(source),
-        ...findingBlocks(source),
-        ...failedExitLoss,
-        keyFigures(source),
-      ],
-    },
-    {
-      title: t(m.zones),
-      blocks: [
-        {
-          kind: 'text',
-          text: t(m.notASum, {people: format.people(site.permitted)}),
-        },
-        ...objectTable(source, 'zones', zones, [
-          c.type,
-          c.usable,
-          c.population,
-          c.safe,
-          c.permitted,
-          c.limitedBy,
-        ]),
-        ...summaryBlocks(source),
-      ],
-    },
+  const report = reportDocument(source, m.title, openingSections(source), [
+    permittedSection(source),
+    sitePlanSection(source),
     exitsSection(source),
     assumptionsSection(source),
+    limitsSection(source),
     leftOutSection(source),
-    {
-      title: t(m.signatures),
-      blocks: [
-        {kind: 'text', text: t(m.unsigned)},
-        // The page that is signed can be shown without the first.
-        ...(site.verdict === 'pass' ? [] : [verdictBlock(source)]),
-        {
-          kind: 'signatures',
-          parties: [t(m.preparer), t(m.authority)],
-          lines: Object.values(lines).map(line => t(line)),
-        },
-      ],
-    },
+    signaturesSection(source),
   ]);
-  return {...report, stamp: t(site.verdict === 'pass' ? m.review : m.notValid)};
+  const passes = source.analysis.site.verdict === 'pass';
+  const stamp = source.format.intl.formatMessage(
+    passes ? m.review : m.notValid,
+  );
+  return {...report, stamp};
 }

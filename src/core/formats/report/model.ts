@@ -18,7 +18,13 @@ export type Fact = [label: string, value: Cell];
 /** A column of figures has a unit, which is empty for a count. */
 export type Column = {title: string; unit?: string};
 /** `key` is the object's mark on the site plan. */
-export type TableRow = {key?: string; name: string; cells: Cell[]};
+export type TableRow = {
+  key?: string;
+  name: string;
+  cells: Cell[];
+  /** Its cells are blank where a column has no total. */
+  isTotal?: boolean;
+};
 export type ListItem = {text: string; details?: string[]};
 
 /** An SVG element, with attributes in camel case. */
@@ -40,12 +46,16 @@ export type Block =
   | {kind: 'figures'; figures: {label: string; value: string; note: string}[]}
   | {kind: 'facts'; facts: Fact[]}
   | {kind: 'table'; subject: string; columns: Column[]; rows: TableRow[]}
-  | {kind: 'text' | 'note' | 'warning'; text: string}
+  /** A quote is the user's own text, set apart from the document's. */
+  | {kind: 'text' | 'note' | 'warning' | 'quote'; text: string}
   | {kind: 'list'; items: ListItem[]; numbered?: boolean}
   | {kind: 'sitePlan'; drawing: Drawing; legend: Drawing[]}
   | {kind: 'signatures'; parties: string[]; lines: string[]};
 
 export type Section = {title?: string; blocks: Block[]};
+
+/** An entry of the title block. */
+export type Particular = {label: string; text: string; isWide?: boolean};
 
 /** A document in words and figures. The screen, text and HTML only lay it out. */
 export type Report = {
@@ -53,7 +63,7 @@ export type Report = {
   title: string;
   projectName: string;
   stamp?: string;
-  particulars: [label: string, value: string][];
+  particulars: Particular[];
   sections: Section[];
   disclaimer: string;
 };
@@ -63,10 +73,11 @@ export const cellText = (cell: Cell): string =>
 
 /** A row as labelled values, for where a wide table does not fit. */
 export function rowFacts(columns: Column[], {cells}: TableRow): Fact[] {
-  return columns.map(({title, unit}, i) => {
+  return columns.flatMap(({title, unit}, i): Fact[] => {
     const cell = cells[i]!;
-    if (!unit || cellText(cell) === NO_FIGURE) return [title, cell];
+    if (cell === '') return [];
+    if (!unit || cellText(cell) === NO_FIGURE) return [[title, cell]];
     const text = `${cellText(cell)} ${unit}`;
-    return [title, typeof cell === 'string' ? text : {...cell, text}];
+    return [[title, typeof cell === 'string' ? text : {...cell, text}]];
   });
 }

@@ -24,10 +24,14 @@ h2 { font-size: 12pt; color: ${PAPER.darkBlue}; margin-top: 16pt; break-after: a
 h2::before { content: counter(part); display: inline-block; min-width: 20pt; color: ${PAPER.blue} }
 main { counter-reset: part }
 section > * + *, section > :first-child:not(h2) { margin-top: 7pt }
+.note { break-before: avoid }
 .short { break-inside: avoid }
 .project { font-size: 15pt; margin: 3pt 0 10pt }
 .stamp { display: inline-block; margin-bottom: 9pt; padding: 3pt 8pt; border: 1.5pt solid; font-weight: bold; letter-spacing: 0.5pt }
-.particulars { display: flex; flex-wrap: wrap; gap: 4pt 20pt; padding: 7pt 0; margin-bottom: 12pt; border: solid ${PAPER.hairline}; border-width: 0.5pt 0 }
+.particulars { display: grid; grid-template-columns: repeat(4, 1fr); gap: 5pt 12pt; font-size: 9pt; line-height: 1.3; padding: 7pt 0; margin-bottom: 12pt; border: solid ${PAPER.hairline}; border-width: 0.5pt 0 }
+.wide { grid-column: 1 / -1 }
+.wide dd, .quote { white-space: pre-line }
+.quote { padding-left: 9pt; border-left: 2pt solid ${PAPER.hairline} }
 .particulars dt, .note, .figures p, .key, small { color: ${PAPER.quiet}; font-size: 8pt; font-weight: normal }
 .verdict, .warning { padding: 8pt 11pt; border: 1pt solid; break-inside: avoid }
 .verdict strong { display: block; font-size: 14pt }
@@ -41,7 +45,7 @@ td span { white-space: nowrap }
 .low::before, .moderate::before, .high::before, .critical::before { content: ''; display: inline-block; width: 6pt; height: 6pt; margin-right: 3pt; border-radius: 50% }
 ${riskDots}
 .figures { display: flex; gap: 7pt; break-inside: avoid }
-.figures div { flex: 1; padding: 8pt 11pt; background: ${PAPER.wash} }
+.figures div { flex: 1; padding: 8pt 9pt; background: ${PAPER.wash} }
 .figures strong { display: block; font-size: 20pt; line-height: 1.25; color: ${PAPER.darkBlue} }
 .facts { columns: 2; column-gap: 22pt; break-inside: avoid }
 .facts div { display: flex; justify-content: space-between; gap: 12pt; padding: 2.5pt 0; border-bottom: 0.5pt solid ${PAPER.hairline}; break-inside: avoid }
@@ -55,8 +59,9 @@ thead small { display: block; min-height: 1.25em; font-size: 7pt }
 thead .number { width: 40pt }
 .roomy thead .number { width: 68pt }
 tbody tr:nth-child(-n + 3) { break-after: avoid }
-tbody tr:last-child { break-after: auto }
+tbody tr:last-child { break-before: avoid; break-after: auto }
 tbody th { min-width: 78pt; font-weight: normal; overflow-wrap: anywhere }
+.total > * { font-weight: bold; border-top: 1pt solid ${PAPER.darkBlue} }
 .long { overflow-wrap: anywhere }
 .key { display: inline-block; min-width: 20pt }
 .number { text-align: right }
@@ -66,13 +71,13 @@ ol, ul { padding-left: 20pt }
 li { margin-top: 2.5pt; break-inside: avoid }
 li p { color: ${PAPER.quiet} }
 figure { break-inside: avoid }
-figure > svg { display: block; width: 100%; height: auto; border: 0.5pt solid ${PAPER.hairline} }
+figure > svg { display: block; width: 100%; height: auto; max-height: 205mm; border: 0.5pt solid ${PAPER.hairline} }
 figcaption { display: flex; flex-wrap: wrap; gap: 3pt 12pt; padding-top: 5pt; font-size: 8pt }
 figcaption svg { margin-right: 3pt; vertical-align: middle }
 .signatures { display: flex; gap: 22pt; padding-top: 6pt; break-inside: avoid }
 .signatures div { flex: 1 }
 .signatures p { margin-top: 26pt; border-top: 0.7pt solid ${PAPER.text}; font-size: 8pt; color: ${PAPER.quiet} }
-footer { margin-top: 16pt; padding-top: 6pt; border-top: 1pt solid ${PAPER.darkBlue}; font-weight: bold; break-before: avoid }
+footer { margin-top: 16pt; padding-top: 6pt; border-top: 1pt solid ${PAPER.darkBlue}; font-weight: bold }
 `;
 
 /** iOS prints no margin boxes, so nothing may be said in them alone. */

@@ -7,6 +7,7 @@ import {
   type Drawing,
   type Fact,
   type Mark,
+  type Particular,
   type Report,
   type Section,
 } from './model';
@@ -23,8 +24,11 @@ const cellHtml = (cell: Cell): Markup =>
     ? markup`${cell}`
     : markup`<span class="${cell.tone}">${cell.text}</span>`;
 
-const factsHtml = (kind: string, facts: Fact[]): Markup =>
-  markup`<dl class="${kind}">${facts.map(
+const particularHtml = ({label, text, isWide}: Particular): Markup =>
+  markup`<div class="${isWide && 'wide'}"><dt>${label}</dt><dd>${text}</dd></div>`;
+
+const factsHtml = (facts: Fact[]): Markup =>
+  markup`<dl class="facts">${facts.map(
     ([label, value]) =>
       markup`<div><dt>${label}</dt><dd>${cellHtml(value)}</dd></div>`,
   )}</dl>`;
@@ -57,8 +61,8 @@ function tableHtml(
       markup`<th${classOf(column)}>${column.title}<small>${column.unit}</small></th>`,
   );
   const body = rows.map(
-    ({key, name, cells}) =>
-      markup`<tr><th>${keyed && key && markup`<span class="key">${key}</span> `}${name}</th>${cells.map(
+    ({key, name, cells, isTotal}) =>
+      markup`<tr${isTotal && markup` class="total"`}><th>${keyed && key && markup`<span class="key">${key}</span> `}${name}</th>${cells.map(
         (cell, i) =>
           markup`<td${classOf(columns[i]!, cell)}>${cellHtml(cell)}</td>`,
       )}</tr>\n`,
@@ -76,12 +80,13 @@ function blockHtml(block: Block, hasSitePlan: boolean): Markup {
           markup`<div>${label}<strong>${value}</strong><p>${note}</p></div>`,
       )}</div>`;
     case 'facts':
-      return factsHtml('facts', block.facts);
+      return factsHtml(block.facts);
     case 'table':
       return tableHtml(block, hasSitePlan);
     case 'text':
     case 'note':
     case 'warning':
+    case 'quote':
       return markup`<p class="${block.kind}">${block.text}</p>`;
     case 'list': {
       const tag = block.numbered ? 'ol' : 'ul';
@@ -105,6 +110,7 @@ function blockHtml(block: Block, hasSitePlan: boolean): Markup {
 const isShort = ({blocks}: Section): boolean =>
   blocks.every(
     block =>
+      block.kind !== 'quote' &&
       (block.kind !== 'table' || block.rows.length <= SHORT_ROWS) &&
       (block.kind !== 'list' || block.items.length <= SHORT_ROWS),
   );
@@ -119,15 +125,16 @@ export function renderHtml(report: Report): string {
     section =>
       markup`<section class="${section.title && isShort(section) && 'short'}">${section.title && markup`<h2>${section.title}</h2>`}${section.blocks.map(block => blockHtml(block, hasSitePlan))}</section>\n`,
   );
+  // Kept with the last section, or it could be left alone on a page.
+  const ending = markup`<div class="short">${sections.pop()}<footer>${disclaimer}</footer></div>`;
   const runningHead = [title, projectName, stamp].filter(Boolean).join(' · ');
   return markup`<!doctype html>
 <html lang="${report.language}"><head><meta charset="utf-8">
 <meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">
 <title>${title}: ${projectName}</title>
 <style>${printStyles(runningHead, disclaimer)}</style></head><body>
-<header>${stamp && markup`<p class="stamp">${stamp}</p>`}<h1>${title}</h1><p class="project">${projectName}</p>${factsHtml('particulars', report.particulars)}</header>
-<main>${sections}</main>
-<footer>${disclaimer}</footer>
+<header>${stamp && markup`<p class="stamp">${stamp}</p>`}<h1>${title}</h1><p class="project">${projectName}</p><dl class="particulars">${report.particulars.map(particularHtml)}</dl></header>
+<main>${sections}${ending}</main>
 </body></html>
 `.source;
 }

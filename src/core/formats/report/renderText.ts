@@ -1,7 +1,13 @@
 import {cellText, rowFacts, type Block, type Fact, type Report} from './model';
 
-const underlined = (title: string, rule: string): string =>
-  `${title}\n${rule.repeat([...title].length)}`;
+const underlined = (title: string, rule: string): string[] => [
+  title,
+  rule.repeat([...title].length),
+];
+
+/** A line break in the user's text must not start a line of the document's own. */
+const QUOTED = '  > ';
+const LINE_BREAK = /\r\n|[\n\v\f\r\u0085\u2028\u2029]/g;
 
 function factLines(facts: Fact[], indent: string = ''): string[] {
   const width = Math.max(...facts.map(([label]) => label.length)) + 2;
@@ -32,6 +38,8 @@ function paragraphs(block: Block): string[][] {
     case 'note':
     case 'warning':
       return [[block.text]];
+    case 'quote':
+      return [[QUOTED + block.text]];
     case 'list':
       return [
         block.items.flatMap(({text, details = []}, i) => [
@@ -49,19 +57,20 @@ function paragraphs(block: Block): string[][] {
   }
 }
 
+const paragraph = (lines: string[]): string =>
+  lines.map(line => line.replace(LINE_BREAK, `\n${QUOTED}`)).join('\n');
+
 export function renderText(report: Report): string {
   const sections = report.sections.flatMap(({title, blocks}) => {
     const body = blocks.flatMap(paragraphs);
-    return title && body.length > 0
-      ? [[underlined(title, '-')], ...body]
-      : body;
+    return title && body.length > 0 ? [underlined(title, '-'), ...body] : body;
   });
   const all = [
-    [underlined(`${report.title}: ${report.projectName}`, '=')],
+    underlined(`${report.title}: ${report.projectName}`, '='),
     ...(report.stamp ? [[report.stamp]] : []),
-    factLines(report.particulars),
+    factLines(report.particulars.map(({label, text}) => [label, text])),
     ...sections,
     ['-'.repeat(72), report.disclaimer],
   ];
-  return `${all.map(lines => lines.join('\n')).join('\n\n')}\n`;
+  return `${all.map(paragraph).join('\n\n')}\n`;
 }

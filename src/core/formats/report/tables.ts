@@ -1,4 +1,4 @@
-import type {MessageDescriptor} from '@formatjs/intl';
+import {defineMessages, type MessageDescriptor} from '@formatjs/intl';
 
 import type {Risk} from '../../analysis/results';
 import {kindOf} from '../../objects/registry';
@@ -8,7 +8,14 @@ import type {FigureOptions, Formatter} from '../../text/formatter';
 import {objectName} from '../../text/objectName';
 import {measureOf, type Quantity} from '../../text/quantities';
 import {objectWords, riskWords, verdictWords} from '../../text/words';
-import type {Block, Cell, Column, ReportSource} from './model';
+import type {Block, Cell, Column, ReportSource, TableRow} from './model';
+
+const m = defineMessages({
+  total: {id: 'report.wholeSite', defaultMessage: 'Whole site'},
+});
+
+/** In one cell. The rest are counted. */
+export const MOST_NAMES = 4;
 
 /** Ties a table's row to its place on the site plan: "E3" is "Exit 3". */
 export function planKey(plan: Plan, {list, id}: ObjectRef): string | undefined {
@@ -17,7 +24,11 @@ export function planKey(plan: Plan, {list, id}: ObjectRef): string | undefined {
 }
 
 /** A column, with how to fill it from an item and its place in the list. */
-export type ColumnOf<Item> = Column & {cell: (item: Item, i: number) => Cell};
+export type ColumnOf<Item> = Column & {
+  cell: (item: Item, i: number) => Cell;
+  /** The analysis's own figure for the whole site. */
+  total?: Cell;
+};
 
 type ColumnMakers<Item> = {
   words(title: MessageDescriptor, cell: ColumnOf<Item>['cell']): ColumnOf<Item>;
@@ -55,12 +66,17 @@ export function table<Item>(
   items: Item[],
   heading: (item: Item, i: number) => {key?: string; name: string},
   columns: ColumnOf<Item>[],
+  totalName?: string,
 ): Block[] {
   if (items.length === 0) return [];
-  const rows = items.map((item, i) => ({
+  const rows: TableRow[] = items.map((item, i) => ({
     ...heading(item, i),
     cells: columns.map(({cell}) => cell(item, i)),
   }));
+  if (totalName && items.length > 1 && columns.some(({total}) => total)) {
+    const cells = columns.map(({total = ''}) => total);
+    rows.push({name: totalName, cells, isTotal: true});
+  }
   const heads = columns.map(({title, unit}) => ({title, unit}));
   return [{kind: 'table', subject, columns: heads, rows}];
 }
@@ -76,8 +92,26 @@ export function objectTable<Item extends {id: string}>(
     key: planKey(plan, {list, id}),
     name: objectName(intl, plan, {list, id}),
   });
-  return table(intl.formatMessage(objectWords[list]), items, heading, columns);
+  return table(
+    intl.formatMessage(objectWords[list]),
+    items,
+    heading,
+    columns,
+    intl.formatMessage(m.total),
+  );
 }
+
+/** The column, unless it would say nothing about any item. */
+export const columnIf = <Item>(
+  isWanted: boolean,
+  column: ColumnOf<Item>,
+): ColumnOf<Item>[] => (isWanted ? [column] : []);
+
+/** Notes under a table, each only where it applies. */
+export const notesOf = (...texts: (string | false)[]): Block[] =>
+  texts.some(Boolean)
+    ? [{kind: 'note', text: texts.filter(Boolean).join(' ')}]
+    : [];
 
 export function riskCell({intl}: Formatter, risk: Risk): Cell {
   return {text: intl.formatMessage(riskWords[risk]), tone: risk};

@@ -19,6 +19,7 @@ import {useAnalysis} from '../../hooks/useAnalysis';
 import {useExport} from '../../hooks/useExport';
 import {useLibrary} from '../../hooks/useLibrary';
 import {colours} from '../../theme';
+import {DetailsRow} from './DetailsRow';
 import {ExportError} from './ExportError';
 import {RecentExports} from './RecentExports';
 
@@ -90,6 +91,9 @@ export function ExportScreen(): ReactElement {
             verdict={status === 'current' ? analysis!.site.verdict : status}
           />
         </FigureRow>
+      </Section>
+      <Section flush>
+        <DetailsRow />
       </Section>
       <Section
         flush

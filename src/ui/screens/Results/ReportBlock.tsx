@@ -62,6 +62,7 @@ export function ReportBlock({block}: {block: Block}): ReactElement | null {
         </View>
       );
     case 'text':
+    case 'quote':
       return <Text>{block.text}</Text>;
     case 'note':
       return <Text variant="note">{block.text}</Text>;

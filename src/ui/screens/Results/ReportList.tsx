@@ -7,6 +7,7 @@ import {Button} from '../../components/Button';
 import {Section} from '../../components/Section';
 import {Text} from '../../components/Text';
 import {column, space} from '../../theme';
+import {titleBlockWords} from '../Export/DetailsSheet';
 import {ReportBlock} from './ReportBlock';
 import {ListEntry, TableEntry} from './ReportEntries';
 
@@ -36,10 +37,11 @@ function entriesOf(block: Block): ReactElement[] {
   return [<ReportBlock key="block" block={block} />];
 }
 
+type Props = {report: Report; onEditDetails: () => void};
 type Line = {key: string; view: ReactElement};
 
 /** The report as one list, so that thousands of zones cost no more than ten. */
-export function ReportList({report}: {report: Report}): ReactElement {
+export function ReportList({report, onEditDetails}: Props): ReactElement {
   const {formatMessage} = useIntl();
   const [unfolded, setUnfolded] = useState<string[]>([]);
 
@@ -79,9 +81,17 @@ export function ReportList({report}: {report: Report}): ReactElement {
         <Section>
           <View style={styles.head}>
             <Text variant="heading">{report.projectName}</Text>
-            {report.particulars.map(([label, value]) => (
-              <Text key={label} variant="note">{`${label}: ${value}`}</Text>
+            {report.particulars.map(({label, text}) => (
+              <Text key={label} variant="note">{`${label}: ${text}`}</Text>
             ))}
+          </View>
+          <View style={styles.action}>
+            <Button
+              variant="text"
+              icon="edit"
+              label={formatMessage(titleBlockWords.edit)}
+              onPress={onEditDetails}
+            />
           </View>
         </Section>
       }
@@ -92,5 +102,6 @@ export function ReportList({report}: {report: Report}): ReactElement {
 const styles = StyleSheet.create({
   list: {...column, paddingBottom: space.page},
   head: {gap: 2},
+  action: {alignItems: 'flex-start'},
   entry: {paddingHorizontal: space.page, paddingTop: space.m},
 });

@@ -4,6 +4,7 @@ import {useWindowDimensions} from 'react-native';
 
 import {capacityReport} from '../../../core/formats/report/capacityReport';
 import {disclaimer} from '../../../core/formats/report/document';
+import type {Plan} from '../../../core/plan/records';
 import {verdictWords} from '../../../core/text/words';
 import {Busy} from '../../components/Busy';
 import {Button} from '../../components/Button';
@@ -17,6 +18,7 @@ import {useFormatter} from '../../hooks/useFormatter';
 import type {ScreenProps} from '../../navigation/routes';
 import {screenTitles} from '../../navigation/screenTitles';
 import {sizes, space} from '../../theme';
+import {DetailsSheet} from '../Export/DetailsSheet';
 import {ReportList} from './ReportList';
 
 const m = defineMessages({
@@ -27,12 +29,21 @@ const m = defineMessages({
   },
 });
 
+/** Held still under the details sheet, or each keystroke would write the report again. */
+function useShownPlan(isHeld: boolean): Plan {
+  const plan = useProject(state => state.plan);
+  const [shown, setShown] = useState(plan);
+  if (!isHeld && shown !== plan) setShown(plan);
+  return isHeld ? shown : plan;
+}
+
 export function ResultsScreen({
   navigation,
 }: ScreenProps<'Results'>): ReactElement {
   const {formatMessage} = useIntl();
   const format = useFormatter();
-  const plan = useProject(state => state.plan);
+  const [isEditing, setIsEditing] = useState(false);
+  const plan = useShownPlan(isEditing);
   const riskThresholds = usePreferences(all => all.riskThresholds);
   const {analysis, status} = useAnalysis();
   const [date] = useState(() => new Date());
@@ -81,7 +92,9 @@ export function ResultsScreen({
           />
         </>
       }>
-      {report && <ReportList report={report} />}
+      {report && (
+        <ReportList report={report} onEditDetails={() => setIsEditing(true)} />
+      )}
       {!report && status !== 'failed' && (
         <Busy message={formatMessage(verdictWords.stale)} />
       )}
@@ -92,6 +105,7 @@ export function ResultsScreen({
           message={formatMessage(m.failed)}
         />
       )}
+      <DetailsSheet visible={isEditing} onClose={() => setIsEditing(false)} />
     </Screen>
   );
 }

@@ -1,11 +1,13 @@
 import {defineMessages} from '@formatjs/intl';
 
 import {drawingOf} from '../../../objects/drawing';
+import {kindOf, OBJECT_LISTS} from '../../../objects/registry';
 import {PAPER} from '../../../text/colours';
 import type {Formatter} from '../../../text/formatter';
 import {roundLength} from '../../../text/roundLength';
 import {siteExtent} from '../../gis/siteExtent';
 import type {Mark, ReportSource, Section} from '../model';
+import {notesOf} from '../tables';
 import {bottleneckMarks, cutOffMarks} from './findingMarks';
 import {pathMark, rounded, textMark} from './inks';
 import {labelMarks} from './labels';
@@ -19,6 +21,7 @@ const m = defineMessages({
     id: 'report.sitePlan.description',
     defaultMessage: 'The site drawn to scale, with north up',
   },
+  summary: {id: 'report.site.summary', defaultMessage: '{kind}: {counts}.'},
   north: {
     id: 'report.sitePlan.north',
     description: 'The letter on a north arrow',
@@ -68,6 +71,17 @@ function northArrow(letter: string, x: number, y: number): Mark[] {
     pathMark(`M${x} ${y - 24}l8 29l-8 -7z`, {...ink, fill: PAPER.ground}),
     textMark(x - 18, y - 8, letter, {fontSize: 13, fontWeight: 'bold'}),
   ];
+}
+
+/** One line for each kind of object that has no table. */
+function summaries({plan, format: {intl}}: ReportSource): string[] {
+  return OBJECT_LISTS.flatMap(list => {
+    const {words, summary} = kindOf(list);
+    if (!summary || plan[list].length === 0) return [];
+    const kind = intl.formatMessage(words.many);
+    const counts = summary(plan[list], intl);
+    return intl.formatMessage(m.summary, {kind, counts});
+  });
 }
 
 /** Drawn from the plan's own shapes: map imagery may not be copied. */
@@ -125,6 +139,7 @@ export function sitePlanSection(source: ReportSource): Section {
           bottlenecks: bottlenecks.length > 0,
         }),
       },
+      ...notesOf(...summaries(source)),
     ],
   };
 }

@@ -4,75 +4,26 @@ import type {
   Bottleneck,
   CongestionFigures,
   CorridorFigures,
-  ExitFigures,
 } from '../../../analysis/results';
-import {isVehicleGate, type Exit} from '../../../objects/exit';
 import {openingNames} from '../../../text/bottleneck';
 import {NO_FIGURE} from '../../../text/formatter';
 import {objectNames} from '../../../text/objectName';
-import {
-  corridorKindWords,
-  exitStateWords,
-  objectListWords,
-  terms,
-} from '../../../text/words';
+import {corridorKindWords, objectListWords, terms} from '../../../text/words';
 import type {ReportSource, Section} from '../model';
-import {columnMakers, objectTable, table, verdictCell} from '../tables';
+import {
+  columnMakers,
+  MOST_NAMES,
+  objectTable,
+  table,
+  verdictCell,
+} from '../tables';
 
 const m = defineMessages({
-  state: {id: 'report.exits.state', defaultMessage: 'State'},
-  usableWidth: {id: 'report.exits.usableWidth', defaultMessage: 'Usable width'},
-  allZones: {id: 'report.exits.allZones', defaultMessage: 'All zones'},
-  allBut: {
-    id: 'report.exits.allBut',
-    defaultMessage: 'All zones except {names}',
-  },
-  noExits: {id: 'report.exits.none', defaultMessage: 'The plan has no exits.'},
   openings: {id: 'report.bottlenecks.openings', defaultMessage: 'Openings'},
   clearAt: {id: 'report.bottlenecks.clearAt', defaultMessage: 'Clear after'},
   capacity: {id: 'report.points.capacity', defaultMessage: 'Flow capacity'},
   crossedBy: {id: 'report.corridors.crossedBy', defaultMessage: 'Crossed by'},
 });
-
-export const {usableWidth} = m;
-const MOST_NAMES = 4;
-
-/** Names the zones, or on a large site the few that are left out. */
-function linkedZones({plan, format: {intl}}: ReportSource, exit: Exit): string {
-  if (isVehicleGate(exit)) return NO_FIGURE;
-  const {zoneIds} = exit;
-  const names = (ids: string[]): string =>
-    objectNames(intl, plan, 'zones', ids, MOST_NAMES);
-  const unlinked = plan.zones.length - zoneIds.length;
-  if (unlinked === 0 && zoneIds.length > 1)
-    return intl.formatMessage(m.allZones);
-  if (zoneIds.length <= MOST_NAMES || unlinked > MOST_NAMES)
-    return names(zoneIds) || NO_FIGURE;
-  const linked = new Set(zoneIds);
-  const others = plan.zones.map(({id}) => id).filter(id => !linked.has(id));
-  return intl.formatMessage(m.allBut, {names: names(others)});
-}
-
-export function exitsSection(source: ReportSource): Section {
-  const {plan, analysis, format} = source;
-  const {intl} = format;
-  const {words, figures} = columnMakers<ExitFigures>(format);
-  const blocks = objectTable(source, 'exits', analysis.exits, [
-    figures(terms.width, 'length', (_, i) => plan.exits[i]!.widthM),
-    figures(m.usableWidth, 'length', exit =>
-      exit.state === 'open' ? exit.widthM : null,
-    ),
-    words(m.state, ({state}) => intl.formatMessage(exitStateWords[state])),
-    words(objectListWords.zones, (_, i) => linkedZones(source, plan.exits[i]!)),
-  ]);
-  return {
-    title: intl.formatMessage(objectListWords.exits),
-    blocks:
-      blocks.length > 0
-        ? blocks
-        : [{kind: 'text', text: intl.formatMessage(m.noExits)}],
-  };
-}
 
 export function bottlenecksSection({
   plan,

@@ -1,10 +1,8 @@
 import {defineMessages} from '@formatjs/intl';
 
-import {kindOf, OBJECT_LISTS} from '../../../objects/registry';
 import {limitWords, terms} from '../../../text/words';
 import type {Block, ReportSource, Section} from '../model';
-import {verdictCell} from '../tables';
-import {exitLostBlocks} from './verdict';
+import {notesOf, verdictCell} from '../tables';
 
 const m = defineMessages({
   title: {id: 'report.site.title', defaultMessage: 'Site totals'},
@@ -12,80 +10,108 @@ const m = defineMessages({
     id: 'report.site.inZones',
     defaultMessage: 'In {count, plural, one {# zone} other {# zones}}',
   },
-  time: {id: 'report.site.time', defaultMessage: 'T_clear, everyone leaving'},
-  target: {id: 'report.site.target', defaultMessage: 'Target {time}'},
-  summary: {id: 'report.site.summary', defaultMessage: '{kind}: {counts}.'},
-  stages: {
-    id: 'report.site.stages',
+  time: {
+    id: 'report.site.clearance',
+    description: 'The time in which everybody gets out',
+    defaultMessage: 'Clearance time',
+  },
+  directed: {
+    id: 'report.site.directed',
+    description:
+      'Stewards send people to the exits that clear the site soonest',
+    defaultMessage: 'Everyone leaving, directed. Target {time}',
+  },
+  noTime: {
+    id: 'report.site.noTime',
+    defaultMessage: 'Some people cannot get out. Target {time}',
+  },
+  nearest: {
+    id: 'report.site.nearest',
+    description: 'The site’s time when everybody takes their nearest exit',
+    defaultMessage: 'Nearest-exit time',
+  },
+  undirected: {
+    id: 'report.site.undirected',
+    defaultMessage: 'If nobody directs the crowd',
+  },
+  groundOnly: {
+    id: 'report.site.groundOnly',
     defaultMessage:
-      'Site areas and capacities leave out stages. The population counts everybody.',
+      'Both capacities count only ground and seats, not the ways out.',
+  },
+  stages: {
+    id: 'report.site.stagesApart',
+    defaultMessage:
+      'Site areas and capacities leave out stages. Population and permitted occupancy count their crews too.',
   },
 });
 
-/** The three figures that a reader looks for first. */
+export const {maximumNote} = defineMessages({
+  maximumNote: {
+    id: 'report.maximumNote',
+    description: 'Maximum capacity is the point past which a crowd is critical',
+    defaultMessage:
+      'Maximum capacity is no figure to plan for: plan for the permitted occupancy.',
+  },
+});
+
+/** The figures that a reader looks for first. */
 export function keyFigures({plan, analysis, format}: ReportSource): Block {
-  const {formatMessage} = format.intl;
+  const {formatMessage: t} = format.intl;
   const {site} = analysis;
   const {targetClearMin} = plan.standard;
+  const isTrapped = site.tClearMin === null && site.evacuation === 'fail';
   return {
     kind: 'figures',
     figures: [
       {
-        label: formatMessage(terms.population),
+        label: t(terms.population),
         value: format.people(site.population),
-        note: formatMessage(m.inZones, {count: plan.zones.length}),
+        note: t(m.inZones, {count: plan.zones.length}),
       },
       {
-        label: formatMessage(terms.permitted),
+        label: t(terms.permitted),
         value: format.people(site.permitted),
-        note: formatMessage(limitWords[site.permittedLimit]),
+        note: t(limitWords[site.permittedLimit]),
       },
       {
-        label: formatMessage(m.time),
+        label: t(m.time),
         value: format.minutes(site.tClearMin, targetClearMin),
-        note: formatMessage(m.target, {time: format.target(targetClearMin)}),
+        note: t(isTrapped ? m.noTime : m.directed, {
+          time: format.target(targetClearMin),
+        }),
+      },
+      {
+        label: t(m.nearest),
+        value: format.minutes(site.nearestExitMin, targetClearMin),
+        note: t(m.undirected),
       },
     ],
   };
 }
 
-/** One line for each kind of object that has no table. */
-export function summaryBlocks({plan, format: {intl}}: ReportSource): Block[] {
-  return OBJECT_LISTS.flatMap((list): Block[] => {
-    const {words, summary} = kindOf(list);
-    if (!summary || plan[list].length === 0) return [];
-    const kind = intl.formatMessage(words.many);
-    const counts = summary(plan[list], intl);
-    return [
-      {kind: 'text', text: intl.formatMessage(m.summary, {kind, counts})},
-    ];
-  });
-}
-
-export function siteSection(source: ReportSource): Section {
-  const {format, analysis} = source;
-  const {formatMessage} = format.intl;
+export function siteSection({plan, format, analysis}: ReportSource): Section {
+  const {formatMessage: t} = format.intl;
   const {site} = analysis;
   return {
-    title: formatMessage(m.title),
+    title: t(m.title),
     blocks: [
       {
         kind: 'facts',
         facts: [
-          [formatMessage(terms.grossArea), format.area(site.grossM2)],
-          [formatMessage(terms.usableArea), format.area(site.usableM2)],
-          [formatMessage(terms.safeCapacity), format.people(site.safeCapacity)],
-          [formatMessage(terms.maxCapacity), format.people(site.maxCapacity)],
-          [
-            formatMessage(terms.evacuation),
-            verdictCell(format, site.evacuation),
-          ],
-          [formatMessage(terms.verdict), verdictCell(format, site.verdict)],
+          [t(terms.grossArea), format.area(site.grossM2)],
+          [t(terms.usableArea), format.area(site.usableM2)],
+          [t(terms.safeCapacity), format.people(site.safeCapacity)],
+          [t(terms.maxCapacity), format.people(site.maxCapacity)],
+          [t(terms.evacuation), verdictCell(format, site.evacuation)],
+          [t(terms.verdict), verdictCell(format, site.verdict)],
         ],
       },
-      ...summaryBlocks(source),
-      {kind: 'note', text: formatMessage(m.stages)},
-      ...exitLostBlocks(source),
+      ...notesOf(
+        t(m.groundOnly),
+        t(maximumNote),
+        plan.zones.some(({type}) => type === 'stage') && t(m.stages),
+      ),
     ],
   };
 }

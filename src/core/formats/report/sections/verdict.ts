@@ -2,8 +2,9 @@ import {defineMessages} from '@formatjs/intl';
 
 import {describeFinding} from '../../../text/describeFinding';
 import {describeRemedy} from '../../../text/describeFix';
-import {objectName} from '../../../text/objectName';
-import type {Block, ReportSource} from '../model';
+import {terms} from '../../../text/words';
+import type {Block, ReportSource, Section} from '../model';
+import {keyFigures} from './site';
 
 const titles = defineMessages({
   pass: {
@@ -35,24 +36,6 @@ const reasons = defineMessages({
   },
 });
 
-const m = defineMessages({
-  lostInTime: {
-    id: 'report.exitLost.inTime',
-    defaultMessage:
-      'With the worst single exit lost ({exit}), the site clears in {time}, within the target.',
-  },
-  lostLate: {
-    id: 'report.exitLost.late',
-    defaultMessage:
-      'The check for a lost exit fails: without {exit}, the site clears in {time} against a target of {target}, or people walk too far. This check is not part of the verdict.',
-  },
-  lostStrands: {
-    id: 'report.exitLost.strands',
-    defaultMessage:
-      'The check for a lost exit fails: without {exit}, some people have no way out. This check is not part of the verdict.',
-  },
-});
-
 export function verdictBlock({plan, analysis, format}: ReportSource): Block {
   const {formatMessage} = format.intl;
   const {verdict} = analysis.site;
@@ -68,7 +51,7 @@ export function verdictBlock({plan, analysis, format}: ReportSource): Block {
 }
 
 /** Every finding, worst first, with what would clear it. */
-export function findingBlocks({plan, analysis, format}: ReportSource): Block[] {
+function findingBlocks({plan, analysis, format}: ReportSource): Block[] {
   const items = analysis.findings.map(finding => ({
     text: describeFinding(format, plan, analysis, finding),
     details: [describeRemedy(format, finding)],
@@ -76,24 +59,11 @@ export function findingBlocks({plan, analysis, format}: ReportSource): Block[] {
   return items.length > 0 ? [{kind: 'list', numbered: true, items}] : [];
 }
 
-export function exitLostBlocks({
-  plan,
-  analysis,
-  format,
-}: ReportSource): Block[] {
-  const lost = analysis.site.worstExitLost;
-  if (!lost) return [];
-  const {targetClearMin} = plan.standard;
-  const values = {
-    exit: objectName(format.intl, plan, {list: 'exits', id: lost.exitId}),
-    time: format.minutes(lost.tClearMin, targetClearMin),
-    target: format.target(targetClearMin),
-  };
-  if (lost.evacuation === 'pass') {
-    return [
-      {kind: 'text', text: format.intl.formatMessage(m.lostInTime, values)},
-    ];
-  }
-  const message = lost.tClearMin === null ? m.lostStrands : m.lostLate;
-  return [{kind: 'warning', text: format.intl.formatMessage(message, values)}];
+/** What the first page holds: the verdict, the key figures and the reasons. */
+export function openingSections(source: ReportSource): Section[] {
+  const {formatMessage: t} = source.format.intl;
+  return [
+    {blocks: [verdictBlock(source), keyFigures(source)]},
+    {title: t(terms.findings), blocks: findingBlocks(source)},
+  ];
 }

@@ -1,6 +1,7 @@
 import {defineMessages} from '@formatjs/intl';
 
 import type {ZoneFigures} from '../../../analysis/results';
+import {FIELD_LABELS} from '../../../plan/fieldLabels';
 import {terms, zoneTypeWords} from '../../../text/words';
 import type {ReportSource} from '../model';
 import {columnMakers, riskCell, verdictCell, type ColumnOf} from '../tables';
@@ -8,6 +9,11 @@ import {columnMakers, riskCell, verdictCell, type ColumnOf} from '../tables';
 const m = defineMessages({
   exitWidth: {id: 'report.zones.exitWidth', defaultMessage: 'Exit width'},
   limitedBy: {id: 'report.zones.limitedBy', defaultMessage: 'Limited by'},
+  alone: {
+    id: 'report.zones.alone',
+    description: 'The formula’s time, as if no other zone used the exits',
+    defaultMessage: 'T_clear, zone alone',
+  },
 });
 
 const limits = defineMessages({
@@ -23,7 +29,11 @@ const limits = defineMessages({
     description: 'No exit, cut off from its exits, or too far from them',
     defaultMessage: 'No way out',
   },
-  exits: {id: 'report.limit.exits', defaultMessage: 'Exits'},
+  exits: {
+    id: 'report.limit.time',
+    description: 'With more people, a queue or a walk would miss the target',
+    defaultMessage: 'Time to get out',
+  },
   'too-few-exits': {
     id: 'report.limit.tooFewExits',
     defaultMessage: 'Number of exits',
@@ -55,6 +65,8 @@ type ColumnName =
   | 'population'
   | 'density'
   | 'perPerson'
+  | 'safeDensity'
+  | 'seats'
   | 'safe'
   | 'max'
   | 'risk'
@@ -71,14 +83,19 @@ type ColumnName =
 /** Every column that a document may show for zones. */
 export function zoneColumns({
   plan,
+  analysis: {site},
   format,
   riskThresholds,
 }: ReportSource): Record<ColumnName, ZoneColumn> {
   const {words, figures} = columnMakers<ZoneFigures>(format);
   const {formatMessage} = format.intl;
   const {targetClearMin, maxTravelM} = plan.standard;
-  const nearestThreshold = ({density, maxDensity}: ZoneFigures): number =>
-    [...riskThresholds, maxDensity].reduce((a, b) =>
+  const nearestThreshold = ({
+    density,
+    safeDensity,
+    maxDensity,
+  }: ZoneFigures): number =>
+    [...riskThresholds, safeDensity, maxDensity].reduce((a, b) =>
       Math.abs(a - (density ?? 0)) < Math.abs(b - (density ?? 0)) ? a : b,
     );
   return {
@@ -87,7 +104,10 @@ export function zoneColumns({
     ),
     gross: figures(terms.grossArea, 'area', zone => zone.grossM2),
     usable: figures(terms.usableArea, 'area', zone => zone.usableM2),
-    population: figures(terms.population, 'people', zone => zone.population),
+    population: {
+      ...figures(terms.population, 'people', zone => zone.population),
+      total: format.people(site.population),
+    },
     density: figures(
       terms.density,
       'density',
@@ -95,6 +115,17 @@ export function zoneColumns({
       zone => ({limit: nearestThreshold(zone)}),
     ),
     perPerson: figures(terms.areaPerPerson, 'area', zone => zone.areaPerPerson),
+    safeDensity: figures(
+      FIELD_LABELS.safeDensity,
+      'density',
+      zone => zone.safeDensity,
+      zone => ({limit: zone.safeDensity}),
+    ),
+    seats: figures(
+      FIELD_LABELS.seats,
+      'people',
+      (_, i) => plan.zones[i]!.seats ?? null,
+    ),
     safe: figures(terms.safeCapacity, 'people', zone => zone.safeCapacity),
     max: figures(terms.maxCapacity, 'people', zone => zone.maxCapacity),
     risk: words(terms.risk, zone => riskCell(format, zone.risk)),
@@ -108,7 +139,7 @@ export function zoneColumns({
     ),
     emsReach: figures(terms.emsReach, 'distance', zone => zone.emsReachM),
     tClear: figures(
-      terms.tClear,
+      m.alone,
       'minutes',
       zone => zone.tClearMin,
       () => ({limit: targetClearMin}),
@@ -116,15 +147,23 @@ export function zoneColumns({
     together: figures(
       terms.together,
       'minutes',
-      zone => zone.tTogetherMin,
+      zone => (zone.population > 0 ? zone.tTogetherMin : null),
       () => ({limit: targetClearMin}),
     ),
-    permitted: figures(terms.permitted, 'people', zone => zone.permitted),
+    permitted: {
+      ...figures(terms.permitted, 'people', zone => zone.permitted),
+      total: format.people(site.permitted),
+    },
     limitedBy: words(m.limitedBy, zone =>
       formatMessage(limits[zone.permittedLimit]),
     ),
     evacuation: words(terms.evacuation, zone =>
-      verdictCell(format, zone.evacuation),
+      verdictCell(
+        format,
+        zone.population === 0 && zone.evacuation === 'pass'
+          ? 'empty'
+          : zone.evacuation,
+      ),
     ),
   };
 }

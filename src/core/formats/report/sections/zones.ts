@@ -2,8 +2,9 @@ import {defineMessages} from '@formatjs/intl';
 
 import type {ZoneFigures} from '../../../analysis/results';
 import {deductionWords} from '../../../text/working';
-import type {ReportSource, Section} from '../model';
-import {columnMakers, objectTable} from '../tables';
+import type {Block, ReportSource, Section} from '../model';
+import {columnIf, columnMakers, notesOf, objectTable} from '../tables';
+import {maximumNote} from './site';
 import {zoneColumns, type ZoneColumn} from './zoneColumns';
 
 const m = defineMessages({
@@ -16,6 +17,11 @@ const m = defineMessages({
     id: 'report.zones.ground',
     defaultMessage: 'Usable area of each zone',
   },
+  times: {
+    id: 'report.zones.times',
+    defaultMessage:
+      '“Everyone leaving” is the zone’s clearance time, and is set against the target of {target}. T_clear is only the least that it could be: it leaves out other zones, narrow places and any start delay.',
+  },
   emptyZones: {
     id: 'report.zones.empty',
     defaultMessage:
@@ -23,55 +29,65 @@ const m = defineMessages({
   },
 });
 
+type Deduction = keyof typeof deductionWords;
+
+/** Capacity, evacuation and the working of usable area, each zone by zone. */
 export function zoneSections(source: ReportSource): Section[] {
-  const {format, analysis} = source;
-  const {formatMessage} = format.intl;
+  const {plan, format, analysis} = source;
+  const {formatMessage: t} = format.intl;
   const {zones} = analysis;
+  if (zones.length === 0) return [];
   const c = zoneColumns(source);
-  const zoneTable = (columns: ZoneColumn[]): Section['blocks'] =>
+  const zoneTable = (columns: ZoneColumn[]): Block[] =>
     objectTable(source, 'zones', zones, columns);
 
   const {figures} = columnMakers<ZoneFigures>(format);
-  const deductions = (
-    Object.keys(deductionWords) as (keyof typeof deductionWords)[]
-  )
-    .filter(key => zones.some(zone => zone.deductions[key] > 0))
-    .map(key =>
+  const deductions = (Object.keys(deductionWords) as Deduction[]).flatMap(key =>
+    columnIf(
+      zones.some(zone => zone.deductions[key] > 0),
       figures(deductionWords[key], 'area', zone => zone.deductions[key]),
-    );
-  const hasEmsReach = zones.some(zone => zone.emsReachM !== null);
-  const evacuation = zoneTable([
-    c.exitWidth,
-    c.travel,
-    c.farthest,
-    ...(hasEmsReach ? [c.emsReach] : []),
-    c.tClear,
-    c.together,
-    c.permitted,
-    c.limitedBy,
-    c.evacuation,
-  ]);
-  if (zones.some(zone => zone.population === 0 && zone.evacuation !== 'pass')) {
-    evacuation.push({kind: 'note', text: formatMessage(m.emptyZones)});
-  }
+    ),
+  );
 
   return [
     {
-      title: formatMessage(m.capacity),
-      blocks: zoneTable([
-        c.type,
-        c.usable,
-        c.population,
-        c.density,
-        c.perPerson,
-        c.safe,
-        c.max,
-        c.risk,
-      ]),
+      title: t(m.capacity),
+      blocks: [
+        ...zoneTable([
+          c.usable,
+          c.population,
+          c.density,
+          c.perPerson,
+          c.safe,
+          c.max,
+          c.risk,
+        ]),
+        ...notesOf(t(maximumNote)),
+      ],
     },
-    {title: formatMessage(m.evacuation), blocks: evacuation},
     {
-      title: formatMessage(m.ground),
+      title: t(m.evacuation),
+      blocks: [
+        ...zoneTable([
+          c.exitWidth,
+          c.travel,
+          c.farthest,
+          ...columnIf(
+            zones.some(zone => zone.emsReachM !== null),
+            c.emsReach,
+          ),
+          c.tClear,
+          c.together,
+          c.evacuation,
+        ]),
+        ...notesOf(
+          t(m.times, {target: format.target(plan.standard.targetClearMin)}),
+          zones.some(zone => zone.population === 0) && t(m.emptyZones),
+        ),
+      ],
+    },
+    {
+      title: t(m.ground),
       blocks: zoneTable([c.gross, ...deductions, c.usable]),
     },
   ];

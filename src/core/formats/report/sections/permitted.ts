@@ -1,0 +1,73 @@
+import {defineMessages} from '@formatjs/intl';
+
+import {scenarioOf} from '../../../plan/edits';
+import {terms} from '../../../text/words';
+import type {ReportSource, Section} from '../model';
+import {columnIf, notesOf, objectTable} from '../tables';
+import {zoneColumns} from './zoneColumns';
+
+const m = defineMessages({
+  rule: {
+    id: 'report.permitted.rule',
+    defaultMessage:
+      'No zone may hold more than its own figure. The figures add up to the site’s {people}, and together they meet every check that depends on the number of people.',
+  },
+  fails: {
+    id: 'report.permitted.fails',
+    defaultMessage:
+      'They are no approval of this plan: keeping to them does not resolve a finding that has another cause.',
+  },
+  crew: {
+    id: 'report.permitted.crew',
+    description: 'The crew are the people who work on a stage',
+    defaultMessage:
+      'The site’s figure includes the crew of each stage, whose places cannot be given to the public.',
+  },
+  multiplier: {
+    id: 'report.permitted.multiplier',
+    defaultMessage:
+      'All figures are people on the site, after the scenario’s multiplier of {factor}.',
+  },
+});
+
+/** One figure for each zone, what limits it, and their sum. */
+export function permittedSection(source: ReportSource): Section {
+  const {plan, analysis, format} = source;
+  const {formatMessage: t} = format.intl;
+  const {site, zones} = analysis;
+  if (zones.length === 0) return {blocks: []};
+
+  const c = zoneColumns(source);
+  const {popMultiplier} = scenarioOf(plan, analysis.scenarioId);
+  const hasCrew = zones.some(
+    (zone, i) => plan.zones[i]!.type === 'stage' && zone.permitted > 0,
+  );
+  const rule = t(m.rule, {people: format.people(site.permitted)});
+  return {
+    title: t(terms.permitted),
+    blocks: [
+      {
+        kind: 'text',
+        text: site.verdict === 'fail' ? `${rule} ${t(m.fails)}` : rule,
+      },
+      ...objectTable(source, 'zones', zones, [
+        c.type,
+        c.usable,
+        c.safeDensity,
+        ...columnIf(
+          plan.zones.some(({seats}) => seats !== undefined),
+          c.seats,
+        ),
+        c.safe,
+        c.population,
+        c.permitted,
+        c.limitedBy,
+      ]),
+      ...notesOf(
+        hasCrew && t(m.crew),
+        popMultiplier !== 1 &&
+          t(m.multiplier, {factor: format.limit('factor', popMultiplier)}),
+      ),
+    ],
+  };
+}
