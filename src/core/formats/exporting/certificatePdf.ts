@@ -1,6 +1,7 @@
 import {defineMessages} from '@formatjs/intl';
 
 import {certificate} from '../report/certificate';
+import {withRoutes} from '../report/drawing/routeMarks';
 import {renderHtml} from '../report/renderHtml';
 import {PDF, type ExportFormat} from './format';
 
@@ -21,5 +22,5 @@ export const certificatePdf: ExportFormat = {
   ...m,
   ...PDF,
   needsAnalysis: true,
-  write: source => renderHtml(certificate(source)),
+  write: source => renderHtml(certificate(withRoutes(source))),
 };

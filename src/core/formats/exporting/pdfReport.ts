@@ -1,6 +1,7 @@
 import {defineMessages} from '@formatjs/intl';
 
 import {capacityReport} from '../report/capacityReport';
+import {withRoutes} from '../report/drawing/routeMarks';
 import {renderHtml} from '../report/renderHtml';
 import {PDF, type ExportFormat} from './format';
 
@@ -18,5 +19,5 @@ export const pdfReport: ExportFormat = {
   ...m,
   ...PDF,
   needsAnalysis: true,
-  write: source => renderHtml(capacityReport(source)),
+  write: source => renderHtml(capacityReport(withRoutes(source))),
 };

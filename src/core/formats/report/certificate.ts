@@ -9,6 +9,8 @@ import {assumptionsSection} from './sections/assumptions';
 import {exitsSection} from './sections/exits';
 import {leftOutSection, limitsSection} from './sections/method';
 import {permittedSection} from './sections/permitted';
+import {stewardsSection} from './sections/queues';
+import {rulesSection} from './sections/rules';
 import {openingSections, verdictBlock} from './sections/verdict';
 
 const m = defineMessages({
@@ -74,8 +76,10 @@ function signaturesSection(source: ReportSource): Section {
 export function certificate(source: ReportSource): Report {
   const report = reportDocument(source, m.title, openingSections(source), [
     permittedSection(source),
+    rulesSection(source),
     sitePlanSection(source),
     exitsSection(source),
+    stewardsSection(source),
     assumptionsSection(source),
     limitsSection(source),
     leftOutSection(source),

@@ -1,5 +1,6 @@
 import type {Analysis, Risk, Verdict} from '../../analysis/results';
 import type {Plan, RiskThresholds} from '../../plan/records';
+import type {Ribbon} from '../../ribbons/ribbons';
 import {NO_FIGURE, type Formatter} from '../../text/formatter';
 
 /** What a report is written from. The analysis must be of this very plan. */
@@ -9,11 +10,14 @@ export type ReportSource = {
   riskThresholds: RiskThresholds;
   format: Formatter;
   date: Date;
+  /** The routes to draw on the site plan. They take a while, so the caller brings them. */
+  ribbons?: Ribbon[];
   /** Of the site plan, where it is not printed: labels keep their size. */
   planWidth?: number;
 };
 
-export type Cell = string | {text: string; tone: Verdict | Risk};
+export type Tone = Verdict | Risk | 'condition';
+export type Cell = string | {text: string; tone: Tone};
 export type Fact = [label: string, value: Cell];
 /** A column of figures has a unit, which is empty for a count. */
 export type Column = {title: string; unit?: string};

@@ -21,7 +21,7 @@ body { font: 9.5pt/1.4 ${FONT}; color: ${PAPER.text}; overflow-wrap: anywhere; -
 header { border-top: 5pt solid ${PAPER.darkBlue}; padding-top: 12pt }
 h1 { font-size: 22pt; line-height: 1.15; color: ${PAPER.darkBlue} }
 h2 { font-size: 12pt; color: ${PAPER.darkBlue}; margin-top: 16pt; break-after: avoid; counter-increment: part }
-h2::before { content: counter(part); display: inline-block; min-width: 20pt; color: ${PAPER.blue} }
+h2::before { content: counter(part); display: inline-block; min-width: 22pt; color: ${PAPER.blue} }
 main { counter-reset: part }
 section > * + *, section > :first-child:not(h2) { margin-top: 7pt }
 .note { break-before: avoid }
@@ -40,7 +40,7 @@ section > * + *, section > :first-child:not(h2) { margin-top: 7pt }
 .verdict.fail * { color: ${PAPER.ground} }
 .warning { border-color: ${fail} }
 .pass { color: ${pass} } .fail { color: ${fail} } .empty { color: ${empty} }
-span.pass, span.fail, span.critical { font-weight: bold }
+span.pass, span.fail, span.critical, span.condition { font-weight: bold }
 td span { white-space: nowrap }
 .low::before, .moderate::before, .high::before, .critical::before { content: ''; display: inline-block; width: 6pt; height: 6pt; margin-right: 3pt; border-radius: 50% }
 ${riskDots}

@@ -35,7 +35,7 @@ type ColumnMakers<Item> = {
   figures(
     title: MessageDescriptor,
     quantity: Quantity,
-    value: (item: Item, i: number) => number | null,
+    value: (item: Item, i: number) => number | null | undefined,
     how?: (item: Item, i: number) => FigureOptions,
   ): ColumnOf<Item>;
 };

@@ -89,6 +89,7 @@ export function ExportScreen(): ReactElement {
         <FigureRow label={formatMessage(terms.verdict)}>
           <Badge
             verdict={status === 'current' ? analysis!.site.verdict : status}
+            conditions={analysis?.conditions.length}
           />
         </FigureRow>
       </Section>

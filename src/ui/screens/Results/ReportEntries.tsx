@@ -18,6 +18,8 @@ const LONG_VALUE = 24;
 
 export function CellBadge({cell}: {cell: Exclude<Cell, string>}): ReactElement {
   const {tone, text} = cell;
+  // In the amber of a moderate risk: to be heeded, but no failure.
+  if (tone === 'condition') return <Badge risk="moderate" label={text} />;
   return tone === 'pass' || tone === 'fail' || tone === 'empty' ? (
     <Badge verdict={tone} label={text} />
   ) : (

@@ -5,6 +5,7 @@ import type {TextIntl} from '../../../text/formatter';
 import type {Drawing, Mark} from '../model';
 import {BOTTLENECK_LOOK, BOTTLENECK_RADIUS, CUT_OFF_LOOK} from './findingMarks';
 import {circleMark, inkOf, markerMark, pathMark} from './inks';
+import {ROUTE_LOOK} from './routeMarks';
 
 const SWATCH = {width: 18, height: 14};
 const MIDDLE = {x: 9, y: 7};
@@ -22,7 +23,7 @@ function swatchMarks(look: Look, isStrip: boolean): Mark[] {
 export function legend(
   intl: TextIntl,
   drawing: Drawn[],
-  has: {cutOffGround: boolean; bottlenecks: boolean},
+  has: {routes: boolean; cutOffGround: boolean; bottlenecks: boolean},
 ): Drawing[] {
   const swatches = new Map<Look, Mark[]>();
   const add = (look: Look, isStrip: boolean = false): void => {
@@ -31,6 +32,7 @@ export function legend(
   for (const look of Object.values(RISK_LOOKS.plan)) add(look);
   for (const {look, footprint} of drawing)
     add(look, footprint.form === 'strip');
+  if (has.routes) add(ROUTE_LOOK, true);
   if (has.cutOffGround) add(CUT_OFF_LOOK);
   if (has.bottlenecks) {
     swatches.set(BOTTLENECK_LOOK, [

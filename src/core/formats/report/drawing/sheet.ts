@@ -4,7 +4,11 @@ import type {Position} from '../../../plan/records';
 import {rounded} from './inks';
 
 /** From the ground to the drawing, where y runs down the page. */
-export type Sheet = {toSheet: (position: Position) => Point; middle: Point};
+export type Sheet = {
+  toSheet: (position: Position) => Point;
+  middle: Point;
+  unitsPerMetre: number;
+};
 
 const through = (points: Point[]): string =>
   `M${points.map(({x, y}) => `${rounded(x)} ${rounded(y)}`).join('L')}`;

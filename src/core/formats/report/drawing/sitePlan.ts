@@ -13,6 +13,7 @@ import {pathMark, rounded, textMark} from './inks';
 import {labelMarks} from './labels';
 import {legend} from './legend';
 import {groundMarks, markerMarks} from './objectMarks';
+import {routeMarks} from './routeMarks';
 import type {Sheet} from './sheet';
 
 const m = defineMessages({
@@ -103,6 +104,7 @@ export function sitePlanSection(source: ReportSource): Section {
   const middle = {x: width / 2, y: siteHeight / 2};
   const sheet: Sheet = {
     middle,
+    unitsPerMetre,
     toSheet(position) {
       const {x, y} = frame.toPoint(position);
       return {x: middle.x + x * unitsPerMetre, y: middle.y - y * unitsPerMetre};
@@ -110,6 +112,7 @@ export function sitePlanSection(source: ReportSource): Section {
   };
 
   const objects = drawingOf(plan, analysis, {scenarioId: analysis.scenarioId});
+  const routes = routeMarks(source, sheet);
   const cutOff = cutOffMarks(analysis, sheet);
   const bottlenecks = bottleneckMarks(analysis, sheet);
   const page = {minX: 0, minY: 0, maxX: width, maxY: siteHeight};
@@ -121,6 +124,7 @@ export function sitePlanSection(source: ReportSource): Section {
     marks: [
       ...groundMarks(objects, sheet),
       ...cutOff,
+      ...routes,
       ...markerMarks(objects, sheet),
       ...bottlenecks,
       ...labelMarks(source, objects, sheet, page),
@@ -135,6 +139,7 @@ export function sitePlanSection(source: ReportSource): Section {
         kind: 'sitePlan',
         drawing,
         legend: legend(format.intl, objects, {
+          routes: routes.length > 0,
           cutOffGround: cutOff.length > 0,
           bottlenecks: bottlenecks.length > 0,
         }),

@@ -1,7 +1,6 @@
 import {defineMessages, type MessageDescriptor} from '@formatjs/intl';
 
 import type {
-  CorridorFigures,
   ExitFigures,
   Opening,
   ZoneFigures,
@@ -26,6 +25,7 @@ import {
   objectTable,
   type ColumnOf,
 } from '../tables';
+import {clearWidthOf, corridorRows} from './corridors';
 import {usableWidth} from './exits';
 
 const m = defineMessages({
@@ -160,21 +160,14 @@ function exits(source: ReportSource): Block[] {
 }
 
 function corridors(source: ReportSource): Block[] {
-  const {plan, analysis, format} = source;
-  // Clear width is rounded to 0.01 m, so where nothing narrows it the typed width is truer.
-  const egress = analysis.corridors.flatMap((figures, i) => {
-    const {kind, widthM} = plan.corridors[i]!;
-    if (kind !== 'egress') return [];
-    return figures.narrowestAt ? figures : {...figures, clearWidthM: widthM};
-  });
   return objectTable(
     source,
     'corridors',
-    egress,
-    comparedColumns<CorridorFigures>(
-      format,
+    corridorRows(source).filter(({typed}) => typed.kind === 'egress'),
+    comparedColumns(
+      source.format,
       terms.clearWidth,
-      corridor => corridor.clearWidthM,
+      clearWidthOf,
       ({crossings}) => crossings.length > 0 && m.crossed,
     ),
   );

@@ -1,22 +1,24 @@
 import {defineMessages} from '@formatjs/intl';
 
-import {settleStandard} from '../../../plan/copies';
+import {
+  describeValue,
+  sourceOfValue,
+  STANDARD_VALUES,
+} from '../../../checks/standardValues';
 import {scenarioOf} from '../../../plan/edits';
+import {FIELD_LABELS} from '../../../plan/fieldLabels';
 import type {ZonePolicy} from '../../../plan/records';
-import {SHIPPED_STANDARDS} from '../../../plan/standards';
+import {documentOf} from '../../../text/describeStandard';
 import {NO_FIGURE} from '../../../text/formatter';
 import {objectNames} from '../../../text/objectName';
-import type {Quantity} from '../../../text/quantities';
 import {scenarioName} from '../../../text/scenarioName';
 import {standardName} from '../../../text/standardName';
 import {terms, zoneTypeWords} from '../../../text/words';
-import type {Block, ReportSource, Section} from '../model';
-import {columnMakers, table} from '../tables';
+import type {Block, Fact, ReportSource, Section} from '../model';
+import {columnIf, columnMakers, notesOf, table} from '../tables';
 
 const m = defineMessages({
   title: {id: 'report.assumptions', defaultMessage: 'Assumptions'},
-  safeDensity: {id: 'report.safeDensity', defaultMessage: 'Safe density'},
-  maxDensity: {id: 'report.maxDensity', defaultMessage: 'Maximum density'},
   policy: {id: 'report.policy', defaultMessage: 'Zone policy'},
   policyFor: {id: 'report.policyFor', defaultMessage: '{type} zones'},
   notes: {id: 'report.policyNotes', defaultMessage: 'Notes'},
@@ -31,33 +33,48 @@ const m = defineMessages({
     defaultMessage:
       'Check these values against the current edition of the standard that applies to the site.',
   },
-});
-
-const origins = defineMessages({
-  'planning-default': {
-    id: 'report.origin.planningDefault',
+  converted: {
+    id: 'report.converted',
     defaultMessage:
-      'The safe density follows the 0.5 m² per person in HSE’s event safety guide.',
-  },
-  'uk-sports-ground': {
-    id: 'report.origin.ukSportsGround',
-    defaultMessage:
-      'The values follow the Guide to Safety at Sports Grounds, for level routes.',
-  },
-  'germany-open-air': {
-    id: 'report.origin.germanyOpenAir',
-    defaultMessage:
-      'The values follow MVStättVO §§ 1 and 7: 1.2 m for 600 people, put as a rate over 10 minutes.',
+      'Figures are worked out in metric units and then rounded, so a sum done from those shown may differ slightly.',
   },
 });
 
-/** Names a source only while the values are still the ones that shipped. */
-function editionText({plan, format: {intl}}: ReportSource): string {
-  const {standard} = settleStandard(plan, SHIPPED_STANDARDS);
-  const edition = intl.formatMessage(m.edition);
-  if (!SHIPPED_STANDARDS.includes(standard)) return edition;
-  const origin = origins[standard.id as keyof typeof origins];
-  return `${intl.formatMessage(origin)} ${edition}`;
+const sources = defineMessages({
+  document: {
+    id: 'report.source.document',
+    description: '“After” a document: based on it, but not quoted from it',
+    defaultMessage: 'After {document}: {values}.',
+  },
+  user: {
+    id: 'report.source.user',
+    defaultMessage: 'Changed by the planner: {values}.',
+  },
+  app: {
+    id: 'report.source.app',
+    defaultMessage:
+      'The other values are this app’s own choice. They and the zone policies are credited to no document.',
+  },
+  own: {
+    id: 'report.source.own',
+    defaultMessage:
+      'This standard is the planner’s own, and its values are credited to no document.',
+  },
+});
+
+/** Whose each value is. A document is named only for the values that it gives. */
+function sourcesText({plan: {standard}, format: {intl}}: ReportSource): string {
+  const {formatMessage: t} = intl;
+  const document = documentOf(intl, standard);
+  if (!document) return t(sources.own);
+  const named = (['document', 'user'] as const).flatMap(source => {
+    const labels = STANDARD_VALUES.filter(
+      value => sourceOfValue(standard, value) === source,
+    ).map(({label}) => t(label));
+    if (labels.length === 0) return [];
+    return t(sources[source], {document, values: labels.join('; ')});
+  });
+  return [...named, t(sources.app)].join(' ');
 }
 
 function policyTable({plan, format}: ReportSource): Block[] {
@@ -74,62 +91,64 @@ function policyTable({plan, format}: ReportSource): Block[] {
       }),
     }),
     [
-      figures(m.safeDensity, 'density', policy => policy.safeDensity),
-      figures(m.maxDensity, 'density', policy => policy.maxDensity),
-      ...(hasNotes
-        ? [words(m.notes, policy => policy.notes || NO_FIGURE)]
-        : []),
+      ...(['safeDensity', 'maxDensity'] as const).map(key =>
+        figures(
+          FIELD_LABELS[key],
+          'density',
+          policy => policy[key],
+          policy => ({limit: policy[key]}),
+        ),
+      ),
+      ...columnIf(
+        hasNotes,
+        words(m.notes, policy => policy.notes || NO_FIGURE),
+      ),
     ],
   );
 }
 
-export function assumptionsSection(source: ReportSource): Section {
-  const {plan, analysis, format, riskThresholds} = source;
-  const {formatMessage: t} = format.intl;
-  const {standard} = plan;
+function scenarioFacts({plan, analysis, format}: ReportSource): Fact[] {
+  const {intl} = format;
+  const {formatMessage: t} = intl;
   const scenario = scenarioOf(plan, analysis.scenarioId);
   const closedIds = analysis.exits
     .filter(({state}) => state === 'closed')
     .map(({id}) => id);
-  // As they were typed, so that the figures can be worked out again from them.
-  const stated = (quantity: Quantity, value: number): string =>
-    format.measure(quantity, value, {digits: 3});
+  return [
+    [t(terms.scenario), scenarioName(intl, plan.scenarios, scenario)],
+    [t(terms.multiplier), format.limit('factor', scenario.popMultiplier)],
+    [t(terms.airDerate), format.limit('percent', scenario.airDeratePct)],
+    [
+      t(terms.closedExits),
+      objectNames(intl, plan, 'exits', closedIds) || t(m.none),
+    ],
+  ];
+}
+
+/** Every value of the standard and of the scenario, as it was typed. */
+export function assumptionsSection(source: ReportSource): Section {
+  const {plan, format, riskThresholds} = source;
+  const {formatMessage: t} = format.intl;
+  const {standard} = plan;
   const [low, moderate, high] = riskThresholds.map(one =>
-    stated('density', one),
+    format.limit('density', one),
   );
+  const facts: Fact[] = [
+    [t(terms.standard), standardName(format.intl, standard)],
+    ...STANDARD_VALUES.map((value): Fact => [
+      t(value.label),
+      describeValue(format, standard, value),
+    ]),
+    ...scenarioFacts(source),
+  ];
   return {
     title: t(m.title),
     blocks: [
-      {
-        kind: 'facts',
-        facts: [
-          [t(terms.standard), standardName(format.intl, standard)],
-          [t(m.safeDensity), stated('density', standard.safeDensity)],
-          [t(m.maxDensity), stated('density', standard.maxDensity)],
-          [t(terms.flowRate), stated('flowRate', standard.flowRatePpmPerM)],
-          [t(terms.walkSpeed), stated('speed', standard.walkSpeedMps)],
-          [t(terms.target), stated('minutes', standard.targetClearMin)],
-          [
-            t(terms.maxTravel),
-            standard.maxTravelM === null
-              ? t(m.none)
-              : format.length(standard.maxTravelM),
-          ],
-          [
-            t(terms.scenario),
-            scenarioName(format.intl, plan.scenarios, scenario),
-          ],
-          [t(terms.multiplier), stated('factor', scenario.popMultiplier)],
-          [t(terms.airDerate), stated('percent', scenario.airDeratePct)],
-          [
-            t(terms.closedExits),
-            objectNames(format.intl, plan, 'exits', closedIds) || t(m.none),
-          ],
-        ],
-      },
+      {kind: 'facts', facts},
       ...policyTable(source),
       {kind: 'text', text: t(m.risk, {low, moderate, high})},
-      {kind: 'text', text: editionText(source)},
+      {kind: 'text', text: `${sourcesText(source)} ${t(m.edition)}`},
+      ...notesOf(format.units === 'imperial' && t(m.converted)),
     ],
   };
 }

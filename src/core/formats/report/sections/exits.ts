@@ -17,11 +17,6 @@ import {
 const m = defineMessages({
   state: {id: 'report.exits.state', defaultMessage: 'State'},
   usableWidth: {id: 'report.exits.usableWidth', defaultMessage: 'Usable width'},
-  needed: {
-    id: 'report.exits.needed',
-    description: 'The width that an exit’s people need to be out in time',
-    defaultMessage: 'Needed width',
-  },
   directed: {
     id: 'report.exits.directed',
     description: 'How many use the exit when stewards direct the crowd',
@@ -106,7 +101,7 @@ export function exitsSection(source: ReportSource): Section {
           ),
         ),
         figures(
-          m.needed,
+          terms.neededWidth,
           'length',
           ifOpen(exit => exit.neededWidthM),
         ),

@@ -25,11 +25,6 @@ const m = defineMessages({
     id: 'report.site.noTime',
     defaultMessage: 'Some people cannot get out. Target {time}',
   },
-  nearest: {
-    id: 'report.site.nearest',
-    description: 'The site’s time when everybody takes their nearest exit',
-    defaultMessage: 'Nearest-exit time',
-  },
   undirected: {
     id: 'report.site.undirected',
     defaultMessage: 'If nobody directs the crowd',
@@ -82,7 +77,7 @@ export function keyFigures({plan, analysis, format}: ReportSource): Block {
         }),
       },
       {
-        label: t(m.nearest),
+        label: t(terms.nearestExit),
         value: format.minutes(site.nearestExitMin, targetClearMin),
         note: t(m.undirected),
       },

@@ -1,6 +1,8 @@
 import {defineMessages} from '@formatjs/intl';
 
-import {describeFinding} from '../../../text/describeFinding';
+import type {Finding} from '../../../analysis/results';
+import {distinct} from '../../../lists';
+import {describeFinding, findingTitles} from '../../../text/describeFinding';
 import {describeRemedy} from '../../../text/describeFix';
 import {terms} from '../../../text/words';
 import type {Block, ReportSource, Section} from '../model';
@@ -9,7 +11,10 @@ import {keyFigures} from './site';
 const titles = defineMessages({
   pass: {
     id: 'report.verdict.pass',
-    defaultMessage: 'The plan passes its checks',
+    description:
+      'A condition is something that the organiser must do or accept',
+    defaultMessage:
+      'The plan passes{conditions, plural, =0 { its checks} one {, with # condition} other {, with # conditions}}',
   },
   fail: {id: 'report.verdict.fail', defaultMessage: 'The plan fails'},
   empty: {
@@ -22,7 +27,7 @@ const reasons = defineMessages({
   pass: {
     id: 'report.verdict.pass.reason',
     defaultMessage:
-      'On the stated assumptions, every zone is within its safe capacity, the site clears within {target}, and no congestion point or corridor is flagged.',
+      'On the stated assumptions, every zone is within its safe capacity, a directed crowd clears within {target}, the exit rules are met, and no congestion point or corridor fails.',
   },
   fail: {
     id: 'report.verdict.fail.reason',
@@ -36,34 +41,57 @@ const reasons = defineMessages({
   },
 });
 
+const m = defineMessages({
+  conditions: {
+    id: 'report.conditions',
+    description: 'Things that the organiser must do or accept',
+    defaultMessage: 'Conditions',
+  },
+  mustAccept: {
+    id: 'report.conditions.mustAccept',
+    defaultMessage: 'The organiser must act on, or accept: {titles}.',
+  },
+});
+
+/** It names each kind of condition, so that no list of findings can push them out of sight. */
 export function verdictBlock({plan, analysis, format}: ReportSource): Block {
-  const {formatMessage} = format.intl;
-  const {verdict} = analysis.site;
+  const {formatMessage: t} = format.intl;
+  const {site, findings, conditions} = analysis;
+  const reason = t(reasons[site.verdict], {
+    target: format.target(plan.standard.targetClearMin),
+    count: findings.length,
+  });
+  const kinds = distinct(conditions.map(({kind}) => t(findingTitles[kind])));
   return {
     kind: 'verdict',
-    verdict,
-    title: formatMessage(titles[verdict]),
-    text: formatMessage(reasons[verdict], {
-      target: format.target(plan.standard.targetClearMin),
-      count: analysis.findings.length,
-    }),
+    verdict: site.verdict,
+    title: t(titles[site.verdict], {conditions: conditions.length}),
+    text:
+      kinds.length > 0
+        ? `${reason} ${t(m.mustAccept, {titles: kinds.join('; ')})}`
+        : reason,
   };
 }
 
-/** Every finding, worst first, with what would clear it. */
-function findingBlocks({plan, analysis, format}: ReportSource): Block[] {
-  const items = analysis.findings.map(finding => ({
+/** Worst first, each with what to do about it. */
+function listOf(
+  {plan, analysis, format}: ReportSource,
+  findings: Finding[],
+): Block[] {
+  const items = findings.map(finding => ({
     text: describeFinding(format, plan, analysis, finding),
     details: [describeRemedy(format, finding)],
   }));
   return items.length > 0 ? [{kind: 'list', numbered: true, items}] : [];
 }
 
-/** What the first page holds: the verdict, the key figures and the reasons. */
+/** What the first page holds: the verdict, the key figures, the findings and the conditions. */
 export function openingSections(source: ReportSource): Section[] {
   const {formatMessage: t} = source.format.intl;
+  const {findings, conditions} = source.analysis;
   return [
     {blocks: [verdictBlock(source), keyFigures(source)]},
-    {title: t(terms.findings), blocks: findingBlocks(source)},
+    {title: t(terms.findings), blocks: listOf(source, findings)},
+    {title: t(m.conditions), blocks: listOf(source, conditions)},
   ];
 }

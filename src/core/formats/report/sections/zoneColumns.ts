@@ -124,7 +124,7 @@ export function zoneColumns({
     seats: figures(
       FIELD_LABELS.seats,
       'people',
-      (_, i) => plan.zones[i]!.seats ?? null,
+      (_, i) => plan.zones[i]!.seats,
     ),
     safe: figures(terms.safeCapacity, 'people', zone => zone.safeCapacity),
     max: figures(terms.maxCapacity, 'people', zone => zone.maxCapacity),
