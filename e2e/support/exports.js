@@ -43,6 +43,19 @@ function catchPrintJob() {
   });
 }
 
+/** The text of each page of a PDF. */
+function pagesOf(pdf) {
+  const text = execFileSync('pdftotext', ['-layout', '-', '-'], {
+    input: pdf,
+    encoding: 'utf8',
+    maxBuffer: 2 ** 26,
+  });
+  return text
+    .split('\f')
+    .slice(0, -1)
+    .map(one => one.replace(/\s+/g, ' '));
+}
+
 /** On the Export screen: prints a document to a real PDF, and reads its pages. */
 async function printExport(page, id) {
   await page.evaluate(catchPrintJob);
@@ -54,16 +67,13 @@ async function printExport(page, id) {
   await printer.setContent(html);
   const pdf = await printer.pdf({preferCSSPageSize: true});
   await printer.close();
-  const text = execFileSync('pdftotext', ['-layout', '-', '-'], {
-    input: pdf,
-    encoding: 'utf8',
-    maxBuffer: 2 ** 26,
-  });
-  const pages = text
-    .split('\f')
-    .slice(0, -1)
-    .map(one => one.replace(/\s+/g, ' '));
-  return {name, pdf, pages};
+  return {name, html, pdf, pages: pagesOf(pdf)};
 }
 
-module.exports = {catchPrintJob, downloadExport, fullPlan, printExport};
+module.exports = {
+  catchPrintJob,
+  downloadExport,
+  fullPlan,
+  pagesOf,
+  printExport,
+};

@@ -1,6 +1,7 @@
 import {defineMessages, type MessageDescriptor} from '@formatjs/intl';
 
 import {FIELD_LABELS} from '../plan/fieldLabels';
+import {detailWords} from './projectDetails';
 import type {Quantity} from './quantities';
 import {terms} from './words';
 
@@ -23,6 +24,7 @@ const m = defineMessages({
 
 const LABELS: Partial<Record<string, MessageDescriptor>> = {
   ...FIELD_LABELS,
+  ...detailWords,
   type: terms.type,
   kind: terms.type,
   geometry: m.shape,

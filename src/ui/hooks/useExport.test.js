@@ -2,6 +2,7 @@ import {act, renderHook} from '@testing-library/react-native';
 import {IntlProvider} from 'react-intl';
 
 import {analyse} from '../../core/analysis/analyser';
+import {certificatePdf} from '../../core/formats/exporting/certificatePdf';
 import {projectJson} from '../../core/formats/exporting/projectJson';
 import {textReport} from '../../core/formats/exporting/textReport';
 import {fullPlan} from '../../core/formats/testing/samples';
@@ -13,7 +14,9 @@ import {ServicesContext} from '../contexts/ServicesContext';
 import {startServices} from '../state/testing/startServices';
 import {useExport} from './useExport';
 
-jest.mock('../../device/files/files', () => ({files: {share: jest.fn()}}));
+jest.mock('../../device/files/files', () => ({
+  files: {share: jest.fn(), print: jest.fn()},
+}));
 jest.mock('../afterPaint', () => ({afterPaint: async () => {}}));
 beforeEach(() => files.share.mockReset());
 
@@ -42,7 +45,7 @@ async function afterAnEdit(status) {
       analysis: analyse(project().plan),
       status: 'current',
     });
-  return {result, finishAnalysis};
+  return {result, finishAnalysis, preferences: services.preferences};
 }
 
 test('a report waits for the analysis of the last edit; the project file does not', async () => {
@@ -70,6 +73,20 @@ test('when the analysis fails, only the project file is exported', async () => {
   });
   expect(result.current.error.message).toContain('could not be analysed');
   expect(sharedTexts()).toEqual([expect.stringContaining('"population":900')]);
+});
+
+test.each([
+  ['metric', 'A4'],
+  ['imperial', 'Letter'],
+])('with %s units a document is printed on %s', async (units, paper) => {
+  const {result, preferences} = await afterAnEdit('current');
+  act(() => preferences.setState({units}));
+  await act(() => result.current.run(certificatePdf));
+  expect(files.print).toHaveBeenLastCalledWith(
+    expect.stringContaining('certificate'),
+    expect.stringContaining('Occupancy certificate'),
+    paper,
+  );
 });
 
 test('a share that fails is shown, and leaves no record', async () => {

@@ -9,7 +9,7 @@ import {accessibilityStatement} from './accessibilityStatement';
 import {capacityReport} from './capacityReport';
 import {certificate} from './certificate';
 import {renderHtml} from './renderHtml';
-import {textOf} from './testing/reading';
+import {blocksOf, numberIn, rowsOf, textOf} from './testing/reading';
 
 const blank = newPlan('Blank', DEFAULT_STANDARD, 'Baseline');
 
@@ -98,12 +98,100 @@ test('the report gives the worked figures of a zone', () => {
   );
 });
 
-test('a standard is traced to its source only while it is unchanged', () => {
-  const uk = SHIPPED_STANDARDS[1];
-  const under = standard =>
-    textOf(capacityReport, withStandard(blank, standard));
-  expect(under(uk)).toContain('Guide to Safety at Sports Grounds');
-  expect(under({...uk, flowRatePpmPerM: 109})).not.toContain('Guide to Safety');
+describe('the assumptions', () => {
+  const shipped = id => SHIPPED_STANDARDS.find(one => one.id === id);
+  const under = standard => textOf(certificate, withStandard(blank, standard));
+
+  test('give every value of the standard', () => {
+    const {standard} = fullPlan();
+    const others = ['id', 'name', 'policies', 'projectId'];
+    const keys = Object.keys(standard).filter(key => !others.includes(key));
+    const usual = under(standard);
+    const changed = value =>
+      Array.isArray(value)
+        ? []
+        : typeof value === 'boolean'
+          ? !value
+          : value + 0.25;
+    const unsaid = keys.filter(
+      key => under({...standard, [key]: changed(standard[key])}) === usual,
+    );
+    expect(keys).toHaveLength(14);
+    expect(unsaid).toEqual([]);
+  });
+
+  test('credit a document only with the values that it gives, while they are unchanged', () => {
+    const uk = shipped('uk-sports-ground');
+    const credited = text =>
+      text.match(/Green Guide\): (.*?)\./)[1].split('; ');
+    expect(credited(under(uk))).toEqual(
+      expect.arrayContaining(['Maximum density', 'Flow rate', 'Target time']),
+    );
+    expect(credited(under(uk))).not.toContain('Safe density');
+
+    const faster = under({...uk, flowRatePpmPerM: 109});
+    expect(credited(faster)).not.toContain('Flow rate');
+    expect(faster).toContain('Changed by the planner: Flow rate.');
+    expect(under(fullPlan().standard)).not.toContain('After ');
+  });
+});
+
+test.each([capacityReport, certificate])(
+  'document %# says how far its times can be trusted',
+  build => {
+    const text = textOf(build, fullPlan());
+    expect(text).toContain('may err long by 5 % and short by 2 %');
+    expect(text).toContain('supposes a directed crowd');
+    expect(text).toContain('16 % to 19 % short of a simulation');
+  },
+);
+
+test('only the reaction time beyond a start delay is left out', () => {
+  const plan = withStandard(blank, {...DEFAULT_STANDARD, startDelayMin: 1.5});
+  expect(textOf(capacityReport, plan)).toContain(
+    'move, beyond the start delay of 1.5 min\n',
+  );
+  expect(textOf(capacityReport, blank)).toContain(
+    'before people start to move\n',
+  );
+});
+
+test('a zone with nobody in it has no clearance time, and no pass', () => {
+  const plan = updateRecord(fullPlan(), 'zones', 'vip', {population: 0});
+  expect(
+    rowsOf(capacityReport(reportSource(plan)), 'Zone evacuation')[2],
+  ).toMatchObject({
+    'Everyone leaving': '—',
+    Evacuation: 'Empty',
+  });
+});
+
+test('a checkpoint is given its lanes, its queue and its wait', () => {
+  const plan = updateRecord(fullPlan(), 'congestionPoints', 'bar', {
+    lanes: 10,
+    laneRatePpm: 10,
+    peakMin: 30,
+  });
+  // 120 a minute come and 100 pass, for 30 minutes.
+  expect(
+    rowsOf(capacityReport(reportSource(plan)), 'Checkpoints'),
+  ).toMatchObject([
+    {
+      name: 'Bar queue',
+      Lanes: '10',
+      'Needed lanes': '12',
+      'People queueing': '600',
+      'Longest wait': '6.0',
+    },
+  ]);
+});
+
+test.each([
+  ['lane-sealed-in', {'Way in': 'None'}],
+  ['lane-through-a-vehicle-gate', {'Way in': 'Open', 'Bends too tight': '0'}],
+])('the report gives the vehicle access of %s', (name, expected) => {
+  const report = capacityReport(reportSource(fixturePlan(`access/${name}`)));
+  expect(rowsOf(report, 'Vehicle access')).toMatchObject([expected]);
 });
 
 test('the scale bar is as long as the ground that it names', () => {
@@ -121,23 +209,65 @@ test('the scale bar is as long as the ground that it names', () => {
 });
 
 describe('the certificate', () => {
+  const crewed = fixturePlan('exit-rules/crew-on-stage');
+
   test('of a passing plan is still only for review, and unsigned', () => {
-    const text = textOf(certificate, fullPlan());
+    const text = textOf(certificate, fixturePlan('exit-rules/sound-plan'));
     expect(text).toContain('For authority review\n');
-    expect(text).toContain('The plan passes'.toUpperCase());
+    expect(text).toContain('THE PLAN PASSES');
     expect(text.match(/Signature: _+\n/g)).toHaveLength(2);
+  });
+
+  test('counts a stage’s crew in the site’s permitted occupancy', () => {
+    const report = certificate(reportSource(crewed));
+    expect(rowsOf(report, 'Permitted occupancy')).toMatchObject([
+      {
+        Population: '2,000',
+        'Permitted occupancy': '2,000',
+        'Limited by': 'Ground',
+      },
+      {Population: '12', 'Permitted occupancy': '12', 'Limited by': 'Crew'},
+      {name: 'Whole site', Population: '2,012', 'Permitted occupancy': '2,012'},
+    ]);
+    expect(textOf(certificate, crewed)).toContain(
+      'It is for a permitted occupancy of 2,012',
+    );
+  });
+
+  test('opens with its conditions, names them again where it is signed, and lists every move', () => {
+    const source = reportSource(fixturePlan('exit-rules/needs-stewards'));
+    const {conditions, redirections} = source.analysis;
+    const report = certificate(source);
+    const [
+      {
+        blocks: [verdict],
+      },
+      next,
+    ] = report.sections;
+    expect(verdict.title).toBe(
+      `The plan passes, with ${conditions.length} conditions`,
+    );
+    expect(verdict.text).toMatch(/must act on, or accept: .*stewards/i);
+    expect(next.title).toBe('Conditions');
+    expect(next.blocks[0].items).toHaveLength(conditions.length);
+    expect(blocksOf(report, 'Signatures')[0]).toEqual(verdict);
+    expect(
+      rowsOf(report, 'Whom stewards must send where').map(row =>
+        numberIn(row.People),
+      ),
+    ).toEqual(redirections.map(({people}) => people));
   });
 
   test('of a failing plan starts with each failing check, and passes nothing', () => {
     const crowded = updateRecord(fullPlan(), 'zones', 'vip', {population: 400});
     const plan = updateRecord(crowded, 'corridors', 'lane', {widthM: 3});
     const text = textOf(certificate, plan);
-    const top = text.slice(0, text.indexOf('Permitted occupancy'));
+    const top = text.slice(0, text.indexOf('Permitted occupancy\n'));
     expect(top).toContain('not fit for approval');
     expect(top).toContain('THE PLAN FAILS');
     expect(top).toContain('has 480 people');
     expect(top).toContain('Ambulance lane is 3.0 m wide');
-    expect(text).not.toMatch(/\bpass/i);
+    expect(text).not.toMatch(/\bpass|It is for a permitted/i);
   });
 
   test('of an empty plan says that nothing was checked', () => {
