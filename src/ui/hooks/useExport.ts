@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {defineMessages} from 'react-intl';
 
-import {safeFileName} from '../../core/formats/exporting/fileName';
+import {exportFileName} from '../../core/formats/exporting/fileName';
 import {PDF, type ExportFormat} from '../../core/formats/exporting/format';
 import type {ReportSource} from '../../core/formats/report/model';
 import {PlanProblem} from '../../core/plan/problem';
@@ -67,9 +67,8 @@ export function useExport(): Exporter {
     const content = chosen.needsAnalysis
       ? await chosen.write(source!)
       : chosen.write({plan});
-    const {mimeType, suffix, extension} = chosen;
-    const ending = suffix ? format.intl.formatMessage(suffix) : '';
-    const name = safeFileName(plan.project.name, ending, extension);
+    const {mimeType} = chosen;
+    const name = exportFileName(format.intl, plan, chosen);
 
     if (mimeType === PDF.mimeType) {
       await files.print(name, content as string, PAPER_FOR[format.units]);

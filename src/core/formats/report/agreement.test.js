@@ -77,7 +77,7 @@ describe.each(WORKED_PLANS)('the documents of %s', name => {
   test('ask no exit to be wider than it is, where the site clears in time', () => {
     const short = rowsOf(report, 'Exits').filter(
       exit =>
-        numberIn(exit['Needed width']) >
+        numberIn(exit['Width needed']) >
         numberIn(exit['Usable width'] ?? exit.Width),
     );
     expect(source.analysis.site.evacuation === 'pass' ? short : []).toEqual([]);
@@ -105,7 +105,10 @@ test('a zone that has both a long walk and a queue is given one time in the find
 });
 
 describe('a rounded figure stays on its side of its limit', () => {
-  const field = fixturePlan('capacity/rectangle');
+  const field = planOf({
+    zones: [{rings: [rectangle(0, 0, 20, 50)], population: 1200}],
+    exits: [{at: [10, 0], zoneIds: ['zones0']}],
+  });
 
   test.each([
     [-0.004, 'Fail'],

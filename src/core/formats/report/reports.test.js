@@ -3,6 +3,7 @@ import {withStandard} from '../../plan/copies';
 import {updateRecord} from '../../plan/edits';
 import {newPlan} from '../../plan/create';
 import {fixturePlan} from '../../testing/fixturePlan';
+import {pairs, planOf, rectangle} from '../../testing/sites';
 import {reportSource} from '../testing/reportSource';
 import {AWKWARD_NAME, fullPlan} from '../testing/samples';
 import {accessibilityStatement} from './accessibilityStatement';
@@ -179,7 +180,7 @@ test('a checkpoint is given its lanes, its queue and its wait', () => {
     {
       name: 'Bar queue',
       Lanes: '10',
-      'Needed lanes': '12',
+      'Lanes needed': '12',
       'People queueing': '600',
       'Longest wait': '6.0',
     },
@@ -209,7 +210,17 @@ test('the scale bar is as long as the ground that it names', () => {
 });
 
 describe('the certificate', () => {
-  const crewed = fixturePlan('exit-rules/crew-on-stage');
+  const crewed = planOf({
+    zones: [
+      {rings: [rectangle(0, 0, 50, 20)], population: 2000},
+      {rings: [rectangle(20, 21, 10, 5)], population: 12, type: 'stage'},
+    ],
+    exits: pairs('-2,10 52,10 25,-2').map(at => ({
+      at,
+      widthM: 4,
+      zoneIds: ['zones0', 'zones1'],
+    })),
+  });
 
   test('of a passing plan is still only for review, and unsigned', () => {
     const text = textOf(certificate, fixturePlan('exit-rules/sound-plan'));

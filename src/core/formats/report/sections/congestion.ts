@@ -26,7 +26,7 @@ const m = defineMessages({
   },
   neededLanes: {
     id: 'report.checkpoints.neededLanes',
-    defaultMessage: 'Needed lanes',
+    defaultMessage: 'Lanes needed',
   },
   queue: {
     id: 'report.checkpoints.queue',

@@ -30,7 +30,7 @@ const m = defineMessages({
   neededNote: {
     id: 'report.exits.neededNote',
     defaultMessage:
-      'Needed width gets the directed people out within {target}, with no exit lost. The exit rules may ask for more.',
+      'The width needed gets the directed people out within {target}, with no exit lost. The exit rules may ask for more.',
   },
   tooFar: {
     id: 'report.exits.tooFar',

@@ -17,6 +17,13 @@ const m = defineMessages({
     defaultMessage:
       'They are no approval of this plan: keeping to them does not resolve a finding that has another cause.',
   },
+  more: {
+    id: 'report.permitted.more',
+    description:
+      'A condition is something that the organiser must do or accept',
+    defaultMessage:
+      'The times and conditions in this document are for the population shown. More people take longer to leave, and may need stewards or bring other conditions.',
+  },
   crew: {
     id: 'report.permitted.crew',
     description: 'The crew are the people who work on a stage',
@@ -64,6 +71,7 @@ export function permittedSection(source: ReportSource): Section {
         c.limitedBy,
       ]),
       ...notesOf(
+        zones.some(zone => zone.permitted > zone.population) && t(m.more),
         hasCrew && t(m.crew),
         popMultiplier !== 1 &&
           t(m.multiplier, {factor: format.limit('factor', popMultiplier)}),
