@@ -16,6 +16,7 @@ import type {Mark, ReportSource} from '../model';
 import {planKey} from '../tables';
 import {FONT_SIZE, MARKER_RADIUS, pathMark, rounded, textMark} from './inks';
 import type {Sheet} from './sheet';
+import type {PlanSymbol} from './symbols';
 
 /** One way to write a label, centred on a place. */
 type Placing = {text: string; at: Point};
@@ -23,6 +24,8 @@ type Placing = {text: string; at: Point};
 const HEIGHT = FONT_SIZE + 2;
 /** In rows from an area's centre. */
 const ROWS = [0, -1, 1, -2, 2];
+/** With more exits than this, their widths would crowd out their keys. */
+const MOST_WIDTHS = 24;
 
 /** A generous guess: the font is whichever the printer has. */
 const widthOf = (text: string): number => text.length * FONT_SIZE * 0.56 + 4;
@@ -34,10 +37,11 @@ const boxAt = ({text, at: {x, y}}: Placing): Box => ({
   maxY: y + HEIGHT / 2,
 });
 
-/** Places round a marker: first the side that faces away from the middle. */
-function beside(text: string, at: Point, middle: Point): Placing[] {
-  const dx = widthOf(text) / 2 + MARKER_RADIUS + 2;
-  const dy = HEIGHT / 2 + MARKER_RADIUS + 2;
+/** Places round a symbol: first the side that faces away from the middle. */
+function beside(text: string, box: Box, middle: Point): Placing[] {
+  const at = {x: (box.minX + box.maxX) / 2, y: (box.minY + box.maxY) / 2};
+  const dx = widthOf(text) / 2 + box.maxX - at.x + 2;
+  const dy = HEIGHT / 2 + box.maxY - at.y + 2;
   const outward = ({x, y}: Point): number =>
     (Math.sign(x) * (at.x - middle.x)) / middle.x +
     (Math.sign(y) * (at.y - middle.y)) / middle.y;
@@ -75,7 +79,11 @@ function within(
     ? [
         ...fitting,
         ...placings(key),
-        ...beside(key, places[0] ?? outline[0]!, middle),
+        ...beside(
+          key,
+          boxOf([places[0] ?? outline[0]!], MARKER_RADIUS),
+          middle,
+        ),
       ]
     : fitting;
 }
@@ -83,6 +91,7 @@ function within(
 function placingsOf(
   {plan, format}: ReportSource,
   {list, record: {id}, footprint, cover}: Drawn,
+  symbol: PlanSymbol | undefined,
   {toSheet, middle}: Sheet,
 ): Placing[] {
   const key = planKey(plan, {list, id});
@@ -96,8 +105,13 @@ function placingsOf(
     );
   }
   if (!key) return [];
-  if (footprint.form === 'disc')
-    return beside(key, toSheet(footprint.at), middle);
+  if (symbol) {
+    const {box, widthM} = symbol;
+    const hasWidth = widthM !== undefined && plan.exits.length <= MOST_WIDTHS;
+    const width = format.width(widthM, plan.standard.minExitWidthM);
+    const texts = hasWidth ? [`${key} ${width}`, key] : [key];
+    return texts.flatMap(text => beside(text, box, middle));
+  }
   return cover.lines.flatMap(([from, to]) =>
     [0.5, 0.3, 0.7, 0.1, 0.9].map(share => ({
       text: key,
@@ -108,19 +122,16 @@ function placingsOf(
 
 /**
  * Writes each label in its first free place on the page, and drops one that has
- * none. No label covers a marker, and those that a table refers to choose first.
+ * none. No label covers a symbol, and those that a table refers to choose first.
  */
 export function labelMarks(
   source: ReportSource,
   drawing: Drawn[],
+  symbols: Map<Drawn, PlanSymbol>,
   sheet: Sheet,
   page: Box,
 ): Mark[] {
-  const taken = drawing.flatMap(({footprint}) =>
-    footprint.form === 'disc'
-      ? boxOf([sheet.toSheet(footprint.at)], MARKER_RADIUS)
-      : [],
-  );
+  const taken = [...symbols.values()].map(({box}) => box);
   const isFree = (box: Box): boolean =>
     boxWithin(box, page) && !taken.some(other => boxesMeet(box, other));
   const topmostFirst = [...drawing].reverse();
@@ -130,8 +141,8 @@ export function labelMarks(
     ...topmostFirst.filter(hasKey),
     ...topmostFirst.filter(one => !hasKey(one)),
   ].flatMap(drawn => {
-    const placing = placingsOf(source, drawn, sheet).find(one =>
-      isFree(boxAt(one)),
+    const placing = placingsOf(source, drawn, symbols.get(drawn), sheet).find(
+      one => isFree(boxAt(one)),
     );
     if (!placing) return [];
     const {text, at} = placing;

@@ -1,4 +1,5 @@
 import type {Drawn} from '../../../objects/drawing';
+import {EXIT_LOOKS} from '../../../objects/exit';
 import type {Look} from '../../../objects/look';
 import {RISK_LOOKS} from '../../../objects/zone';
 import type {TextIntl} from '../../../text/formatter';
@@ -6,12 +7,14 @@ import type {Drawing, Mark} from '../model';
 import {BOTTLENECK_LOOK, BOTTLENECK_RADIUS, CUT_OFF_LOOK} from './findingMarks';
 import {circleMark, inkOf, markerMark, pathMark} from './inks';
 import {ROUTE_LOOK} from './routeMarks';
+import {barMarks} from './symbols';
 
 const SWATCH = {width: 18, height: 14};
 const MIDDLE = {x: 9, y: 7};
 const PATCH = 'M1 2h16v10h-16z';
 
 function swatchMarks(look: Look, isStrip: boolean): Mark[] {
+  if (look === EXIT_LOOKS.open) return barMarks('M2 7h14', look);
   if (look.marker) return [markerMark(MIDDLE, look.marker, look)];
   const area = pathMark(isStrip ? 'M1 5h16v4h-16z' : PATCH, inkOf(look.area));
   return look.line

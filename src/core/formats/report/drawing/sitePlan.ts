@@ -12,9 +12,10 @@ import {bottleneckMarks, cutOffMarks} from './findingMarks';
 import {pathMark, rounded, textMark} from './inks';
 import {labelMarks} from './labels';
 import {legend} from './legend';
-import {groundMarks, markerMarks} from './objectMarks';
+import {groundMarks} from './groundMarks';
 import {routeMarks} from './routeMarks';
 import type {Sheet} from './sheet';
+import {symbolsOf} from './symbols';
 
 const m = defineMessages({
   title: {id: 'report.sitePlan', defaultMessage: 'Site plan'},
@@ -112,6 +113,7 @@ export function sitePlanSection(source: ReportSource): Section {
   };
 
   const objects = drawingOf(plan, analysis, {scenarioId: analysis.scenarioId});
+  const symbols = symbolsOf(objects, analysis, sheet);
   const routes = routeMarks(source, sheet);
   const cutOff = cutOffMarks(analysis, sheet);
   const bottlenecks = bottleneckMarks(analysis, sheet);
@@ -125,9 +127,9 @@ export function sitePlanSection(source: ReportSource): Section {
       ...groundMarks(objects, sheet),
       ...cutOff,
       ...routes,
-      ...markerMarks(objects, sheet),
+      ...[...symbols.values()].flatMap(({marks}) => marks),
       ...bottlenecks,
-      ...labelMarks(source, objects, sheet, page),
+      ...labelMarks(source, objects, symbols, sheet, page),
       ...scaleBar(format, unitsPerMetre, width, height - 20),
       ...northArrow(formatMessage(m.north), width - MARGIN, height - 20),
     ],

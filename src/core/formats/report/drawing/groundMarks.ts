@@ -1,6 +1,6 @@
 import {byLook, type Drawn} from '../../../objects/drawing';
 import type {Mark} from '../model';
-import {inkOf, markerMark, pathMark} from './inks';
+import {inkOf, pathMark} from './inks';
 import {areaPath, linePath, type Sheet} from './sheet';
 
 /** The ground that the objects cover: one path for all that look alike. */
@@ -17,12 +17,4 @@ export function groundMarks(drawing: Drawn[], sheet: Sheet): Mark[] {
     );
     return [area, pathMark(lines.join(''), inkOf(look.line))];
   });
-}
-
-export function markerMarks(drawing: Drawn[], {toSheet}: Sheet): Mark[] {
-  return drawing.flatMap(({footprint, look}) =>
-    look.marker && footprint.form === 'disc'
-      ? markerMark(toSheet(footprint.at), look.marker, look)
-      : [],
-  );
 }
