@@ -56,9 +56,13 @@ function tableHtml(
   {subject, columns, rows}: Block & {kind: 'table'},
   keyed: boolean,
 ): Markup {
+  // Every heading gets a line for its unit, or none does, so that they line up.
+  const hasUnits = columns.some(({unit}) => unit);
+  const under = (unit?: string): Markup | false =>
+    hasUnits && markup`<small>${unit}</small>`;
   const head = columns.map(
     column =>
-      markup`<th${classOf(column)}>${column.title}<small>${column.unit}</small></th>`,
+      markup`<th${classOf(column)}>${column.title}${under(column.unit)}</th>`,
   );
   const body = rows.map(
     ({key, name, cells, isTotal}) =>
@@ -67,7 +71,7 @@ function tableHtml(
           markup`<td${classOf(columns[i]!, cell)}>${cellHtml(cell)}</td>`,
       )}</tr>\n`,
   );
-  return markup`<table class="${columns.length <= ROOMY_COLUMNS && 'roomy'}"><thead><tr><th>${subject}<small></small></th>${head}</tr></thead><tbody>${body}</tbody></table>`;
+  return markup`<table class="${columns.length <= ROOMY_COLUMNS && 'roomy'}"><thead><tr><th>${subject}${under()}</th>${head}</tr></thead><tbody>${body}</tbody></table>`;
 }
 
 function blockHtml(block: Block, hasSitePlan: boolean): Markup {

@@ -258,7 +258,7 @@ describe('the certificate', () => {
     expect(verdict.title).toBe(
       `The plan passes, with ${conditions.length} conditions`,
     );
-    expect(verdict.text).toMatch(/must act on, or accept: .*stewards/i);
+    expect(verdict.text).toMatch(/Conditions: .*Stewards must direct/);
     expect(next.title).toBe('Conditions');
     expect(next.blocks[0].items).toHaveLength(conditions.length);
     expect(blocksOf(report, 'Signatures')[0]).toEqual(verdict);

@@ -109,7 +109,7 @@ function placingsOf(
     const {box, widthM} = symbol;
     const hasWidth = widthM !== undefined && plan.exits.length <= MOST_WIDTHS;
     const width = format.width(widthM, plan.standard.minExitWidthM);
-    const texts = hasWidth ? [`${key} ${width}`, key] : [key];
+    const texts = hasWidth ? [`${key} · ${width}`, key] : [key];
     return texts.flatMap(text => beside(text, box, middle));
   }
   return cover.lines.flatMap(([from, to]) =>

@@ -30,7 +30,7 @@ test('a gate is drawn along its fence at its width, and the routes end at it', (
   const [bar] = barsIn(marks);
   expect(bar.at(-2)).toBeCloseTo(bar[0], 1);
   expect(Math.abs(bar.at(-1) - bar[1]) / unitsPerMetre).toBeCloseTo(5, 1);
-  expect(marks.map(({text}) => text)).toContain('E1 5.0 m');
+  expect(marks.map(({text}) => text)).toContain('E1 · 5.0 m');
 
   const routes = marks.find(
     ({attributes}) => attributes.fill === ROUTE_LOOK.area.fill,
@@ -69,7 +69,7 @@ test('no label on the site plan hides an exit, and every exit has its key', () =
   );
   expect([exits.length, plates.length]).toEqual([5, 6]);
   expect(hidden).toEqual([]);
-  expect(marks.map(({text}) => text?.replace(' 2.0 m', ''))).toEqual(
+  expect(marks.map(({text}) => text?.replace(' · 2.0 m', ''))).toEqual(
     expect.arrayContaining(['Z1 Field', 'E1', 'E2', 'E3', 'E4', 'E5']),
   );
 });

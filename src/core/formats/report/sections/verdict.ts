@@ -6,6 +6,7 @@ import {describeFinding, findingTitles} from '../../../text/describeFinding';
 import {describeRemedy} from '../../../text/describeFix';
 import {terms} from '../../../text/words';
 import type {Block, ReportSource, Section} from '../model';
+import {notesOf} from '../tables';
 import {keyFigures} from './site';
 
 const titles = defineMessages({
@@ -47,9 +48,14 @@ const m = defineMessages({
     description: 'Things that the organiser must do or accept',
     defaultMessage: 'Conditions',
   },
+  named: {
+    id: 'report.conditions.named',
+    defaultMessage: 'Conditions: {titles}.',
+  },
   mustAccept: {
     id: 'report.conditions.mustAccept',
-    defaultMessage: 'The organiser must act on, or accept: {titles}.',
+    defaultMessage:
+      'A condition does not fail the plan, but the organiser must act on it or accept it.',
   },
 });
 
@@ -68,7 +74,7 @@ export function verdictBlock({plan, analysis, format}: ReportSource): Block {
     title: t(titles[site.verdict], {conditions: conditions.length}),
     text:
       kinds.length > 0
-        ? `${reason} ${t(m.mustAccept, {titles: kinds.join('; ')})}`
+        ? `${reason} ${t(m.named, {titles: kinds.join('; ')})}`
         : reason,
   };
 }
@@ -92,6 +98,12 @@ export function openingSections(source: ReportSource): Section[] {
   return [
     {blocks: [verdictBlock(source), keyFigures(source)]},
     {title: t(terms.findings), blocks: listOf(source, findings)},
-    {title: t(m.conditions), blocks: listOf(source, conditions)},
+    {
+      title: t(m.conditions),
+      blocks: [
+        ...listOf(source, conditions),
+        ...notesOf(conditions.length > 0 && t(m.mustAccept)),
+      ],
+    },
   ];
 }
