@@ -98,7 +98,7 @@ test('event details typed on Results and on Export head the documents', async ({
   expect(pages[0]).toMatch(/<b>&"Ü"<\/b> \]\]>.*12 to 14 June/);
   // However long the notes, they leave the conditions on the first page.
   expect(pages[0]).toMatch(
-    /The plan passes, with \d conditions.*Conditions 1\..* 2\. /,
+    /The plan passes, with 1 condition.*Conditions 1\..*Send [\d,]+ people/,
   );
   expect(pages.join(' ')).toMatch(/A long note.*Site plan.*Directed routes/);
 });

@@ -79,6 +79,7 @@ export function Input({
           returnKeyType="done"
           style={[
             styles.input,
+            input.multiline && styles.lines,
             !!unit && roomFor(input.value ?? '', fontScale),
           ]}
           // A double tap selects a word.
@@ -151,6 +152,7 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  lines: {paddingVertical: space.m, textAlignVertical: 'top'},
   unit: {
     maxWidth: '100%',
     justifyContent: 'center',

@@ -119,7 +119,7 @@ describe('a rounded figure stays on its side of its limit', () => {
     const plan = {...field, standard: {...field.standard, targetClearMin}};
     const report = capacityReport(reportSource(plan));
     const {value, note} = keyFigure(report, 'Clearance time');
-    const target = note.split('Target ')[1];
+    const [target] = note.match(/[\d.]+ min/);
     const [zone] = rowsOf(report, 'Zone evacuation');
     expect(zone.Evacuation).toBe(verdict);
     expect(numberIn(value) > numberIn(target)).toBe(verdict === 'Fail');

@@ -26,9 +26,8 @@ const ONE_LINE = {maxLength: LIMITS.nameLength} as const;
 const NOTES = {
   rule: 'notes',
   multiline: true,
-  numberOfLines: 4,
+  numberOfLines: 3,
   returnKeyType: 'default',
-  textAlignVertical: 'top',
 } as const;
 
 type Props = {visible: boolean; onClose: () => void};

@@ -8,16 +8,13 @@ import {Section} from '../../components/Section';
 import {Text} from '../../components/Text';
 import {column, space} from '../../theme';
 import {titleBlockWords} from '../Export/DetailsSheet';
+import {foldedEntries} from './foldedEntries';
 import {ReportBlock} from './ReportBlock';
 import {ListEntry, TableEntry} from './ReportEntries';
 
 const m = defineMessages({
   showAll: {id: 'results.showAll', defaultMessage: 'Show all {count, number}'},
 });
-
-/** Longer tables and lists start folded, so that what follows stays in reach. */
-const FOLD_FROM = 9;
-const FOLDED_ENTRIES = 4;
 
 function entriesOf(block: Block): ReactElement[] {
   if (block.kind === 'table') {
@@ -47,23 +44,24 @@ export function ReportList({report, onEditDetails}: Props): ReactElement {
 
   function blockLines(block: Block, key: string): Line[] {
     const entries = entriesOf(block);
-    const count = entries.length;
-    if (count >= FOLD_FROM && !unfolded.includes(key)) {
-      entries.splice(
-        FOLDED_ENTRIES,
-        count,
+    const shown = unfolded.includes(key) ? null : foldedEntries(block);
+    const line = (id: number | string, entry: ReactElement): Line => ({
+      key: `${key} ${id}`,
+      view: <View style={styles.entry}>{entry}</View>,
+    });
+    if (!shown) return entries.map((entry, i) => line(i, entry));
+    return [
+      ...shown.indexes.map(i => line(i, entries[i]!)),
+      line(
+        'all',
         <Button
           variant="text"
           icon="expand-more"
-          label={formatMessage(m.showAll, {count})}
+          label={formatMessage(m.showAll, {count: shown.outOf})}
           onPress={() => setUnfolded([...unfolded, key])}
         />,
-      );
-    }
-    return entries.map((entry, i) => ({
-      key: `${key} ${i}`,
-      view: <View style={styles.entry}>{entry}</View>,
-    }));
+      ),
+    ];
   }
 
   const lines = report.sections.flatMap(({title = '', blocks}): Line[] => [

@@ -37,14 +37,20 @@ const boxAt = ({text, at: {x, y}}: Placing): Box => ({
   maxY: y + HEIGHT / 2,
 });
 
+const middleOf = ({minX, minY, maxX, maxY}: Box): Point => ({
+  x: (minX + maxX) / 2,
+  y: (minY + maxY) / 2,
+});
+
 /** Places round a symbol: first the side that faces away from the middle. */
-function beside(text: string, box: Box, middle: Point): Placing[] {
-  const at = {x: (box.minX + box.maxX) / 2, y: (box.minY + box.maxY) / 2};
+function beside(text: string, box: Box, site: Box): Placing[] {
+  const at = middleOf(box);
+  const middle = middleOf(site);
   const dx = widthOf(text) / 2 + box.maxX - at.x + 2;
   const dy = HEIGHT / 2 + box.maxY - at.y + 2;
   const outward = ({x, y}: Point): number =>
-    (Math.sign(x) * (at.x - middle.x)) / middle.x +
-    (Math.sign(y) * (at.y - middle.y)) / middle.y;
+    (Math.sign(x) * (at.x - middle.x)) / (site.maxX - middle.x) +
+    (Math.sign(y) * (at.y - middle.y)) / (site.maxY - middle.y);
   const sides = [
     {x: dx, y: 0},
     {x: -dx, y: 0},
@@ -62,7 +68,7 @@ function within(
   rings: Point[][],
   name: string,
   key: string | undefined,
-  middle: Point,
+  site: Box,
 ): Placing[] {
   const outline = rings[0]!;
   const box = boxOf(outline);
@@ -79,11 +85,7 @@ function within(
     ? [
         ...fitting,
         ...placings(key),
-        ...beside(
-          key,
-          boxOf([places[0] ?? outline[0]!], MARKER_RADIUS),
-          middle,
-        ),
+        ...beside(key, boxOf([places[0] ?? outline[0]!], MARKER_RADIUS), site),
       ]
     : fitting;
 }
@@ -92,17 +94,12 @@ function placingsOf(
   {plan, format}: ReportSource,
   {list, record: {id}, footprint, cover}: Drawn,
   symbol: PlanSymbol | undefined,
-  {toSheet, middle}: Sheet,
+  {toSheet, site}: Sheet,
 ): Placing[] {
   const key = planKey(plan, {list, id});
   if (footprint.form === 'area') {
     const rings = cover.lines.map(ring => ring.map(toSheet));
-    return within(
-      rings,
-      objectName(format.intl, plan, {list, id}),
-      key,
-      middle,
-    );
+    return within(rings, objectName(format.intl, plan, {list, id}), key, site);
   }
   if (!key) return [];
   if (symbol) {
@@ -110,7 +107,7 @@ function placingsOf(
     const hasWidth = widthM !== undefined && plan.exits.length <= MOST_WIDTHS;
     const width = format.width(widthM, plan.standard.minExitWidthM);
     const texts = hasWidth ? [`${key} · ${width}`, key] : [key];
-    return texts.flatMap(text => beside(text, box, middle));
+    return texts.flatMap(text => beside(text, box, site));
   }
   return cover.lines.flatMap(([from, to]) =>
     [0.5, 0.3, 0.7, 0.1, 0.9].map(share => ({

@@ -1,12 +1,13 @@
 import type {Point} from '../../../geometry/frame';
-import {signedArea} from '../../../geometry/planar';
+import {signedArea, type Box} from '../../../geometry/planar';
 import type {Position} from '../../../plan/records';
 import {rounded} from './inks';
 
 /** From the ground to the drawing, where y runs down the page. */
 export type Sheet = {
   toSheet: (position: Position) => Point;
-  middle: Point;
+  /** The site's own box, which may be much narrower than the sheet. */
+  site: Box;
   unitsPerMetre: number;
 };
 

@@ -103,8 +103,14 @@ export function sitePlanSection(source: ReportSource): Section {
   );
   const siteHeight = Math.round(tallM * unitsPerMetre) + 2 * MARGIN;
   const middle = {x: width / 2, y: siteHeight / 2};
+  const halfWidth = (wideM * unitsPerMetre) / 2;
   const sheet: Sheet = {
-    middle,
+    site: {
+      minX: middle.x - halfWidth,
+      minY: MARGIN,
+      maxX: middle.x + halfWidth,
+      maxY: siteHeight - MARGIN,
+    },
     unitsPerMetre,
     toSheet(position) {
       const {x, y} = frame.toPoint(position);

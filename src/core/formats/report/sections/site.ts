@@ -19,11 +19,11 @@ const m = defineMessages({
     id: 'report.site.directed',
     description:
       'Stewards send people to the exits that clear the site soonest',
-    defaultMessage: 'Everyone leaving, directed. Target {time}',
+    defaultMessage: 'Target {time}. Everyone leaving, directed',
   },
   noTime: {
     id: 'report.site.noTime',
-    defaultMessage: 'Some people cannot get out. Target {time}',
+    defaultMessage: 'Target {time}. Some people cannot get out',
   },
   undirected: {
     id: 'report.site.undirected',
