@@ -116,7 +116,9 @@ const isShort = ({blocks}: Section): boolean =>
     block =>
       block.kind !== 'quote' &&
       (block.kind !== 'table' || block.rows.length <= SHORT_ROWS) &&
-      (block.kind !== 'list' || block.items.length <= SHORT_ROWS),
+      // Findings and conditions start on the first page, even if they cannot end there.
+      (block.kind !== 'list' ||
+        (!block.numbered && block.items.length <= SHORT_ROWS)),
   );
 
 /** A page to print. It loads nothing and runs nothing. */

@@ -121,6 +121,15 @@ describe('the assumptions', () => {
     expect(unsaid).toEqual([]);
   });
 
+  test('give densities in feet as the code does', () => {
+    const text = textOf(
+      certificate,
+      withStandard(blank, shipped('us-assembly')),
+      'imperial',
+    );
+    expect(text).toContain('Safe density: 0.142 people/ft² (7 ft² a person)');
+  });
+
   test('credit a document only with the values that it gives, while they are unchanged', () => {
     const uk = shipped('uk-sports-ground');
     const credited = text =>
@@ -164,6 +173,17 @@ test('a zone with nobody in it has no clearance time, and no pass', () => {
   ).toMatchObject({
     'Everyone leaving': '—',
     Evacuation: 'Empty',
+  });
+});
+
+test('a zone that clears in time but breaks an exit rule is not left with a bare pass', () => {
+  const report = capacityReport(
+    reportSource(fixturePlan('exit-rules/pen-with-one-way-out')),
+  );
+  expect(rowsOf(report, 'Zone evacuation')[1]).toMatchObject({
+    name: 'Pen',
+    Evacuation: 'Pass',
+    'Fails otherwise': 'One way out',
   });
 });
 

@@ -15,6 +15,7 @@ import {usePreferences} from '../../contexts/PreferencesContext';
 import {useProject} from '../../contexts/ProjectContext';
 import {useAnalysis} from '../../hooks/useAnalysis';
 import {useFormatter} from '../../hooks/useFormatter';
+import {useRibbons} from '../../hooks/useRibbons';
 import type {ScreenProps} from '../../navigation/routes';
 import {screenTitles} from '../../navigation/screenTitles';
 import {sizes, space} from '../../theme';
@@ -46,6 +47,8 @@ export function ResultsScreen({
   const plan = useShownPlan(isEditing);
   const riskThresholds = usePreferences(all => all.riskThresholds);
   const {analysis, status} = useAnalysis();
+  const ribbons =
+    useRibbons(status === 'current' ? analysis : null) ?? undefined;
   const [date] = useState(() => new Date());
   const planWidth =
     Math.min(useWindowDimensions().width, sizes.column) - 2 * space.page;
@@ -61,6 +64,7 @@ export function ResultsScreen({
             format,
             date,
             planWidth,
+            ribbons,
           })
         : null,
     [
@@ -72,6 +76,7 @@ export function ResultsScreen({
       format,
       date,
       planWidth,
+      ribbons,
     ],
   );
 

@@ -2,7 +2,6 @@ import type {Analysis, ExitFigures} from '../../../analysis/results';
 import {boxOf, type Box} from '../../../geometry/planar';
 import type {Drawn} from '../../../objects/drawing';
 import type {Look} from '../../../objects/look';
-import {figuresIn} from '../../../objects/registry';
 import {PAPER} from '../../../text/colours';
 import type {Mark} from '../model';
 import {MARKER_RADIUS, markerMark, pathMark} from './inks';
@@ -58,12 +57,11 @@ export function symbolsOf(
   analysis: Analysis,
   sheet: Sheet,
 ): Map<Drawn, PlanSymbol> {
+  const exits = new Map(analysis.exits.map(exit => [exit.id, exit]));
   const symbols = new Map<Drawn, PlanSymbol>();
   for (const drawn of drawing) {
     const exit =
-      drawn.list === 'exits'
-        ? figuresIn(analysis, 'exits', drawn.record.id)
-        : undefined;
+      drawn.list === 'exits' ? exits.get(drawn.record.id) : undefined;
     const symbol = symbolOf(drawn, exit, sheet);
     if (symbol) symbols.set(drawn, symbol);
   }

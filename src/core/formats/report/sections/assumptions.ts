@@ -1,5 +1,6 @@
 import {defineMessages} from '@formatjs/intl';
 
+import type {StandardValue} from '../../../checks/check';
 import {
   describeValue,
   sourceOfValue,
@@ -125,6 +126,19 @@ function scenarioFacts({plan, analysis, format}: ReportSource): Fact[] {
   ];
 }
 
+/** In feet, codes give a density as the ground that each person has. */
+function valueFact(
+  {plan: {standard}, format}: ReportSource,
+  value: StandardValue,
+): Fact {
+  const label = format.intl.formatMessage(value.label);
+  const text = describeValue(format, standard, value);
+  const isDensity = value.form === 'number' && value.quantity === 'density';
+  return isDensity && format.units === 'imperial'
+    ? [label, `${text} (${format.areaEach(standard[value.key])})`]
+    : [label, text];
+}
+
 /** Every value of the standard and of the scenario, as it was typed. */
 export function assumptionsSection(source: ReportSource): Section {
   const {plan, format, riskThresholds} = source;
@@ -135,10 +149,7 @@ export function assumptionsSection(source: ReportSource): Section {
   );
   const facts: Fact[] = [
     [t(terms.standard), standardName(format.intl, standard)],
-    ...STANDARD_VALUES.map((value): Fact => [
-      t(value.label),
-      describeValue(format, standard, value),
-    ]),
+    ...STANDARD_VALUES.map(value => valueFact(source, value)),
     ...scenarioFacts(source),
   ];
   return {

@@ -1,6 +1,7 @@
 import {defineMessages} from '@formatjs/intl';
 
 import type {Bottleneck, Redirection} from '../../../analysis/results';
+import {groupBy} from '../../../lists';
 import type {ObjectList} from '../../../plan/records';
 import {openingNames} from '../../../text/bottleneck';
 import {objectName, objectNames} from '../../../text/objectName';
@@ -75,13 +76,17 @@ export function stewardsSection(source: ReportSource): Section {
   if (!analysis.conditions.some(({kind}) => kind === 'needs-stewards'))
     return {blocks: []};
   const {words, figures} = columnMakers<Redirection>(format);
+  // Stewards are posted exit by exit.
+  const byExit = [
+    ...groupBy(analysis.redirections, move => move.fromExitId).values(),
+  ];
   const nameOf = (list: ObjectList, id: string): string =>
     objectName(intl, plan, {list, id});
   return {
     title: intl.formatMessage(m.stewards),
     blocks: table(
       intl.formatMessage(objectWords.zones),
-      analysis.redirections,
+      byExit.flat(),
       ({zoneId}) => ({
         key: planKey(plan, {list: 'zones', id: zoneId}),
         name: nameOf('zones', zoneId),
