@@ -1,3 +1,4 @@
+import {sameItems} from '../memo';
 import {byList, kindOf, type ObjectLists} from '../objects/registry';
 import {newId} from '../plan/create';
 import type {ObjectRef, Plan} from '../plan/records';
@@ -59,7 +60,8 @@ export function copyObjects(
       ? {...exit, zoneIds: [...exit.zoneIds, ...more]}
       : exit;
   });
-  return {plan: {...plan, ...lists, exits}, refs: made};
+  if (!sameItems(exits, lists.exits)) lists.exits = exits;
+  return {plan: {...plan, ...lists}, refs: made};
 }
 
 /** The objects, with the fences of the zones among them, and the gates in those. */
