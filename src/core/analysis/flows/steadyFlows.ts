@@ -182,7 +182,7 @@ function* addCheaperRoutes(
         best = leg;
       }
       paid += member.people * (best < 0 ? known : cost);
-      if (best >= 0) found.push({member, leg: best, saving: 1 - cost / known});
+      if (best >= 0) found.push({member, leg: best, saving: known - cost});
       if (s % 64 === 63) yield;
     }
     // Those who save most will fill the room, so the rest need not be told of it.
