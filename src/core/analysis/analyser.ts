@@ -34,8 +34,6 @@ import type {
 
 export type Analyser = {
   capacity: (plan: Plan, options?: AnalysisOptions) => CapacityAnalysis;
-  /** By zone: the ids of the exits that count for it. */
-  exitsReached: (plan: Plan) => Steps<string[][]>;
   /** The site's time alone. */
   clearance: (plan: Plan, options?: AnalysisOptions) => Steps<Clearance>;
   /** All but permitted occupancy: enough to tell whether a fix works. */
@@ -86,7 +84,7 @@ export function createAnalyser(): Analyser {
   const corridorsOf = createCorridorAnalyser();
   const surveyOf = createSurveyor();
 
-  function* laidOut(plan: Plan, options: AnalysisOptions) {
+  function* timed(plan: Plan, options: AnalysisOptions) {
     const scenario = scenarioOf(plan, options.scenarioId);
     const shapes = shapesOf(plan);
     const capacity = yield* capacityAnalyser.steps(plan, options);
@@ -98,11 +96,6 @@ export function createAnalyser(): Analyser {
       survey,
       capacity: capacity.zones,
     });
-    return {capacity, site};
-  }
-
-  function* timed(plan: Plan, options: AnalysisOptions) {
-    const {capacity, site} = yield* laidOut(plan, options);
     const time = yield* siteTime(site);
     return {capacity, site, time, clearance: clearanceOf(site, time)};
   }
@@ -205,12 +198,6 @@ export function createAnalyser(): Analyser {
 
   return {
     capacity: capacityAnalyser.site,
-    *exitsReached(plan) {
-      const {site} = yield* laidOut(plan, {});
-      return site.zones.map(({exits}) =>
-        exits.map(exit => plan.exits[exit]!.id),
-      );
-    },
     *clearance(plan, options = {}) {
       return (yield* timed(plan, options)).clearance;
     },

@@ -10,7 +10,7 @@ import {
 import {heading, leftOf, step} from '../../geometry/vectors';
 import {greatestOf} from '../../lists';
 import type {Steps} from '../../steps';
-import {zoneGround} from '../evacuation/survey';
+import {zoneGround} from '../evacuation/zoneGround';
 import {spotIn} from '../paths/locate';
 import type {Cell} from '../paths/ownGround';
 import {midline, partLeftOf} from '../paths/parcels';

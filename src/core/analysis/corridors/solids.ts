@@ -11,7 +11,7 @@ import {createMemo} from '../../memo';
 import {structureTraits} from '../../objects/structure';
 import type {Corridor, Exit, Plan, Scenario} from '../../plan/records';
 import type {Steps} from '../../steps';
-import {isOpenIn} from '../evacuation/survey';
+import {isOpenIn} from '../evacuation/placing';
 import {
   cutAtGates,
   gateAt,
@@ -19,7 +19,8 @@ import {
   type Gate,
   type Stretch,
 } from '../ground/gates';
-import {barrierFor, obstaclesOf, type Area} from '../ground/obstacles';
+import type {Area} from '../ground/area';
+import {barrierFor, obstaclesOf} from '../ground/obstacles';
 import type {SiteShapes, Strip} from '../ground/shapes';
 import {barriersShutBy} from '../paths/shutGaps';
 import type {Blocker} from './figures';

@@ -13,7 +13,7 @@ import {heading, leftOf, ORIGIN, step} from '../../geometry/vectors';
 import {createMemo} from '../../memo';
 import type {Steps} from '../../steps';
 import type {Survey} from '../evacuation/survey';
-import type {Area} from '../ground/obstacles';
+import type {Area} from '../ground/area';
 import {grazes, type Corner} from '../paths/corners';
 import type {Waypoint} from '../paths/farthest';
 import {faceAt, spotIn, type Spot} from '../paths/locate';

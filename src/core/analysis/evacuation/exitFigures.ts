@@ -10,7 +10,7 @@ import type {ExitFigures} from './figures';
 import {movingMin} from './formula';
 import {peopleOf, type Departure} from './leaving';
 import type {Site} from './site';
-import {isOpenIn} from './survey';
+import {isOpenIn} from './placing';
 
 const EAST = {x: 1, y: 0};
 /** An exit this near a zone's outline is drawn along it. */

@@ -3,7 +3,6 @@ import type {Steps} from '../../steps';
 import {
   fairShares,
   loadOf,
-  type Claim,
   type Row,
   type Rule,
   type Share,
@@ -35,8 +34,6 @@ const FAR_OVER = 1.25;
 const MOST_SHARED_AT_ONCE = 12_000;
 const SUITS_UP_TO = {small: 1.06, large: 1.15};
 const SMALL_CUT = 1.03;
-/** An empty zone's weight is so small that it grows only once the others have stopped. */
-const EMPTY_WEIGHT = 1e-9;
 
 export type PermittedInputs = {
   whole: SiteTime;
@@ -134,13 +131,12 @@ function* plainRows(site: Site, losses: Lost[]): Steps<Limit[]> {
 /** Each zone's share, when the site may hold `counted` people at most. */
 function* sharesOf(
   site: Site,
-  claims: Claim[],
+  most: number[],
   counted: Limit,
   {whole, lost, passes, onProgress}: PermittedInputs,
 ): Steps<Share<PermittedLimit>[]> {
   const {plan, groups, capacity} = site;
   const {loseWorstExit, peoplePerExitM} = plan.standard;
-  const most = claims.map(claim => claim.most);
   const each = problemOf(
     site,
     most.map(() => 1),
@@ -185,11 +181,34 @@ function* sharesOf(
       }),
     );
   }
-  const shares = yield* fairShares(claims, rules, {
-    from: passes ? 1 : 0,
-    suitsUpTo: isLarge ? SUITS_UP_TO.large : SUITS_UP_TO.small,
-    onProgress: share => onProgress(isLarge ? share / 2 : share),
-  });
+
+  // The crew of the stages come first, then the zones with people, and the empty ones share what is left.
+  const turnOf = (zone: number): number =>
+    site.shapes.zones[zone]!.isStage
+      ? 0
+      : capacity[zone]!.population > 0
+        ? 1
+        : 2;
+  let shares = most.map((): Share<PermittedLimit> => ({
+    people: 0,
+    reason: null,
+  }));
+  for (const turn of [0, 1, 2]) {
+    const claims = capacity.map(({population, safeCapacity}, zone) => ({
+      fewest: shares[zone]!.people,
+      weight: turnOf(zone) !== turn ? 0 : turn < 2 ? population : safeCapacity,
+      most: most[zone]!,
+    }));
+    if (claims.every(claim => claim.weight * claim.most === 0)) continue;
+    const next = yield* fairShares(claims, rules, {
+      from: passes && turn < 2 ? 1 : 0,
+      suitsUpTo: isLarge ? SUITS_UP_TO.large : SUITS_UP_TO.small,
+      onProgress: share => onProgress(isLarge ? share / 2 : share),
+    });
+    shares = shares.map((share, zone) =>
+      turnOf(zone) === turn ? next[zone]! : share,
+    );
+  }
   if (!isLarge) return shares;
 
   // A large site is shared out whole, and the shares are then cut in proportion until they bear each loss.
@@ -237,18 +256,12 @@ export function* permittedOf(
   const {capacity, shapes, scenario} = site;
   const zones = indexesOf(capacity);
   const limits = zones.map(zone => ownLimit(site, zone, inputs.criticalAbove));
-  const claims = capacity.map(({population, safeCapacity}, zone): Claim => {
-    // A stage has all its crew before any other zone has much of its crowd.
-    const weight = shapes.zones[zone]!.isStage
-      ? population / EMPTY_WEIGHT
-      : population || safeCapacity * EMPTY_WEIGHT;
-    return {fewest: 0, weight, most: limits[zone]!.most};
-  });
+  const most = limits.map(limit => limit.most);
 
   // Only zones that get people bring their exits to the count, so it may have to be taken again.
   let room = exitsServe(
     site,
-    zones.filter(zone => claims[zone]!.most > 0),
+    zones.filter(zone => most[zone]! > 0),
   );
   for (;;) {
     const counted: Limit = {
@@ -257,7 +270,7 @@ export function* permittedOf(
       room,
       reason: 'too-few-exits',
     };
-    const shares = yield* sharesOf(site, claims, counted, inputs);
+    const shares = yield* sharesOf(site, most, counted, inputs);
     const figures = shares.map(({people, reason}, zone) => {
       const permittedTyped = typedFor(
         Math.floor(people + 1e-6),

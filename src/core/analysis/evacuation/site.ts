@@ -6,11 +6,12 @@ import type {Network, Problem, Routing, Source} from '../flows/network';
 import type {Groups} from '../flows/ownTimes';
 import {createRouter} from '../flows/router';
 import type {SiteShapes} from '../ground/shapes';
-import {connectionsOf} from '../paths/rooms';
 import type {ZoneCapacity} from '../results';
-import {zoneGround, type Survey, type ZoneGround} from './survey';
+import {createReach} from './reached';
+import type {Survey} from './survey';
+import {zoneGround, type ZoneGround} from './zoneGround';
 import {createWalker, type ZoneWalks} from './zoneWalks';
-import {doorRooms, zoneWays, type Start, type ZoneWays} from './zoneWays';
+import {zoneWays, type Start, type ZoneWays} from './zoneWays';
 
 /** Where people stand and how they can leave. It does not depend on how many they are. */
 export type Ways = {
@@ -60,6 +61,33 @@ function linksOf({zones, exits}: Plan, {places}: Survey): number[][] {
 
 const NO_GROUND: ZoneGround = {rings: [], cells: [], parcels: []};
 
+/** Takes from a zone's parcels their legs to other exits than these. */
+function onlyTowards(
+  {graph, exits}: Survey,
+  linked: readonly number[],
+): (ground: ZoneGround) => ZoneGround {
+  const own = new Set(
+    linked.flatMap(exit => exits[exit]!.doors.map(({node}) => node)),
+  );
+  const isOfUse = (node: number): boolean =>
+    !graph.isDoor(node) || own.has(node);
+  if (2 * linked.length > exits.length) return ground => ground;
+  return ground => ({
+    ...ground,
+    parcels: ground.parcels.map(parcel => {
+      const {at, others, lengthsM} = parcel.legs;
+      const kept = indexesOf(others).filter(leg => isOfUse(others[leg]!));
+      const legs = {
+        at,
+        others: kept.map(leg => others[leg]!),
+        lengthsM: kept.map(leg => lengthsM[leg]!),
+        crossed: new Array(kept.length),
+      };
+      return {...parcel, legs};
+    }),
+  });
+}
+
 function* waysOf(
   survey: Survey,
   shapes: SiteShapes,
@@ -74,28 +102,21 @@ function* waysOf(
   };
   const router = createRouter(network);
   const walker = createWalker(survey, network, null);
-  const connections = connectionsOf(survey.layout.rooms);
-  const servedBy = survey.exits.map(({doors}, exit) =>
-    doors.length > 0
-      ? distinct(doorRooms(survey, connections, exit).map(connections.of))
-      : [],
-  );
+  const reach = createReach(survey);
   const intern = createInterner();
   const sets = groupBy(indexesOf(links), zone => intern(links[zone]!));
   const zones = new Array<Ways['zones'][number]>(links.length);
   for (const [linked, members] of sets) {
     router.searchFrom(linked, 1);
+    const towards = onlyTowards(survey, linked);
     for (const zone of members) {
       const ground =
         linked.length > 0 ? yield* zoneGround(survey, shapes, zone) : NO_GROUND;
-      const ways = yield* zoneWays(survey, router, ground, linked);
-      const reached = new Set(
-        distinct(ground.parcels.map(({at}) => at.face.room)).flatMap(
-          connections.reachedFrom,
-        ),
-      );
+      const ways = yield* zoneWays(survey, router, towards(ground), linked);
       const exits = intern(
-        linked.filter(exit => servedBy[exit]!.some(part => reached.has(part))),
+        reach(ground, linked).filter(
+          exit => survey.exits[exit]!.doors.length > 0,
+        ),
       );
       const walks = yield* walker.walksOf(shapes.zones[zone]!, ways);
       zones[zone] = {...ways, starts: walks ? ways.starts : [], exits, walks};

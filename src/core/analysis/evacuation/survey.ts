@@ -1,105 +1,37 @@
-import type {Point} from '../../geometry/frame';
-import {itemsNear} from '../../geometry/nearby';
 import {greatestOf, sumOf} from '../../lists';
-import {createLastMemo, createMemo} from '../../memo';
-import type {Exit, Plan, Scenario} from '../../plan/records';
+import {createLastMemo} from '../../memo';
+import type {Plan, Scenario} from '../../plan/records';
 import type {Steps} from '../../steps';
 import type {Network} from '../flows/network';
 import {waysBeyond} from '../flows/router';
-import {gateAt} from '../ground/gates';
-import {areaFor, obstaclesOf, type Obstacles} from '../ground/obstacles';
-import {
-  piecesNear,
-  zonesOver,
-  type SiteShapes,
-  type Strip,
-} from '../ground/shapes';
-import {crossingFinder} from '../paths/crossings';
-import {freeDoors, gateDoors} from '../paths/doors';
-import {layOut, type CrossSection, type Layout} from '../paths/layout';
-import {ownGround, type OwnGround} from '../paths/ownGround';
-import {parcelsOf, type Parcel} from '../paths/parcels';
-import type {Legs} from '../paths/search';
-import {barriersShutBy} from '../paths/shutGaps';
+import {obstaclesOf, type Obstacles} from '../ground/obstacles';
+import type {SiteShapes} from '../ground/shapes';
+import type {CrossSection} from '../paths/layout';
 import {walkGraph, type WalkGraph} from '../paths/walkGraph';
-import {separateExits, stretchesOf, type Place, type Stretch} from './exits';
+import {separateExits, stretchesOf, type Stretch} from './exits';
+import {placedExits, placingOf, type Placed, type Placing} from './placing';
 
 export type Passage =
   ({kind: 'section'} & CrossSection) | ({kind: 'exit'} & Stretch);
 
 /** All that follows from the obstacles and exits alone, whoever is on the site. */
-export type Survey = Omit<Network, 'minPerM'> & {
-  layout: Layout;
-  graph: WalkGraph;
-  /** By exit; null for one that is closed or not for the public. */
-  places: (Place | null)[];
-  /** The cross-sections, and then the stretches of the exits. */
-  openings: Passage[];
-  separateExits: number[][];
-  /** By exit: the line that it spans, if it is open or a gate. */
-  spans: (Point[] | undefined)[];
-};
+export type Survey = Placing &
+  Omit<Network, 'minPerM'> & {
+    graph: WalkGraph;
+    /** The cross-sections, and then the stretches of the exits. */
+    openings: Passage[];
+    separateExits: number[][];
+  };
 
-export type ZoneGround = OwnGround & {parcels: (Parcel & {legs: Legs})[]};
-
-type Placed = {at: Point; widthM: number; isOpen: boolean};
-
-export const isOpenIn = ({id, enabled}: Exit, scenario: Scenario): boolean =>
-  enabled && !scenario.disabledExitIds.includes(id);
-
-/** The obstacles, with the gaps shut that closed exits stand in. */
-function* withGapsShut(drawn: Obstacles, placed: Placed[]): Steps<Obstacles> {
-  const shut: Strip[] = [];
-  for (const exit of placed) {
-    if (exit.isOpen || gateAt(drawn.barriers, exit.at, exit.widthM)) continue;
-    shut.push(...barriersShutBy(drawn, exit));
-    yield;
-  }
-  return shut.length > 0
-    ? {...drawn, barriers: drawn.barriers.concat(shut)}
-    : drawn;
-}
+const NOTHING: Obstacles = {barriers: [], solids: [], stages: []};
 
 function* survey(
   drawn: Obstacles,
   placed: Placed[],
   longestM: number,
 ): Steps<Survey> {
-  const obstacles = yield* withGapsShut(drawn, placed);
-  const exits = [];
-  for (const exit of placed) {
-    const {barriers} = exit.isOpen ? obstacles : drawn;
-    exits.push({...exit, gate: gateAt(barriers, exit.at, exit.widthM)});
-    yield;
-  }
-  const open = exits.filter(({isOpen}) => isOpen);
-  const layout = yield* layOut(
-    obstacles,
-    {
-      gates: open.flatMap(({gate}) => gate ?? []),
-      others: open.filter(({gate}) => !gate),
-    },
-    longestM,
-  );
-  const crossings = yield* crossingFinder(layout.sections);
-  const places: (Place | null)[] = [];
-  for (const [index, exit] of exits.entries()) {
-    const {at, widthM, isOpen, gate} = exit;
-    places.push(
-      isOpen
-        ? {
-            ...(gate
-              ? gateDoors(layout, crossings, gate, widthM)
-              : freeDoors(layout, exit)),
-            index,
-            at: gate?.centre ?? at,
-            gate,
-            gaps: layout.gapsOf.get(exit) ?? [],
-          }
-        : null,
-    );
-    yield;
-  }
+  const placing = yield* placingOf(drawn, placed, longestM);
+  const {layout, crossings, places} = placing;
   const spots = new Set(
     places.flatMap(
       place => place?.doors.flatMap(({at, sides}) => [at, ...sides]) ?? [],
@@ -132,14 +64,12 @@ function* survey(
     openings.push({kind: 'exit', ...stretch});
   }
   return {
-    layout,
+    ...placing,
     graph,
     openGround: graph.openGround,
-    places,
     exits: doors.map((own, i) => ({doors: own, stretches: stretches[i]!})),
     openings,
     separateExits: separateExits(leadingOut),
-    spans: exits.map(({gate}, i) => gate?.mouth ?? places[i]?.span),
   };
 }
 
@@ -164,12 +94,12 @@ export function createSurveyor(): (
 ) => Steps<Survey> {
   const last = createLastMemo<Survey>();
   return (plan, shapes, scenario) => {
-    const obstacles = obstaclesOf(shapes);
-    const placed = plan.exits.map(exit => ({
-      at: shapes.frame.toPoint(exit.point.coordinates),
-      widthM: exit.widthM,
-      isOpen: isOpenIn(exit, scenario) && exit.use !== 'vehicles',
-    }));
+    // A plan that has only just been imported has nothing to walk to, and may be large.
+    const isUsed =
+      plan.exits.length + plan.corridors.length + plan.congestionPoints.length >
+      0;
+    const obstacles = isUsed ? obstaclesOf(shapes) : NOTHING;
+    const placed = placedExits(plan, shapes.frame, scenario);
     const longestM = longestSectionM(plan);
     const keys = [
       longestM,
@@ -181,35 +111,4 @@ export function createSurveyor(): (
     ];
     return last(keys, () => survey(obstacles, placed, longestM));
   };
-}
-
-const grounds = createMemo<ZoneGround>();
-
-/** A zone's own ground, as parcels that each know the legs they can start on. */
-export function zoneGround(
-  site: Survey,
-  shapes: SiteShapes,
-  index: number,
-): Steps<ZoneGround> {
-  const zone = shapes.zones[index]!;
-  const over = zonesOver(shapes, index).filter(
-    other => zone.isStage || !other.isStage,
-  );
-  const ropes = itemsNear(shapes.barriers, zone.box).filter(
-    ({blocksFlow}) => !blocksFlow,
-  );
-  const count = shapes.zones.length;
-  return grounds.steps([site, zone, count, ...over, ...ropes], function* () {
-    const taken = over
-      .flatMap(other => areaFor(other).rings)
-      .concat(piecesNear(ropes, zone.box).map(({ring}) => ring));
-    const own = ownGround(site.layout, zone, taken);
-    yield;
-    const parcels: ZoneGround['parcels'] = [];
-    for (const parcel of yield* parcelsOf(site.layout.mesh, own.cells, count)) {
-      parcels.push({...parcel, legs: site.graph.legsFrom(parcel.at)});
-      yield;
-    }
-    return {...own, parcels};
-  });
 }

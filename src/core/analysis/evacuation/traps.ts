@@ -3,7 +3,7 @@ import {createMemo} from '../../memo';
 import type {Steps} from '../../steps';
 import {connectionsOf, type Connections} from '../paths/rooms';
 import type {Site} from './site';
-import {doorRooms} from './zoneWays';
+import {servedBy} from './reached';
 
 /** The share of a zone's people who stand in one room. */
 export type Stand = {zone: number; room: number; share: number; areaM2: number};
@@ -55,14 +55,12 @@ function trappedIn(
 ): Stand[] {
   const served: (number[] | undefined)[] = [];
   for (const exit of closed) served[exit] = [];
-  const servedBy = (exit: number): number[] =>
-    (served[exit] ??= distinct(
-      doorRooms(site.survey, connections, exit).map(connections.of),
-    ));
+  const partsOf = (exit: number): number[] =>
+    (served[exit] ??= servedBy(site.survey, connections, exit));
   return crowds.flatMap(({room, linked, stands}) => {
     const reached = connections.reachedFrom(room);
     const getsOut = linked.some(exit =>
-      servedBy(exit).some(part => reached.includes(part)),
+      partsOf(exit).some(part => reached.includes(part)),
     );
     return getsOut ? [] : stands;
   });

@@ -6,8 +6,8 @@ import type {Steps} from '../../steps';
 import type {Route} from '../flows/network';
 import type {Router} from '../flows/router';
 import {withoutSlivers} from '../paths/ownGround';
-import {OUTSIDE, type Connections} from '../paths/rooms';
-import type {Survey, ZoneGround} from './survey';
+import type {Survey} from './survey';
+import type {ZoneGround} from './zoneGround';
 
 /** A parcel that has a way out. */
 export type Start = {
@@ -109,20 +109,4 @@ export function* zoneWays(
     cutOff,
     cutOffM2,
   };
-}
-
-/** The rooms at the doors by which an exit leads out, over these connections. */
-export function doorRooms(
-  {places}: Survey,
-  connections: Connections,
-  exit: number,
-): number[] {
-  const outside = connections.of(OUTSIDE);
-  return (places[exit]?.doors ?? [])
-    .filter(({sides}) =>
-      sides.some(({face}) =>
-        connections.reachedFrom(face.room).includes(outside),
-      ),
-    )
-    .map(({at}) => at.face.room);
 }

@@ -42,6 +42,8 @@ export type Filling = {
 
 /** A rule is only asked to fit a level this near to its own. */
 const WITHIN_REACH = 1.5;
+/** A group must have somebody in it to be routed. */
+const LEAST_AIM = 1e-4;
 
 export function loadOf({groups, each}: Row<unknown>, people: number[]): number {
   let load = 0;
@@ -95,12 +97,11 @@ export function* fairShares<Reason>(
     return found;
   }
 
-  const states = rules.map(({rows, improve}) => ({
-    rows,
-    improve,
+  const states = rules.map(rule => ({
+    rule,
     /** It fills no sooner than this, since groups that stop only leave more room. */
     atLeast: -Infinity,
-    bestUpTo: improve ? -Infinity : Infinity,
+    bestUpTo: rule.improve ? -Infinity : Infinity,
     hasTriedToFit: false,
   }));
 
@@ -115,8 +116,8 @@ export function* fairShares<Reason>(
         Math.max(level, sure?.atLeast ?? Infinity) * 1.001 + Number.MIN_VALUE;
       if (at >= sureAt || at <= state.bestUpTo || at === Infinity) return;
       const justFit = !state.hasTriedToFit && sureAt <= WITHIN_REACH * at;
-      const aim = justFit ? sureAt : at;
-      const {rows, isBest, keep} = yield* state.improve!(
+      const aim = Math.max(justFit ? sureAt : at, LEAST_AIM);
+      const {rows, isBest, keep} = yield* state.rule.improve!(
         allAt(aim),
         stops.map(stop => stop <= level),
         justFit,
@@ -126,10 +127,12 @@ export function* fairShares<Reason>(
         loadOf(row, people) <= row.room * (1 + 1e-9);
       const next = tightest(rows).level;
       const isBetter =
-        next >= state.atLeast && (rows.every(fits) || !state.rows.every(fits));
+        next >= state.atLeast &&
+        (rows.every(fits) || !state.rule.rows.every(fits));
       if (isBetter) {
         keep();
-        Object.assign(state, {rows, atLeast: next});
+        state.rule.rows = rows;
+        state.atLeast = next;
       }
       state.hasTriedToFit = justFit && isBest;
       if (!justFit || (isBest && isBetter && next * suitsUpTo >= aim))
@@ -146,7 +149,7 @@ export function* fairShares<Reason>(
         people: peopleAt(Infinity, group),
         reason: reasons[group]!,
       }));
-    const now = tightest(state.rows);
+    const now = tightest(state.rule.rows);
     if (now.level > state.atLeast) {
       state.atLeast = now.level;
     } else if (Math.max(level, now.level) > state.bestUpTo) {

@@ -79,14 +79,13 @@ export function* flowRule<Reason>(
     enough,
     isWarm: true,
   });
-  let rows = yield* rowsOf(routing);
-  return {
-    rows,
+  const rule: Rule<Reason> & {routing: () => Routing} = {
+    rows: yield* rowsOf(routing),
     routing: () => routing,
     *improve(people, hasStopped, justFit) {
       const stopped = people.map((own, group) => (hasStopped[group] ? own : 0));
       const pinned = people.map(() => 0);
-      for (const row of rows) {
+      for (const row of rule.rows) {
         if (loadOf(row, stopped) < NEARLY_FULL * row.room) continue;
         for (const group of row.groups) pinned[group] = stopped[group]!;
       }
@@ -102,15 +101,12 @@ export function* flowRule<Reason>(
         routing,
         {withinMin, enough: justFit ? 1 : 0, isWarm: true},
       );
-      const next = yield* rowsOf(solution.routing);
       return {
-        rows: next,
+        rows: yield* rowsOf(solution.routing),
         isBest: solution.isBest,
-        keep() {
-          routing = solution.routing;
-          rows = next;
-        },
+        keep: () => void (routing = solution.routing),
       };
     },
   };
+  return rule;
 }

@@ -48,10 +48,23 @@ export function waysBeyond(
   );
   search.settle(Infinity);
   return sides => {
-    const side = least(sides, node => search.costs[node]!);
-    return side === undefined
-      ? null
-      : search.walkFrom(side).crossings.flatMap(({openings}) => openings);
+    const ways = sides.flatMap(side => {
+      const legs = graph.nodes[side]!;
+      const leg = search.cheapestLeg(legs);
+      const node = legs.others[leg];
+      if (node === undefined) return [];
+      const cost =
+        search.costs[node]! +
+        search.priceOn(legs, leg) +
+        BEYOND_PER_M * legs.lengthsM[leg]!;
+      return {legs, leg, node, cost};
+    });
+    const way = least(ways, ({cost}) => cost);
+    if (!way) return null;
+    return [
+      graph.crossedOn(way.legs, way.leg),
+      ...search.walkFrom(way.node).crossings,
+    ].flatMap(({openings}) => openings);
   };
 }
 

@@ -1,10 +1,12 @@
 import {difference, regionArea, type Region} from '../../geometry/clip';
 import {coveredArea, type Piece} from '../../geometry/coverage';
 import {boxesMeet, itemsNear, nearby} from '../../geometry/nearby';
-import {boxOf} from '../../geometry/planar';
+import {boxOf, type Box} from '../../geometry/planar';
 import {sameItems} from '../../memo';
 import {roundDecimal} from '../rounding';
 import {piecesNear, zonesOver, type Outline, type SiteShapes} from './shapes';
+
+export type Area = {rings: Region; box: Box};
 
 /** What takes ground from a zone. Where two do, the earlier counts. */
 const TAKERS = [
@@ -25,9 +27,11 @@ type Neighbours = Record<keyof Taken, (Outline | Piece)[]>;
 const MOST_CUTTING_CORNERS = 64;
 
 /** Clipper is quadratic in outlines that overlap, so those take turns. */
-export function withoutOutlines(rings: Region, outlines: Outline[]): Region {
+export function withoutAreas(rings: Region, outlines: Area[]): Region {
   let own = rings;
-  let waiting = [...outlines].sort((a, b) => b.grossM2 - a.grossM2);
+  let waiting = [...outlines].sort(
+    (a, b) => regionArea(b.rings) - regionArea(a.rings),
+  );
   while (waiting.length > 0 && own.length > 0) {
     const later = new Set<number>();
     const now = waiting.filter(({box}, i) => {
@@ -69,7 +73,7 @@ function measure(zone: Outline, neighbours: Neighbours): Ground {
         awkward.push(shape);
       }
     }
-    region = withoutOutlines(region, awkward);
+    region = withoutAreas(region, awkward);
     const area = regionArea(region) - coveredArea(region, pieces);
     // Rounding what is left, not what is taken, keeps errors from adding up.
     const nowM2 = Math.max(0, roundDecimal(area * areaScale, 2));

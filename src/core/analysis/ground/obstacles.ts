@@ -1,13 +1,11 @@
-import {grown, type Region} from '../../geometry/clip';
+import {grown} from '../../geometry/clip';
 import type {Point} from '../../geometry/frame';
 import {itemsNear} from '../../geometry/nearby';
-import {boxOf, type Box} from '../../geometry/planar';
+import {boxOf} from '../../geometry/planar';
 import {simplified} from '../../geometry/simplify';
 import {createMemo} from '../../memo';
-import {withoutOutlines} from './area';
+import {withoutAreas, type Area} from './area';
 import {stripOf, type Outline, type SiteShapes, type Strip} from './shapes';
-
-export type Area = {rings: Region; box: Box};
 
 /** What people walk round. An obstacle that an edit left alone is the same object. */
 export type Obstacles = {
@@ -71,7 +69,7 @@ function unfilledHoles(zone: Outline, zones: Outline[]): Area[] {
     zone.rings.slice(1).flatMap(hole => {
       const box = boxOf(hole);
       const filling = itemsNear(others, box);
-      const rings = withoutOutlines([[...hole].reverse()], filling);
+      const rings = withoutAreas([[...hole].reverse()], filling);
       // A zone drawn along a hole's edge leaves hairlines, which are no walls.
       const solid =
         filling.length > 0

@@ -10,6 +10,7 @@ import type {Point} from '../../geometry/frame';
 import {itemsNear} from '../../geometry/nearby';
 import {distance, ringsContain, turn} from '../../geometry/planar';
 import {footOn} from '../../geometry/stations';
+import {withoutAreas, type Area} from '../ground/area';
 import {areaFor} from '../ground/obstacles';
 import {piecesNear, type ZoneOutline} from '../ground/shapes';
 import {MIN_GAP_M} from './gaps';
@@ -79,18 +80,22 @@ export function withoutSlivers(region: Region): Region {
 }
 
 /**
- * A zone's shape less obstacles, `taken` ground and slivers. Clipping and
+ * A zone's shape less obstacles, the zones `over` it, ropes and slivers. Clipping and
  * shrinking are slow, so they run only on shapes that show a sign of a sliver.
  */
 export function ownGround(
   {mesh, obstacles}: Layout,
   zone: ZoneOutline,
-  taken: Region,
+  over: Area[],
+  ropes: Region,
 ): OwnGround {
   const {rings, box} = areaFor(zone);
   const faces = facesIn(mesh, box, zone.isStage ? STAGE : FREE);
-  const drawn = taken.length > 0 ? difference(rings, taken) : rings;
-  if (taken.length === 0 && rings.length === 1 && !comesToPoint(rings[0]!)) {
+  const drawn = withoutAreas(
+    ropes.length > 0 ? difference(rings, ropes) : rings,
+    over,
+  );
+  if (drawn === rings && rings.length === 1 && !comesToPoint(rings[0]!)) {
     const cells = cellsOf(faces, drawn);
     if (!cells.some(hugsWall)) return {rings: drawn, cells};
   }

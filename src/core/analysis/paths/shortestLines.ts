@@ -29,6 +29,12 @@ const SAME_END_M = 2e-3;
  */
 const CHAIN_SHARE = 0.8;
 
+/**
+ * Farther apart than this, the posts of two gates are joined only if they face each
+ * other squarely. A slanting line between them just cuts off a corner of the field.
+ */
+const FAR_POSTS_M = 60;
+
 /** A window, with the open length of a chain from the eye to each end of its edge. */
 type Reach = Window & {rightM: number; leftM: number; widestM: number};
 
@@ -51,6 +57,13 @@ function endAt({at, wall, first, last}: Corner): End {
   return dot(bisector, bisector) < 0.01
     ? endOn(wall, at)
     : {at, wall, inward: heading(at, step(at, bisector, 1))};
+}
+
+function isPost({wall, walls}: Corner): boolean {
+  for (let spoke = wall; ; spoke = spoke.next.next.twin!) {
+    if (spoke.face.cover === GATE) return true;
+    if (spoke.next.next.covers & walls) return false;
+  }
 }
 
 const openLength = (edge: Edge, walls: number): number =>
@@ -172,6 +185,7 @@ export function* shortestLines(
       const other = byEdge[seen[i]!.id];
       if (!other) continue;
       const lengthM = distance(corner.at, other.at);
+      if (lengthM > FAR_POSTS_M && isPost(corner) && isPost(other)) continue;
       if (
         lengthM <= reachM &&
         inCone(facing(other), minus(corner.at, other.at))

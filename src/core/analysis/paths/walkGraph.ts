@@ -18,6 +18,7 @@ export type WalkGraph = Graph & {
   corners: Corner[];
   /** The node of each door that the graph was made with. */
   doorNodes: Map<Spot, number>;
+  isDoor: (node: number) => boolean;
   /** Nodes far outside every obstacle. */
   openGround: number[];
   /** The legs that a shortest walk from the spot may start with. */
@@ -131,9 +132,14 @@ export function* walkGraph(
     const {x, y, face} = spot;
     const stop = {x, y, face, node: nodes.push(noLegs(spot)) - 1, kind};
     const {edges, spots} = viewFrom(spot, kind === 'door' ? none : stopsIn);
-    for (const corner of grazedFrom(spot, edges)) link(stop.node, corner);
+    // No walk goes on from a door, so only the door has a leg between the two.
+    const join = (door: number, other: number): void =>
+      addLeg(nodes[door]!, other, distance(nodes[door]!.at, nodes[other]!.at));
+    for (const corner of grazedFrom(spot, edges))
+      (kind === 'door' ? join : link)(stop.node, corner);
     for (const other of spots)
-      if (other.kind !== kind) link(stop.node, other.node);
+      if (other.kind !== kind)
+        (other.kind === 'door' ? join : link)(other.node, stop.node);
     (stopsIn[face.id] ??= []).push(stop);
     if (kind === 'door' || face.cover === STAGE)
       (endsIn[face.id] ??= []).push(stop);
@@ -171,6 +177,7 @@ export function* walkGraph(
       )),
     corners: all,
     doorNodes,
+    isDoor: node => node >= all.length && node < all.length + doors.length,
     openGround,
     legsFrom,
   };

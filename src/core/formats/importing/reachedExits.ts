@@ -1,4 +1,4 @@
-import {createAnalyser} from '../../analysis/analyser';
+import {exitsReached} from '../../analysis/evacuation/reached';
 import type {Exit, Plan} from '../../plan/records';
 import {finish} from '../../steps';
 
@@ -8,16 +8,10 @@ export function linkedByReach(plan: Plan, exitIds: Set<string>): Exit[] {
   if (exitIds.size === 0 || zoneIds.length === 0) return plan.exits;
   const trial: Plan = {
     ...plan,
-    exits: plan.exits.map(exit => ({
-      ...exit,
-      enabled: true,
-      zoneIds: exitIds.has(exit.id) ? zoneIds : [],
-    })),
+    exits: plan.exits.map(exit => ({...exit, enabled: true})),
     scenarios: plan.scenarios.map(one => ({...one, disabledExitIds: []})),
   };
-  const reached = finish(createAnalyser().exitsReached(trial)).map(
-    ids => new Set(ids),
-  );
+  const reached = finish(exitsReached(trial)).map(ids => new Set(ids));
   return plan.exits.map(exit =>
     exitIds.has(exit.id)
       ? {...exit, zoneIds: zoneIds.filter((_, i) => reached[i]!.has(exit.id))}
