@@ -34,7 +34,7 @@ test('a tent with one door goes from Fail to Pass by the offered fixes alone', a
 
   for (const [fix, left] of [
     ['Add 2 exits of 2.0 m', '2 things to put right'],
-    ['Admit 100 fewer people', '1 thing to put right'],
+    ['Admit 160 fewer people', '1 thing to put right'],
     ['Widen Exit 1 to 1.05 m', 'Pass'],
   ]) {
     await fixesAreIn(page);
@@ -69,16 +69,16 @@ test('each fix for a lost exit makes the plan pass, and can be undone', async ({
   }
 });
 
-test('a pass is shown with its condition, which says whom to send where', async ({
+test('a pass is shown with its conditions, and one says whom to send where', async ({
   page,
 }) => {
   await openPlan(page, 'exit-rules/needs-stewards');
   await expect(page.getByTestId('editor.verdict')).toContainText(
-    'Pass, 1 condition',
+    'Pass, 2 conditions',
   );
   await page.getByTestId('editor.status').tap();
-  await expect(verdict(page)).toContainText('Pass, 1 condition');
-  await page.getByTestId('condition').tap();
+  await expect(verdict(page)).toContainText('Pass, 2 conditions');
+  await page.getByTestId('condition').first().tap();
   await expect(page.getByTestId('editor.finding')).toContainText(
     /Send [\d,]+ people in Front away from Exit 1/,
   );

@@ -37,6 +37,9 @@ test('changing a value gives the project its own copy of the standard', async ({
   await site.goTo('Evacuation');
   await site.press('Change standard');
   await site.answer('UK sports ground');
+  // The plan came with a whole standard of its own.
+  await expect(button(page, 'Keep them')).toBeHidden();
+  await site.press('Use the standard’s values');
   await expect(site.field('Target time')).toHaveValue('8');
 
   const standard = page.getByTestId('standard');

@@ -177,6 +177,7 @@ for (const gapMs of [150, 400]) {
       await visit('Evacuation');
       await twice('Change standard');
       await twice(row(page, 'UK sports ground'));
+      await twice('Use the standard’s values');
       await isOn('Evacuation');
       await expect(site.field('Target time')).toHaveValue('8');
       await goBack(page);

@@ -6,6 +6,12 @@ type Key = keyof Standard;
 
 const KEYS: Key[] = [...STANDARD_VALUES.map(({key}) => key), 'policies'];
 
+/** The shared standard that a project's own was copied from. One from a file may have none. */
+export const originOf = (
+  own: Standard,
+  shared: Standard[],
+): Standard | undefined => shared.find(({name}) => name === own.name);
+
 /**
  * What a project would lose by taking the `picked` standard: the values in which its own copy
  * differs from the standard that it was copied from. If that is unknown, all count as its own.
@@ -16,7 +22,7 @@ export function ownValuesLost(
   shared: Standard[],
 ): Partial<Standard> {
   if (!current.projectId) return {};
-  const origin = shared.find(({name}) => name === current.name);
+  const origin = originOf(current, shared);
   const differs = (other: Standard | undefined, key: Key): boolean =>
     !other || !sameValue(current[key], other[key]);
   return Object.fromEntries(

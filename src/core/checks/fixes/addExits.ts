@@ -202,13 +202,10 @@ export function* addExits(
       continue;
     if (yield* trial.clears(fix))
       return yield* withNoneToSpare(trial, all, fix);
-    if (!after.left) continue;
-    added.push({
-      exit,
-      place,
-      hasEased: after.left.excess < EASED * left.excess,
-    });
-    left = after.left;
+    // It may have become another finding, as when a queue gives way to a long walk.
+    const now = after.left ?? left;
+    added.push({exit, place, hasEased: now.excess < EASED * left.excess});
+    left = now;
   }
   return null;
 }

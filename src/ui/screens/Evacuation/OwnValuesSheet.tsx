@@ -19,6 +19,11 @@ const m = defineMessages({
     id: 'ownValues.title',
     defaultMessage: 'Keep this project’s own values?',
   },
+  replace: {
+    id: 'ownValues.replace',
+    defaultMessage: 'Replace this project’s own values?',
+  },
+  differ: {id: 'ownValues.differ', defaultMessage: 'Its own'},
   text: {
     id: 'ownValues.text',
     defaultMessage: 'These differ from “{name}”.',
@@ -32,6 +37,8 @@ const m = defineMessages({
 type Props = {
   picked: Standard;
   own: Partial<Standard>;
+  /** Of a shared standard. Any other is a whole standard, and keeping it all would only rename it. */
+  isCopy: boolean;
   onChoose: (standard: Standard) => void;
   onClose: () => void;
 };
@@ -40,6 +47,7 @@ type Props = {
 export function OwnValuesSheet({
   picked,
   own,
+  isCopy,
   onChoose,
   onClose,
 }: Props): ReactElement {
@@ -47,21 +55,22 @@ export function OwnValuesSheet({
   const {intl} = format;
   const {formatMessage} = intl;
   const kept = {...picked, ...own};
+  // An own safe density may be above the other standard's maximum.
+  const canKeep = isCopy && !checkStandard(kept);
   return (
     <Sheet
-      title={formatMessage(m.title)}
+      title={formatMessage(canKeep ? m.title : m.replace)}
       onClose={onClose}
       dock={
         <>
-          {/* An own safe density may be above the other standard's maximum. */}
-          {!checkStandard(kept) && (
+          {canKeep && (
             <Button
               label={formatMessage(m.keep)}
               onPress={() => onChoose(kept)}
             />
           )}
           <Button
-            variant="outlined"
+            variant={canKeep ? 'outlined' : 'filled'}
             label={formatMessage(m.drop)}
             onPress={() => onChoose(picked)}
           />
@@ -78,7 +87,12 @@ export function OwnValuesSheet({
           })}
         />
       ))}
-      {own.policies && <FigureRow label={formatMessage(m.policies)} />}
+      {own.policies && (
+        <FigureRow
+          label={formatMessage(m.policies)}
+          value={formatMessage(m.differ)}
+        />
+      )}
     </Sheet>
   );
 }

@@ -1,7 +1,7 @@
 import {useState, type ReactElement} from 'react';
 import {defineMessages} from 'react-intl';
 
-import {ownValuesLost} from '../../../core/checks/ownValues';
+import {originOf, ownValuesLost} from '../../../core/checks/ownValues';
 import {withStandard} from '../../../core/plan/copies';
 import type {Standard} from '../../../core/plan/records';
 import {describeStandard} from '../../../core/text/describeStandard';
@@ -43,7 +43,14 @@ export function StandardPicker({onClose}: {onClose: () => void}): ReactElement {
   }
 
   if (asked)
-    return <OwnValuesSheet {...asked} onChoose={choose} onClose={onClose} />;
+    return (
+      <OwnValuesSheet
+        {...asked}
+        isCopy={!!originOf(current, shared)}
+        onChoose={choose}
+        onClose={onClose}
+      />
+    );
   return (
     <Sheet flush title={formatMessage(terms.standard)} onClose={onClose}>
       {(current.projectId ? [current, ...shared] : shared).map(standard => (

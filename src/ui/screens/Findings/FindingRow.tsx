@@ -61,11 +61,14 @@ export function FindingRow({
           <Icon name="place" colour={colours.blue} />
         </View>
         <Text>{describeFinding(format, plan, analysis, finding)}</Text>
-        <Text variant="strong">{describeRemedy(format, finding)}</Text>
+        <Text variant={finding.isCondition ? 'strong' : 'note'}>
+          {describeRemedy(format, finding)}
+        </Text>
       </Pressable>
       <FixList
         fixes={fixes}
         isSearching={status === 'current' && !isDone}
+        isPassing={analysis.site.verdict === 'pass'}
         isMain={finding === analysis.findings[0]}
         onFix={onFix}
       />

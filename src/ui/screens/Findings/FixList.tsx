@@ -15,11 +15,17 @@ const m = defineMessages({
     defaultMessage:
       'The plan then passes{count, plural, =0 {} one {, with # condition} other {, with # conditions}}.',
   },
+  leaves: {
+    id: 'findings.thenLeaves',
+    defaultMessage:
+      'That leaves {count, plural, =0 {no conditions} one {# condition} other {# conditions}}.',
+  },
 });
 
 type Props = {
   fixes: CheckedFix[];
   isSearching: boolean;
+  isPassing: boolean;
   /** Its first fix is the screen's main action. */
   isMain: boolean;
   onFix: (fix: CheckedFix) => void;
@@ -28,6 +34,7 @@ type Props = {
 export function FixList({
   fixes,
   isSearching,
+  isPassing,
   isMain,
   onFix,
 }: Props): ReactElement {
@@ -39,7 +46,9 @@ export function FixList({
         const note = [
           fix.note?.(format),
           fix.verdict === 'pass' &&
-            formatMessage(m.passes, {count: fix.conditions}),
+            formatMessage(isPassing ? m.leaves : m.passes, {
+              count: fix.conditions,
+            }),
         ].filter(Boolean);
         return (
           <View key={index} style={styles.fix}>

@@ -40,7 +40,7 @@ const m = defineMessages({
   after: {
     id: 'standard.after',
     defaultMessage:
-      'After {document}. Only the values marked so are from that source. Check its current edition.',
+      'After {document}. Only the marked values come from it. Check its current edition.',
   },
   exits: {id: 'standard.exitRules', defaultMessage: 'Exit rules'},
   vehicles: {id: 'standard.vehicles', defaultMessage: 'Emergency vehicles'},

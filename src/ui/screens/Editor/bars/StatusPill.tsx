@@ -83,6 +83,9 @@ export function StatusPill(): ReactElement {
     });
   }
   const summary = [word, people, time];
+  // The pill keeps its height, so that the map's controls never move.
+  if (verdict === 'pass' && conditions > 0)
+    time = format.minutes(site?.tClearMin, targetMin);
 
   return (
     <Pressable
@@ -103,7 +106,7 @@ export function StatusPill(): ReactElement {
         maxFontSizeMultiplier={MOST_FONT_SCALE}>
         {people}
       </Text>
-      <View style={[styles.verdict, time !== name && styles.wraps]}>
+      <View style={styles.verdict}>
         <Badge
           small
           verdict={isUnfinished ? 'failed' : verdict}
@@ -146,10 +149,8 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'center',
-    columnGap: space.xs + 2,
+    gap: space.xs + 2,
   },
-  wraps: {flexWrap: 'wrap'},
   time: {flexShrink: 1},
   track: {
     position: 'absolute',
