@@ -60,7 +60,7 @@ test('discarding the shape opens the imported project', async ({
 }) => {
   await importWhileDrawing(page, site);
   await site.press('Discard');
-  await expect(page.getByTestId('editor.verdict')).toContainText('Fail');
+  await expect(page.getByTestId('editor.verdict')).toContainText('No exit yet');
   await site.press('Menu');
   await expect(page.getByRole('dialog')).toContainText('Theirs');
   expect(await zonesOf(page)).toEqual({Mine: 0, Theirs: 1});

@@ -125,7 +125,9 @@ for (const gapMs of [150, 400]) {
     });
 
     test('in Scenarios and Compare', async ({page, site}) => {
-      await openPlan(page, 'capacity/clearance');
+      const plan = fixturePlan('capacity/clearance');
+      Object.assign(plan.standard, {exitsNeeded: [], loseWorstExit: false});
+      await openPlan(page, plan);
       await twice('Menu');
       await twice(row(page, 'Scenarios'));
       await isOn('Scenarios');
@@ -180,6 +182,14 @@ for (const gapMs of [150, 400]) {
       await twice('Use the standard’s values');
       await isOn('Evacuation');
       await expect(site.field('Target time')).toHaveValue('8');
+      await twice('Exit rules and all other values');
+      await isOn('Standard');
+      await twice('Add a row');
+      await expect(site.field('Separate exits')).toHaveCount(3);
+      await goBack(page);
+      await twice('See the routes');
+      await isOn('HeatMap');
+      await goBack(page);
       await goBack(page);
 
       await visit('Heat map', 'HeatMap');

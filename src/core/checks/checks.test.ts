@@ -22,7 +22,10 @@ describe('one cause is one finding', () => {
     const {findings, conditions, text} = checked(
       field(1200, {exits: [door(50, 0, 1.8)]}),
     );
-    expect([findings, conditions]).toEqual([['too-few-exits'], []]);
+    expect([findings, conditions]).toEqual([
+      ['too-few-exits'],
+      ['no-ems-corridor'],
+    ]);
     expect(text('too-few-exits')).toBe(
       '1,200 people need 3 separate exits, and the site has 1.',
     );
@@ -104,7 +107,7 @@ describe('conditions', () => {
     );
     const {site, conditions} = analysis;
     expect(describeVerdict(metric.intl, site.verdict, conditions.length)).toBe(
-      'Pass, 1 condition',
+      'Pass, 2 conditions',
     );
   });
 
@@ -141,7 +144,7 @@ describe('conditions', () => {
         exits: linked(['zones0', 'zones1']),
         ...drawn,
       }),
-    ).conditions;
+    ).conditions.filter(kind => kind !== 'no-ems-corridor');
 
   test('a large crowd before a stage needs a front zone', () => {
     expect(concert(5000, 65)).toEqual(['no-front-zone']);

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useIntl} from 'react-intl';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 
-import type {Risk, ZoneFigures} from '../../core/analysis/results';
+import type {Risk} from '../../core/analysis/results';
 import {describeVerdict} from '../../core/text/describeFinding';
 import type {TextIntl} from '../../core/text/formatter';
 import {riskWords, verdictWords} from '../../core/text/words';
@@ -29,12 +29,6 @@ export const verdictWord = (
   verdict === 'pass'
     ? describeVerdict(intl, verdict, conditions)
     : intl.formatMessage(verdictWords[verdict]);
-
-/** A zone with nobody in it has passed nothing. */
-export const zoneVerdict = (zone: ZoneFigures): BadgeVerdict =>
-  zone.population === 0 && zone.evacuation === 'pass'
-    ? 'empty'
-    : zone.evacuation;
 
 type Look = {fill: string; ink: string; icon?: IconName};
 

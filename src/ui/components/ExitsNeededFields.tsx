@@ -14,7 +14,7 @@ import {Text} from './Text';
 
 const m = defineMessages({
   people: {id: 'standard.peopleOver', defaultMessage: 'People, over'},
-  exits: {id: 'requirement.separateExits', defaultMessage: 'Separate exits'},
+  exits: {id: 'standard.separateExits', defaultMessage: 'Separate exits'},
   add: {id: 'standard.addExitsRow', defaultMessage: 'Add a row'},
   remove: {
     id: 'standard.removeExitsRow',

@@ -17,6 +17,7 @@ const type = population =>
   }));
 
 const SITE = {tClearMin: 4, evacuation: 'pass'};
+const SETTLED = {verdict: 'pass', conditions: 2};
 
 // Ten steps of 5 ms each, and a fault on the last for 13 people.
 const slowAnalyser = {
@@ -26,7 +27,10 @@ const slowAnalyser = {
       stepsRun++;
       performance.now.mockReturnValue(stepsRun * 5);
       onProgress({share: step / 10, ...(step === 1 && {site: SITE})});
-      onProgress({share: step / 10 + 0.001});
+      onProgress({
+        share: step / 10 + 0.001,
+        ...(step === 7 && {settled: SETTLED}),
+      });
       yield;
     }
     if (population(plan) === 13) throw new Error('Fault in the analysis');
@@ -93,8 +97,21 @@ it('gives progress apart from the results, and none of an overtaken run', () => 
   jest.runAllTimers();
   const ticks = onProgress.mock.calls.map(([progress]) => progress);
   expect(ticks.slice(0, 2)).toEqual([null, {share: 0}]);
-  expect(ticks).toHaveLength(12);
+  expect(ticks).toHaveLength(13);
   expect(ticks.at(-1)).toBeNull();
+});
+
+it('gives the verdict once it is settled, and drops it at the next edit', () => {
+  type(1);
+  for (let slice = 0; slice < 2; slice++) jest.runOnlyPendingTimers();
+  expect(analysis.progress.getState().settled).toBeUndefined();
+  jest.runOnlyPendingTimers();
+  expect(analysis.progress.getState()).toMatchObject({
+    site: SITE,
+    settled: SETTLED,
+  });
+  type(2);
+  expect(analysis.progress.getState().settled).toBeUndefined();
 });
 
 it('finishes one scenario before it starts the next', () => {
