@@ -46,7 +46,6 @@ export function waysBeyond(
     pricing,
     BEYOND_PER_M,
   );
-  search.settle(Infinity);
   return sides => {
     const ways = sides.flatMap(side => {
       const legs = graph.nodes[side]!;

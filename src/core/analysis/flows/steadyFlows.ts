@@ -47,6 +47,7 @@ const PATIENCE = 8;
 const STEEPNESS = {cold: 4, warm: 12, growth: 2, most: 3000};
 const FEWEST_TOLD = 100;
 const TOLD_SHARE = 0.35;
+const TIE_BREAK = 0.05;
 const SWEEPS = 5;
 /** No one price of walking suits every source, so the rounds take these multiples in turn. */
 const WALK_PRICES = [1, 0.4, 2];
@@ -170,19 +171,30 @@ function* addCheaperRoutes(
       const {member, cost: known} = seeking[s]!;
       const {legs} = member.source;
       const {others, lengthsM} = legs;
-      let cost = known * (1 - 1e-3);
+      // A small price on every route makes the shortest of those that are free the cheapest.
+      const base = TIE_BREAK * known * timeMin;
+      let least = Infinity;
+      let cost = known;
       let best = -1;
       for (let leg = 0; leg < others.length; leg++) {
         const node = others[leg]!;
         const left = timeMin - (toWalk[node]! + lengthsM[leg]!) * minPerM;
-        if (toPay[node]! >= cost * left || costs[node] === Infinity) continue;
-        const own = (toPay[node]! + search.priceOn(legs, leg)) / left;
-        if (own >= cost) continue;
-        cost = own;
+        const atLeast = toPay[node]!;
+        if (
+          atLeast >= known * left ||
+          atLeast + base >= least * left ||
+          costs[node] === Infinity
+        )
+          continue;
+        const price = atLeast + search.priceOn(legs, leg);
+        if (price >= known * left || price + base >= least * left) continue;
+        least = (price + base) / left;
+        cost = price / left;
         best = leg;
       }
-      paid += member.people * (best < 0 ? known : cost);
-      if (best >= 0) found.push({member, leg: best, saving: known - cost});
+      paid += member.people * cost;
+      if (cost < known * (1 - 1e-3))
+        found.push({member, leg: best, saving: known - cost});
       if (s % 64 === 63) yield;
     }
     // Those who save most will fill the room, so the rest need not be told of it.
