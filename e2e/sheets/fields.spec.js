@@ -136,10 +136,9 @@ test('in feet, the minimum width that is shown passes', async ({
 
 test('a refusal shows over a raised sheet', async ({page, site, touch}) => {
   await openPlan(page, 'capacity/rectangle');
-  await site.tap(FIELD);
-  await site.press('Fence this zone');
-  await site.goTo('Objects');
-  await page.getByTestId('screen.Objects').getByText('Field').tap();
+  await site.draw('Barrier', [30, 20], [40, 20]);
+  await site.draw('Exit', [35, 20]);
+  await site.type('Width', 8);
   const top = async () => (await button(page, 'Close').boundingBox()).y;
   await expect(async () => {
     await button(page, 'Close').tap({trial: true});
@@ -147,7 +146,8 @@ test('a refusal shows over a raised sheet', async ({page, site, touch}) => {
     await button(page, 'Close').tap({trial: true});
     expect(await top()).toBeLessThan(150);
   }).toPass();
-  await site.press('Fence this zone');
+  // There is no room for it on the barrier.
+  await site.press('Duplicate');
 
   const toast = page.getByTestId('editor.toast');
   await expect(toast).toBeInViewport({ratio: 1});

@@ -75,7 +75,7 @@ export function setFollowing(plan: Plan, fence: Barrier, isOn: boolean): Plan {
 }
 
 /** All round, but for gaps. */
-function isFenced(plan: Plan, zone: Zone): boolean {
+export function isFenced(plan: Plan, zone: Zone): boolean {
   const fences = barriersOn(plan, zone);
   const aroundM = sumOf(fences, fence => lineOf(fence).lengthM);
   const ends = fences.flatMap(endsOf);

@@ -131,10 +131,12 @@ export function findGap(plan: Plan, ref: ObjectRef | null): Gap | undefined {
 
 /** The gaps whose lines come within reach of a place, nearest first. */
 export function gapsNear(plan: Plan, at: Position, reachM: number): Gap[] {
-  return outlinesNear(plan, ['barriers'], frameAt(at), reachM + MAX_GAP_M / 2)
+  // From afar, a finger covers more gaps than it could tell apart.
+  const withinM = Math.min(reachM, MAX_GAP_M / 2);
+  return outlinesNear(plan, ['barriers'], frameAt(at), withinM + MAX_GAP_M / 2)
     .flatMap(({object}) => gapsOf(plan, object as Barrier))
     .map(gap => ({gap, offM: placeOn(trackOf(gap.line), at).offM}))
-    .filter(({offM}) => offM <= reachM)
+    .filter(({offM}) => offM <= withinM)
     .sort((a, b) => a.offM - b.offM)
     .map(({gap}) => gap);
 }

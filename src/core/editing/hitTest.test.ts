@@ -1,4 +1,5 @@
 import {fenceZone} from './fence';
+import {cutGap} from './gapCut';
 import {objectsAt} from './hitTest';
 import {site} from './testing/site';
 import {corridor} from './tools/corridor';
@@ -22,4 +23,17 @@ test.each([
 ])('a tap on %s', (_, [x, y], objects) => {
   const ids = objectsAt(s.plan, s.at(x, y), 1).map(ref => ref.id);
   expect(ids).toEqual(objects.map(object => object.id));
+});
+
+test('a tap in a gap means the gap, unless the finger covers much of the pen too', () => {
+  const cut = site();
+  const small = cut.draw(rectangle, [0, 0], [8, 8]);
+  const ring = cut.fence(small);
+  const plan = cutGap(cut.plan, ring, cut.at(4, 0), 2);
+  const gap = plan.barriers[0].gaps[0];
+  const tap = (x, y, reachM) =>
+    objectsAt(plan, cut.at(x, y), reachM).map(ref => ref.gapId ?? ref.id);
+  expect(tap(4.5, 0.5, 1)).toEqual([gap.id]);
+  expect(tap(5.5, 0, 1)).toEqual([ring.id, small.id]);
+  expect(tap(4, 4, 5)).toEqual([gap.id, ring.id, small.id]);
 });

@@ -4,7 +4,8 @@ import {heightOf} from '../objects/drawing';
 import {halfWidthOf} from '../objects/footprint';
 import {kindOf, OBJECT_LISTS} from '../objects/registry';
 import type {ObjectRef, Plan, Position} from '../plan/records';
-import {gapsNear, refOf} from './gap';
+import {lineOf} from './fence';
+import {gapsNear, refOf, type Gap} from './gap';
 import {
   covers,
   nearestPlace,
@@ -17,6 +18,8 @@ import {metresBetween} from './paths';
 const SAME_SIZE_M2 = 0.01;
 /** From afar a finger covers a whole market, and no list of it would help. */
 const MOST_HITS = 8;
+/** In a finger's reaches. A barrier this long, and the ground beside it, can be tapped clear of a gap. */
+const ROOMY = 16;
 
 /** From the frame's origin to the object's edge. A barrier's gaps are not part of it. */
 function metresTo(
@@ -37,8 +40,12 @@ function metresTo(
 }
 
 /** The gap that the finger is abreast of. A small one takes any tap near its middle. */
-function gapAt(plan: Plan, position: Position, reachM: number): ObjectRef[] {
-  const gap = gapsNear(plan, position, reachM).find(({line, at}) => {
+function gapAt(
+  plan: Plan,
+  position: Position,
+  reachM: number,
+): Gap | undefined {
+  return gapsNear(plan, position, reachM).find(({line, at}) => {
     const track = trackOf(line);
     const {stationM} = placeOn(track, position);
     return (
@@ -46,7 +53,6 @@ function gapAt(plan: Plan, position: Position, reachM: number): ObjectRef[] {
       metresBetween(at, position) <= reachM
     );
   });
-  return gap ? [refOf(gap)] : [];
 }
 
 /**
@@ -84,10 +90,11 @@ export function objectsAt(
     })
     .slice(0, MOST_HITS)
     .map(hit => hit.ref);
-  // In a gap there is no barrier to mean, and the ground can be tapped elsewhere.
   const gap = gapAt(plan, position, reachM);
-  if (gap.length === 0) return refs;
+  if (!gap) return refs;
   const isOver = ({list}: ObjectRef): boolean =>
     list !== 'barriers' && heightOf(list) > heightOf('structures');
-  return [...refs.filter(isOver), ...gap];
+  const isRoomy = lineOf(gap.barrier).lengthM > ROOMY * reachM;
+  const under = isRoomy ? [] : refs.filter(ref => !isOver(ref));
+  return [...refs.filter(isOver), refOf(gap), ...under];
 }

@@ -40,6 +40,12 @@ const m = defineMessages({
     defaultMessage:
       '{count, plural, =0 {no zones} one {# zone} other {# zones}}',
   },
+  partOf: {
+    id: 'exit.usablePart',
+    description:
+      'The width of an exit that counts, and the width that was typed',
+    defaultMessage: '{usable} of {typed}',
+  },
   off: {id: 'objects.off', defaultMessage: 'switched off'},
 });
 
@@ -161,8 +167,14 @@ export const exits: ObjectKind<Exit, ExitFigures> = {
     const state = stateOf(exit, shown);
     // A vehicle gate's default name already says what it is.
     const isPlain = state === 'open' || (state === 'vehicles' && !exit.name);
+    const {narrowedBy, widthM} = shown.figures;
+    const [usable, typed] = [widthM, exit.widthM].map(one => format.width(one));
+    const width =
+      narrowedBy && usable !== typed
+        ? format.intl.formatMessage(m.partOf, {usable, typed})
+        : typed;
     const detail = isPlain
-      ? format.width(exit.widthM)
+      ? width
       : format.intl.formatMessage(exitStateWords[state]);
     return [{title, detail}];
   },

@@ -2,7 +2,14 @@ import type {ReactElement} from 'react';
 
 import {handlesOfGap} from '../../../../core/editing/dragGap';
 import type {Gap} from '../../../../core/editing/gap';
-import {heading, leftOf, step} from '../../../../core/geometry/vectors';
+import {centreOf} from '../../../../core/editing/objects';
+import {
+  dot,
+  heading,
+  leftOf,
+  minus,
+  step,
+} from '../../../../core/geometry/vectors';
 import {useFormatter} from '../../../hooks/useFormatter';
 import {ShapeLayer} from '../../../map/drawing/ShapeLayer';
 import type {MapShape} from '../../../map/types';
@@ -22,10 +29,12 @@ export function GapOverlay({gap}: {gap: Gap}): ReactElement {
   const handles = handlesOfGap(gap, metresPerPixel);
   const [middle, first, last] = handles.map(({at}) => toScreen(at));
   const across = leftOf(heading(first!, last!));
+  // Outside the fence, where the zone's label is not.
+  const inwards = dot(across, minus(toScreen(centreOf(gap.barrier)), middle!));
   const tagAt = step(
     middle!,
     across,
-    across.y > 0 ? -WIDTH_OFFSET : WIDTH_OFFSET,
+    inwards > 0 ? -WIDTH_OFFSET : WIDTH_OFFSET,
   );
   const opening: MapShape = {
     key: 'gap',

@@ -1,17 +1,14 @@
 import type {ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 
-import {fenceZone} from '../../../../core/editing/fence';
-import {isArea, isZone, type MapObject} from '../../../../core/editing/objects';
-import {gap} from '../../../../core/editing/tools/gap';
+import {isArea, type MapObject} from '../../../../core/editing/objects';
 import {actionWords} from '../../../../core/text/words';
 import {Button} from '../../../components/Button';
 import {Row} from '../../../components/Row';
-import {chooseTool} from '../state/drawing';
 import {useEditor} from '../state/EditorContext';
-import {attempt, carryOut} from '../state/outcomes';
 import {startRow} from '../state/repeating';
 import {deleteSelected, duplicateSelected} from '../state/selecting';
+import {FenceButton} from './FenceButton';
 import {FillButton} from './FillButton';
 
 const m = defineMessages({
@@ -20,7 +17,6 @@ const m = defineMessages({
     description: 'Lays a row of copies of an object',
     defaultMessage: 'Repeat',
   },
-  fence: {id: 'editor.fenceZone', defaultMessage: 'Fence this zone'},
 });
 
 export function ObjectActions({object}: {object: MapObject}): ReactElement {
@@ -28,29 +24,7 @@ export function ObjectActions({object}: {object: MapObject}): ReactElement {
   const editor = useEditor();
   return (
     <>
-      {isZone(object) && (
-        <Button
-          variant="outlined"
-          icon="fence"
-          label={formatMessage(m.fence)}
-          onPress={() =>
-            attempt(editor, () =>
-              carryOut(
-                editor,
-                fenceZone(editor.project.getState().plan, object),
-              ),
-            )
-          }
-        />
-      )}
-      {'thicknessM' in object && (
-        <Button
-          variant="outlined"
-          icon="content-cut"
-          label={formatMessage(gap.name)}
-          onPress={() => chooseTool(editor, gap)}
-        />
-      )}
+      <FenceButton object={object} />
       {'thicknessM' in object && <FillButton barrier={object} />}
       <Row minWidth={140}>
         {isArea(object) && (

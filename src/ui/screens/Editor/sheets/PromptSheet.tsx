@@ -66,7 +66,7 @@ export function PromptSheet(): ReactElement | null {
             const Row = ref.gapId ? GapRow : ObjectRow;
             return (
               <Row
-                key={ref.id}
+                key={ref.gapId ?? ref.id}
                 compact
                 target={ref}
                 onPress={() => select(editor, ref, prompt.at)}
