@@ -136,9 +136,9 @@ test('in feet, the minimum width that is shown passes', async ({
 
 test('a refusal shows over a raised sheet', async ({page, site, touch}) => {
   await openPlan(page, 'capacity/rectangle');
-  await site.draw('Barrier', [30, 20], [40, 20]);
-  await site.draw('Exit', [35, 20]);
-  await site.type('Width', 8);
+  await site.draw('Barrier', [40, 20], [60, 20]);
+  await site.draw('Exit', [50, 20]);
+  await site.type('Width', 18);
   const top = async () => (await button(page, 'Close').boundingBox()).y;
   await expect(async () => {
     await button(page, 'Close').tap({trial: true});

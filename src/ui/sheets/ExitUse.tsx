@@ -4,6 +4,7 @@ import {defineMessages} from 'react-intl';
 import type {ExitFigures} from '../../core/analysis/evacuation/figures';
 import {FigureRow} from '../components/FigureRow';
 import {Notice} from '../components/Notice';
+import {useProject} from '../contexts/ProjectContext';
 import {useFormatter} from '../hooks/useFormatter';
 import {colours} from '../theme';
 
@@ -18,6 +19,10 @@ const m = defineMessages({
     id: 'exit.neededWidth',
     description: 'For the people who use an exit to be out by the target time',
     defaultMessage: 'Width they need',
+  },
+  least: {
+    id: 'exit.neededWidth.least',
+    defaultMessage: 'The standard still asks for at least {width}.',
   },
   tooFar: {
     id: 'exit.neededWidth.none',
@@ -52,6 +57,11 @@ export function ExitUse({typedM, figures, isCurrent}: Props): ReactElement {
   const {widthM, narrowedBy, people, nearestPeople, neededWidthM} = figures;
   const [usable, typed] = [widthM, typedM].map(metres => format.width(metres));
   const isShort = neededWidthM === null || neededWidthM > widthM;
+  const leastM = useProject(({plan}) => plan.standard.minExitWidthM);
+  const least =
+    neededWidthM !== null && neededWidthM < leastM
+      ? formatMessage(m.least, {width: format.limit('length', leastM)})
+      : undefined;
   const quiet = isCurrent ? undefined : colours.quiet;
   return (
     <>
@@ -83,7 +93,7 @@ export function ExitUse({typedM, figures, isCurrent}: Props): ReactElement {
           label={formatMessage(m.needed)}
           value={format.neededWidth(neededWidthM)}
           colour={quiet ?? (isShort ? colours.danger : undefined)}
-          note={neededWidthM === null ? formatMessage(m.tooFar) : undefined}
+          note={neededWidthM === null ? formatMessage(m.tooFar) : least}
         />
       )}
     </>
