@@ -1,4 +1,4 @@
-import {difference, type Region} from '../../geometry/clip';
+import {difference, grown, type Region} from '../../geometry/clip';
 import type {Piece} from '../../geometry/coverage';
 import type {Point} from '../../geometry/frame';
 import {itemsNear} from '../../geometry/nearby';
@@ -8,12 +8,17 @@ import {createMemo} from '../../memo';
 import type {Steps} from '../../steps';
 import {areaFor} from '../ground/obstacles';
 import {piecesNear, type SiteShapes, type Strip} from '../ground/shapes';
-import {withoutSlivers} from '../paths/ownGround';
 import {ringsOf, type Surroundings} from './solids';
 
 /** A corridor that ends this near another's centre line joins it. */
 export const JOINS_M = 0.1;
 const JOINT_SIDES = 32;
+
+/** Shapes that are drawn edge to edge leave less than twice this between them. */
+const HAIRLINE_M = 0.01;
+
+const withoutHairlines = (region: Region): Region =>
+  grown(grown(region, -HAIRLINE_M), HAIRLINE_M);
 
 const joints = createMemo<Piece>();
 
@@ -66,7 +71,7 @@ export function* crowdGround(
     const gates = itemsNear(gated, box);
     regions.push(
       known.get([zone, ...pieces, ...closed, ...gates], () =>
-        withoutSlivers(
+        withoutHairlines(
           difference(rings, [
             ...ringsOf(pieces),
             ...closed.flatMap(area => area.rings),

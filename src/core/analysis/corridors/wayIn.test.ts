@@ -20,6 +20,16 @@ const closed = (...box) => ({rings: [rectangle(...box)], kind: 'no-public'});
 const fenced = {zones, barriers, exits: [gate(5)]};
 
 test.each([
+  [
+    'starts 0.3 m inside a crowd',
+    {zones, corridors: lanes('0.3,30 15,30')},
+    'crowd',
+  ],
+  [
+    'starts at the edge of a crowd',
+    {zones, corridors: lanes('0,30 15,30')},
+    null,
+  ],
   ['starts at its gate', {...fenced, corridors: lanes('0,30 15,30')}, null],
   [
     'starts at the fence’s inner face',
@@ -239,7 +249,7 @@ const sites = fc
 
 test('agrees with a search on a fine grid, on random sites at any angle', () => {
   const counts = {reached: 0, cutOff: 0};
-  const runs = 60;
+  const runs = 60 * Number(process.env.RUNS ?? 1);
   holds(runs, sites, placements, (site, placement) => {
     const exits = site.barriers.map(barrier => barrier.gate);
     const figures = corridorsOf(planOf({...site, exits}, placement));
