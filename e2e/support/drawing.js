@@ -160,7 +160,8 @@ function siteOn(page, touch) {
       await site.taps(tool, ...places);
       if (['Polygon', 'Barrier', 'Corridor'].includes(tool))
         await site.press('Finish');
-      await expect(site.sheet).toBeVisible();
+      // Playwright would scroll it, to reach a field that is still sliding in.
+      await expect(site.sheet).toBeInViewport({ratio: 0.98});
     },
     /** An exact rectangle, east and north from a corner. */
     async rectangle([x, y], width, length) {
