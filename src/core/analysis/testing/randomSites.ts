@@ -39,7 +39,7 @@ const pens = fc
   });
 
 /** Barriers that touch, overlap, run in line, or miss each other by a hair. */
-export const anyLines = fc.oneof(
+const anyLines = fc.oneof(
   squareLines,
   pens,
   gridLines(40, 8),

@@ -1,0 +1,173 @@
+import {rectangle} from '../../testing/sites';
+import {analyse} from '../analyser';
+import {checkRoutes} from '../testing/checkRoutes';
+import {diceOf} from '../testing/dice';
+import {onSketches, SKIP} from '../testing/onSketches';
+import {randomSketch} from '../testing/randomSketch';
+import {randomStreet} from '../testing/randomStreet';
+import {changed, planFrom} from '../testing/sketch';
+
+const ownTimes = analysis => zoneId =>
+  analysis.zones.find(({id}) => id === zoneId).tTogetherMin;
+
+test.each([
+  ['field', 8, randomSketch],
+  ['street', 5, randomStreet],
+])(
+  'the routes of a %s are a schedule that clears each zone in its time',
+  (_, count, draw) => {
+    onSketches(
+      count,
+      sketch => {
+        const analysis = analyse(planFrom(sketch));
+        const {site, zones, routes} = analysis;
+        if (site.tClearMin === null) return SKIP;
+        const minutesOf = ownTimes(analysis);
+        expect(checkRoutes(sketch, analysis, minutesOf)).toEqual([]);
+
+        const {startDelayMin} = sketch.standard;
+        for (const {zoneId, people, walkMin, flowPpm} of routes) {
+          expect(
+            (startDelayMin + walkMin + people / flowPpm) / minutesOf(zoneId),
+          ).toBeCloseTo(1, 2);
+        }
+        for (const zone of zones.filter(({population}) => population > 0)) {
+          const floorMin = Math.max(
+            zone.tClearMin,
+            startDelayMin + zone.farthestM / 72,
+          );
+          expect(zone.tTogetherMin).toBeGreaterThan(floorMin - 0.001);
+          expect(zone.tTogetherMin).toBeLessThanOrEqual(site.tClearMin);
+        }
+      },
+      draw,
+    );
+  },
+);
+
+test('the routes to the nearest exits are a schedule too, and never the quicker', () => {
+  onSketches(8, sketch => {
+    const {site, origin, nearestExit} = analyse(planFrom(sketch));
+    if (site.tClearMin === null) return SKIP;
+    expect(
+      checkRoutes(sketch, {origin, ...nearestExit}, () => site.nearestExitMin),
+    ).toEqual([]);
+    expect(site.nearestExitMin).toBeGreaterThanOrEqual(site.tClearMin);
+  });
+});
+
+// A known limit: the model holds lines square across a street, and this one is slanted.
+test.failing(
+  'no line from the post of a side gate to a bend in the far wall is overfull',
+  () => {
+    const sketch = randomStreet(diceOf(6));
+    const analysis = analyse(planFrom(sketch));
+    expect(checkRoutes(sketch, analysis, ownTimes(analysis))).toEqual([]);
+  },
+);
+
+describe('the checker', () => {
+  const outline = rectangle(0, 0, 30, 40);
+  const slot = widthM => ({gaps: [{at: [15, 20], widthM}]});
+  const gate = (id, x) => ({id, at: [x, 0], widthM: 2, zoneIds: ['field']});
+  const sketch = {
+    zones: [{id: 'field', rings: [outline], population: 2000}],
+    structures: [],
+    barriers: [
+      {id: 'fence', line: [...outline, outline[0]], thicknessM: 0.5},
+      {
+        id: 'across',
+        line: rectangle(0, 20, 30, 1).slice(0, 2),
+        thicknessM: 0.5,
+        ...slot(2.2),
+      },
+    ],
+    exits: [gate('west', 14), gate('east', 16)],
+  };
+  const analysis = analyse(planFrom(sketch));
+  const faultsOn = (
+    other,
+    routes = analysis.routes,
+    minutesOf = ownTimes(analysis),
+  ) => checkRoutes(other, {...analysis, routes}, minutesOf).join('\n');
+
+  test('finds nothing wrong with routes on their own site', () => {
+    expect(faultsOn(sketch)).toBe('');
+  });
+
+  test.each([
+    ['a narrower slot', 'barriers', 'across', slot(1.5), /through an obstacle/],
+    ['no slot', 'barriers', 'across', {gaps: []}, /through an obstacle/],
+    [
+      'a narrower gate',
+      'exits',
+      'west',
+      {widthM: 1.9},
+      /exit west .* overfull/,
+    ],
+    [
+      'a gate with steps',
+      'exits',
+      'west',
+      {flowRatePpmPerM: 66},
+      /exit west .* overfull/,
+    ],
+    [
+      'gates that overlap',
+      'exits',
+      'west',
+      {at: [14.5, 0]},
+      /overfull together/,
+    ],
+    ['a gate elsewhere', 'exits', 'west', {at: [5, 0]}, /stops short/],
+    ['a closed gate', 'exits', 'west', {enabled: false}, /not the zone's exit/],
+    [
+      'a gate for others',
+      'exits',
+      'west',
+      {zoneIds: []},
+      /not the zone's exit/,
+    ],
+    ['more people', 'zones', 'field', {population: 2020}, /carries 0.99/],
+    [
+      'a smaller zone',
+      'zones',
+      'field',
+      {rings: [rectangle(0, 0, 30, 30)]},
+      /off its ground/,
+    ],
+    [
+      'a larger zone',
+      'zones',
+      'field',
+      {rings: [rectangle(0, 0, 30, 60)]},
+      /unevenly/,
+    ],
+  ])('refuses them on a site with %s', (_, list, id, values, fault) => {
+    expect(faultsOn(changed(sketch, list, [id], values))).toMatch(fault);
+  });
+
+  test('refuses too much flow through a slot', () => {
+    const wider = changed(sketch, 'exits', ['west', 'east'], {
+      flowRatePpmPerM: 200,
+    });
+    const faster = analysis.routes.map(route => ({
+      ...route,
+      flowPpm: 1.1 * route.flowPpm,
+    }));
+    expect(faultsOn(wider, faster)).toMatch(
+      /^line 1[36]\.\d+,20.25 .* passes 180/m,
+    );
+  });
+
+  test('refuses a time that is 1 % short, and walks that are understated', () => {
+    expect(
+      faultsOn(sketch, analysis.routes, () => analysis.site.tClearMin * 0.99),
+    ).toMatch(/does not clear/);
+    const hurried = analysis.routes.map(route => ({
+      ...route,
+      walkMin: route.walkMin * 0.99,
+    }));
+    expect(faultsOn(sketch, hurried)).toMatch(/is given as/);
+  });
+});
