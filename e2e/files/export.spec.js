@@ -28,7 +28,7 @@ test('GDAL reads the GeoJSON, KML and KMZ, saved under safe names', async ({
 
   for (const id of ['geojson', 'kml', 'kmz']) {
     const {name, bytes} = await downloadExport(page, id);
-    expect(name).toBe(`a-b.${id}`);
+    expect(name).toBe(`a-b-Sold-out.${id}`);
     const file = testInfo.outputPath(name);
     fs.writeFileSync(file, bytes);
     const listing = execFileSync('ogrinfo', ['-al', '-q', file], {
@@ -98,7 +98,7 @@ test('event details typed on Results and on Export head the documents', async ({
   expect(pages[0]).toMatch(/<b>&"Ü"<\/b> \]\]>.*12 to 14 June/);
   // However long the notes, they leave the conditions on the first page.
   expect(pages[0]).toMatch(
-    /The plan passes, with 1 condition.*Conditions 1\..*Send [\d,]+ people/,
+    /The plan passes, with 2 conditions.*Conditions 1\..*Send [\d,]+ people.* 2\. .*ambulance/,
   );
   expect(pages.join(' ')).toMatch(/A long note.*Site plan.*Directed routes/);
 });

@@ -14,7 +14,7 @@ import {
 import {printStyles} from './printStyles';
 
 /** A section with no longer table or list than this is kept on one page. */
-const SHORT_ROWS = 10;
+const SHORT = {rows: 10, items: 6};
 /** Text longer than this may break inside a word, to keep a table on the page. */
 const LONG_TEXT = 24;
 const ROOMY_COLUMNS = 6;
@@ -115,10 +115,10 @@ const isShort = ({blocks}: Section): boolean =>
   blocks.every(
     block =>
       block.kind !== 'quote' &&
-      (block.kind !== 'table' || block.rows.length <= SHORT_ROWS) &&
+      (block.kind !== 'table' || block.rows.length <= SHORT.rows) &&
       // Findings and conditions start on the first page, even if they cannot end there.
       (block.kind !== 'list' ||
-        (!block.numbered && block.items.length <= SHORT_ROWS)),
+        (!block.numbered && block.items.length <= SHORT.items)),
   );
 
 /** A page to print. It loads nothing and runs nothing. */

@@ -14,8 +14,11 @@ const MIDDLE = {x: 9, y: 7};
 const PATCH = 'M1 2h16v10h-16z';
 
 function swatchMarks(look: Look, isStrip: boolean): Mark[] {
-  if (look === EXIT_LOOKS.open) return barMarks('M2 7h14', look);
-  if (look.marker) return [markerMark(MIDDLE, look.marker, look)];
+  if (look.marker) {
+    // An open exit is a bar, or on a large site its marker.
+    const bar = look === EXIT_LOOKS.open ? barMarks('M0 7h18', look) : [];
+    return [...bar, markerMark(MIDDLE, look.marker, look)];
+  }
   const area = pathMark(isStrip ? 'M1 5h16v4h-16z' : PATCH, inkOf(look.area));
   return look.line
     ? [area, pathMark(isStrip ? 'M1 7h16' : PATCH, inkOf(look.line))]
