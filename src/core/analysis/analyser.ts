@@ -1,5 +1,4 @@
 import {checkPlan} from '../checks';
-import {greatestOf, sumOf} from '../lists';
 import {scenarioOf} from '../plan/edits';
 import {DEFAULT_RISK_THRESHOLDS, type Plan} from '../plan/records';
 import {finish, type Steps} from '../steps';
@@ -8,17 +7,18 @@ import {congestionFigures} from './congestion';
 import {createCorridorAnalyser} from './corridors';
 import {nearestReach, zoneReach} from './corridors/reach';
 import {reachBands} from './corridors/reachBands';
-import {directed, siteTime, type SiteTime} from './evacuation/directed';
-import {exitFigures} from './evacuation/exitFigures';
-import {withEachLost, worstExitLost} from './evacuation/exitLost';
-import {isInTime, isPastLimit, tidyTime} from './evacuation/formula';
-import {bottlenecksOf, routesOf} from './evacuation/leaving';
-import {nearestExit, redirectionsOf} from './evacuation/nearestExit';
-import {permittedOf} from './evacuation/permitted';
+import {siteTime, type SiteTime} from './evacuation/directed';
+import {clearanceOf, evacuationOf} from './evacuation/evacuation';
+import {
+  lossesOf,
+  lostIn,
+  tryLosses,
+  worstExitLost,
+  type Losses,
+} from './evacuation/exitLost';
+import {permittedOf, sitePermitted} from './evacuation/permitted';
 import {siteOf, type Site} from './evacuation/site';
 import {createSurveyor} from './evacuation/survey';
-import {narrowestOf, waysOutOf} from './evacuation/waysOut';
-import {zoneFigures} from './evacuation/zoneFigures';
 import {createSiteShapes} from './ground/shapes';
 import type {
   Analysis,
@@ -27,7 +27,6 @@ import type {
   CheckedPlan,
   Clearance,
   Figures,
-  PermittedLimit,
   Progress,
   ReachBand,
 } from './results';
@@ -36,7 +35,7 @@ export type Analyser = {
   capacity: (plan: Plan, options?: AnalysisOptions) => CapacityAnalysis;
   /** The site's time alone. */
   clearance: (plan: Plan, options?: AnalysisOptions) => Steps<Clearance>;
-  /** All but permitted occupancy: enough to tell whether a fix works. */
+  /** The verdict, which tells whether a fix works. Worst exit lost is only known to pass or fail. */
   checked: (plan: Plan, options?: AnalysisOptions) => Steps<CheckedPlan>;
   steps: (plan: Plan, options?: AnalysisOptions) => Steps<Analysis>;
   /** The zones' ground by its walk to an EMS corridor. No analysis includes it. */
@@ -44,37 +43,40 @@ export type Analyser = {
 };
 
 /** The share of the work that is done after each stage, for a large site. */
-const DONE = {clearance: 0.25, routes: 0.4, exitsLost: 0.7};
+const DONE = {
+  clearance: 0.2,
+  routes: 0.25,
+  verdict: 0.45,
+  worstLost: 0.65,
+  all: 1,
+};
 
-function clearanceOf(
-  {plan, zones, capacity}: Site,
-  {minutes}: SiteTime,
-): Clearance {
-  const {standard} = plan;
-  const occupied = zones.filter((_, zone) => capacity[zone]!.population > 0);
-  if (occupied.length === 0) return {tClearMin: null, evacuation: 'empty'};
-  if (occupied.some(({walks}) => !walks))
-    return {tClearMin: null, evacuation: 'fail'};
-  const tClearMin = tidyTime(minutes + standard.startDelayMin);
-  const passes =
-    isInTime(standard, tClearMin) &&
-    !occupied.some(({walks}) => isPastLimit(standard, walks!));
-  return {tClearMin, evacuation: passes ? 'pass' : 'fail'};
-}
+/** Reports the progress through one stage. */
+const stage =
+  (
+    {onProgress}: AnalysisOptions,
+    known: Omit<Progress, 'share'>,
+    from: number,
+    to: number,
+  ) =>
+  (share: number): void =>
+    onProgress?.({...known, share: from + share * (to - from)});
 
-/** What limits the most people. The ground is named only when nothing else limits anybody. */
-function siteLimit(zones: Analysis['zones']): PermittedLimit {
-  const isOwn = (limit: PermittedLimit): boolean =>
-    ['ground', 'seats', 'crew'].includes(limit);
-  const held = zones.filter(zone => zone.permittedLimit !== 'crew');
-  const byRules = held.filter(
-    zone => !isOwn(zone.permittedLimit) && zone.permitted > 0,
-  );
-  const named = byRules.length > 0 ? byRules : held;
-  const most = greatestOf(named, ({permitted}) => permitted);
-  return (
-    named.find(({permitted}) => permitted === most)?.permittedLimit ?? 'ground'
-  );
+function* judged(
+  site: Site,
+  time: SiteTime,
+  figures: Figures,
+  losses: Losses,
+): Steps<CheckedPlan> {
+  const worst =
+    figures.site.tClearMin === null
+      ? null
+      : yield* worstExitLost(site, time, losses);
+  const all = {...figures, site: {...figures.site, worstExitLost: worst}};
+  yield;
+  const {findings, conditions} = checkPlan(site.plan, all);
+  const verdict = findings.length > 0 ? 'fail' : all.site.evacuation;
+  return {...all, site: {...all.site, verdict}, findings, conditions};
 }
 
 /** Keeps its work between calls, and redoes only what an edit touched. */
@@ -102,29 +104,12 @@ export function createAnalyser(): Analyser {
 
   function* checked(plan: Plan, options: AnalysisOptions) {
     const {capacity, site, time, clearance} = yield* timed(plan, options);
-    const report = (share: number, more?: Partial<Progress>): void =>
-      options.onProgress?.({share, site: clearance, ...more});
-    report(DONE.clearance);
+    stage(options, {site: clearance}, DONE.clearance, DONE.routes)(0);
 
-    const led = yield* directed(site, time);
-    const unled = yield* nearestExit(site);
-    const zones = zoneFigures(site, time, led, yield* narrowestOf(site));
-    const waysOut = yield* waysOutOf(site, time.routing);
-    report(DONE.routes);
-    const lost = yield* withEachLost(site, time, share =>
-      report(DONE.routes + share * (DONE.exitsLost - DONE.routes)),
+    const {zones, nearestExitMin, ...evacuation} = yield* evacuationOf(
+      site,
+      time,
     );
-    const {tClearMin} = clearance;
-    const worst =
-      tClearMin === null ? null : yield* worstExitLost(site, time, lost);
-    yield;
-    const routes = routesOf(site, led);
-    yield;
-    const nearest = {
-      routes: routesOf(site, unled),
-      bottlenecks: bottlenecksOf(site, unled),
-    };
-    yield;
     const access = yield* corridorsOf(plan, site.shapes, site.scenario);
     const figures: Figures = {
       scenarioId: site.scenario.id,
@@ -133,66 +118,67 @@ export function createAnalyser(): Analyser {
       site: {
         ...capacity.site,
         ...clearance,
-        nearestExitMin:
-          tClearMin &&
-          Math.max(
-            tClearMin,
-            tidyTime(unled.minutes + plan.standard.startDelayMin),
-          ),
-        worstExitLost: worst,
+        nearestExitMin,
+        worstExitLost: null,
       },
-      exits: exitFigures(site, led, unled),
-      routes,
-      bottlenecks: led.bottlenecks,
-      nearestExit: nearest,
-      redirections: redirectionsOf(site, led, unled),
-      waysOut,
-      congestionPoints: yield* congestionFigures(site, routes),
+      ...evacuation,
+      congestionPoints: yield* congestionFigures(site, evacuation.routes),
       corridors: access.corridors,
       emsReach: yield* nearestReach(site, access),
     };
-    yield;
-    const {findings, conditions} = checkPlan(plan, figures);
-    const verdict = findings.length > 0 ? 'fail' : clearance.evacuation;
-    const result: CheckedPlan = {
-      ...figures,
-      site: {...figures.site, verdict},
-      findings,
-      conditions,
+    const losses = yield* tryLosses(
+      site,
+      time,
+      yield* lossesOf(site, time),
+      'verdict',
+      stage(options, {site: clearance}, DONE.routes, DONE.verdict),
+    );
+    return {
+      result: yield* judged(site, time, figures, losses),
+      site,
+      time,
+      losses,
+      access,
+      clearance,
     };
-    return {result, site, time, lost, access, report};
   }
 
   function* steps(plan: Plan, options: AnalysisOptions = {}): Steps<Analysis> {
-    const {result, site, time, lost, access, report} = yield* checked(
-      plan,
-      options,
-    );
-    const {verdict} = result.site;
-    const settled = {verdict, conditions: result.conditions.length};
-    report(DONE.exitsLost, {settled});
+    const {
+      result: first,
+      site,
+      time,
+      access,
+      clearance,
+      ...rough
+    } = yield* checked(plan, options);
+    const known = {
+      site: clearance,
+      settled: {
+        verdict: first.site.verdict,
+        conditions: first.conditions.length,
+      },
+    };
+    const onLoss = stage(options, known, DONE.verdict, DONE.worstLost);
+    onLoss(0);
+    const losses = yield* tryLosses(site, time, rough.losses, 'worst', onLoss);
+    const result = yield* judged(site, time, first, losses);
     const reach = yield* zoneReach(site, access);
     const permitted = yield* permittedOf(site, {
       whole: time,
-      lost: lost.all,
+      lost: lostIn(losses),
       criticalAbove: (options.riskThresholds ?? DEFAULT_RISK_THRESHOLDS)[2],
-      passes: verdict === 'pass',
-      onProgress: share =>
-        report(DONE.exitsLost + share * (1 - DONE.exitsLost), {settled}),
+      passes: result.site.verdict === 'pass',
+      onProgress: stage(options, known, DONE.worstLost, DONE.all),
     });
-    const zones = result.zones.map((zone, i) => ({
-      ...zone,
-      ...permitted[i]!,
-      emsReachM: reach[i]!,
-    }));
     return {
       ...result,
-      zones,
-      site: {
-        ...result.site,
-        permitted: sumOf(zones, zone => zone.permitted),
-        permittedLimit: siteLimit(zones),
-      },
+      zones: result.zones.map((zone, i) => ({
+        ...zone,
+        ...permitted[i]!,
+        emsReachM: reach[i]!,
+      })),
+      site: {...result.site, ...sitePermitted(permitted)},
     };
   }
 

@@ -5,13 +5,10 @@ import type {CongestionFigures} from './congestionFigures';
 import type {CorridorFigures, EmsReach} from './corridors/figures';
 import type {
   Clearance,
-  ExitFigures,
-  Leaving,
+  EvacuationFigures,
   Permitted,
-  Redirection,
   SiteEvacuation,
   Verdict,
-  WaysOut,
   ZoneEvacuation,
   ZonePermitted,
 } from './evacuation/figures';
@@ -28,7 +25,7 @@ export type Progress = {
   share: number;
   /** The site's time comes first. */
   site?: Clearance;
-  /** Once every check is done. Only permitted occupancy is still to come. */
+  /** Once every check is done. Worst exit lost and permitted occupancy are still to come. */
   settled?: {verdict: Verdict; conditions: number};
 };
 
@@ -43,22 +40,16 @@ export type AnalysisOptions = {
 export type CheckedZone = ZoneCapacity & ZoneEvacuation;
 
 /** All that the checks read. Lists of objects are in the plan's order. */
-export type Figures = Leaving & {
+export type Figures = Omit<EvacuationFigures, 'zones' | 'nearestExitMin'> & {
   scenarioId: string;
   /** Of the metre frame that routes are in. */
   origin: Position;
   zones: CheckedZone[];
   site: SiteCapacity & SiteEvacuation;
-  exits: ExitFigures[];
   congestionPoints: CongestionFigures[];
   corridors: CorridorFigures[];
   /** For each stage and stall, as long as some EMS corridor passes. */
   emsReach: EmsReach[];
-  /** When everybody keeps to their nearest exit. */
-  nearestExit: Leaving;
-  /** Most people first. */
-  redirections: Redirection[];
-  waysOut: WaysOut;
 };
 
 export type ZoneFigures = CheckedZone &

@@ -14,17 +14,23 @@ import {problemOf, type Site} from './site';
 import {peopleIn, standsOf, trapsOf, type Trap} from './traps';
 import {isOverOneExit} from './waysOut';
 
-/** A loss, and routes that avoid it. `minutes` may be long, unless it is the worst. */
-export type Lost = Loss & {routing: Routing; minutes: number};
+/** A loss, and routes that avoid it. `minutes` may be long unless `isBest`. */
+export type Lost = Loss & {routing: Routing; minutes: number; isBest: boolean};
+
+/** Exits that are lost together, and what is known of that. */
+type Trial = {batch: Trap[]; lost?: Lost};
 
 export type Losses = {
   /** Between them they lose every exit from which anybody could turn to another. */
-  all: Lost[];
-  /** The one that gives the longest time, unless none is worse than losing nothing. */
+  trials: Trial[];
+  /** The one that is known to give the longest time, if any is worse than losing nothing. */
   worst: Lost | null;
   /** Each separate exit, the busiest first. */
   traps: Trap[];
 };
+
+export const lostIn = ({trials}: Losses): Lost[] =>
+  trials.flatMap(({lost}) => lost ?? []);
 
 /** A loss need only be shown to be no more than this much worse than the worst so far. */
 const AS_BAD = 1.025;
@@ -48,46 +54,57 @@ function withSomewhereElse(site: Site, traps: Trap[]): Trap[] {
   });
 }
 
-/** The site with each separate exit closed in turn. */
-export function* withEachLost(
+/** The losses to try, with none tried yet. */
+export function* lossesOf(site: Site, whole: SiteTime): Steps<Losses> {
+  const using = site.plan.exits.map(() => 0);
+  for (const {route, people} of trafficOf(problemOf(site), whole.routing))
+    using[route.exit]! += people;
+  const peopleOf = ({exits}: Trap): number =>
+    sumOf(exits, exit => using[exit]!);
+  const traps = (yield* trapsOf(site)).filter(({section}) => section === null);
+  const tried = withSomewhereElse(site, traps);
+  const busiest = least(tried, trap => -peopleOf(trap));
+  const batches = batchesOf(
+    site,
+    tried.filter(trap => trap !== busiest),
+  ).sort((a, b) => greatestOf(b, peopleOf) - greatestOf(a, peopleOf));
+  return {
+    trials: (busiest ? [[busiest], ...batches] : []).map(batch => ({batch})),
+    worst: null,
+    traps: traps.sort((a, b) => peopleOf(b) - peopleOf(a)),
+  };
+}
+
+/**
+ * Closes each separate exit in turn. For the verdict it is enough to show that each
+ * loss meets the target, or to find one that does not. The worst takes more work.
+ */
+export function* tryLosses(
   site: Site,
   whole: SiteTime,
+  losses: Losses,
+  sought: 'verdict' | 'worst',
   onProgress: (share: number) => void,
 ): Steps<Losses> {
   const {standard} = site.plan;
   const problem = problemOf(site);
   const limit = movingMin(standard);
   const users = zonesByOpening(site);
-  const using = site.plan.exits.map(() => 0);
-  for (const {route, people} of trafficOf(problem, whole.routing))
-    using[route.exit]! += people;
-  const busiestFirst = (a: Trap[], b: Trap[]): number => {
-    const peopleOf = ({exits}: Trap): number =>
-      sumOf(exits, exit => using[exit]!);
-    return greatestOf(b, peopleOf) - greatestOf(a, peopleOf);
-  };
-  const traps = (yield* trapsOf(site)).filter(({section}) => section === null);
-  const tried = withSomewhereElse(site, traps);
-  const busiest = [...tried].sort((a, b) => busiestFirst([a], [b])).slice(0, 1);
-  const pending = [
-    ...busiest.map(trap => [trap]),
-    ...batchesOf(
-      site,
-      tried.filter(trap => !busiest.includes(trap)),
-    ).sort(busiestFirst),
-  ];
+  const done: Trial[] = [];
+  const pending = [...losses.trials];
+  let {worst} = losses;
+  let worstMin = worst?.isBest ? worst.minutes : whole.minutes;
 
-  const all: Lost[] = [];
-  let worst: Lost | null = null;
-  let worstMin = whole.minutes;
-  for (let done = 0; pending.length > 0;) {
-    const batch = pending.shift()!;
-    const loss = yield* lossOf(
-      site,
-      {...batch[0]!, exits: batch.flatMap(({exits}) => exits)},
-      users,
-      Math.min(worstMin, limit * 0.99) / site.network.minPerM,
-    );
+  while (pending.length > 0 && (sought === 'worst' || worstMin <= limit)) {
+    const {batch, lost: known} = pending.shift()!;
+    const loss =
+      known ??
+      (yield* lossOf(
+        site,
+        {...batch[0]!, exits: batch.flatMap(({exits}) => exits)},
+        users,
+        Math.min(whole.minutes, limit * 0.99) / site.network.minPerM,
+      ));
     const floorMin = greatestOf(loss.zones, (own, zone) => {
       const {population} = site.capacity[zone]!;
       return own && population > 0
@@ -95,38 +112,53 @@ export function* withEachLost(
         : 0;
     });
     const isInTimeYet = Math.max(worstMin, floorMin) <= limit;
+    const asBad = sought === 'worst' ? worstMin * AS_BAD : limit;
     const enough = Math.min(
-      Math.max(worstMin * AS_BAD, floorMin),
+      Math.max(asBad, floorMin),
       isInTimeYet ? limit : Infinity,
     );
-    const {routing, answer, isBest} = yield* steadyFlows(
-      {...problem, capacities: loss.capacities},
-      whole.routing,
-      {
-        enough,
-        limit: isInTimeYet && batch.length === 1 ? limit : 0,
-        isWarm: true,
-      },
-    );
-    const knownMin = Math.max(floorMin, isBest ? answer : 0);
-    if (batch.length > 1 && (knownMin > worstMin || loss.strandsSome)) {
+
+    let lost = known;
+    if (!lost || !(lost.isBest || lost.minutes <= enough)) {
+      const {routing, answer, isBest} = yield* steadyFlows(
+        {...problem, capacities: loss.capacities},
+        known?.routing ?? whole.routing,
+        {
+          enough,
+          limit: isInTimeYet && batch.length === 1 ? limit : 0,
+          isWarm: true,
+        },
+      );
+      lost = {
+        ...loss,
+        routing,
+        minutes: Math.max(answer, floorMin),
+        isBest: isBest || answer <= floorMin,
+      };
+    }
+    const isWorse = (lost.isBest ? lost.minutes : floorMin) > worstMin;
+    if (batch.length > 1 && (isWorse || loss.strandsSome)) {
       const half = batch.length >> 1;
-      pending.unshift(batch.slice(0, half), batch.slice(half));
+      pending.unshift(
+        {batch: batch.slice(0, half)},
+        {batch: batch.slice(half)},
+      );
       continue;
     }
-    const lost = {...loss, routing, minutes: Math.max(answer, floorMin)};
-    all.push(lost);
-    if (knownMin > worstMin) [worst, worstMin] = [lost, knownMin];
-    onProgress((done += batch.length) / tried.length);
+    done.push({batch, lost});
+    if (isWorse)
+      [worst, worstMin] = [lost, lost.isBest ? lost.minutes : floorMin];
+    onProgress(done.length / (done.length + pending.length));
   }
-  return {all, worst, traps: traps.sort((a, b) => busiestFirst([a], [b]))};
+  return {...losses, trials: done.concat(pending), worst};
 }
 
 export function* worstExitLost(
   site: Site,
   whole: SiteTime,
-  {all, worst, traps}: Losses,
+  losses: Losses,
 ): Steps<ExitLost | null> {
+  const {worst, traps} = losses;
   if (traps.length === 0) return null;
   const {plan, survey, groups} = site;
   const named = ({
@@ -151,7 +183,7 @@ export function* worstExitLost(
 
   const minutes = Math.max(
     whole.minutes,
-    greatestOf(all, lost => lost.minutes),
+    greatestOf(lostIn(losses), lost => lost.minutes),
   );
   const tClearMin = tidyTime(minutes + plan.standard.startDelayMin);
   const passes = isInTime(plan.standard, tClearMin);

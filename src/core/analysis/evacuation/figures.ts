@@ -162,3 +162,14 @@ export type Redirection = {
   toExitId: string;
   people: number;
 };
+
+export type EvacuationFigures = Leaving & {
+  zones: ZoneEvacuation[];
+  nearestExitMin: SiteEvacuation['nearestExitMin'];
+  exits: ExitFigures[];
+  /** When everybody keeps to their nearest exit. */
+  nearestExit: Leaving;
+  /** Most people first. */
+  redirections: Redirection[];
+  waysOut: WaysOut;
+};

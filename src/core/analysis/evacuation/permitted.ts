@@ -1,4 +1,4 @@
-import {groupBy, indexesOf, sumOf} from '../../lists';
+import {greatestOf, groupBy, indexesOf, sumOf} from '../../lists';
 import type {Steps} from '../../steps';
 import {
   fairShares,
@@ -13,7 +13,7 @@ import {populationUsed} from '../occupancy';
 import {floorDecimal} from '../rounding';
 import type {SiteTime} from './directed';
 import type {Lost} from './exitLost';
-import type {PermittedLimit, ZonePermitted} from './figures';
+import type {Permitted, PermittedLimit, ZonePermitted} from './figures';
 import {isPastLimit, minutesToWalk, movingMin, oneExitLimit} from './formula';
 import type {Loss} from './losses';
 import {overExits, problemOf, type Site} from './site';
@@ -290,4 +290,22 @@ export function* permittedOf(
       return figures;
     room = served;
   }
+}
+
+/** The zones' figures together, and what limits the largest. The ground is named only when nothing else limits anybody. */
+export function sitePermitted(zones: ZonePermitted[]): Permitted {
+  const isOwn = (limit: PermittedLimit): boolean =>
+    ['ground', 'seats', 'crew'].includes(limit);
+  const held = zones.filter(zone => zone.permittedLimit !== 'crew');
+  const byRules = held.filter(
+    zone => !isOwn(zone.permittedLimit) && zone.permitted > 0,
+  );
+  const named = byRules.length > 0 ? byRules : held;
+  const most = greatestOf(named, ({permitted}) => permitted);
+  return {
+    permitted: sumOf(zones, ({permitted}) => permitted),
+    permittedLimit:
+      named.find(({permitted}) => permitted === most)?.permittedLimit ??
+      'ground',
+  };
 }

@@ -56,7 +56,7 @@ export function* exitsReached(plan: Plan): Steps<string[][]> {
   const reached: string[][] = [];
   for (let zone = 0; zone < plan.zones.length; zone++) {
     reached.push(
-      reach(ownGroundOf(placing.layout, shapes, zone), all).map(
+      reach(yield* ownGroundOf(placing.layout, shapes, zone), all).map(
         exit => plan.exits[exit]!.id,
       ),
     );

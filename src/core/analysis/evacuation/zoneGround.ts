@@ -35,7 +35,7 @@ export function ownGroundOf(
   layout: Layout,
   shapes: SiteShapes,
   index: number,
-): OwnGround {
+): Steps<OwnGround> {
   const zone = shapes.zones[index]!;
   const {zones, ropes} = takersOf(shapes, index);
   return ownGround(
@@ -59,7 +59,7 @@ export function zoneGround(
   return known.steps(
     [survey, shapes.zones[index], count, ...zones, ...ropes],
     function* () {
-      const own = ownGroundOf(survey.layout, shapes, index);
+      const own = yield* ownGroundOf(survey.layout, shapes, index);
       yield;
       const parcels: ZoneGround['parcels'] = [];
       for (const parcel of yield* parcelsOf(

@@ -34,6 +34,7 @@ export function* flowRule<Reason>(
 
   /** A row for each opening that could fill. A group's sources come one after another. */
   function* rowsOf(routes: Routing): Steps<Row<Reason>[]> {
+    yield;
     const traffic = trafficOf(problemFor(most), routes);
     const couldFill = flowsOf(shares, traffic, () => withinMin).map(
       (flow, opening) => flow > capacities[opening]!,

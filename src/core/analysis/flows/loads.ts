@@ -33,7 +33,7 @@ export type Loads = {
 };
 
 /** An opening is watched from this share of the greatest fullness, counting those who may come. */
-const WATCHED_FROM = 0.7;
+const WATCHED_FROM = 0.45;
 /** An opening whose price would be less than this share of a full one's is free. */
 const LEAST_WEIGHT = 1e-4;
 const JUST_FULL = 1e-4;
@@ -115,7 +115,9 @@ export function createLoads(
         if (people > 0) tally.add(route, people / leftMin(route));
       }
     });
+    yield;
     const used = tally.addTo(flows.fill(0));
+    yield;
     fullness = fullestOf(used);
     watchThose(used, flows);
   }

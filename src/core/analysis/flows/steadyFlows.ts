@@ -40,7 +40,7 @@ const CLOSE = 0.006;
 /** or this much, if the last round gained less than `CLOSE`: their bound is loose. */
 const NEAR = 0.04;
 const CLOSE_AT_LIMIT = 0.0003;
-const MOST_ROUNDS = 150;
+const MOST_ROUNDS = {usual: 50, atLimit: 150};
 /** It also stops when this many rounds have gained less than a tenth of what is sought. */
 const PATIENCE = 8;
 /** How sharply a price rises with fullness. */
@@ -160,11 +160,8 @@ function* addCheaperRoutes(
       );
     }
     router.searchFrom(seeking[0]!.member.source.exits, perMin * minPerM);
-    search.settle(
-      1.05 * dearest,
-      boxOf(seeking.map(({member}) => member.source.legs.at)),
-    );
-    yield;
+    const box = boxOf(seeking.map(({member}) => member.source.legs.at));
+    yield* search.settleFrom(box, 1.05 * dearest);
     const {costs, prices: toPay, lengthsM: toWalk} = search;
     const found: {member: Member; leg: number; saving: number}[] = [];
     for (let s = 0; s < seeking.length; s++) {
@@ -250,7 +247,7 @@ export function* steadyFlows(
   let lastGain = {round: 0, answer: Infinity};
   let floors = [0, 0];
 
-  for (let round = 0; round < MOST_ROUNDS; round++) {
+  for (let round = 0; round < MOST_ROUNDS.atLimit; round++) {
     // 1. Read the answer from the routes.
     const answer = yield* loads.read();
     const gain = 1 - answer / best.answer;
@@ -284,6 +281,7 @@ export function* steadyFlows(
     if (best.answer < lastGain.answer * (1 - sought / 10))
       lastGain = {round, answer: best.answer};
     if (round - lastGain.round >= PATIENCE) break;
+    if (round >= MOST_ROUNDS.usual && !mayPass && gap < 2 * NEAR) break;
 
     // 4. Once the routes suit these prices, make the prices steeper.
     if (paid - cheapest < 4 * (worth - paid)) {

@@ -8,8 +8,10 @@ import {
 import {insideConvex} from '../../geometry/coverage';
 import type {Point} from '../../geometry/frame';
 import {itemsNear} from '../../geometry/nearby';
-import {distance, ringsContain, turn} from '../../geometry/planar';
+import {boxOf, distance, ringsContain, turn} from '../../geometry/planar';
 import {footOn} from '../../geometry/stations';
+import {distinct} from '../../lists';
+import type {Steps} from '../../steps';
 import {withoutAreas, type Area} from '../ground/area';
 import {areaFor} from '../ground/obstacles';
 import {piecesNear, type ZoneOutline} from '../ground/shapes';
@@ -83,29 +85,39 @@ export function withoutSlivers(region: Region): Region {
  * A zone's shape less obstacles, the zones `over` it, ropes and slivers. Clipping and
  * shrinking are slow, so they run only on shapes that show a sign of a sliver.
  */
-export function ownGround(
+export function* ownGround(
   {mesh, obstacles}: Layout,
   zone: ZoneOutline,
   over: Area[],
   ropes: Region,
-): OwnGround {
+): Steps<OwnGround> {
   const {rings, box} = areaFor(zone);
   const faces = facesIn(mesh, box, zone.isStage ? STAGE : FREE);
   const drawn = withoutAreas(
     ropes.length > 0 ? difference(rings, ropes) : rings,
     over,
   );
-  if (drawn === rings && rings.length === 1 && !comesToPoint(rings[0]!)) {
-    const cells = cellsOf(faces, drawn);
-    if (!cells.some(hugsWall)) return {rings: drawn, cells};
-  }
-  const inTheWay = [
-    ...itemsNear(obstacles.solids, box),
-    ...(zone.isStage ? [] : itemsNear(obstacles.stages, box)),
-  ]
-    .flatMap(area => area.rings)
-    .concat(piecesNear(obstacles.barriers, box).map(({ring}) => ring));
+  const cells = cellsOf(faces, drawn);
+  const thin = cells.filter(hugsWall);
+  const isPlain =
+    drawn === rings && rings.length === 1 && !comesToPoint(rings[0]!);
+  if (isPlain && thin.length === 0) return {rings, cells};
+  yield;
+
+  // The other obstacles bound no sliver, and no cell lies on them.
+  const inTheWay = distinct(
+    thin.flatMap(cell => {
+      const near = boxOf(cell.rings.flat(), 2 * MIN_GAP_M);
+      return [
+        ...itemsNear(obstacles.solids, near),
+        ...(zone.isStage ? [] : itemsNear(obstacles.stages, near)),
+      ]
+        .flatMap(area => area.rings)
+        .concat(piecesNear(obstacles.barriers, near).map(({ring}) => ring));
+    }),
+  );
   const kept = withoutSlivers(difference(drawn, inTheWay));
+  yield;
   return {rings: kept, cells: cellsOf(faces, kept)};
 }
 

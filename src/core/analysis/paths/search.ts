@@ -2,7 +2,7 @@ import FlatQueue from 'flatqueue';
 
 import type {Point} from '../../geometry/frame';
 import type {Box} from '../../geometry/planar';
-import {finish} from '../../steps';
+import {finish, type Steps} from '../../steps';
 import {crossingFinder, type Segment} from './crossings';
 
 /** The openings that one leg of a walk passes. The other keys are scratch space for `flows/tally.ts`. */
@@ -66,11 +66,10 @@ export type Walk<Owner> = {
  */
 export type Search<Owner> = {
   start: (ends: End<Owner>[], pricing: Pricing | null, perM: number) => void;
-  /**
-   * Settles every node that costs no more than this. Given the box that walks start
-   * in, it is a last, rough search, and leaves out nodes that cost more from there.
-   */
-  settle: (cost: number, from?: Box) => void;
+  /** Settles every node that costs no more than this. */
+  settle: (cost: number) => void;
+  /** The same, roughly and for the last time, for walks that start in a box. */
+  settleFrom: (box: Box, cost: number) => Steps<void>;
   /** The leg that starts the cheapest walk, or -1. */
   cheapestLeg: (legs: Legs) => number;
   priceOn: Pricing;
@@ -84,6 +83,7 @@ export type Search<Owner> = {
 
 /** A rough search takes walks that differ by less than this as equal. */
 const ROUGH_M = 2;
+const NODES_A_STEP = 256;
 /** How much farther to search while no walk is known at all. */
 const FIRST_REACH_M = 50;
 
@@ -171,11 +171,13 @@ export function createSearch<Owner>({nodes, crossedOn}: Graph): Search<Owner> {
     }
   }
 
-  function settle(limit: number, from?: Box): void {
+  /** Returns false if it stopped for having settled `most` nodes. */
+  function settle(limit: number, from?: Box, most = Infinity): boolean {
     const slack = from ? perM * ROUGH_M : 0;
     const known = costs;
     const each = perM;
-    while (queue.length > 0) {
+    for (let count = 0; queue.length > 0; count++) {
+      if (count === most) return false;
       const cost = queue.peekValue()!;
       if (cost > limit) break;
       const node = queue.pop()!;
@@ -206,6 +208,11 @@ export function createSearch<Owner>({nodes, crossedOn}: Graph): Search<Owner> {
       }
     }
     settled = queue.peekValue() ?? Infinity;
+    return true;
+  }
+
+  function* settleFrom(box: Box, cost: number): Steps<void> {
+    while (!settle(cost, box, NODES_A_STEP)) yield;
   }
 
   function cheapestLeg(legs: Legs): number {
@@ -250,6 +257,7 @@ export function createSearch<Owner>({nodes, crossedOn}: Graph): Search<Owner> {
   return {
     start,
     settle,
+    settleFrom,
     cheapestLeg,
     priceOn,
     walkFrom,

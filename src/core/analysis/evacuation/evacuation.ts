@@ -1,0 +1,57 @@
+import type {Steps} from '../../steps';
+import {directed, type SiteTime} from './directed';
+import {exitFigures} from './exitFigures';
+import type {Clearance, EvacuationFigures} from './figures';
+import {isInTime, isPastLimit, tidyTime} from './formula';
+import {bottlenecksOf, routesOf} from './leaving';
+import {nearestExit, redirectionsOf} from './nearestExit';
+import type {Site} from './site';
+import {narrowestOf, waysOutOf} from './waysOut';
+import {zoneFigures} from './zoneFigures';
+
+export function clearanceOf(
+  {plan, zones, capacity}: Site,
+  {minutes}: SiteTime,
+): Clearance {
+  const {standard} = plan;
+  const occupied = zones.filter((_, zone) => capacity[zone]!.population > 0);
+  if (occupied.length === 0) return {tClearMin: null, evacuation: 'empty'};
+  if (occupied.some(({walks}) => !walks))
+    return {tClearMin: null, evacuation: 'fail'};
+  const tClearMin = tidyTime(minutes + standard.startDelayMin);
+  const passes =
+    isInTime(standard, tClearMin) &&
+    !occupied.some(({walks}) => isPastLimit(standard, walks!));
+  return {tClearMin, evacuation: passes ? 'pass' : 'fail'};
+}
+
+/** All that follows from the routes, with every exit open. */
+export function* evacuationOf(
+  site: Site,
+  time: SiteTime,
+): Steps<EvacuationFigures> {
+  const led = yield* directed(site, time);
+  const unled = yield* nearestExit(site);
+  const zones = zoneFigures(site, time, led, yield* narrowestOf(site));
+  yield;
+  const routes = routesOf(site, led);
+  yield;
+  const nearest = {
+    routes: routesOf(site, unled),
+    bottlenecks: bottlenecksOf(site, unled),
+  };
+  yield;
+  const waysOut = yield* waysOutOf(site, time.routing);
+  const {tClearMin} = clearanceOf(site, time);
+  const nearestMin = tidyTime(unled.minutes + site.plan.standard.startDelayMin);
+  return {
+    zones,
+    nearestExitMin: tClearMin && Math.max(tClearMin, nearestMin),
+    exits: exitFigures(site, led, unled),
+    routes,
+    bottlenecks: led.bottlenecks,
+    nearestExit: nearest,
+    redirections: redirectionsOf(site, led, unled),
+    waysOut,
+  };
+}
