@@ -28,7 +28,7 @@ test('2. 1500 people on 20 m × 50 m are a low risk, at 1.5 a square metre', asy
   expect(foot.y).toBeLessThan(title.y);
 
   await expect(page.getByTestId('zone-way-out')).toContainText(
-    'Next, place an exit',
+    'Place one with the Exit tool',
   );
   await expect(site.sheet).not.toContainText('Permitted');
   await site.sheet.getByText('Working').tap();

@@ -8,7 +8,7 @@ test('11. the PDF holds the assumptions and the disclaimer', async ({
   await site.goTo('Export');
   const {name, pages} = await printExport(page, 'pdf');
 
-  expect(name).toBe('Summer-fair-report');
+  expect(name).toBe('Summer-fair-Sold-out-report');
   for (const words of [
     'Assumptions',
     'Standard Borough rules',

@@ -16,7 +16,7 @@ import {kindOf, OBJECT_LISTS} from './registry';
 const place = ([x, y]) => frameAt(LONDON).toPosition({x, y});
 const GEOMETRIES = {
   Polygon: [pairs('20,20 30,20 30,30 20,30 20,20').map(place)],
-  LineString: pairs('20,25 30,25').map(place),
+  LineString: pairs('-5,25 30,25').map(place),
   Point: place([25, 25]),
 };
 const field = planOf({zones: [{rings: [rectangle(0, 0, 50, 50)]}]});

@@ -24,6 +24,7 @@ export const statusWords = defineMessages({
     defaultMessage:
       'Nobody is on the site yet. Tap a zone and enter its population.',
   },
+  noExit: {id: 'evacuation.noExitYet', defaultMessage: 'No exit yet'},
   stale: {
     id: 'status.stale',
     defaultMessage: 'Updating. Faded figures are old.',

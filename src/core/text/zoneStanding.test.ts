@@ -42,3 +42,12 @@ test('a pen that clears in time fails when it has one way out', () => {
   );
   expect(standings(plan)).toContain('fail one-way-out');
 });
+
+test('a failure of the whole site is shared, and a crowd too large is the zone’s own', () => {
+  const isShared = plan => {
+    const analysis = analyse(plan);
+    return zoneStanding(analysis, analysis.zones[0]).isShared;
+  };
+  expect(isShared(field({population: 700}, {exits: 2}))).toBe(true);
+  expect(isShared(field({population: 900}, {exits: 2}))).toBe(false);
+});

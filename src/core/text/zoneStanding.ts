@@ -2,6 +2,7 @@ import type {MessageDescriptor} from '@formatjs/intl';
 
 import type {CheckedPlan, CheckedZone, Finding} from '../analysis/results';
 import type {CheckKind} from '../checks/registry';
+import {isAbout} from '../checks/subjects';
 import {distinct, groupBy} from '../lists';
 import {createMemo} from '../memo';
 import {findingTitles} from './describeFinding';
@@ -13,6 +14,8 @@ export type ZoneStanding = {findings: Finding[]} & (
       verdict: 'fail' | 'no-exit' | 'cut-off';
       kind: CheckKind;
       reason: MessageDescriptor;
+      /** It fails only with all who share its site or its exits. */
+      isShared: boolean;
     }
 );
 
@@ -63,5 +66,8 @@ export function zoneStanding(
   const kind = failureOf(zone, findings);
   if (!kind) return {verdict: 'pass', findings};
   const verdict = kind === 'no-exit' || kind === 'cut-off' ? kind : 'fail';
-  return {verdict, kind, reason: findingTitles[kind], findings};
+  const [first] = findings;
+  const isShared =
+    first?.kind === kind && !isAbout(first, {list: 'zones', id: zone.id});
+  return {verdict, kind, reason: findingTitles[kind], isShared, findings};
 }

@@ -88,6 +88,9 @@ export type Label = {
   reserves?: (view: Viewport) => Box[];
 };
 
+/** The ids of zones to outline as failing, each with any reason for its label to give. */
+export type Failures = Map<string, string | null>;
+
 export type PlanMapHandle = {
   /** Null until the map has been laid out. */
   viewport: () => Viewport | null;
@@ -110,8 +113,7 @@ export type PlanMapProps = {
   heat?: boolean;
   /** Placed before the plan's own labels, which then keep clear of them. */
   marks?: Label[];
-  /** Why each zone fails, by its id. It is outlined, and its label says so. */
-  failures?: Map<string, string>;
+  failures?: Failures;
   /** Laid over the zones, and under all that stands on them. */
   shading?: MapShape[];
   /** Read once. 'fit' opens on the whole site. */

@@ -5,7 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import type {ZoneFigures} from '../../core/analysis/results';
 import type {Plan} from '../../core/plan/records';
 import type {Formatter} from '../../core/text/formatter';
-import {terms} from '../../core/text/words';
+import {statusWords, terms} from '../../core/text/words';
 import {zoneStanding, type ZoneStanding} from '../../core/text/zoneStanding';
 import {Badge, verdictToShow, type AnalysisStatus} from '../components/Badge';
 import {Text} from '../components/Text';
@@ -20,11 +20,11 @@ const m = defineMessages({
     id: 'wayOut.late',
     defaultMessage: 'Needs {time}. The target is {target}.',
   },
-  fails: {id: 'wayOut.fails', defaultMessage: '{reason}. Clears in {time}.'},
+  fails: {id: 'wayOut.fails', defaultMessage: 'Clears in {time}. {reason}.'},
   empty: {id: 'wayOut.empty', defaultMessage: 'Nobody is in this zone'},
   place: {
     id: 'wayOut.placeNext',
-    defaultMessage: 'Next, place an exit with the Exit tool',
+    defaultMessage: 'Place one with the Exit tool',
   },
   link: {id: 'wayOut.linkExit', defaultMessage: 'Link an open exit to it'},
   cutOff: {id: 'wayOut.cutOff', defaultMessage: 'Part of it cannot get out'},
@@ -71,7 +71,8 @@ export function ZoneWayOut({figures, status}: Props): ReactElement {
   const zone = status === 'current' ? figures : undefined;
   const standing = zone && analysis && zoneStanding(analysis, zone);
   // With no exit on the plan yet, this is the next step and not a fault.
-  const isFault = standing && 'reason' in standing && plan.exits.length > 0;
+  const isNext = standing?.verdict === 'no-exit' && plan.exits.length === 0;
+  const isFault = standing && 'reason' in standing && !isNext;
   return (
     <View
       accessible
@@ -82,7 +83,14 @@ export function ZoneWayOut({figures, status}: Props): ReactElement {
           ? summaryOf(format, plan, zone, standing)
           : format.intl.formatMessage(terms.evacuation)}
       </Text>
-      <Badge verdict={verdictToShow(status, standing?.verdict)} />
+      {isNext ? (
+        <Badge
+          verdict="failed"
+          label={format.intl.formatMessage(statusWords.noExit)}
+        />
+      ) : (
+        <Badge verdict={verdictToShow(status, standing?.verdict)} />
+      )}
     </View>
   );
 }

@@ -5,7 +5,7 @@ import {kindOf} from '../../../core/objects/registry';
 import {findRecord} from '../../../core/plan/edits';
 import type {ObjectRef} from '../../../core/plan/records';
 import {looks} from '../palette';
-import type {MapShape} from '../types';
+import type {Failures, MapShape} from '../types';
 import type {Scene} from './scene';
 
 const known = new WeakMap<Cover, Map<string, MapShape[]>>();
@@ -79,7 +79,7 @@ export function planShapes(
 /** A red outline round each of these zones, whatever the colour of its risk. */
 export function failureShapes(
   {drawing}: Scene,
-  failures: Map<string, string>,
+  failures: Failures,
 ): MapShape[] {
   const zones = drawing.filter(({record}) => failures.has(record.id));
   return [...outline(zones, 'casing'), ...outline(zones, 'failing')];

@@ -10,7 +10,7 @@ import {objectName} from '../../../core/text/objectName';
 import {screenBox, shapeCovers} from '../drawing/flatten';
 import {groundShapes} from '../drawing/planShapes';
 import type {Scene} from '../drawing/scene';
-import type {Label, Tag, Viewport} from '../types';
+import type {Failures, Label, Tag, Viewport} from '../types';
 import {createViewport} from '../viewport';
 import {areaLabel} from './areaLabel';
 import {lineLabel} from './lineLabel';
@@ -76,13 +76,13 @@ export function planLabels(
   scene: Scene,
   format: Formatter,
   marks: Label[] = [],
-  failures?: Map<string, string>,
+  failures?: Failures,
 ): Label[] {
   const {drawing} = scene;
   const areas = drawing.filter(({footprint}) => footprint.form === 'area');
   const topmostAt = topmostAmong(areas);
   const isGround = ({list}: Drawn): boolean => kindOf(list).layer === 'ground';
-  const isFailing = ({record}: Drawn): boolean => !!failures?.has(record.id);
+  const isFailing = ({record}: Drawn): boolean => !!failures?.get(record.id);
   const zones = areas.filter(isGround).reverse();
   const middleLat =
     zones.reduce((sum, {cover}) => sum + cover.lines[0]![0]![1], 0) /

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {defineMessages} from 'react-intl';
 
-import type {ExitFigures} from '../../../core/analysis/results';
+import type {Analysis, ExitFigures} from '../../../core/analysis/results';
 import {isVehicleGate, type Exit} from '../../../core/objects/exit';
 import {objectName, objectNames} from '../../../core/text/objectName';
 import {exitStateWords, objectListWords} from '../../../core/text/words';
@@ -44,9 +44,11 @@ const m = defineMessages({
 function ExitRow({
   exit,
   figures,
+  isLate,
 }: {
   exit: Exit;
   figures: ExitFigures | undefined;
+  isLate: boolean;
 }): ReactElement {
   const format = useFormatter();
   const {formatMessage} = format.intl;
@@ -54,6 +56,9 @@ function ExitRow({
   const showOnMap = useShowOnMap();
   const select = {list: 'exits', id: exit.id} as const;
   const open = figures?.state === 'open' ? figures : undefined;
+
+  const isTooNarrow = isLate && open && (open.neededWidthM ?? 0) > open.widthM;
+  const quiet = figures && !open ? colours.quiet : undefined;
 
   function use({state, people, neededWidthM}: ExitFigures): string {
     if (state !== 'open') return formatMessage(exitStateWords[state]);
@@ -88,9 +93,7 @@ function ExitRow({
       title={objectName(format.intl, plan, select)}
       subtitle={lines.filter(Boolean).join('\n')}
       trailing={
-        <Text
-          variant="strong"
-          colour={figures && !open ? colours.quiet : undefined}>
+        <Text variant="strong" colour={isTooNarrow ? colours.danger : quiet}>
           {format.width(exit.widthM, open?.neededWidthM)}
         </Text>
       }
@@ -99,7 +102,8 @@ function ExitRow({
   );
 }
 
-export function Exits({figures}: {figures?: ExitFigures[]}): ReactElement {
+/** `analysis` is null unless it is current. */
+export function Exits({analysis}: {analysis: Analysis | null}): ReactElement {
   const {formatMessage} = useFormatter().intl;
   const exits = useProject(({plan}) => plan.exits);
   return (
@@ -112,7 +116,8 @@ export function Exits({figures}: {figures?: ExitFigures[]}): ReactElement {
           <ExitRow
             key={exit.id}
             exit={exit}
-            figures={figures?.find(({id}) => id === exit.id)}
+            figures={analysis?.exits.find(({id}) => id === exit.id)}
+            isLate={analysis?.site.evacuation === 'fail'}
           />
         )}
       </ShortList>

@@ -33,7 +33,6 @@ const m = defineMessages({
     id: 'evacuation.stranded',
     defaultMessage: 'Some people cannot get out',
   },
-  noExit: {id: 'evacuation.noExitYet', defaultMessage: 'No exit yet'},
   placeExit: {
     id: 'evacuation.placeExit',
     defaultMessage: 'Place one on the map with the Exit tool to get a time.',
@@ -102,7 +101,7 @@ export function SiteTime(): ReactElement {
       <Dated status={early ? 'current' : status}>
         {isStranded ? (
           <Text variant="heading">
-            {formatMessage(hasExits ? m.stranded : m.noExit)}
+            {formatMessage(hasExits ? m.stranded : statusWords.noExit)}
           </Text>
         ) : (
           <Text variant="display">

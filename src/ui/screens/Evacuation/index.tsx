@@ -52,7 +52,7 @@ export function EvacuationScreen({
           <ZoneTimes zones={analysis.zones} status={status} />
         </>
       )}
-      <Exits figures={status === 'current' ? analysis?.exits : undefined} />
+      <Exits analysis={status === 'current' ? analysis : null} />
       <StandardFields />
     </Screen>
   );

@@ -8,7 +8,7 @@ import {zoneStanding} from '../../../core/text/zoneStanding';
 import {labelKey} from '../../map/labels/planLabels';
 import {alertLabel, pointLabel} from '../../map/labels/pointLabel';
 import {ALERT, CONGESTION_TAG} from '../../map/labels/tags';
-import type {Label, Tag} from '../../map/types';
+import type {Failures, Label, Tag} from '../../map/types';
 import {colours} from '../../theme';
 
 /** Metres to a pixel. From farther out, only what fails is marked. */
@@ -20,19 +20,20 @@ const SHOWN_OTHERWISE: CheckKind[] = [
   'no-exit',
   'cut-off',
   'slow-queue',
-  'too-few-exits',
 ];
 
-/** Why each failing zone fails, by its id. */
-export const zoneFailures = (
-  analysis: Analysis,
-  {intl}: Formatter,
-): Map<string, string> =>
+/** The failing zones. A reason that many share is given once, by its own mark. */
+export const zoneFailures = (analysis: Analysis, {intl}: Formatter): Failures =>
   new Map(
     analysis.zones.flatMap(zone => {
       const standing = zoneStanding(analysis, zone);
       return 'reason' in standing
-        ? [[zone.id, intl.formatMessage(standing.reason)] as const]
+        ? [
+            [
+              zone.id,
+              standing.isShared ? null : intl.formatMessage(standing.reason),
+            ] as const,
+          ]
         : [];
     }),
   );

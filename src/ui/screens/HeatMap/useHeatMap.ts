@@ -10,7 +10,7 @@ import type {AnalysisStatus} from '../../components/Badge';
 import {useProject} from '../../contexts/ProjectContext';
 import {useAnalysis} from '../../hooks/useAnalysis';
 import {useFormatter} from '../../hooks/useFormatter';
-import type {Label} from '../../map/types';
+import type {Failures, Label} from '../../map/types';
 import {corridorMarks} from './corridorMarks';
 import {leavingOf, type Crowd} from './crowd';
 import {
@@ -37,7 +37,7 @@ export type HeatMap = {
   showsReach: boolean;
   setShowsReach: (shows: boolean) => void;
   reach: Reach | null;
-  failures: Map<string, string> | undefined;
+  failures: Failures | undefined;
   marks: Label[];
 };
 
