@@ -46,7 +46,7 @@ td span { white-space: nowrap }
 ${riskDots}
 .figures { display: flex; gap: 7pt; break-inside: avoid }
 .figures div { flex: 1; padding: 8pt 9pt; background: ${PAPER.wash} }
-.figures strong { display: block; font-size: 20pt; line-height: 1.25; color: ${PAPER.darkBlue} }
+.figures strong { display: block; font-size: 17pt; line-height: 1.3; color: ${PAPER.darkBlue} }
 .facts { columns: 2; column-gap: 22pt; break-inside: avoid }
 .facts div { display: flex; justify-content: space-between; gap: 12pt; padding: 2.5pt 0; border-bottom: 0.5pt solid ${PAPER.hairline}; break-inside: avoid }
 .facts dt { flex: none; max-width: 70% }

@@ -187,6 +187,17 @@ test('a zone that clears in time but breaks an exit rule is not left with a bare
   });
 });
 
+test('the site’s totals give a pass with its conditions, and a lone zone’s own area', () => {
+  const text = textOf(
+    capacityReport,
+    fixturePlan('exit-rules/worst-exit-lost-is-a-condition'),
+  );
+  expect(text).toContain('\nVerdict: Pass, 3 conditions\n');
+  expect(new Set(text.match(/Usable area: .*/g))).toEqual(
+    new Set(['Usable area: 4,730.25 m²']),
+  );
+});
+
 test('a checkpoint is given its lanes, its queue and its wait', () => {
   const plan = updateRecord(fullPlan(), 'congestionPoints', 'bar', {
     lanes: 10,

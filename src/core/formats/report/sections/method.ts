@@ -1,5 +1,6 @@
 import {defineMessages, type MessageDescriptor} from '@formatjs/intl';
 
+import {SEPARATE_M} from '../../../analysis/evacuation/exits';
 import {MIN_GAP_M} from '../../../analysis/paths/gaps';
 import type {Block, ReportSource, Section} from '../model';
 
@@ -124,7 +125,6 @@ const leftOut = defineMessages({
 /** As shares. docs/method.md says how each was found. */
 const ERRS = {long: 0.05, short: 0.02, permittedLow: 0.05};
 const SHORT_AT_TURNS = {from: 0.16, to: 0.19};
-const SEPARATE_M = 5;
 
 function listOf(
   {format}: ReportSource,

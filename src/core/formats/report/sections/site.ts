@@ -1,5 +1,6 @@
 import {defineMessages} from '@formatjs/intl';
 
+import {describeVerdict} from '../../../text/describeFinding';
 import {limitWords, terms} from '../../../text/words';
 import type {Block, ReportSource, Section} from '../model';
 import {notesOf, verdictCell} from '../tables';
@@ -94,12 +95,22 @@ export function siteSection({plan, format, analysis}: ReportSource): Section {
       {
         kind: 'facts',
         facts: [
-          [t(terms.grossArea), format.area(site.grossM2)],
-          [t(terms.usableArea), format.area(site.usableM2)],
+          [t(terms.grossArea), format.measure('area', site.grossM2)],
+          [t(terms.usableArea), format.measure('area', site.usableM2)],
           [t(terms.safeCapacity), format.people(site.safeCapacity)],
           [t(terms.maxCapacity), format.people(site.maxCapacity)],
           [t(terms.evacuation), verdictCell(format, site.evacuation)],
-          [t(terms.verdict), verdictCell(format, site.verdict)],
+          [
+            t(terms.verdict),
+            {
+              text: describeVerdict(
+                format.intl,
+                site.verdict,
+                analysis.conditions.length,
+              ),
+              tone: site.verdict,
+            },
+          ],
         ],
       },
       ...notesOf(

@@ -32,7 +32,7 @@ const limits = defineMessages({
   exits: {
     id: 'report.limit.time',
     description: 'With more people, a queue or a walk would miss the target',
-    defaultMessage: 'Time to get out',
+    defaultMessage: 'Exits, by time',
   },
   'too-few-exits': {
     id: 'report.limit.tooFewExits',
