@@ -33,6 +33,8 @@ const FAR_OVER = 1.25;
 /** Past this many losses × parcels, routing every loss afresh at every level takes too long. */
 const MOST_SHARED_AT_ONCE = 12_000;
 const SUITS_UP_TO = {small: 1.06, large: 1.15};
+/** As shares of a zone's people, and of an empty zone's safe capacity. */
+const FINEST = {occupied: 1e-3, empty: 0.05};
 const SMALL_CUT = 1.03;
 
 export type PermittedInputs = {
@@ -202,6 +204,7 @@ function* sharesOf(
     if (claims.every(claim => claim.weight * claim.most === 0)) continue;
     const next = yield* fairShares(claims, rules, {
       from: passes && turn < 2 ? 1 : 0,
+      finest: turn < 2 ? FINEST.occupied : FINEST.empty,
       suitsUpTo: isLarge ? SUITS_UP_TO.large : SUITS_UP_TO.small,
       onProgress: share => onProgress(isLarge ? share / 2 : share),
     });
@@ -236,7 +239,7 @@ function* sharesOf(
       return {fewest, weight: people - fewest, most: people};
     }),
     cuts,
-    {from: 0, suitsUpTo: 1, onProgress: () => {}},
+    {from: 0, suitsUpTo: 1, finest: 0, onProgress: () => {}},
   );
   return kept.map((share, zone) => (share.reason ? share : shares[zone]!));
 }

@@ -159,17 +159,21 @@ function* fullest(site: Site, start: Routing): Steps<WaysOut['fullest']> {
     opening => site.survey.openings[opening]!.kind === 'exit',
   );
   const traffic = queues.flatMap(queue => queue.traffic);
-  return {
-    ...crowdingOf(
+  const crowding = crowdingOf(
+    site,
+    openingsOf(
       site,
-      openingsOf(
-        site,
-        queues.flatMap(({openings}) => openings),
-      ),
-      distinct(traffic.map(({source}) => site.groups.of[source]!)),
-      peopleOf(traffic),
+      queues.flatMap(({openings}) => openings),
     ),
-    ratio: roundDecimal(answer, 6),
+    distinct(traffic.map(({source}) => site.groups.of[source]!)),
+    peopleOf(traffic),
+  );
+  // The plain sum stands, unless it would fit where the routes miss by half a person or more.
+  const sum = crowding.people / (crowding.widthM * peoplePerExitM);
+  const misses = sum <= 1 && (answer - 1) * crowding.people >= 0.5;
+  return {
+    ...crowding,
+    ratio: roundDecimal(misses ? answer : Math.min(sum, answer), 6),
   };
 }
 

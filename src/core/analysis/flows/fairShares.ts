@@ -37,13 +37,13 @@ export type Filling = {
   from: number;
   /** Rows that were made for one level are taken as the best up to this multiple of it. */
   suitsUpTo: number;
+  /** Levels closer than this are not told apart. */
+  finest: number;
   onProgress: (share: number) => void;
 };
 
 /** A rule is only asked to fit a level this near to its own. */
 const WITHIN_REACH = 1.5;
-/** A group must have somebody in it to be routed. */
-const LEAST_AIM = 1e-4;
 
 export function loadOf({groups, each}: Row<unknown>, people: number[]): number {
   let load = 0;
@@ -56,7 +56,7 @@ export function loadOf({groups, each}: Row<unknown>, people: number[]): number {
 export function* fairShares<Reason>(
   claims: Claim[],
   rules: Rule<Reason>[],
-  {from, suitsUpTo, onProgress}: Filling,
+  {from, suitsUpTo, finest, onProgress}: Filling,
 ): Steps<Share<Reason>[]> {
   let level = from;
   const reasons = claims.map((): Reason | null => null);
@@ -116,7 +116,7 @@ export function* fairShares<Reason>(
         Math.max(level, sure?.atLeast ?? Infinity) * 1.001 + Number.MIN_VALUE;
       if (at >= sureAt || at <= state.bestUpTo || at === Infinity) return;
       const justFit = !state.hasTriedToFit && sureAt <= WITHIN_REACH * at;
-      const aim = Math.max(justFit ? sureAt : at, LEAST_AIM);
+      const aim = Math.max(justFit ? sureAt : at, finest);
       const {rows, isBest, keep} = yield* state.rule.improve!(
         allAt(aim),
         stops.map(stop => stop <= level),
@@ -136,7 +136,7 @@ export function* fairShares<Reason>(
       }
       state.hasTriedToFit = justFit && isBest;
       if (!justFit || (isBest && isBetter && next * suitsUpTo >= aim))
-        state.bestUpTo = aim * suitsUpTo;
+        state.bestUpTo = Math.max(aim * suitsUpTo, aim + finest);
       goesOn = isBest;
     }
   }

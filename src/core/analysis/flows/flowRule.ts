@@ -1,7 +1,7 @@
 import type {Steps} from '../../steps';
 import {loadOf, type Row, type Rule} from './fairShares';
 import {trafficOf, type Problem, type Routing} from './network';
-import {roomLeft, type Groups} from './ownTimes';
+import {withRoutesKept, type Groups} from './ownTimes';
 import {steadyFlows} from './steadyFlows';
 import {createPicker, flowsOf, NO_TIME_MIN} from './tally';
 
@@ -85,20 +85,15 @@ export function* flowRule<Reason>(
     routing: () => routing,
     *improve(people, hasStopped, justFit) {
       const stopped = people.map((own, group) => (hasStopped[group] ? own : 0));
-      const pinned = people.map(() => 0);
+      const keepsRoutes = people.map(() => false);
       for (const row of rule.rows) {
         if (loadOf(row, stopped) < NEARLY_FULL * row.room) continue;
-        for (const group of row.groups) pinned[group] = stopped[group]!;
+        for (const group of row.groups) keepsRoutes[group] = hasStopped[group]!;
       }
       const solution = yield* steadyFlows(
-        {
-          ...problemFor(people.map((own, group) => own - pinned[group]!)),
-          capacities: roomLeft(
-            shares,
-            trafficOf(problemFor(pinned), routing),
-            () => withinMin,
-          ),
-        },
+        withRoutesKept(problemFor(people), routing, source =>
+          keepsRoutes[groups.of[source]!] ? withinMin : 0,
+        ),
         routing,
         {withinMin, enough: justFit ? 1 : 0, isWarm: true},
       );

@@ -26,14 +26,12 @@ export type Loads = {
   read: () => Steps<number>;
   /** Sets the prices. Returns what the openings would earn if all were as full as the fullest, and what they do earn. */
   price: (steepness: number) => {worth: number; paid: number};
-  /** A new route, with nobody on it yet. So many may come. */
-  offer: (route: Route, people: number) => Choice;
   /** Brings each choice's `watched` up to date. */
   watch: () => Steps<void>;
 };
 
-/** An opening is watched from this share of the greatest fullness, counting those who may come. */
-const WATCHED_FROM = 0.45;
+/** An opening is watched once its flow, or the most that could come, is this share of the greatest fullness. */
+const WATCHED_FROM = {flow: 0.45, possible: 0.7};
 /** An opening whose price would be less than this share of a full one's is free. */
 const LEAST_WEIGHT = 1e-4;
 const JUST_FULL = 1e-4;
@@ -78,11 +76,15 @@ export function createLoads(
     return most;
   }
 
-  function watchThose(openings: number[], flowsThere: number[]): void {
+  function watchThose(
+    openings: number[],
+    flowsThere: number[],
+    from: number,
+  ): void {
     for (let i = 0; i < openings.length; i++) {
       const opening = openings[i]!;
       const isTight =
-        flowsThere[opening]! > WATCHED_FROM * fullness * capacities[opening]!;
+        flowsThere[opening]! > from * fullness * capacities[opening]!;
       if (!isTight || isWatched[opening]) continue;
       isWatched[opening] = 1;
       watched.push(opening);
@@ -90,11 +92,22 @@ export function createLoads(
   }
 
   function* watch(): Steps<void> {
-    const coming = byOpening();
-    const offered = tally.addTo(coming);
-    for (let i = 0; i < offered.length; i++)
-      coming[offered[i]!]! += flows[offered[i]!]!;
-    watchThose(offered, coming);
+    // An opening that is not watched looks free, so it must hold all who know a route through it.
+    yield* eachSource(own => {
+      if (own.length === 1) return;
+      let all = 0;
+      for (let c = 0; c < own.length; c++) all += own[c]!.people;
+      for (let c = 0; c < own.length; c++) {
+        const {route, people} = own[c]!;
+        if (people < all && route.walkMin < loads.timeMin)
+          tally.add(route, (all - people) / leftMin(route));
+      }
+    });
+    const possible = byOpening();
+    const known = tally.addTo(possible);
+    for (let i = 0; i < known.length; i++)
+      possible[known[i]!]! += flows[known[i]!]!;
+    watchThose(known, possible, WATCHED_FROM.possible);
     const hasGrown = watched.length > picked;
     picked = watched.length;
     const pick = createPicker(isWatched);
@@ -119,7 +132,7 @@ export function createLoads(
     const used = tally.addTo(flows.fill(0));
     yield;
     fullness = fullestOf(used);
-    watchThose(used, flows);
+    watchThose(used, flows, WATCHED_FROM.flow);
   }
 
   /** Adds up the watched flows alone, which is far quicker. Returns the longest walk that anybody takes. */
@@ -219,10 +232,6 @@ export function createLoads(
     perFullness: 0,
     read,
     price,
-    offer(route, people) {
-      tally.add(route, people / leftMin(route));
-      return {route, people: 0, watched: []};
-    },
     watch,
   };
   return loads;

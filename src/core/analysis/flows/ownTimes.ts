@@ -15,7 +15,8 @@ export type Schedule = {routing: Routing; times: number[]};
 const ROUTED_WELL = 0.8;
 const LIKELY_TO_FILL = 0.8;
 const NEAR_FLOOR = 1.02;
-/** The share of a full opening that is left, so that it counts as dear and not as shut. */
+/** Shares of an opening: less than is worth sharing out, and the least that is not nothing. */
+const NO_ROOM = 0.01;
 const LEAST_ROOM = 1e-9;
 
 /** The T at which this traffic just fills the capacity. */
@@ -115,16 +116,33 @@ export function* timesOn(
   }
 }
 
-/** What is left of each opening once this traffic has its share. */
-export const roomLeft = (
+/** The problem for the other sources, once those with a time keep their routes and their share of each opening. */
+export function withRoutesKept(
   problem: Problem,
-  traffic: Traffic[],
+  routing: Routing,
   timeOf: (source: number) => number,
-): number[] =>
-  flowsOf(problem, traffic, timeOf).map((flow, opening) => {
-    const capacity = problem.capacities[opening]!;
-    return Math.max(capacity - flow, LEAST_ROOM * capacity);
-  });
+): Problem {
+  const traffic = trafficOf(problem, routing);
+  const isKept = ({source}: Traffic): boolean => timeOf(source) > 0;
+  const kept = flowsOf(problem, traffic.filter(isKept), timeOf);
+  const others = flowsOf(
+    problem,
+    traffic.filter(each => !isKept(each)),
+    () => 0,
+  );
+  return {
+    ...problem,
+    people: problem.people.map((people, source) =>
+      timeOf(source) > 0 ? 0 : people,
+    ),
+    capacities: problem.capacities.map((capacity, opening) => {
+      const room = capacity - kept[opening]!;
+      if (!(room < NO_ROOM * capacity)) return room;
+      // A full opening is shut, unless somebody has to be moved off it first.
+      return others[opening]! > 0 ? Math.max(room, LEAST_ROOM * capacity) : 0;
+    }),
+  };
+}
 
 /**
  * From routes that are best for the whole site, the time of each group: those
@@ -153,17 +171,11 @@ export function* ownTimes(
     });
     if (next === 0) return {routing, times};
 
-    const timeOf = (source: number): number => times[groups.of[source]!]!;
-    const settled = trafficOf(problem, routing).filter(
-      ({source}) => timeOf(source) > 0,
+    problem = withRoutesKept(
+      problem,
+      routing,
+      source => times[groups.of[source]!]!,
     );
-    problem = {
-      ...problem,
-      people: problem.people.map((people, source) =>
-        timeOf(source) > 0 ? 0 : people,
-      ),
-      capacities: roomLeft(problem, settled, timeOf),
-    };
     ({routing} = yield* steadyFlows(problem, routing, {isWarm: true}));
   }
 }

@@ -43,6 +43,8 @@ const CLOSE_AT_LIMIT = 0.0003;
 const MOST_ROUNDS = {usual: 50, atLimit: 150};
 /** It also stops when this many rounds have gained less than a tenth of what is sought. */
 const PATIENCE = 8;
+/** It waits three times as long while the bound is this far off. */
+const FAR = 0.2;
 /** How sharply a price rises with fullness. */
 const STEEPNESS = {cold: 4, warm: 12, growth: 2, most: 3000};
 const FEWEST_TOLD = 100;
@@ -199,9 +201,8 @@ function* addCheaperRoutes(
     for (const {member, leg} of found
       .sort((a, b) => b.saving - a.saving)
       .slice(0, told)) {
-      member.choices.push(
-        loads.offer(router.routeBy(member.source.legs, leg), member.people),
-      );
+      const route = router.routeBy(member.source.legs, leg);
+      member.choices.push({route, people: 0, watched: []});
       yield;
     }
   }
@@ -280,7 +281,7 @@ export function* steadyFlows(
     const sought = mayPass ? Math.min(NEAR, 1 - limit / best.answer) : NEAR;
     if (best.answer < lastGain.answer * (1 - sought / 10))
       lastGain = {round, answer: best.answer};
-    if (round - lastGain.round >= PATIENCE) break;
+    if (round - lastGain.round >= PATIENCE * (gap < FAR ? 1 : 3)) break;
     if (round >= MOST_ROUNDS.usual && !mayPass && gap < 2 * NEAR) break;
 
     // 4. Once the routes suit these prices, make the prices steeper.
