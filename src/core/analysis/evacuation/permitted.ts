@@ -30,8 +30,8 @@ type Limit = Row<PermittedLimit>;
 /** The flows are left this much to spare, since the same people will be routed afresh once typed in. */
 const TO_SPARE = 0.994;
 const FAR_OVER = 1.25;
-/** Past this many losses × parcels, routing every loss afresh at every level takes too long. */
-const MOST_SHARED_AT_ONCE = 12_000;
+/** Past this many losses, or parcels in all of them, routing every loss afresh at every level takes too long. */
+const MOST_AT_ONCE = {losses: 24, parcels: 12_000};
 const SUITS_UP_TO = {small: 1.06, large: 1.15};
 /** As shares of a zone's people, and of an empty zone's safe capacity. */
 const FINEST = {occupied: 1e-3, empty: 0.05};
@@ -146,7 +146,9 @@ function* sharesOf(
   const withinMin = Math.max(0, movingMin(plan.standard)) * TO_SPARE;
   const terms = {groups, most, withinMin};
   const losses = loseWorstExit ? lost : [];
-  const isLarge = losses.length * site.sources.length > MOST_SHARED_AT_ONCE;
+  const isLarge =
+    losses.length > MOST_AT_ONCE.losses ||
+    losses.length * site.sources.length > MOST_AT_ONCE.parcels;
 
   // Routes that were made for a much longer time are a poor start.
   const isFar = whole.minutes > FAR_OVER * withinMin;

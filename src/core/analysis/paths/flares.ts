@@ -3,14 +3,14 @@
  * its own crowd adds to the flow all along it, so a wider part can be the fullest.
  */
 import type {Point} from '../../geometry/frame';
-import {between, distance, turn} from '../../geometry/planar';
+import {between, distance, nearestOnSegment, turn} from '../../geometry/planar';
 import {dot, heading, leftOf, step} from '../../geometry/vectors';
 import type {Steps} from '../../steps';
 import {MIN_GAP_M} from './gaps';
 import {spotIn} from './locate';
-import {FREE, GATES_OPEN, type Edge, type Mesh} from './mesh';
+import {OFF_GROUND, type Edge, type Mesh} from './mesh';
 import {endOn, PARALLEL, widthOf, type Line} from './shortestLines';
-import {wallAhead} from './sight';
+import {sees, wallAhead} from './sight';
 
 /** The cosine of the most that a wall may bend, or two walls splay, and still make a street. */
 const STREET = Math.cos((25 * Math.PI) / 180);
@@ -27,13 +27,13 @@ type Run = {index: number; walls: Edge[]; lengthM: number};
 
 const wayOf = ({from, next}: Edge): Point => heading(from, next.from);
 const isWall = ({covers, face, twin}: Edge): boolean =>
-  (covers & GATES_OPEN) !== 0 &&
-  (face.cover & GATES_OPEN) === 0 &&
+  (covers & OFF_GROUND) !== 0 &&
+  (face.cover & OFF_GROUND) === 0 &&
   twin !== null;
 
 function wallAfter(wall: Edge): Edge {
   let edge = wall.next;
-  while ((edge.covers & GATES_OPEN) === 0) edge = edge.twin!.next;
+  while ((edge.covers & OFF_GROUND) === 0) edge = edge.twin!.next;
   return edge;
 }
 
@@ -73,10 +73,12 @@ export function* linesAcrossFlares(
   const runs = runsOf(mesh);
   const found = {ends: [] as Line[], along: [] as Line[]};
 
+  /** The line from a wall to the one that faces it: square to the first, or if it `leans` along the wall, to the second. */
   function across(
     wall: Edge,
     alongM: number,
     lengths: number,
+    leans = 0,
   ): (Line & {splay: number; run: Run}) | null {
     const own = runs.get(wall.id)!;
     const at = between(
@@ -84,38 +86,50 @@ export function* linesAcrossFlares(
       wall.next.from,
       alongM / distance(wall.from, wall.next.from),
     );
+    const spot = spotIn(wall.face, at);
     const way = leftOf(wayOf(wall));
-    const far = step(at, way, Math.min(longestM, own.lengthM / lengths));
-    const other =
-      wall.face.cover === FREE &&
-      wallAhead(spotIn(wall.face, at), far, GATES_OPEN);
+    const far = step(
+      at,
+      step(way, wayOf(wall), leans),
+      Math.min(longestM, own.lengthM / lengths),
+    );
+    const other = wallAhead(spot, far, OFF_GROUND);
     const run = other && runs.get(other.id);
     if (!run || dot(wayOf(wall), wayOf(other)) > -STREET) return null;
     const near = turn(other.from, other.next.from, at);
-    const hit = between(
-      at,
-      far,
-      near / (near - turn(other.from, other.next.from, far)),
-    );
+    const hit =
+      leans === 0
+        ? between(
+            at,
+            far,
+            near / (near - turn(other.from, other.next.from, far)),
+          )
+        : nearestOnSegment(at, other.from, other.next.from);
     const splay = Math.abs(dot(way, wayOf(other)));
     if (splay < PARALLEL || run.lengthM < lengths * distance(at, hit))
       return null;
+    if (leans !== 0 && !sees(spot, between(hit, at, INSET_M))) return null;
     return {
       ends: [endOn(wall, at), endOn(other, hit)],
       widthM: widthOf(distance(at, hit)),
-      walls: GATES_OPEN,
+      walls: OFF_GROUND,
       endsOnGate: false,
       splay,
       run,
     };
   }
 
+  /** At a street's mouth, a line square to one wall passes beyond the end of the other. */
+  const atEnd = (wall: Edge, alongM: number, inward: number): Line | null =>
+    across(wall, alongM, LENGTHS.end) ??
+    across(wall, alongM, LENGTHS.end, inward * Math.tan(Math.acos(STREET)));
+
   for (const run of new Set(runs.values())) {
     if (run.lengthM < SHORTEST_WALL_M) continue;
     const last = run.walls.at(-1)!;
     for (const line of [
-      across(run.walls[0]!, INSET_M, LENGTHS.end),
-      across(last, distance(last.from, last.next.from) - INSET_M, LENGTHS.end),
+      atEnd(run.walls[0]!, INSET_M, 1),
+      atEnd(last, distance(last.from, last.next.from) - INSET_M, -1),
     ]) {
       if (line) found.ends.push(line);
     }
