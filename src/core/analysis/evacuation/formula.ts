@@ -25,9 +25,12 @@ export const isPastLimit = (
 ): boolean =>
   maxTravelM !== null && roundDecimal(farthest.lengthM, 2) > maxTravelM;
 
-/** Past this many people, one way out is not enough. */
-export const oneExitLimit = ({exitsNeeded}: Standard): number =>
-  exitsNeeded[0]?.[0] ?? Infinity;
+/**
+ * Past this many people, one way out is not enough. A standard that loses the
+ * worst exit, and has no table to excuse a few, may trap nobody.
+ */
+export const oneExitLimit = ({exitsNeeded, loseWorstExit}: Standard): number =>
+  exitsNeeded[0]?.[0] ?? (loseWorstExit ? 0 : Infinity);
 
 export type TimesAlone = {
   queueMin: number;

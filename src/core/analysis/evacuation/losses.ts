@@ -1,4 +1,5 @@
 import {footOn} from '../../geometry/stations';
+import {MITRE_LIMIT} from '../../geometry/strips';
 import {distinct} from '../../lists';
 import type {Steps} from '../../steps';
 import {pricesToShut} from '../flows/router';
@@ -27,8 +28,9 @@ function capacitiesWithout(
     for (const opening of [...survey.exits[exit]!.stretches, ...gaps])
       without[opening] = 0;
     if (!gate) continue;
+    const toTipM = (MITRE_LIMIT * gate.thicknessM) / 2;
     survey.layout.sections.forEach(({b, widthM, endsOnGate}, section) => {
-      if (endsOnGate && footOn(gate.mouth, b).offM <= gate.thicknessM) {
+      if (endsOnGate && footOn(gate.mouth, b).offM <= toTipM) {
         without[section] = widthM * plan.standard.flowRatePpmPerM;
       }
     });

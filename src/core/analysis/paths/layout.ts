@@ -7,7 +7,7 @@ import type {Steps} from '../../steps';
 import {cutAtGates, stretchesOpened, type Gate} from '../ground/gates';
 import type {Obstacles} from '../ground/obstacles';
 import {isClear, layLine} from './connect';
-import {findCorners} from './corners';
+import {findCorners, type Corners} from './corners';
 import {linesAcrossFlares} from './flares';
 import {closeNarrowGaps, gapsAt, verticesOf} from './gaps';
 import {GATES_OPEN, OFF_GROUND, SOLID, type Mesh} from './mesh';
@@ -91,6 +91,29 @@ function* linesOnStages(
   );
 }
 
+/**
+ * The lines from the corners that only shut gates have, where one opens a bend or
+ * the end of a barrier. Lines that meet a gate square on are found from their other end.
+ */
+function* linesToGateCorners(
+  mesh: Mesh,
+  withGatesOpen: Corners,
+  longestM: number,
+): Steps<Line[]> {
+  const standing = new Set(withGatesOpen.all.map(({at}) => at));
+  const corners = yield* findCorners(mesh, [OFF_GROUND]);
+  const lines = yield* shortestLines(
+    corners,
+    longestM,
+    corners.all.filter(({at}) => !standing.has(at)),
+  );
+  return lines.map(line => ({
+    ...line,
+    ends: [line.ends[1], line.ends[0]],
+    endsOnGate: true,
+  }));
+}
+
 /** Lays the narrow cross-sections into the mesh, narrowest first, so that they bound its rooms. */
 function* layIn(
   mesh: Mesh,
@@ -136,6 +159,7 @@ export function* layOut(
   const flares = yield* linesAcrossFlares(mesh, longestM);
   const lines = (yield* shortestLines(corners, longestM)).concat(
     yield* linesOnStages(mesh, obstacles, longestM),
+    yield* linesToGateCorners(mesh, corners, longestM),
     flares.ends,
   );
   const gaps = new Set<Line>();
