@@ -17,36 +17,42 @@ export type Tally = {
   addTo: (sums: number[]) => number[];
 };
 
-/** Only one may be in use at a time. */
+/**
+ * The sums are its own, so that analyses can take turns on one graph. If another
+ * tally has marked a crossing since, that crossing is just listed a second time.
+ */
 export function createTally(): Tally {
   let mark = ++lastMark;
   let crossings: Crossing[] = [];
+  let amounts: number[] = [];
   return {
     add(route, amount) {
       const own = route.crossings;
       for (let i = 0; i < own.length; i++) {
         const crossing = own[i]!;
         if (crossing.mark === mark) {
-          crossing.sum += amount;
+          amounts[crossing.place]! += amount;
         } else {
           crossing.mark = mark;
-          crossing.sum = amount;
-          crossings.push(crossing);
+          crossing.place = crossings.push(crossing) - 1;
+          amounts.push(amount);
         }
       }
     },
     addTo(sums) {
       const met: number[] = [];
       for (let c = 0; c < crossings.length; c++) {
-        const {openings, sum} = crossings[c]!;
+        const {openings} = crossings[c]!;
+        const amount = amounts[c]!;
         for (let i = 0; i < openings.length; i++) {
           const opening = openings[i]!;
           if (sums[opening] === 0) met.push(opening);
-          sums[opening]! += sum;
+          sums[opening]! += amount;
         }
       }
       mark = ++lastMark;
       crossings = [];
+      amounts = [];
       return met;
     },
   };

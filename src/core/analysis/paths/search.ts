@@ -9,7 +9,7 @@ import {crossingFinder, type Segment} from './crossings';
 export type Crossing = {
   openings: number[];
   mark: number;
-  sum: number;
+  place: number;
   pickMark: number;
   picked: number[];
 };
@@ -17,7 +17,7 @@ export type Crossing = {
 export const crossingOf = (openings: number[]): Crossing => ({
   openings,
   mark: 0,
-  sum: 0,
+  place: 0,
   pickMark: 0,
   picked: openings,
 });
