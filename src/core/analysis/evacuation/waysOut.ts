@@ -152,9 +152,10 @@ function* fullest(site: Site, start: Routing): Steps<WaysOut['fullest']> {
     limit: 1,
   });
   if (answer === 0) return null;
+  // Scaled by the answer, the fullest openings are just full.
   const queues = queuesOf(
-    problem,
-    {routing, times: [WALKS_ASIDE_MIN * answer + WALKS_ASIDE_MIN / 1e3]},
+    {...problem, capacities: problem.capacities.map(own => own * answer)},
+    {routing, times: [WALKS_ASIDE_MIN]},
     {of: problem.people.map(() => 0), count: 1},
     opening => site.survey.openings[opening]!.kind === 'exit',
   );
