@@ -63,7 +63,8 @@ export function zoneGround(
       yield;
       const parcels: ZoneGround['parcels'] = [];
       for (const parcel of yield* parcelsOf(
-        survey.layout.mesh,
+        survey.layout,
+        survey.crossings,
         own.cells,
         count,
       )) {

@@ -4,6 +4,8 @@ import type {Point} from '../../geometry/frame';
 import {boxOf, centreOfMass, distance, type Box} from '../../geometry/planar';
 import {groupBy, sumOf} from '../../lists';
 import type {Steps} from '../../steps';
+import type {CrossingFinder} from './crossings';
+import {BLOCKABLE_M, type Layout} from './layout';
 import {spotAt, spotIn, type Spot} from './locate';
 import type {Mesh} from './mesh';
 import {NO_AREA_M2, type Cell} from './ownGround';
@@ -25,6 +27,11 @@ const FEWEST_ON_SITE = 150;
 const WIDEST_M = 25;
 /** A parcel is cut again when it is this many times longer than a square of its area. */
 const LONGEST = 1.8;
+/**
+ * A parcel that lies across a wide cross-section puts up to half its people on the wrong
+ * side. With no more ground than this to a metre of that line, they pass it in 0.2 min.
+ */
+const ASTRIDE_M2_PER_M = 16;
 
 const boxed = (cell: Cell): Boxed => ({
   face: cell.face,
@@ -108,9 +115,29 @@ function gather(mesh: Mesh, cells: Cell[]): Parcel[] {
   return parcels;
 }
 
+/** Whether so much ground is too much to lie across the wide cross-sections in its box. */
+function isAstride(
+  {sections}: Layout,
+  crossings: CrossingFinder,
+  {minX, minY, maxX, maxY}: Box,
+  areaM2: number,
+): boolean {
+  if (areaM2 <= ASTRIDE_M2_PER_M * BLOCKABLE_M) return false;
+  return [
+    ...crossings({x: minX, y: minY}, {x: maxX, y: maxY}),
+    ...crossings({x: minX, y: maxY}, {x: maxX, y: minY}),
+  ].some(section => {
+    const {widthM, endsOnGate} = sections[section]!;
+    return (
+      !endsOnGate && widthM >= BLOCKABLE_M && areaM2 > ASTRIDE_M2_PER_M * widthM
+    );
+  });
+}
+
 /** Halves a zone's ground in each room again and again, and makes parcels of each small part. */
 export function* parcelsOf(
-  mesh: Mesh,
+  layout: Layout,
+  crossings: CrossingFinder,
   cells: Cell[],
   zonesOnSite: number,
 ): Steps<Parcel[]> {
@@ -127,11 +154,13 @@ export function* parcelsOf(
   while (pending.length > 0) {
     const part = pending.pop()!;
     const box = boxRound(part);
+    const areaM2 = sumOf(part, cell => cell.areaM2);
     const isLarge =
       Math.max(box.maxX - box.minX, box.maxY - box.minY) > longestM ||
-      sumOf(part, ({areaM2}) => areaM2) > largestM2 * Math.SQRT2;
+      areaM2 > largestM2 * Math.SQRT2 ||
+      isAstride(layout, crossings, box, areaM2);
     if (isLarge) pending.push(...halves(part, box));
-    else parcels.push(...gather(mesh, part));
+    else parcels.push(...gather(layout.mesh, part));
     yield;
   }
   return parcels;
