@@ -1,12 +1,11 @@
 import {finish} from '../../steps';
-import {createAnalyser} from '../analyser';
+import {analyse, createAnalyser} from '../analyser';
 import {planFrom} from './sketch';
 
 /** Two searches for one time may differ by this factor. */
 export const NOISE = 1.04;
 
-export const figuresOf = sketch =>
-  finish(createAnalyser().checked(planFrom(sketch)));
+export const figuresOf = sketch => analyse(planFrom(sketch));
 
 /** The site's time, which is endless if somebody cannot get out. */
 export const minutesOf = sketch =>
