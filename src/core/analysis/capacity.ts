@@ -2,7 +2,7 @@ import {scenarioOf} from '../plan/edits';
 import {DEFAULT_RISK_THRESHOLDS, type Plan, type Zone} from '../plan/records';
 import {finish, type Steps} from '../steps';
 import {groundOf, type Ground} from './ground/area';
-import {siteCapacity, zoneCapacity, type Conditions} from './occupancy';
+import {siteCapacity, zoneCapacity, type Assumptions} from './occupancy';
 import type {AnalysisOptions, CapacityAnalysis, ZoneCapacity} from './results';
 import {sameItems} from '../memo';
 import {createSiteShapes, type SiteShapes} from './ground/shapes';
@@ -14,13 +14,13 @@ export type CapacityAnalyser = {
   zone: (plan: Plan, zoneId: string, options?: AnalysisOptions) => ZoneCapacity;
 };
 
-type Survey = {
+type Measured = {
   shapes: SiteShapes;
   /** Filled in as zones are asked for. */
   grounds: (Ground | undefined)[];
 };
 
-function conditionsOf(plan: Plan, options: AnalysisOptions = {}): Conditions {
+function assumptionsOf(plan: Plan, options: AnalysisOptions = {}): Assumptions {
   return {
     standard: plan.standard,
     scenario: scenarioOf(plan, options.scenarioId),
@@ -32,10 +32,10 @@ function conditionsOf(plan: Plan, options: AnalysisOptions = {}): Conditions {
 export function createCapacityAnalyser(
   shapesOf: (plan: Plan) => SiteShapes = createSiteShapes(),
 ): CapacityAnalyser {
-  let last: Survey | undefined;
+  let last: Measured | undefined;
   const known = new WeakMap<Zone, {inputs: unknown[]; figures: ZoneCapacity}>();
 
-  function surveyOf(plan: Plan): Survey {
+  function measuredOf(plan: Plan): Measured {
     const shapes = shapesOf(plan);
     if (last?.shapes !== shapes) last = {shapes, grounds: []};
     return last;
@@ -44,15 +44,15 @@ export function createCapacityAnalyser(
   function figuresOf(
     zone: Zone,
     index: number,
-    {shapes, grounds}: Survey,
-    conditions: Conditions,
+    {shapes, grounds}: Measured,
+    assumptions: Assumptions,
   ): ZoneCapacity {
     const ground = (grounds[index] ??= groundOf(shapes, index));
-    const {standard, scenario, riskThresholds} = conditions;
+    const {standard, scenario, riskThresholds} = assumptions;
     const inputs = [ground, standard, scenario, riskThresholds];
     const before = known.get(zone);
     if (before && sameItems(before.inputs, inputs)) return before.figures;
-    const figures = zoneCapacity(zone, ground, conditions);
+    const figures = zoneCapacity(zone, ground, assumptions);
     known.set(zone, {inputs, figures});
     return figures;
   }
@@ -61,12 +61,12 @@ export function createCapacityAnalyser(
     plan: Plan,
     options?: AnalysisOptions,
   ): Steps<CapacityAnalysis> {
-    const conditions = conditionsOf(plan, options);
-    const survey = surveyOf(plan);
+    const assumptions = assumptionsOf(plan, options);
+    const measured = measuredOf(plan);
     const zones: ZoneCapacity[] = [];
     for (let i = 0; i < plan.zones.length; i++) {
-      if (!survey.grounds[i]) yield;
-      zones.push(figuresOf(plan.zones[i]!, i, survey, conditions));
+      if (!measured.grounds[i]) yield;
+      zones.push(figuresOf(plan.zones[i]!, i, measured, assumptions));
     }
     return {zones, site: siteCapacity(plan.zones, zones)};
   }
@@ -81,8 +81,8 @@ export function createCapacityAnalyser(
       return figuresOf(
         zone,
         index,
-        surveyOf(plan),
-        conditionsOf(plan, options),
+        measuredOf(plan),
+        assumptionsOf(plan, options),
       );
     },
   };

@@ -35,7 +35,7 @@ const LEVELS_UP_TO: [ServiceLevel, number][] = [
 const HAIR_M = 1e-4;
 
 /** What a point stands in. `exits` are by their place in the plan. */
-type Place = {widthM: number; gap: [Point, Point] | null; exits: number[]};
+type Setting = {widthM: number; gap: [Point, Point] | null; exits: number[]};
 
 const levelOf = (flowPpmPerM: number): ServiceLevel =>
   flowPpmPerM < LEVEL_A_UNDER
@@ -43,7 +43,7 @@ const levelOf = (flowPpmPerM: number): ServiceLevel =>
     : (LEVELS_UP_TO.find(([, most]) => flowPpmPerM <= most)?.[0] ?? 'F');
 
 /** The figures that follow from what was typed, and the width that the point really has. */
-export function flowFigures(
+function flowFigures(
   {expectedFlowPpm, lanes, laneRatePpm, peakMin}: CongestionPoint,
   widthM: number,
   standard: Standard,
@@ -77,7 +77,11 @@ export function flowFigures(
   };
 }
 
-function placeOf({layout, places}: Survey, at: Point, typedM: number): Place {
+function settingOf(
+  {layout, places}: Survey,
+  at: Point,
+  typedM: number,
+): Setting {
   const [gap] = gapsAt(layout.mesh, at, Math.max(typedM, BLOCKABLE_M));
   const exits = places.flatMap(place =>
     place &&
@@ -103,7 +107,7 @@ const crosses = (path: Point[], [a, b]: [Point, Point]): boolean =>
     );
   });
 
-const known = createMemo<Place>();
+const known = createMemo<Setting>();
 
 export function* congestionFigures(
   {plan, shapes, survey}: Pick<Site, 'plan' | 'shapes' | 'survey'>,
@@ -116,7 +120,7 @@ export function* congestionFigures(
     const {id, point, widthM: typedM} = record;
     const at = shapes.frame.toPoint(point.coordinates);
     const {widthM, gap, exits} = known.get([survey, point, typedM], () =>
-      placeOf(survey, at, typedM),
+      settingOf(survey, at, typedM),
     );
     const exitIds = exits.map(exit => plan.exits[exit]!.id);
     const goesThrough = ({path}: Route): boolean =>

@@ -9,7 +9,7 @@ import type {Ground} from './ground/area';
 import type {Risk, SiteCapacity, ZoneCapacity} from './results';
 import {decimal, floorDecimal, roundDecimal} from './rounding';
 
-export type Conditions = {
+export type Assumptions = {
   standard: Standard;
   scenario: Scenario;
   riskThresholds: RiskThresholds;
@@ -71,7 +71,7 @@ function densityOf(population: number, usableM2: number): number | null {
 export function zoneCapacity(
   zone: Zone,
   ground: Ground,
-  {standard, scenario, riskThresholds}: Conditions,
+  {standard, scenario, riskThresholds}: Assumptions,
 ): ZoneCapacity {
   const netM2 = Math.max(0, roundDecimal(ground.leftM2 - zone.exclusionM2, 2));
   const usableM2 = decimal((netM2 * (100 - scenario.airDeratePct)) / 100);

@@ -1,7 +1,7 @@
 import {Clipper, ClipType, EndType, FillRule, JoinType} from 'clipper2-ts';
 
 import type {Point} from './frame';
-import {signedArea} from './planar';
+import {ringsContain, signedArea} from './planar';
 
 /**
  * Open rings in metres: outlines anticlockwise, holes clockwise. Outlines given
@@ -50,6 +50,10 @@ export function grown(region: Region, byM: number): Region {
   );
 }
 
+/** The region less all that is thinner than twice this radius. */
+export const withoutThinParts = (region: Region, radiusM: number): Region =>
+  grown(grown(region, -radiusM), radiusM);
+
 export function union(region: Region): Region {
   return combine(ClipType.Union, region, []);
 }
@@ -67,4 +71,18 @@ export function regionArea(region: Region): number {
   let area = 0;
   for (let i = 0; i < region.length; i++) area += signedArea(region[i]!);
   return area;
+}
+
+/** Each outline, with the holes that lie in it and in no smaller one. Rings up to `speckM2` are left out. */
+export function polygonsOf(region: Region, speckM2 = 0): Region[] {
+  const polygons = region
+    .filter(ring => signedArea(ring) > speckM2)
+    .sort((a, b) => signedArea(a) - signedArea(b))
+    .map(ring => [ring]);
+  for (const hole of region.filter(ring => signedArea(ring) < -speckM2)) {
+    polygons
+      .find(([outline]) => ringsContain([outline!], hole[0]!))
+      ?.push(hole);
+  }
+  return polygons;
 }

@@ -74,8 +74,8 @@ function addUp(
     const area = regionArea(part);
     if (area < NO_AREA_M2) continue;
     covered += area;
-    const rivals = earlier.filter(({box}) => boxesMeet(box, piece.box));
-    if (rivals.length > 0) covered -= addUp(part, rivals, budget);
+    const overlapping = earlier.filter(({box}) => boxesMeet(box, piece.box));
+    if (overlapping.length > 0) covered -= addUp(part, overlapping, budget);
     earlier.push(piece);
   }
   return covered;

@@ -2,7 +2,7 @@ import {createMemo} from '../memo';
 import {frameAt, type Frame, type Point} from './frame';
 import {distance} from './planar';
 import type {Position} from './shapes';
-import {atStation, footOn} from './stations';
+import {atStation, footOn, type Stretch} from './stations';
 import {samePosition} from './tidy';
 import {heading, leftOf, stationsOf, step} from './vectors';
 
@@ -17,10 +17,10 @@ export type Track = {
   closed: boolean;
 };
 
-export type Stretch = [fromM: number, toM: number];
+export type {Stretch};
 
 /** A station this near a corner is the corner. */
-export const AT_CORNER_M = 0.0005;
+const AT_CORNER_M = 0.0005;
 /** A line this near another lies on it, since files round their degrees. */
 export const ON_LINE_M = 0.05;
 

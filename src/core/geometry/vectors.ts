@@ -2,6 +2,7 @@ import {RADIANS, type Point} from './frame';
 import {distance} from './planar';
 
 export const ORIGIN: Point = {x: 0, y: 0};
+export const EAST: Point = {x: 1, y: 0};
 
 export const minus = (a: Point, b: Point): Point => ({
   x: a.x - b.x,
@@ -20,7 +21,7 @@ export function step(from: Point, direction: Point, length: number): Point {
 /** The unit vector from `a` to `b`; east when they are one point. */
 export function heading(a: Point, b: Point): Point {
   const length = distance(a, b);
-  return length > 0 ? step(ORIGIN, minus(b, a), 1 / length) : {x: 1, y: 0};
+  return length > 0 ? step(ORIGIN, minus(b, a), 1 / length) : EAST;
 }
 
 /** Degrees clockwise from north. */

@@ -1,24 +1,10 @@
 import type {LineGeometry, Position} from '../geometry/shapes';
+import {stretchesLeft} from '../geometry/stations';
 import {samePosition} from '../geometry/tidy';
 import {partOf, placeOn, trackOf, type Stretch} from '../geometry/track';
 import {createMemo} from '../memo';
 
 type Gap = {at: Position; widthM: number};
-
-/** Less barrier than this is rounding, as where two gaps meet. */
-const SHORTEST_RUN_M = 0.001;
-
-/** What the openings leave of a line, in its order. They may overlap. */
-function stretchesLeft(lengthM: number, openings: Stretch[]): Stretch[] {
-  const left: Stretch[] = [];
-  let from = 0;
-  for (const [start, end] of [...openings].sort((a, b) => a[0] - b[0])) {
-    left.push([from, Math.min(start, lengthM)]);
-    from = Math.max(from, end);
-  }
-  left.push([from, lengthM]);
-  return left.filter(([start, end]) => end - start >= SHORTEST_RUN_M);
-}
 
 function runsOf(coordinates: Position[], gaps: Gap[]): Position[][] {
   const track = trackOf(coordinates);

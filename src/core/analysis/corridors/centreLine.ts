@@ -1,6 +1,8 @@
 import type {Point} from '../../geometry/frame';
-import {between, distance} from '../../geometry/planar';
+import {distance} from '../../geometry/planar';
+import {lineBetween} from '../../geometry/stations';
 import {MITRE_LIMIT} from '../../geometry/strips';
+import {stationsOf} from '../../geometry/vectors';
 
 /** A corridor may end against a barrier, so its clear width leaves this out at each end. */
 export const WIDTH_MARGIN_M = 1;
@@ -8,21 +10,11 @@ export const WIDTH_MARGIN_M = 1;
 /** The cosine of the sharpest turn that a strip has a full mitre for. */
 const HAIRPIN_COSINE = 2 / MITRE_LIMIT ** 2 - 1;
 
-function withoutStart(line: Point[], lengthM: number): Point[] {
-  let left = lengthM;
-  for (let i = 1; i < line.length; i++) {
-    const leg = distance(line[i - 1]!, line[i]!);
-    if (leg > left) {
-      return [between(line[i - 1]!, line[i]!, left / leg), ...line.slice(i)];
-    }
-    left -= leg;
-  }
-  return [];
-}
-
 /** The line less this much at each end; empty if that leaves nothing. */
 export function withoutEnds(line: Point[], lengthM: number): Point[] {
-  return withoutStart(withoutStart(line, lengthM).reverse(), lengthM).reverse();
+  const stations = stationsOf(line);
+  const toM = stations.at(-1)! - lengthM;
+  return toM > lengthM ? lineBetween(line, stations, [lengthM, toM]) : [];
 }
 
 /** The line, cut wherever it turns back on itself. */

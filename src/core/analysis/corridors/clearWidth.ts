@@ -3,25 +3,27 @@ import {itemsNear} from '../../geometry/nearby';
 import {createMemo} from '../../memo';
 import type {Strip} from '../ground/shapes';
 import {splitAtHairpins, WIDTH_MARGIN_M, withoutEnds} from './centreLine';
-import {crossingFinder} from './crossing';
-import {narrowestOpening, type Opening} from './narrowest';
+import {createMeetingFinder} from './crossing';
+import {narrowestOpening, type FreeWidth} from './narrowest';
 import type {Solid} from './solids';
 
-export type Clearance = {
-  narrowest: Opening;
+export type ClearWidth = {
+  narrowest: FreeWidth;
   crossings: {barrierId: string; at: Point}[];
 };
 
 const CROSSING_MARGIN_M = 0.1;
 
-const known = createMemo<Clearance>();
+const known = createMemo<ClearWidth>();
 
 /** Measured again only when the corridor or something near it has changed. */
-export function clearanceOf(strip: Strip, all: Solid[]): Clearance {
+export function clearWidthOf(strip: Strip, all: Solid[]): ClearWidth {
   const {line, widthM, box} = strip;
   const solids = itemsNear(all, box);
   return known.get([strip, ...solids], () => {
-    const crossingOf = crossingFinder(withoutEnds(line, CROSSING_MARGIN_M));
+    const crossingOf = createMeetingFinder(
+      withoutEnds(line, CROSSING_MARGIN_M),
+    );
     const crossings = new Map<string, Point>();
     for (const {blocker, lines} of solids) {
       if (blocker.list !== 'barriers' || crossings.has(blocker.id)) continue;

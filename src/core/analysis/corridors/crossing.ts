@@ -7,7 +7,7 @@ import {boxOf} from '../../geometry/planar';
 const CROSSES_WITHIN_M = 0.01 + 1e-6;
 
 /** Gives a place where a barrier's own line meets this one, or null. */
-export function crossingFinder(
+export function createMeetingFinder(
   line: Point[],
 ): (barrier: Point[]) => Point | null {
   const legs = line.slice(1).map((to, i) => {

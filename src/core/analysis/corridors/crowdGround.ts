@@ -1,4 +1,4 @@
-import {difference, grown, type Region} from '../../geometry/clip';
+import {difference, withoutThinParts, type Region} from '../../geometry/clip';
 import type {Piece} from '../../geometry/coverage';
 import type {Point} from '../../geometry/frame';
 import {itemsNear} from '../../geometry/nearby';
@@ -16,9 +16,6 @@ const JOINT_SIDES = 32;
 
 /** Shapes that are drawn edge to edge leave less than twice this between them. */
 const HAIRLINE_M = 0.01;
-
-const withoutHairlines = (region: Region): Region =>
-  grown(grown(region, -HAIRLINE_M), HAIRLINE_M);
 
 const joints = createMemo<Piece>();
 
@@ -71,12 +68,13 @@ export function* crowdGround(
     const gates = itemsNear(gated, box);
     regions.push(
       known.get([zone, ...pieces, ...closed, ...gates], () =>
-        withoutHairlines(
+        withoutThinParts(
           difference(rings, [
             ...ringsOf(pieces),
             ...closed.flatMap(area => area.rings),
             ...gates.flatMap(({opened}) => opened),
           ]),
+          HAIRLINE_M,
         ),
       ),
     );

@@ -8,7 +8,7 @@ import {
   pointOn,
   type Arm,
   type Lane,
-  type Network,
+  type LaneNetwork,
 } from './junctions';
 import type {VehicleGround} from './vehicleGround';
 
@@ -23,7 +23,7 @@ const BEARINGS = 12;
 /** The ends of a lane that lead nowhere, each with the way back to where a vehicle can turn. */
 export function* deadEndsOf(
   lane: Lane,
-  {armOf, armsAt}: Network,
+  {armOf, armsAt}: LaneNetwork,
   {fit, widthM}: VehicleGround,
   turnRadiusM: number,
 ): Steps<{at: Point; reverseM: number | null}[]> {

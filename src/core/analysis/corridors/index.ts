@@ -8,7 +8,7 @@ import {obstaclesOf} from '../ground/obstacles';
 import type {SiteShapes, Strip} from '../ground/shapes';
 import {OUTSIDE} from '../paths/rooms';
 import {roundDecimal} from '../rounding';
-import {clearanceOf, type Clearance} from './clearWidth';
+import {clearWidthOf, type ClearWidth} from './clearWidth';
 import {crowdGround} from './crowdGround';
 import {deadEndsOf} from './deadEnds';
 import type {CorridorFigures} from './figures';
@@ -30,7 +30,7 @@ type Grounds = Map<number, VehicleGround>;
 /** All that a corridor's own strip tells. */
 function ownFigures(
   corridor: Corridor,
-  {narrowest, crossings}: Clearance,
+  {narrowest, crossings}: ClearWidth,
   {standard}: Plan,
   {toPosition}: Frame,
 ): CorridorFigures {
@@ -128,8 +128,8 @@ export function createCorridorAnalyser(): (
       const own = yield* surroundingsOf(plan, shapes, scenario, kind);
       if (kind === 'ems') around = own;
       for (const i of members) {
-        const clearance = clearanceOf(shapes.corridors[i]!, own.solids);
-        corridors[i] = ownFigures(plan.corridors[i]!, clearance, plan, frame);
+        const clear = clearWidthOf(shapes.corridors[i]!, own.solids);
+        corridors[i] = ownFigures(plan.corridors[i]!, clear, plan, frame);
         yield;
       }
     }
@@ -146,12 +146,12 @@ export function createCorridorAnalyser(): (
       yield* markWaysIn(alike, grounds.get(widthM)!, around, frame);
     }
 
-    const forPublic = around.doorways.filter(
+    const forPublic = around.openExits.filter(
       ({exit}) => exit.use !== 'vehicles',
     );
     for (const {strip, figures} of lanes) {
       figures.sharedExitIds = forPublic
-        .filter(doorway => passesThrough(strip, doorway, obstaclesOf(shapes)))
+        .filter(exit => passesThrough(strip, exit, obstaclesOf(shapes)))
         .map(({exit}) => exit.id);
       yield;
     }

@@ -21,7 +21,7 @@ export type Arm = {
   offM: number;
 };
 
-export type Network = {
+export type LaneNetwork = {
   lanes: Lane[];
   armOf: (lane: Lane, stationM: number, way: 1 | -1) => Arm;
   /** Along every lane that the spot is in. Nearest first. */
@@ -38,7 +38,7 @@ export const leadSameWay = (a: Arm, b: Arm): boolean =>
   dot(a.direction, b.direction) > SAME_WAY;
 
 /** An arm's direction is that of its first `reachM`. */
-export function networkOf(strips: Strip[], reachM: number): Network {
+export function networkOf(strips: Strip[], reachM: number): LaneNetwork {
   const lanes = strips.map(strip => ({
     ...strip,
     stations: stationsOf(strip.line),

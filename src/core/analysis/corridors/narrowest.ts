@@ -13,11 +13,11 @@ import {
   type Box,
 } from '../../geometry/planar';
 import type {Blocker} from './figures';
-import {laneAlong, type Lane, type Side} from './lane';
+import {cellsAlong, type StripCells, type Side} from './stripCells';
 import {ringsOf, type Solid} from './solids';
 
 /** No place while nothing is narrower than the corridor itself. */
-export type Opening = {widthM: number; at: Point | null; by: Blocker | null};
+export type FreeWidth = {widthM: number; at: Point | null; by: Blocker | null};
 
 /** The part of an obstacle that lies in one cell. */
 type Block = {ring: Point[]; box: Box; cell: number; by: Blocker};
@@ -26,7 +26,7 @@ type Block = {ring: Point[]; box: Box; cell: number; by: Blocker};
 const TOUCHING_M2 = 1e-6;
 const SHUT_M = 0.005;
 
-function blocksIn({cells}: Lane, solids: Solid[]): Block[] {
+function blocksIn({cells}: StripCells, solids: Solid[]): Block[] {
   return cells.flatMap(({ring: cellRing, box}, cell) =>
     itemsNear(solids, box).flatMap(({pieces, isBarrier, blocker}) =>
       (isBarrier
@@ -39,20 +39,20 @@ function blocksIn({cells}: Lane, solids: Solid[]): Block[] {
   );
 }
 
-function openingBetween({ring, by}: Block, other: Point[]): Opening {
+function openingBetween({ring, by}: Block, other: Point[]): FreeWidth {
   const {from, to, length} = linkRings(ring, other);
   const at = length < SHUT_M ? centreOfMass([ring]) : between(from, to, 0.5);
   return {widthM: length, at, by};
 }
 
 function openingToSide(
-  lane: Lane,
+  strip: StripCells,
   block: Block,
   side: Side,
-  atMost: Opening,
-): Opening {
+  atMost: FreeWidth,
+): FreeWidth {
   let least = atMost;
-  for (const wall of lane.wallsNear(block.cell, side)) {
+  for (const wall of strip.wallsNear(block.cell, side)) {
     if (boxDistance(block.box, wall.box) >= least.widthM) continue;
     const opening = openingBetween(block, wall.ends);
     if (opening.widthM < least.widthM) least = opening;
@@ -60,7 +60,7 @@ function openingToSide(
   return least;
 }
 
-const wider = (a: Opening, b: Opening): Opening =>
+const wider = (a: FreeWidth, b: FreeWidth): FreeWidth =>
   b.widthM > a.widthM ? b : a;
 
 /**
@@ -72,12 +72,12 @@ export function narrowestOpening(
   line: Point[],
   widthM: number,
   solids: Solid[],
-): Opening {
-  const lane = laneAlong(line, widthM);
-  const blocks = blocksIn(lane, solids);
-  let narrowest: Opening = {widthM, at: null, by: null};
+): FreeWidth {
+  const strip = cellsAlong(line, widthM);
+  const blocks = blocksIn(strip, solids);
+  let narrowest: FreeWidth = {widthM, at: null, by: null};
   const fromLeft = blocks.map(block =>
-    openingToSide(lane, block, 'left', narrowest),
+    openingToSide(strip, block, 'left', narrowest),
   );
   const done = new Set<number>();
   const queue = new FlatQueue<number>();
@@ -89,12 +89,12 @@ export function narrowestOpening(
     done.add(index);
     const block = blocks[index]!;
     const sofar = fromLeft[index]!;
-    narrowest = wider(sofar, openingToSide(lane, block, 'right', narrowest));
+    narrowest = wider(sofar, openingToSide(strip, block, 'right', narrowest));
     for (const next of nearby(blocks, boxOf(block.ring, narrowest.widthM))) {
       const other = blocks[next]!;
       const least = Math.max(sofar.widthM, boxDistance(block.box, other.box));
       if (least >= fromLeft[next]!.widthM) continue;
-      if (!lane.areNeighbours(block.cell, other.cell)) continue;
+      if (!strip.areNeighbours(block.cell, other.cell)) continue;
       const opening = wider(sofar, openingBetween(block, other.ring));
       if (opening.widthM >= fromLeft[next]!.widthM) continue;
       fromLeft[next] = opening;

@@ -10,17 +10,16 @@ import {zoneGround, type ZoneGround} from '../evacuation/zoneGround';
 import type {Area} from '../ground/area';
 import {areaFor} from '../ground/obstacles';
 import {farthest} from '../paths/farthest';
+import {CUT_OFF_M2} from '../paths/ownGround';
 import {ceilDecimal} from '../rounding';
 import type {Access} from '.';
 import type {EmsReach} from './figures';
 import {pointsRound, walksToLanes, type WalksToLanes} from './walksToLanes';
 
-export type Ground = Pick<Site, 'plan' | 'shapes' | 'survey'>;
+export type SurveyedPlan = Pick<Site, 'plan' | 'shapes' | 'survey'>;
 
 const SPACING_M = 2;
 const OFF_CORNER_M = 0.01;
-/** As for a zone's exits, less than this without a walk is a speck. */
-const CUT_OFF_M2 = 1;
 
 const known = createMemo<number | null>();
 
@@ -63,7 +62,7 @@ const reachOf = (area: Area, walks: WalksToLanes): Steps<number | null> =>
 
 /** For each stage and stall, as long as some EMS corridor passes. */
 export function* nearestReach(
-  {plan, shapes, survey}: Ground,
+  {plan, shapes, survey}: SurveyedPlan,
   {ems}: Access,
 ): Steps<EmsReach[]> {
   if (!ems) return [];
@@ -97,7 +96,7 @@ export function* nearestReach(
 
 /** By zone: the longest walk from its ground, and for a stage the shortest. Null if some has none. */
 export function* zoneReach(
-  {shapes, survey}: Ground,
+  {shapes, survey}: SurveyedPlan,
   {ems}: Access,
 ): Steps<(number | null)[]> {
   if (!ems) return shapes.zones.map(() => null);

@@ -1,12 +1,6 @@
-import {union, type Region} from '../../geometry/clip';
+import {polygonsOf, union, type Region} from '../../geometry/clip';
 import {sideOf} from '../../geometry/coverage';
-import {
-  boxOf,
-  centreOfMass,
-  distance,
-  ringsContain,
-  signedArea,
-} from '../../geometry/planar';
+import {boxOf, centreOfMass, distance} from '../../geometry/planar';
 import {heading, leftOf, step} from '../../geometry/vectors';
 import {greatestOf} from '../../lists';
 import type {Steps} from '../../steps';
@@ -16,7 +10,7 @@ import type {Cell} from '../paths/ownGround';
 import {midline, partLeftOf} from '../paths/parcels';
 import type {Access} from '.';
 import type {ReachBand} from './figures';
-import type {Ground} from './reach';
+import type {SurveyedPlan} from './reach';
 import {lengthOf, walksToLanes, type WalksToLanes} from './walksToLanes';
 
 /** The bands end at these shares of the standard's reach. */
@@ -60,23 +54,9 @@ function* sorted(
   return bands;
 }
 
-/** Each outline, with the holes that lie in it and in no smaller one. */
-function polygonsOf(region: Region): Region[] {
-  const polygons = region
-    .filter(ring => signedArea(ring) > SPECK_M2)
-    .sort((a, b) => signedArea(a) - signedArea(b))
-    .map(ring => [ring]);
-  for (const hole of region.filter(ring => signedArea(ring) < -SPECK_M2)) {
-    polygons
-      .find(([outline]) => ringsContain([outline!], hole[0]!))
-      ?.push(hole);
-  }
-  return polygons;
-}
-
 /** The ground of all zones but the stages, nearest band first. None unless an EMS corridor passes. */
 export function* reachBands(
-  {plan, shapes, survey}: Ground,
+  {plan, shapes, survey}: SurveyedPlan,
   {ems}: Access,
 ): Steps<ReachBand[]> {
   if (!ems) return [];
@@ -93,7 +73,7 @@ export function* reachBands(
     if (isStage) continue;
     const {cells} = yield* zoneGround(survey, shapes, index);
     for (const [i, parts] of (yield* sorted(cells, limitsM, walks)).entries()) {
-      for (const rings of polygonsOf(union(parts))) {
+      for (const rings of polygonsOf(union(parts), SPECK_M2)) {
         bands[i]!.polygons.push(
           rings.map(ring => ring.map(shapes.frame.toPosition)),
         );

@@ -8,7 +8,7 @@ import type {Strip} from '../ground/shapes';
 import {IN_GAP_M} from '../paths/gaps';
 import {shutsUpToM} from '../paths/layout';
 import {gapsAmong} from '../paths/shutGaps';
-import type {Doorway} from './solids';
+import type {OpenExit} from './solids';
 
 /** A corridor that stops this short of an exit is still driven through it. */
 const SHORT_OF_M = 1;
@@ -28,7 +28,7 @@ const comesNear = (line: Point[], span: Point[]): boolean =>
 /** Whether the lane goes through an exit's gate, its gap, or in the open the exit itself. */
 export function passesThrough(
   {line, widthM, box}: Strip,
-  {exit, at, gate}: Doorway,
+  {exit, at, gate}: OpenExit,
   obstacles: Obstacles,
 ): boolean {
   const widestM = shutsUpToM({at, widthM: exit.widthM});

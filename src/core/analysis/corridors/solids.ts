@@ -5,20 +5,18 @@ import {boxWithin} from '../../geometry/boxWithin';
 import type {Point} from '../../geometry/frame';
 import {itemsNear, nearby} from '../../geometry/nearby';
 import {boxOf, ringsContain, type Box} from '../../geometry/planar';
-import {atStation} from '../../geometry/stations';
+import {
+  lineBetween,
+  stretchesLeft,
+  type Stretch,
+} from '../../geometry/stations';
 import {stationsOf} from '../../geometry/vectors';
 import {createMemo} from '../../memo';
 import {structureTraits} from '../../objects/structure';
 import type {Corridor, Exit, Plan, Scenario} from '../../plan/records';
 import type {Steps} from '../../steps';
 import {isOpenIn} from '../evacuation/placing';
-import {
-  cutAtGates,
-  gateAt,
-  stretchesOpened,
-  type Gate,
-  type Stretch,
-} from '../ground/gates';
+import {cutAtGates, gateAt, stretchesOpened, type Gate} from '../ground/gates';
 import type {Area} from '../ground/area';
 import {barrierFor, obstaclesOf} from '../ground/obstacles';
 import type {SiteShapes, Strip} from '../ground/shapes';
@@ -38,12 +36,12 @@ export type Solid = {
 };
 
 /** An exit that is open to those who use the corridor. */
-export type Doorway = {exit: Exit; at: Point; gate: Gate | null};
+export type OpenExit = {exit: Exit; at: Point; gate: Gate | null};
 
 /** What one kind of corridor meets. */
 export type Surroundings = {
   solids: Solid[];
-  doorways: Doorway[];
+  openExits: OpenExit[];
   /** Structures that do not stop it. */
   closedGround: Area[];
 };
@@ -53,18 +51,12 @@ const TOUCHING_M = 1e-6;
 const piecesOf = (rings: Region): Piece[] =>
   rings.map(ring => ({ring, box: boxOf(ring)}));
 
-function linesBetween(line: Point[], stretches: Stretch[]): Point[][] {
+function linesLeft(line: Point[], stretches: Stretch[]): Point[][] {
   if (stretches.length === 0) return [line];
   const stations = stationsOf(line);
-  const marks = [0, ...stretches.flat(), stations.at(-1)!];
-  const lines: Point[][] = [];
-  for (let i = 0; i < marks.length; i += 2) {
-    if (marks[i + 1]! - marks[i]! < TOUCHING_M) continue;
-    const from = atStation(line, stations, marks[i]!);
-    const to = atStation(line, stations, marks[i + 1]!);
-    lines.push([from.at, ...line.slice(from.leg, to.leg), to.at]);
-  }
-  return lines;
+  return stretchesLeft(stations.at(-1)!, stretches).map(stretch =>
+    lineBetween(line, stations, stretch),
+  );
 }
 
 const known = createMemo<Solid>();
@@ -81,7 +73,7 @@ function barrierSolid(
       box: strip.box,
       pieces: stretches.length > 0 ? piecesOf(standing) : strip.pieces,
       isBarrier: true,
-      lines: linesBetween(strip.line, stretches),
+      lines: linesLeft(strip.line, stretches),
       opened,
     };
   });
@@ -101,7 +93,7 @@ function areasOf(
   plan: Plan,
   shapes: SiteShapes,
   kind: Corridor['kind'],
-): Omit<Surroundings, 'doorways'> {
+): Omit<Surroundings, 'openExits'> {
   const obstacles = obstaclesOf(shapes);
   const closedGround: Area[] = [];
   const solids = plan.zones
@@ -142,7 +134,7 @@ export function* surroundingsOf(
       {list: 'barriers', id: strip.id},
     ]),
   );
-  const open: Omit<Doorway, 'gate'>[] = [];
+  const open: Omit<OpenExit, 'gate'>[] = [];
   for (const exit of plan.exits) {
     const {id, point, widthM} = exit;
     const at = shapes.frame.toPoint(point.coordinates);
@@ -163,18 +155,18 @@ export function* surroundingsOf(
   }
 
   const barriers = [...owners.keys()];
-  const doorways: Doorway[] = [];
+  const openExits: OpenExit[] = [];
   for (const {exit, at} of open) {
-    doorways.push({exit, at, gate: gateAt(barriers, at, exit.widthM)});
+    openExits.push({exit, at, gate: gateAt(barriers, at, exit.widthM)});
     yield;
   }
-  const stretches = stretchesOpened(doorways.flatMap(({gate}) => gate ?? []));
+  const stretches = stretchesOpened(openExits.flatMap(({gate}) => gate ?? []));
   const {solids, closedGround} = areasOf(plan, shapes, kind);
   for (const [strip, blocker] of owners) {
     if (solids.length % 256 === 0) yield;
     solids.push(barrierSolid(strip, blocker, stretches.get(strip)));
   }
-  return {solids, doorways, closedGround};
+  return {solids, openExits, closedGround};
 }
 
 /** Whether a segment touches these rings, or lies within them. */

@@ -110,7 +110,7 @@ function offCorner({at, first, last}: Corner): Point {
 
 function* walksOn(
   {graph, layout: {mesh}}: Survey,
-  {lanes, solids, doorways, closedGround}: NonNullable<Access['ems']>,
+  {lanes, solids, openExits, closedGround}: NonNullable<Access['ems']>,
 ): Steps<WalksToLanes> {
   const legs = lanes.flatMap(({line: whole}) => {
     const line = simplified(whole, BEND_M);
@@ -182,7 +182,7 @@ function* walksOn(
     }
   }
   const faces: [Portal, Portal][] = [];
-  for (const {gate} of doorways) {
+  for (const {gate} of openExits) {
     if (!gate) continue;
     for (const {at, right} of along(gate.mouth, SPACING_M)) {
       const [one, other] = [1, -1].map(side =>

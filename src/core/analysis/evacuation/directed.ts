@@ -7,12 +7,12 @@ import type {Bottleneck} from './figures';
 import {
   isInTime,
   movingMin,
-  tidyTime,
   timesAlone,
+  withDelay,
   type TimesAlone,
 } from './formula';
 import {bottleneckOf, longestFirst, queuesIn, type Departure} from './leaving';
-import {overExits, problemOf, type Site} from './site';
+import {exitsPpmOf, problemOf, type Site} from './site';
 
 /** Everyone leaving, directed as well as can be. Times leave out the start delay. */
 export type SiteTime = {
@@ -25,29 +25,27 @@ export type SiteTime = {
 
 export type Directed = Departure & {bottlenecks: Bottleneck[]};
 
+/** Times that differ by less than this share are the same time. */
+const ROUNDING = 1e-5;
+
 const floorsOf = ({capacity}: Site, alone: SiteTime['alone']): number[] =>
   alone.map((times, zone) =>
     times && capacity[zone]!.population > 0 ? times.floorMin : 0,
   );
 
 export function* siteTime(site: Site): Steps<SiteTime> {
-  const {plan, zones, capacity, capacities} = site;
-  const passed = new Map<readonly number[], number>();
-  const alone = zones.map(({walks, exits}, zone) => {
-    if (!walks) return null;
-    if (!passed.has(exits)) {
-      passed.set(
-        exits,
-        overExits(site, exits, opening => capacities[opening]!),
-      );
-    }
-    return timesAlone(
-      plan.standard,
-      walks,
-      passed.get(exits)!,
-      capacity[zone]!.population,
-    );
-  });
+  const {plan, zones, capacity} = site;
+  const exitsPpm = exitsPpmOf(site);
+  const alone = zones.map(
+    ({walks}, zone) =>
+      walks &&
+      timesAlone(
+        plan.standard,
+        walks,
+        exitsPpm[zone]!,
+        capacity[zone]!.population,
+      ),
+  );
   const floorMin = greatestOf(floorsOf(site, alone), minutes => minutes);
   const {routing, answer} = yield* steadyFlows(problemOf(site), site.shortest, {
     enough: floorMin,
@@ -67,15 +65,13 @@ export function* directed(
   const schedule = yield* ownTimes(problem, routing, groups, floors);
   const departure = {...schedule, problem, groups, zoneOf: groups.of};
   // The longest is the site's own, but for rounding.
-  const times = schedule.times.map((own, zone) =>
-    Math.max(own, floors[zone]!) >= minutes * (1 - 1e-5)
-      ? minutes
-      : Math.max(own, floors[zone]!),
-  );
+  const times = schedule.times
+    .map((own, zone) => Math.max(own, floors[zone]!))
+    .map(own => (own >= minutes * (1 - ROUNDING) ? minutes : own));
   yield;
 
   const waits = (zone: number): boolean =>
-    times[zone]! > alone[zone]!.farthestMin * (1 + 1e-5);
+    times[zone]! > alone[zone]!.farthestMin * (1 + ROUNDING);
   const named = new Set<number>();
   const bottlenecks = queuesIn(site, departure).flatMap(queue => {
     const waiting = queue.groups.filter(waits);
@@ -95,7 +91,7 @@ export function* directed(
   times.forEach((own, zone) => {
     const {standard} = plan;
     if (own === 0 || named.has(zone) || !waits(zone)) return;
-    if (isInTime(standard, tidyTime(own + standard.startDelayMin))) return;
+    if (isInTime(standard, withDelay(standard, own))) return;
     const traffic = trafficOf(problem, schedule.routing).filter(
       ({source}) => groups.of[source] === zone,
     );

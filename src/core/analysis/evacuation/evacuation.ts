@@ -2,7 +2,7 @@ import type {Steps} from '../../steps';
 import {directed, type SiteTime} from './directed';
 import {exitFigures} from './exitFigures';
 import type {Clearance, EvacuationFigures} from './figures';
-import {isInTime, isPastLimit, tidyTime} from './formula';
+import {isInTime, isPastLimit, withDelay} from './formula';
 import {bottlenecksOf, routesOf} from './leaving';
 import {nearestExit, redirectionsOf} from './nearestExit';
 import type {Site} from './site';
@@ -18,7 +18,7 @@ export function clearanceOf(
   if (occupied.length === 0) return {tClearMin: null, evacuation: 'empty'};
   if (occupied.some(({walks}) => !walks))
     return {tClearMin: null, evacuation: 'fail'};
-  const tClearMin = tidyTime(minutes + standard.startDelayMin);
+  const tClearMin = withDelay(standard, minutes);
   const passes =
     isInTime(standard, tClearMin) &&
     !occupied.some(({walks}) => isPastLimit(standard, walks!));
@@ -30,28 +30,28 @@ export function* evacuationOf(
   site: Site,
   time: SiteTime,
 ): Steps<EvacuationFigures> {
-  const led = yield* directed(site, time);
-  const unled = yield* nearestExit(site);
-  const zones = zoneFigures(site, time, led, yield* narrowestOf(site));
+  const whenDirected = yield* directed(site, time);
+  const undirected = yield* nearestExit(site);
+  const zones = zoneFigures(site, time, whenDirected, yield* narrowestOf(site));
   yield;
-  const routes = routesOf(site, led);
+  const routes = routesOf(site, whenDirected);
   yield;
   const nearest = {
-    routes: routesOf(site, unled),
-    bottlenecks: bottlenecksOf(site, unled),
+    routes: routesOf(site, undirected),
+    bottlenecks: bottlenecksOf(site, undirected),
   };
   yield;
   const waysOut = yield* waysOutOf(site, time.routing);
   const {tClearMin} = clearanceOf(site, time);
-  const nearestMin = tidyTime(unled.minutes + site.plan.standard.startDelayMin);
+  const nearestMin = withDelay(site.plan.standard, undirected.minutes);
   return {
     zones,
     nearestExitMin: tClearMin && Math.max(tClearMin, nearestMin),
-    exits: exitFigures(site, led, unled),
+    exits: exitFigures(site, whenDirected, undirected),
     routes,
-    bottlenecks: led.bottlenecks,
+    bottlenecks: whenDirected.bottlenecks,
     nearestExit: nearest,
-    redirections: redirectionsOf(site, led, unled),
+    redirections: redirectionsOf(site, whenDirected, undirected),
     waysOut,
   };
 }

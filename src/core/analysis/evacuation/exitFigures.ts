@@ -2,7 +2,7 @@ import type {Point} from '../../geometry/frame';
 import {itemsNear} from '../../geometry/nearby';
 import {boxOf} from '../../geometry/planar';
 import {footOn} from '../../geometry/stations';
-import {heading, least, step} from '../../geometry/vectors';
+import {EAST, heading, least, step} from '../../geometry/vectors';
 import {groupBy, sumOf} from '../../lists';
 import {trafficOf, type Traffic} from '../flows/network';
 import {ceilDecimal, roundDecimal} from '../rounding';
@@ -12,7 +12,6 @@ import {peopleOf, type Departure} from './leaving';
 import type {Site} from './site';
 import {isOpenIn} from './placing';
 
-const EAST = {x: 1, y: 0};
 /** An exit this near a zone's outline is drawn along it. */
 const ON_OUTLINE_M = 1;
 

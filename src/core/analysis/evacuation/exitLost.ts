@@ -7,7 +7,7 @@ import {steadyFlows} from '../flows/steadyFlows';
 import {batchesOf} from './batches';
 import type {SiteTime} from './directed';
 import type {ExitLost} from './figures';
-import {isInTime, movingMin, tidyTime, timesAlone} from './formula';
+import {isInTime, movingMin, timesAlone, withDelay} from './formula';
 import {bottlenecksOf} from './leaving';
 import {lossOf, zonesByOpening, type Loss} from './losses';
 import {problemOf, type Site} from './site';
@@ -34,6 +34,8 @@ export const lostIn = ({trials}: Losses): Lost[] =>
 
 /** A loss need only be shown to be no more than this much worse than the worst so far. */
 const AS_BAD = 1.025;
+/** Under the share of the target that permitted occupancy plans for. */
+const SAFELY_IN_TIME = 0.99;
 
 /** Leaves out each exit whose loss only traps its own zones, since the rest go on as before. */
 function withSomewhereElse(site: Site, traps: Trap[]): Trap[] {
@@ -89,13 +91,18 @@ export function* tryLosses(
   const {standard} = site.plan;
   const problem = problemOf(site);
   const limit = movingMin(standard);
+  const passes = (minutes: number): boolean =>
+    isInTime(standard, withDelay(standard, minutes));
+  // A walk that is shorter than this changes neither the time nor the verdict.
+  const harmlessM =
+    Math.min(whole.minutes, limit * SAFELY_IN_TIME) / site.network.minPerM;
   const users = zonesByOpening(site);
   const done: Trial[] = [];
   const pending = [...losses.trials];
   let {worst} = losses;
   let worstMin = worst?.isBest ? worst.minutes : whole.minutes;
 
-  while (pending.length > 0 && (sought === 'worst' || worstMin <= limit)) {
+  while (pending.length > 0 && (sought === 'worst' || passes(worstMin))) {
     const {batch, lost: known} = pending.shift()!;
     const loss =
       known ??
@@ -103,7 +110,7 @@ export function* tryLosses(
         site,
         {...batch[0]!, exits: batch.flatMap(({exits}) => exits)},
         users,
-        Math.min(whole.minutes, limit * 0.99) / site.network.minPerM,
+        harmlessM,
       ));
     const floorMin = greatestOf(loss.zones, (own, zone) => {
       const {population} = site.capacity[zone]!;
@@ -111,7 +118,9 @@ export function* tryLosses(
         ? timesAlone(standard, own.walks, own.exitsPpm, population).floorMin
         : 0;
     });
-    const isInTimeYet = Math.max(worstMin, floorMin) <= limit;
+
+    // The search may stop at any time that can be neither the worst nor the first to fail.
+    const isInTimeYet = passes(Math.max(worstMin, floorMin));
     const asBad = sought === 'worst' ? worstMin * AS_BAD : limit;
     const enough = Math.min(
       Math.max(asBad, floorMin),
@@ -136,6 +145,8 @@ export function* tryLosses(
         isBest: isBest || answer <= floorMin,
       };
     }
+
+    // Exits that do harm together are tried again, half at a time.
     const isWorse = (lost.isBest ? lost.minutes : floorMin) > worstMin;
     if (batch.length > 1 && (isWorse || loss.strandsSome)) {
       const half = batch.length >> 1;
@@ -185,7 +196,7 @@ export function* worstExitLost(
     whole.minutes,
     greatestOf(lostIn(losses), lost => lost.minutes),
   );
-  const tClearMin = tidyTime(minutes + plan.standard.startDelayMin);
+  const tClearMin = withDelay(plan.standard, minutes);
   const passes = isInTime(plan.standard, tClearMin);
   const figures = {
     ...named(worst ?? traps[0]!),

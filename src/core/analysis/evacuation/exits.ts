@@ -21,7 +21,7 @@ export type Place = Doors & {
 };
 
 /** A part of the width of one exit, or of several that overlap there. */
-export type Stretch = {exits: number[]; widthM: number};
+export type ExitStretch = {exits: number[]; widthM: number};
 
 /** Exits nearer than this, edge to edge, can be lost to one blockage. */
 export const SEPARATE_M = 5;
@@ -96,7 +96,7 @@ function middleOf({gate, at}: Place): Point {
 }
 
 /** Cuts the exits' widths into stretches, so that where some overlap, that width counts once. */
-export function stretchesOf(places: Place[]): Stretch[] {
+export function stretchesOf(places: Place[]): ExitStretch[] {
   return setsOf(places, overlap).flatMap(set => {
     if (set.length === 1)
       return {exits: [set[0]!.index], widthM: set[0]!.widthM};

@@ -3,7 +3,7 @@ import {roundDecimal} from '../rounding';
 import type {ZoneWalks} from './zoneWalks';
 
 /** To a millionth of a minute, so that a time which equals the target passes. */
-export const tidyTime = (minutes: number): number => roundDecimal(minutes, 6);
+const tidyTime = (minutes: number): number => roundDecimal(minutes, 6);
 
 export const minutesToWalk = (
   {walkSpeedMps}: Standard,
@@ -13,6 +13,10 @@ export const minutesToWalk = (
 /** The time that the target leaves for moving. */
 export const movingMin = ({targetClearMin, startDelayMin}: Standard): number =>
   targetClearMin - startDelayMin;
+
+/** The time on the clock, for people who have been moving this long. */
+export const withDelay = ({startDelayMin}: Standard, minutes: number): number =>
+  tidyTime(minutes + startDelayMin);
 
 export const isInTime = (
   {targetClearMin}: Standard,

@@ -4,7 +4,7 @@ import type {Groups, Schedule} from '../flows/ownTimes';
 import {queuesOf, type Queue} from '../flows/queues';
 import {pointsOf} from '../paths/search';
 import type {Bottleneck, Route} from './figures';
-import {isInTime, tidyTime} from './formula';
+import {isInTime, withDelay} from './formula';
 import {crowdingOf, openingsOf} from './openings';
 import type {Site} from './site';
 
@@ -29,12 +29,12 @@ export const queuesIn = ({survey}: Site, departure: Departure): Queue[] =>
     opening => survey.openings[opening]!.kind === 'exit',
   );
 
-/** `movingMin` is when its last person is out, start delay aside. */
+/** `lastMin` is when its last person is out, start delay aside. */
 export function bottleneckOf(
   site: Site,
   {problem, zoneOf}: Pick<Departure, 'problem' | 'zoneOf'>,
   {openings, traffic}: Omit<Queue, 'groups'>,
-  movingMin: number,
+  lastMin: number,
 ): Bottleneck {
   const {standard} = site.plan;
   const people = peopleOf(traffic);
@@ -42,10 +42,10 @@ export function bottleneckOf(
     (a, b) => a - b,
   );
   const queueMin = Math.min(
-    movingMin,
+    lastMin,
     people / sumOf(openings, opening => problem.capacities[opening]!),
   );
-  const clearMin = tidyTime(movingMin + standard.startDelayMin);
+  const clearMin = withDelay(standard, lastMin);
   return {
     ...crowdingOf(site, openingsOf(site, openings), zones, people),
     clearMin,

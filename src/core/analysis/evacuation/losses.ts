@@ -4,7 +4,7 @@ import {distinct} from '../../lists';
 import type {Steps} from '../../steps';
 import {pricesToShut} from '../flows/router';
 import {createPicker} from '../flows/tally';
-import {overExits, type Site} from './site';
+import {exitsPpmOf, type Site} from './site';
 import type {Trap} from './traps';
 import {createWalker, type Walker, type ZoneWalks} from './zoneWalks';
 
@@ -74,7 +74,7 @@ export function* lossOf(
       .flatMap(opening => users.get(opening) ?? []),
   );
   const zones: Loss['zones'] = site.zones.map(() => null);
-  const passed = new Map<readonly number[], number>();
+  const exitsPpm = exitsPpmOf(site, capacities);
   let strandsSome = false;
   let walker: Walker | undefined;
   for (const zone of site.order) {
@@ -89,14 +89,7 @@ export function* lossOf(
       walks = yield* walker.walksOf(site.shapes.zones[zone]!, ways, enoughM);
     }
     strandsSome ||= ways.walks !== null && !walks?.isWhole;
-    if (!walks) continue;
-    if (!passed.has(ways.exits)) {
-      passed.set(
-        ways.exits,
-        overExits(site, ways.exits, opening => capacities[opening]!),
-      );
-    }
-    zones[zone] = {walks, exitsPpm: passed.get(ways.exits)!};
+    if (walks) zones[zone] = {walks, exitsPpm: exitsPpm[zone]!};
   }
   return {...trap, capacities, zones, strandsSome};
 }

@@ -13,29 +13,30 @@ import {populationUsed} from '../occupancy';
 import {floorDecimal} from '../rounding';
 import type {SiteTime} from './directed';
 import type {Lost} from './exitLost';
+import {capacitiesByWidth, WALKS_ASIDE_MIN} from './exitWidth';
 import type {Permitted, PermittedLimit, ZonePermitted} from './figures';
 import {isPastLimit, minutesToWalk, movingMin, oneExitLimit} from './formula';
 import type {Loss} from './losses';
-import {overExits, problemOf, type Site} from './site';
+import {exitsPpmOf, problemOf, type Site} from './site';
 import {trapsOf, type Stand} from './traps';
-import {
-  capacitiesByWidth,
-  narrowlyServed,
-  separateExitsOf,
-  WALKS_ASIDE_MIN,
-} from './waysOut';
+import {narrowlyServed, separateExitsOf} from './waysOut';
 
 type Limit = Row<PermittedLimit>;
 
 /** The flows are left this much to spare, since the same people will be routed afresh once typed in. */
 const TO_SPARE = 0.994;
+/** Routes that were made for this multiple of the time allowed are a poor start. */
 const FAR_OVER = 1.25;
 /** Past this many losses, or parcels in all of them, routing every loss afresh at every level takes too long. */
 const MOST_AT_ONCE = {losses: 24, parcels: 12_000};
+/** How far the zones may grow on one set of routes, on a small site and a large one. */
 const SUITS_UP_TO = {small: 1.06, large: 1.15};
 /** As shares of a zone's people, and of an empty zone's safe capacity. */
 const FINEST = {occupied: 1e-3, empty: 0.05};
+/** A loss that overfills nothing by more than this is met by fewer people, not by better routes. */
 const SMALL_CUT = 1.03;
+/** In people: a share that is a whole number but for rounding is not floored past it. */
+const ROUNDING = 1e-6;
 
 export type PermittedInputs = {
   whole: SiteTime;
@@ -110,12 +111,9 @@ function exitsServe(site: Site, zones: number[]): number {
 
 /** The rows that need no routes. */
 function* plainRows(site: Site, losses: Lost[]): Steps<Limit[]> {
+  const exitsPpm = exitsPpmOf(site);
   const open = site.zones.map(
-    ({walks, exits}) =>
-      walks && {
-        walks,
-        exitsPpm: overExits(site, exits, opening => site.capacities[opening]!),
-      },
+    ({walks}, zone) => walks && {walks, exitsPpm: exitsPpm[zone]!},
   );
   yield;
   return [
@@ -150,7 +148,6 @@ function* sharesOf(
     losses.length > MOST_AT_ONCE.losses ||
     losses.length * site.sources.length > MOST_AT_ONCE.parcels;
 
-  // Routes that were made for a much longer time are a poor start.
   const isFar = whole.minutes > FAR_OVER * withinMin;
   const start = isFar
     ? (yield* steadyFlows(problemOf(site), site.shortest, {withinMin})).routing
@@ -258,7 +255,7 @@ export function* permittedOf(
   site: Site,
   inputs: PermittedInputs,
 ): Steps<ZonePermitted[]> {
-  const {capacity, shapes, scenario} = site;
+  const {capacity, scenario} = site;
   const zones = indexesOf(capacity);
   const limits = zones.map(zone => ownLimit(site, zone, inputs.criticalAbove));
   const most = limits.map(limit => limit.most);
@@ -278,7 +275,7 @@ export function* permittedOf(
     const shares = yield* sharesOf(site, most, counted, inputs);
     const figures = shares.map(({people, reason}, zone) => {
       const permittedTyped = typedFor(
-        Math.floor(people + 1e-6),
+        Math.floor(people + ROUNDING),
         scenario.popMultiplier,
       );
       return {

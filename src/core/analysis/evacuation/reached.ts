@@ -29,7 +29,7 @@ export function servedBy(
 }
 
 /** Gives those of some exits that lead out, and that can be reached from some of the ground. */
-export function createReach(
+export function createExitFilter(
   placing: Placing,
 ): (ground: OwnGround, exits: readonly number[]) => number[] {
   const connections = connectionsOf(placing.layout.rooms);
@@ -42,7 +42,9 @@ export function createReach(
         connections.reachedFrom,
       ),
     );
-    return exits.filter(exit => served[exit]!.some(part => reached.has(part)));
+    return exits.filter(exit =>
+      served[exit]!.some(component => reached.has(component)),
+    );
   };
 }
 
@@ -51,12 +53,12 @@ export function* exitsReached(plan: Plan): Steps<string[][]> {
   const shapes = createSiteShapes()(plan);
   const placed = placedExits(plan, shapes.frame, scenarioOf(plan));
   const placing = yield* placingOf(obstaclesOf(shapes), placed, MIN_GAP_M);
-  const reach = createReach(placing);
+  const usableFrom = createExitFilter(placing);
   const all = plan.exits.map((_, exit) => exit);
   const reached: string[][] = [];
   for (let zone = 0; zone < plan.zones.length; zone++) {
     reached.push(
-      reach(yield* ownGroundOf(placing.layout, shapes, zone), all).map(
+      usableFrom(yield* ownGroundOf(placing.layout, shapes, zone), all).map(
         exit => plan.exits[exit]!.id,
       ),
     );

@@ -1,34 +1,12 @@
-import {distinct, groupBy, indexesOf, sumOf} from '../../lists';
-import {createMemo} from '../../memo';
+import {distinct, sumOf} from '../../lists';
+import {createLastMemo, createMemo, type Memo} from '../../memo';
 import type {Plan, Scenario} from '../../plan/records';
 import type {Steps} from '../../steps';
-import type {Network, Problem, Routing, Source} from '../flows/network';
-import type {Groups} from '../flows/ownTimes';
-import {createRouter} from '../flows/router';
+import type {Problem} from '../flows/network';
 import type {SiteShapes} from '../ground/shapes';
 import type {ZoneCapacity} from '../results';
-import {createReach} from './reached';
 import type {Survey} from './survey';
-import {zoneGround, type ZoneGround} from './zoneGround';
-import {createWalker, type ZoneWalks} from './zoneWalks';
-import {zoneWays, type Start, type ZoneWays} from './zoneWays';
-
-/** Where people stand and how they can leave. It does not depend on how many they are. */
-export type Ways = {
-  network: Network;
-  zones: (ZoneWays & {
-    /** Those of the linked exits that some of its ground can reach, and that lead out. */
-    exits: readonly number[];
-    /** Null without a way out. */
-    walks: ZoneWalks | null;
-  })[];
-  /** The zones in an order in which those with the same exits come together. */
-  order: number[];
-  /** One for each start, with the zones as their groups. */
-  sources: (Source & Start)[];
-  groups: Groups;
-  shortest: Routing;
-};
+import {waysOf, type Ways} from './ways';
 
 /** A plan in one scenario, ready for its flows. */
 export type Site = Ways & {
@@ -41,103 +19,12 @@ export type Site = Ways & {
   capacities: number[];
 };
 
-/** Gives equal lists as one array. */
-export function createInterner(): (list: number[]) => readonly number[] {
-  const known = new Map<string, number[]>();
-  return list => {
-    const key = list.join();
-    if (!known.has(key)) known.set(key, list);
-    return known.get(key)!;
-  };
-}
-
 function linksOf({zones, exits}: Plan, {places}: Survey): number[][] {
   const linked = new Map(zones.map(({id}) => [id, [] as number[]]));
   exits.forEach(({zoneIds}, exit) => {
     if (places[exit]) for (const id of zoneIds) linked.get(id)?.push(exit);
   });
   return [...linked.values()];
-}
-
-const NO_GROUND: ZoneGround = {rings: [], cells: [], parcels: []};
-
-/** Takes from a zone's parcels their legs to other exits than these. */
-function onlyTowards(
-  {graph, exits}: Survey,
-  linked: readonly number[],
-): (ground: ZoneGround) => ZoneGround {
-  const own = new Set(
-    linked.flatMap(exit => exits[exit]!.doors.map(({node}) => node)),
-  );
-  const isOfUse = (node: number): boolean =>
-    !graph.isDoor(node) || own.has(node);
-  if (2 * linked.length > exits.length) return ground => ground;
-  return ground => ({
-    ...ground,
-    parcels: ground.parcels.map(parcel => {
-      const {at, others, lengthsM} = parcel.legs;
-      const kept = indexesOf(others).filter(leg => isOfUse(others[leg]!));
-      const legs = {
-        at,
-        others: kept.map(leg => others[leg]!),
-        lengthsM: kept.map(leg => lengthsM[leg]!),
-        crossed: new Array(kept.length),
-      };
-      return {...parcel, legs};
-    }),
-  });
-}
-
-function* waysOf(
-  survey: Survey,
-  shapes: SiteShapes,
-  links: number[][],
-  minPerM: number,
-): Steps<Ways> {
-  const network = {
-    graph: survey.graph,
-    openGround: survey.openGround,
-    exits: survey.exits,
-    minPerM,
-  };
-  const router = createRouter(network);
-  const walker = createWalker(survey, network, null);
-  const reach = createReach(survey);
-  const intern = createInterner();
-  const sets = groupBy(indexesOf(links), zone => intern(links[zone]!));
-  const zones = new Array<Ways['zones'][number]>(links.length);
-  for (const [linked, members] of sets) {
-    router.searchFrom(linked, 1);
-    const towards = onlyTowards(survey, linked);
-    for (const zone of members) {
-      const ground =
-        linked.length > 0 ? yield* zoneGround(survey, shapes, zone) : NO_GROUND;
-      const ways = yield* zoneWays(survey, router, towards(ground), linked);
-      const exits = intern(
-        reach(ground, linked).filter(
-          exit => survey.exits[exit]!.doors.length > 0,
-        ),
-      );
-      const walks = yield* walker.walksOf(shapes.zones[zone]!, ways);
-      zones[zone] = {...ways, starts: walks ? ways.starts : [], exits, walks};
-    }
-  }
-  const sources = zones.flatMap(({starts, linked}) =>
-    starts.map(start => ({...start, legs: start.parcel.legs, exits: linked})),
-  );
-  return {
-    network,
-    zones,
-    order: [...sets.values()].flat(),
-    sources,
-    groups: {
-      of: zones.flatMap(({starts}, zone) => starts.map(() => zone)),
-      count: zones.length,
-    },
-    shortest: sources.map(({nearest}) => [
-      {route: nearest[0]!.route, share: 1},
-    ]),
-  };
 }
 
 /** By opening: its width, times the standard's flow rate or an exit's own. */
@@ -155,7 +42,8 @@ function capacitiesOf({exits, standard}: Plan, {openings}: Survey): number[] {
   });
 }
 
-const known = createMemo<Map<string, Ways>>();
+/** Only the latest ways are kept for each survey and set of shapes. */
+const known = createMemo<Memo<Ways>['steps']>();
 
 export function* siteOf(
   parts: Omit<Site, keyof Ways | 'capacities'>,
@@ -165,12 +53,11 @@ export function* siteOf(
   const minPerM = 1 / (60 * plan.standard.walkSpeedMps);
   const last = known.get(
     [survey, shapes.zones, shapes.barriers],
-    () => new Map(),
+    createLastMemo,
   );
-  const key = JSON.stringify([links, minPerM]);
-  const ways = last.get(key) ?? (yield* waysOf(survey, shapes, links, minPerM));
-  last.clear();
-  last.set(key, ways);
+  const ways = yield* last([JSON.stringify(links), minPerM], () =>
+    waysOf(survey, shapes, links, minPerM),
+  );
   return {...parts, ...ways, capacities: capacitiesOf(plan, survey)};
 }
 
@@ -199,3 +86,14 @@ export const overExits = (
     distinct(exits.flatMap(exit => survey.exits[exit]!.stretches)),
     valueOf,
   );
+
+/** By zone: Σ exit width × flow rate. Zones with the same exits share the sum. */
+export function exitsPpmOf(site: Site, capacities = site.capacities): number[] {
+  const sums = new Map(
+    distinct(site.zones.map(({exits}) => exits)).map(exits => [
+      exits,
+      overExits(site, exits, opening => capacities[opening]!),
+    ]),
+  );
+  return site.zones.map(({exits}) => sums.get(exits)!);
+}

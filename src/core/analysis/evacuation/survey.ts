@@ -8,18 +8,18 @@ import {obstaclesOf, type Obstacles} from '../ground/obstacles';
 import type {SiteShapes} from '../ground/shapes';
 import type {CrossSection} from '../paths/layout';
 import {walkGraph, type WalkGraph} from '../paths/walkGraph';
-import {separateExits, stretchesOf, type Stretch} from './exits';
+import {separateExits, stretchesOf, type ExitStretch} from './exits';
 import {placedExits, placingOf, type Placed, type Placing} from './placing';
 
-export type Passage =
-  ({kind: 'section'} & CrossSection) | ({kind: 'exit'} & Stretch);
+export type NumberedOpening =
+  ({kind: 'section'} & CrossSection) | ({kind: 'exit'} & ExitStretch);
 
 /** All that follows from the obstacles and exits alone, whoever is on the site. */
 export type Survey = Placing &
   Omit<Network, 'minPerM'> & {
     graph: WalkGraph;
     /** The cross-sections, and then the stretches of the exits. */
-    openings: Passage[];
+    openings: NumberedOpening[];
     separateExits: number[][];
   };
 
@@ -39,7 +39,7 @@ function* survey(
   );
   const graph = yield* walkGraph(layout, [...spots], crossings);
 
-  const wayOn = waysBeyond(graph, graph.openGround, null);
+  const wayOn = waysBeyond(graph, null);
   const doors = places.map(
     place =>
       place?.doors.flatMap(({at, crossed, offM, ...door}) => {
@@ -54,7 +54,7 @@ function* survey(
   const leadingOut = places.flatMap((place, i) =>
     doors[i]!.length > 0 ? place! : [],
   );
-  const openings = layout.sections.map((section): Passage => ({
+  const openings = layout.sections.map((section): NumberedOpening => ({
     kind: 'section',
     ...section,
   }));
@@ -66,7 +66,6 @@ function* survey(
   return {
     ...placing,
     graph,
-    openGround: graph.openGround,
     exits: doors.map((own, i) => ({doors: own, stretches: stretches[i]!})),
     openings,
     separateExits: separateExits(leadingOut),

@@ -55,12 +55,12 @@ function trappedIn(
 ): Stand[] {
   const served: (number[] | undefined)[] = [];
   for (const exit of closed) served[exit] = [];
-  const partsOf = (exit: number): number[] =>
+  const componentsOf = (exit: number): number[] =>
     (served[exit] ??= servedBy(site.survey, connections, exit));
   return crowds.flatMap(({room, linked, stands}) => {
     const reached = connections.reachedFrom(room);
     const getsOut = linked.some(exit =>
-      partsOf(exit).some(part => reached.includes(part)),
+      componentsOf(exit).some(component => reached.includes(component)),
     );
     return getsOut ? [] : stands;
   });
@@ -74,12 +74,12 @@ export function trapsOf(site: Site): Steps<Trap[]> {
     const {layout, places, separateExits} = site.survey;
     const {rooms, sections} = layout;
     const closable = new Set(places.flatMap(place => place?.gaps ?? []));
-    const parting = distinct(rooms.links.map(({section}) => section)).filter(
-      section => sections[section]!.parts,
+    const dividing = distinct(rooms.links.map(({section}) => section)).filter(
+      section => sections[section]!.divides,
     );
-    for (const section of parting) closable.add(section);
+    for (const section of dividing) closable.add(section);
 
-    // Rooms that no one closing can part are taken together from the start.
+    // Rooms that no one closing can divide are taken together from the start.
     const always = connectionsOf(rooms, section => !closable.has(section));
     const crowds = crowdsOf(site, always);
     const open = connectionsOf(rooms);
@@ -97,7 +97,7 @@ export function trapsOf(site: Site): Steps<Trap[]> {
       });
       yield;
     }
-    for (const section of parting) {
+    for (const section of dividing) {
       const stands = trappedIn(site, crowds, without([section]), []);
       if (stands.length > 0) traps.push({exits: [], section, stands});
       yield;

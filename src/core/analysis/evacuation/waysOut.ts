@@ -2,20 +2,16 @@ import {least} from '../../geometry/vectors';
 import {distinct, groupBy, sumOf} from '../../lists';
 import type {Steps} from '../../steps';
 import type {Routing} from '../flows/network';
-import {queuesOf} from '../flows/queues';
-import {steadyFlows} from '../flows/steadyFlows';
 import {connectionsOf} from '../paths/rooms';
 import {roundDecimal} from '../rounding';
+import {fullestOf} from './exitWidth';
 import type {Crowding, Opening, WaysOut} from './figures';
 import {oneExitLimit} from './formula';
-import {peopleOf} from './leaving';
-import {crowdingOf, exitOpening, openingsOf, sectionOpening} from './openings';
-import {problemOf, type Site} from './site';
+import {crowdingOf, exitOpening, sectionOpening} from './openings';
+import type {Site} from './site';
 import {peopleIn, trapsOf, type Stand, type Trap} from './traps';
 import {widestWays, type Narrowest} from './widestWays';
 
-/** So long that no walk counts against it. */
-export const WALKS_ASIDE_MIN = 1e6;
 /** A nook smaller than this, such as the slit between two stalls, is not a zone's way out. */
 const NOOK_M2 = 10;
 /** Two traps, one inside the other, that hold about the same people are one cause. */
@@ -129,55 +125,6 @@ export function* narrowestOf(site: Site): Steps<(Opening | null)[]> {
   });
 }
 
-/** By opening: what passes in `WALKS_ASIDE_MIN` at the standard's people to a metre. */
-export const capacitiesByWidth = (
-  {survey, capacities}: Site,
-  peoplePerM: number,
-): number[] =>
-  survey.openings.map(({widthM}, opening) =>
-    capacities[opening] === Infinity
-      ? Infinity
-      : (widthM * peoplePerM) / WALKS_ASIDE_MIN,
-  );
-
-function* fullest(site: Site, start: Routing): Steps<WaysOut['fullest']> {
-  const {peoplePerExitM} = site.plan.standard;
-  if (peoplePerExitM === null) return null;
-  const problem = {
-    ...problemOf(site),
-    capacities: capacitiesByWidth(site, peoplePerExitM),
-  };
-  const {routing, answer} = yield* steadyFlows(problem, start, {
-    withinMin: WALKS_ASIDE_MIN,
-    limit: 1,
-  });
-  if (answer === 0) return null;
-  // Scaled by the answer, the fullest openings are just full.
-  const queues = queuesOf(
-    {...problem, capacities: problem.capacities.map(own => own * answer)},
-    {routing, times: [WALKS_ASIDE_MIN]},
-    {of: problem.people.map(() => 0), count: 1},
-    opening => site.survey.openings[opening]!.kind === 'exit',
-  );
-  const traffic = queues.flatMap(queue => queue.traffic);
-  const crowding = crowdingOf(
-    site,
-    openingsOf(
-      site,
-      queues.flatMap(({openings}) => openings),
-    ),
-    distinct(traffic.map(({source}) => site.groups.of[source]!)),
-    peopleOf(traffic),
-  );
-  // The plain sum stands, unless it would fit where the routes miss by half a person or more.
-  const sum = crowding.people / (crowding.widthM * peoplePerExitM);
-  const misses = sum <= 1 && (answer - 1) * crowding.people >= 0.5;
-  return {
-    ...crowding,
-    ratio: roundDecimal(misses ? answer : Math.min(sum, answer), 6),
-  };
-}
-
 export function* waysOutOf(site: Site, routing: Routing): Steps<WaysOut> {
   const occupied = site.capacity.flatMap(({population}, zone) =>
     population > 0 ? zone : [],
@@ -199,6 +146,6 @@ export function* waysOutOf(site: Site, routing: Routing): Steps<WaysOut> {
         ),
       )
       .sort((a, b) => b.people - a.people),
-    fullest: yield* fullest(site, routing),
+    fullest: yield* fullestOf(site, routing),
   };
 }

@@ -1,26 +1,12 @@
-import type {Region} from '../../geometry/clip';
-import type {Frame} from '../../geometry/frame';
-import {ringsContain, signedArea} from '../../geometry/planar';
+import {polygonsOf} from '../../geometry/clip';
 import {groupBy, sumOf} from '../../lists';
-import type {Position} from '../../plan/records';
 import {trafficOf} from '../flows/network';
 import {roundDecimal} from '../rounding';
 import type {Directed, SiteTime} from './directed';
 import type {Opening, ZoneEvacuation} from './figures';
-import {isInTime, isPastLimit, tidyTime} from './formula';
+import {isInTime, isPastLimit, withDelay} from './formula';
 import {peopleOf} from './leaving';
-import {overExits, type Site} from './site';
-
-function polygonsOf(rings: Region, {toPosition}: Frame): Position[][][] {
-  const holes = rings.filter(ring => signedArea(ring) < 0);
-  return rings
-    .filter(ring => signedArea(ring) > 0)
-    .map(outline =>
-      [outline, ...holes.filter(hole => ringsContain([outline], hole[0]!))].map(
-        ring => [...ring, ring[0]!].map(toPosition),
-      ),
-    );
-}
+import {exitsPpmOf, overExits, type Site} from './site';
 
 export function zoneFigures(
   site: Site,
@@ -31,6 +17,7 @@ export function zoneFigures(
   const {plan, shapes, survey} = site;
   const {standard} = plan;
   const {toPosition} = shapes.frame;
+  const exitsPpm = exitsPpmOf(site);
   const trafficByZone = groupBy(
     trafficOf(problem, routing),
     ({source}) => zoneOf[source]!,
@@ -42,10 +29,7 @@ export function zoneFigures(
         overExits(site, exits, opening => survey.openings[opening]!.widthM),
         6,
       ),
-      exitsPpm: roundDecimal(
-        overExits(site, exits, opening => site.capacities[opening]!),
-        6,
-      ),
+      exitsPpm: roundDecimal(exitsPpm[zone]!, 6),
       cutOffM2: roundDecimal(cutOffM2, 2),
       narrowest: narrowest[zone]!,
     };
@@ -63,12 +47,14 @@ export function zoneFigures(
         pastTravelLimit: false,
         route: [],
         farthestPoint: null,
-        cutOffGround: polygonsOf(cutOff, shapes.frame),
+        cutOffGround: polygonsOf(cutOff)
+          .reverse()
+          .map(rings => rings.map(ring => [...ring, ring[0]!].map(toPosition))),
       };
     }
     const {queueMin, walkMin, tClearMin, farthestMin, floorMin} = alone[zone]!;
     const moving = times[zone] || floorMin;
-    const tTogetherMin = tidyTime(moving + standard.startDelayMin);
+    const tTogetherMin = withDelay(standard, moving);
     const traffic = trafficByZone.get(zone);
     const pastTravelLimit = isPastLimit(standard, walks);
     return {

@@ -5,7 +5,7 @@ import {sumOf} from '../../lists';
 import type {Steps} from '../../steps';
 import type {Route} from '../flows/network';
 import type {Router} from '../flows/router';
-import {withoutSlivers} from '../paths/ownGround';
+import {CUT_OFF_M2, withoutSlivers} from '../paths/ownGround';
 import type {Survey} from './survey';
 import type {ZoneGround} from './zoneGround';
 
@@ -28,8 +28,6 @@ export type ZoneWays = {
   cutOffM2: number;
 };
 
-/** This much ground with no way out cuts the zone off. */
-const CUT_OFF_M2 = 1;
 /** Closes the hairlines between cells. */
 const SEAM_M = 1e-4;
 

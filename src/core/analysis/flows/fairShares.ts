@@ -43,7 +43,10 @@ export type Filling = {
 };
 
 /** A rule is only asked to fit a level this near to its own. */
-const WITHIN_REACH = 1.5;
+const NEAR_LEVEL = 1.5;
+/** A rule aims this far past another's level, so that the other is the one that stops people. */
+const JUST_PAST = 1.001;
+const ROUNDING = 1e-9;
 
 export function loadOf({groups, each}: Row<unknown>, people: number[]): number {
   let load = 0;
@@ -113,9 +116,10 @@ export function* fairShares<Reason>(
         atLeast <= bestUpTo ? atLeast : Infinity,
       );
       const sureAt =
-        Math.max(level, sure?.atLeast ?? Infinity) * 1.001 + Number.MIN_VALUE;
+        Math.max(level, sure?.atLeast ?? Infinity) * JUST_PAST +
+        Number.MIN_VALUE;
       if (at >= sureAt || at <= state.bestUpTo || at === Infinity) return;
-      const justFit = !state.hasTriedToFit && sureAt <= WITHIN_REACH * at;
+      const justFit = !state.hasTriedToFit && sureAt <= NEAR_LEVEL * at;
       const aim = Math.max(justFit ? sureAt : at, finest);
       const {rows, isBest, keep} = yield* state.rule.improve!(
         allAt(aim),
@@ -124,7 +128,7 @@ export function* fairShares<Reason>(
       );
       const people = allAt(level);
       const fits = (row: Row<Reason>): boolean =>
-        loadOf(row, people) <= row.room * (1 + 1e-9);
+        loadOf(row, people) <= row.room * (1 + ROUNDING);
       const next = tightest(rows).level;
       const isBetter =
         next >= state.atLeast &&

@@ -34,6 +34,7 @@ export type Loads = {
 const WATCHED_FROM = {flow: 0.45, possible: 0.7};
 /** An opening whose price would be less than this share of a full one's is free. */
 const LEAST_WEIGHT = 1e-4;
+/** A fullness this near 1 is just full. Any excess is added to T. */
 const JUST_FULL = 1e-4;
 const MOST_TRIES = 60;
 const SOURCES_A_STEP = 512;

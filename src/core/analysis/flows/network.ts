@@ -17,7 +17,6 @@ export type Door = {
 
 export type Network = {
   graph: Graph;
-  openGround: number[];
   /** Each person passes one of the `stretches`, which exits that overlap share. One that is no way out has no doors. */
   exits: {stretches: number[]; doors: Door[]}[];
   minPerM: number;

@@ -13,7 +13,9 @@ export type Schedule = {routing: Routing; times: number[]};
 
 /** Groups this near the longest time were routed well along with it. */
 const ROUTED_WELL = 0.8;
+/** Once some opening is overfull, all that are this full are taken in with it. */
 const LIKELY_TO_FILL = 0.8;
+/** A group this near its floor has nothing to gain from other routes. */
 const NEAR_FLOOR = 1.02;
 /** Shares of an opening: less than is worth sharing out, and the least that is not nothing. */
 const NO_ROOM = 0.01;

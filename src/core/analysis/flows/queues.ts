@@ -7,7 +7,10 @@ import {flowsOf, trafficThrough} from './tally';
 /** Full openings, side by side, that set the time of some groups. Nobody is counted twice. */
 export type Queue = {openings: number[]; groups: number[]; traffic: Traffic[]};
 
+/** An opening this full has a queue. */
 const FULL = 0.9;
+/** How much less full a preferred opening may be, and still name the queue. */
+const PREFERENCE = 0.01;
 /** Groups whose times are this close wait together. */
 const SAME_TIME = 1.05;
 /** A group with less than this share in an opening, and of itself there, only passes by. */
@@ -33,7 +36,7 @@ export function queuesOf(
     source => times[groups.of[source]!]!,
   ).map((flow, opening) => flow / problem.capacities[opening]!);
   const rankOf = (opening: number): number =>
-    fullness[opening]! + (isPreferred(opening) ? 0.01 : 0);
+    fullness[opening]! + (isPreferred(opening) ? PREFERENCE : 0);
   const full = [
     ...trafficThrough(
       traffic,

@@ -31,12 +31,11 @@ const BEYOND_PER_M = 1e-15;
 /** The openings on the cheapest way from a door's sides to open ground, or null without a way. */
 export function waysBeyond(
   graph: Graph,
-  openGround: number[],
   pricing: Pricing | null,
 ): (sides: number[]) => number[] | null {
   const search = createSearch<null>(graph);
   search.start(
-    openGround.map(node => ({
+    graph.openGround.map(node => ({
       node,
       price: 0,
       restM: 0,
@@ -73,12 +72,7 @@ export const pricesToShut = (capacities: number[]): number[] | null =>
     ? capacities.map(capacity => (capacity === 0 ? Infinity : 0))
     : null;
 
-export function createRouter({
-  graph,
-  openGround,
-  exits,
-  minPerM,
-}: Network): Router {
+export function createRouter({graph, exits, minPerM}: Network): Router {
   const search = createSearch<number>(graph);
   let prices: number[] | null = null;
   let pricing: Pricing | null = null;
@@ -91,7 +85,7 @@ export function createRouter({
     return doors.flatMap(door => {
       const wayOn =
         prices && priceOf(door.beyond, prices) > 0
-          ? (beyond ??= waysBeyond(graph, openGround, pricing))(door.sides)
+          ? (beyond ??= waysBeyond(graph, pricing))(door.sides)
           : door.beyond;
       if (!wayOn) return [];
       const crossed = [stretch].concat(door.crossed, wayOn);

@@ -39,6 +39,7 @@ export type Solution = {
 const CLOSE = 0.006;
 /** or this much, if the last round gained less than `CLOSE`: their bound is loose. */
 const NEAR = 0.04;
+/** While a pass is still possible, it stops only this close. */
 const CLOSE_AT_LIMIT = 0.0003;
 const MOST_ROUNDS = {usual: 50, atLimit: 150};
 /** It also stops when this many rounds have gained less than a tenth of what is sought. */
@@ -47,9 +48,17 @@ const PATIENCE = 8;
 const FAR = 0.2;
 /** How sharply a price rises with fullness. */
 const STEEPNESS = {cold: 4, warm: 12, growth: 2, most: 3000};
-const FEWEST_TOLD = 100;
-const TOLD_SHARE = 0.35;
+/** The prices steepen once moving would save less than this multiple of what their flatness costs the bound. */
+const STEEPEN_UNDER = 4;
+/** How many of the sources with the same exits get a new route in one round. */
+const NEW_ROUTES = {fewest: 100, share: 0.35};
+/** A route must save this share of the cost to count as cheaper. */
+const LEAST_SAVING = 1e-3;
+/** The rough search goes this far past the dearest known route. */
+const SEARCH_MARGIN = 1.05;
+/** The share of its known cost that a source adds to every route, to favour short ones. */
 const TIE_BREAK = 0.05;
+/** How often people move between two searches for routes. */
 const SWEEPS = 5;
 /** No one price of walking suits every source, so the rounds take these multiples in turn. */
 const WALK_PRICES = [1, 0.4, 2];
@@ -163,7 +172,7 @@ function* addCheaperRoutes(
     }
     router.searchFrom(seeking[0]!.member.source.exits, perMin * minPerM);
     const box = boxOf(seeking.map(({member}) => member.source.legs.at));
-    yield* search.settleFrom(box, 1.05 * dearest);
+    yield* search.settleFrom(box, SEARCH_MARGIN * dearest);
     const {costs, prices: toPay, lengthsM: toWalk} = search;
     const found: {member: Member; leg: number; saving: number}[] = [];
     for (let s = 0; s < seeking.length; s++) {
@@ -192,12 +201,12 @@ function* addCheaperRoutes(
         best = leg;
       }
       paid += member.people * cost;
-      if (cost < known * (1 - 1e-3))
+      if (cost < known * (1 - LEAST_SAVING))
         found.push({member, leg: best, saving: known - cost});
       if (s % 64 === 63) yield;
     }
     // Those who save most will fill the room, so the rest need not be told of it.
-    const told = Math.max(FEWEST_TOLD, set.length * TOLD_SHARE);
+    const told = Math.max(NEW_ROUTES.fewest, set.length * NEW_ROUTES.share);
     for (const {member, leg} of found
       .sort((a, b) => b.saving - a.saving)
       .slice(0, told)) {
@@ -246,7 +255,7 @@ export function* steadyFlows(
   let steepness = isWarm ? STEEPNESS.warm : STEEPNESS.cold;
   let best: Solution = {routing: start, answer: Infinity, isBest: true};
   let lastGain = {round: 0, answer: Infinity};
-  let floors = [0, 0];
+  let bounds = [0, 0];
 
   for (let round = 0; round < MOST_ROUNDS.atLimit; round++) {
     // 1. Read the answer from the routes.
@@ -272,20 +281,21 @@ export function* steadyFlows(
     );
 
     // 3. If all would pay the openings' whole worth even on their cheapest routes, no T is lower.
-    floors = [floors[1]!, (answer * cheapest) / worth];
-    const floor =
-      cheapest > paid * (1 - 1e-3) ? floors[1]! : Math.min(...floors);
-    const gap = 1 - floor / best.answer;
-    const mayPass = limit > 0 && best.answer > limit && floor <= limit;
-    if (gap <= (mayPass ? CLOSE_AT_LIMIT : gain < CLOSE ? NEAR : CLOSE)) break;
+    bounds = [bounds[1]!, (answer * cheapest) / worth];
+    const bound =
+      cheapest > paid * (1 - LEAST_SAVING) ? bounds[1]! : Math.min(...bounds);
+    const mayFall = 1 - bound / best.answer;
+    const mayPass = limit > 0 && best.answer > limit && bound <= limit;
+    if (mayFall <= (mayPass ? CLOSE_AT_LIMIT : gain < CLOSE ? NEAR : CLOSE))
+      break;
     const sought = mayPass ? Math.min(NEAR, 1 - limit / best.answer) : NEAR;
     if (best.answer < lastGain.answer * (1 - sought / 10))
       lastGain = {round, answer: best.answer};
-    if (round - lastGain.round >= PATIENCE * (gap < FAR ? 1 : 3)) break;
-    if (round >= MOST_ROUNDS.usual && !mayPass && gap < 2 * NEAR) break;
+    if (round - lastGain.round >= PATIENCE * (mayFall < FAR ? 1 : 3)) break;
+    if (round >= MOST_ROUNDS.usual && !mayPass && mayFall < 2 * NEAR) break;
 
     // 4. Once the routes suit these prices, make the prices steeper.
-    if (paid - cheapest < 4 * (worth - paid)) {
+    if (paid - cheapest < STEEPEN_UNDER * (worth - paid)) {
       steepness = Math.min(STEEPNESS.most, steepness * STEEPNESS.growth);
     }
 

@@ -3,7 +3,7 @@ import {sideOf} from '../../geometry/coverage';
 import type {Point} from '../../geometry/frame';
 import {boxesMeet, itemsNear} from '../../geometry/nearby';
 import {between, boxOf, distance, type Box} from '../../geometry/planar';
-import {atStation, footOn} from '../../geometry/stations';
+import {atStation, footOn, type Stretch} from '../../geometry/stations';
 import {stripParts} from '../../geometry/strips';
 import {
   dot,
@@ -25,9 +25,6 @@ const SAME_LINE_M = 0.1;
 const ROUNDING_M = 1e-3;
 /** The cosine within which two lines run the same way. */
 const ALONGSIDE = 0.99;
-
-/** Distances along a barrier's line. */
-export type Stretch = [fromM: number, toM: number];
 
 export type Gate = {
   /** The stretch of the barrier's line that it opens, and the exit's place on it. */

@@ -1,4 +1,4 @@
-import {grown} from '../../geometry/clip';
+import {grown, withoutThinParts} from '../../geometry/clip';
 import type {Point} from '../../geometry/frame';
 import {itemsNear} from '../../geometry/nearby';
 import {boxOf} from '../../geometry/planar';
@@ -72,9 +72,7 @@ function unfilledHoles(zone: Outline, zones: Outline[]): Area[] {
       const rings = withoutAreas([[...hole].reverse()], filling);
       // A zone drawn along a hole's edge leaves hairlines, which are no walls.
       const solid =
-        filling.length > 0
-          ? grown(grown(rings, -THINNEST_M), THINNEST_M)
-          : rings;
+        filling.length > 0 ? withoutThinParts(rings, THINNEST_M) : rings;
       return solid.length > 0 ? {rings: solid, box} : [];
     }),
   );

@@ -1,7 +1,14 @@
 import type {Point} from '../../geometry/frame';
 import {boxOf, distance, turn} from '../../geometry/planar';
 import {atStation, footOn} from '../../geometry/stations';
-import {heading, least, leftOf, stationsOf, step} from '../../geometry/vectors';
+import {
+  EAST,
+  heading,
+  least,
+  leftOf,
+  stationsOf,
+  step,
+} from '../../geometry/vectors';
 import {distinct, sumOf} from '../../lists';
 import type {Gate} from '../ground/gates';
 import type {CrossingFinder} from './crossings';
@@ -222,7 +229,7 @@ export function freeDoors(
     : 0;
   const isNarrowed = groundM < widthOf(typedM);
   const widthM = isNarrowed ? groundM : typedM;
-  const along = line ? heading(line[0]!, line[1]!) : {x: 1, y: 0};
+  const along = line ? heading(line[0]!, line[1]!) : EAST;
   return {
     doors:
       spot && widthM >= MIN_GAP_M

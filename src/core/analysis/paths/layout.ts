@@ -25,8 +25,8 @@ export type CrossSection = {
   widthM: number;
   /** `b` is on an open gate, so it limits nothing until that shuts. */
   endsOnGate: boolean;
-  /** It is under 10 m wide, and closing it would part the ground in two. */
-  parts: boolean;
+  /** It is under 10 m wide, and closing it would divide the ground in two. */
+  divides: boolean;
 };
 
 export type Layout = {
@@ -137,7 +137,7 @@ function* layIn(
     const {line, index} = narrow[i]!;
     const [a, b] = vertices[i]!;
     const matters =
-      sections[index]!.parts || line.widthM < NARROW_M || gaps.has(line);
+      sections[index]!.divides || line.widthM < NARROW_M || gaps.has(line);
     if (a === b || !(matters || isClear(a!, b!))) continue;
     layLine(mesh, a!, b!, edge => {
       // Two lines on one edge are one opening, and it goes by the exit that stands in it.
@@ -174,7 +174,7 @@ export function* layOut(
     yield;
   }
 
-  // A line parts the ground exactly when both its ends are on one obstacle.
+  // A line divides the ground exactly when both its ends are on one obstacle.
   const joined = createComponents(mesh.vertices.length);
   for (let i = 0; i < mesh.edges.length; i++) {
     const {covers, from, next} = mesh.edges[i]!;
@@ -190,7 +190,7 @@ export function* layOut(
       b: step(b.at, b.inward, HAIR_M),
       widthM,
       endsOnGate,
-      parts:
+      divides:
         widthM < BLOCKABLE_M &&
         !endsOnGate &&
         joined.of(a.wall.from.id) === joined.of(b.wall.from.id),

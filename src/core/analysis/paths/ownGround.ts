@@ -1,8 +1,8 @@
 import {
   difference,
-  grown,
   intersection,
   regionArea,
+  withoutThinParts,
   type Region,
 } from '../../geometry/clip';
 import {insideConvex} from '../../geometry/coverage';
@@ -25,6 +25,8 @@ export type Cell = {face: Face; rings: Region; areaM2: number};
 /** Where a zone's people stand. `rings` holds the cells, and maybe obstacles too. */
 export type OwnGround = {rings: Region; cells: Cell[]};
 
+/** This much ground with no walk cuts a zone off. Less is a speck. */
+export const CUT_OFF_M2 = 1;
 export const NO_AREA_M2 = 1e-4;
 const ON_EDGE_M = 1e-3;
 const SHARP_TURN = (2 * Math.PI) / 3;
@@ -78,7 +80,7 @@ function comesToPoint(ring: Point[]): boolean {
 /** The region less the slivers that nobody can stand in. */
 export function withoutSlivers(region: Region): Region {
   const radius = MIN_GAP_M / 2 - ON_EDGE_M;
-  return intersection(grown(grown(region, -radius), radius), region);
+  return intersection(withoutThinParts(region, radius), region);
 }
 
 /**

@@ -19,19 +19,19 @@ export function passageAt(
 ): Passage | null {
   const spot = spotAt(mesh, point);
   if (!spot) return null;
-  const footOn = ({from, next}: Edge): Point =>
+  const nearestOn = ({from, next}: Edge): Point =>
     nearestOnSegment(point, from, next.from);
   const feet = flood(
     spot.face,
     edge =>
-      !(edge.covers & OFF_GROUND) && distance(point, footOn(edge)) < widestM,
+      !(edge.covers & OFF_GROUND) && distance(point, nearestOn(edge)) < widestM,
   )
     .flatMap(edgesOf)
     .filter(
       edge =>
         edge.covers & OFF_GROUND && turn(edge.from, edge.next.from, point) > 0,
     )
-    .map(wall => ({wall, at: footOn(wall)}))
+    .map(wall => ({wall, at: nearestOn(wall)}))
     .filter(({wall: {from, next}, at}) => {
       const offM = distance(point, at);
       const squareM = turn(from, next.from, point) / distance(from, next.from);

@@ -2,15 +2,15 @@ import {createComponents} from '../../geometry/components';
 import {FREE, STAGE, type Face, type Mesh} from './mesh';
 
 /** A way from one room into the next, over a cross-section. */
-export type Link = {from: number; to: number; section: number};
+export type RoomLink = {from: number; to: number; section: number};
 
 /** The ground and the stages, cut at each narrow cross-section. */
 export type Rooms = {
   count: number;
   /** Each can be walked both ways. */
-  links: Link[];
+  links: RoomLink[];
   /** From a room on a stage to one that people step off into. */
-  steps: Omit<Link, 'section'>[];
+  steps: Omit<RoomLink, 'section'>[];
 };
 
 /** The room of the open ground beyond all obstacles. */

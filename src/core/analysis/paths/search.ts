@@ -35,6 +35,8 @@ export type Graph = {
   /** Each node's legs are those that lead to it. */
   nodes: Legs[];
   sections: Segment[];
+  /** Nodes far outside every obstacle. */
+  openGround: number[];
   /** The cross-sections that one of the legs crosses. */
   crossedOn: (legs: Legs, leg: number) => Crossing;
 };

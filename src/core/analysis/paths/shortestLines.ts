@@ -7,11 +7,11 @@ import {FREE, GATE, split, type Edge, type Mesh, type Vertex} from './mesh';
 import {inCone, widened, type Cone, type Window} from './sight';
 
 /** Where a line meets an obstacle: at the start of `wall`, or along it. */
-export type End = {at: Point; wall: Edge; inward: Point};
+export type LineEnd = {at: Point; wall: Edge; inward: Point};
 
 /** A locally shortest line over open ground, from one obstacle to another. */
 export type Line = {
-  ends: [End, End];
+  ends: [LineEnd, LineEnd];
   widthM: number;
   /** The covers that it counts as obstacles. */
   walls: number;
@@ -36,7 +36,7 @@ const CHAIN_SHARE = 0.8;
 const FAR_POSTS_M = 60;
 
 /** A window, with the open length of a chain from the eye to each end of its edge. */
-type Reach = Window & {rightM: number; leftM: number; widestM: number};
+type ChainedWindow = Window & {rightM: number; leftM: number; widestM: number};
 
 /** To the millimetre, so that a gap drawn 0.5 m wide is that wide. */
 export const widthOf = (lengthM: number): number =>
@@ -46,13 +46,13 @@ export const widthOf = (lengthM: number): number =>
 const facing = ({first, last}: Corner): Cone =>
   widened({right: leftOf(first), left: {x: last.y, y: -last.x}}, PARALLEL);
 
-export const endOn = (wall: Edge, at: Point): End => ({
+export const endOn = (wall: Edge, at: Point): LineEnd => ({
   at,
   wall,
   inward: leftOf(heading(wall.next.from, wall.from)),
 });
 
-function endAt({at, wall, first, last}: Corner): End {
+function endAt({at, wall, first, last}: Corner): LineEnd {
   const bisector = {x: first.x + last.x, y: first.y + last.y};
   return dot(bisector, bisector) < 0.01
     ? endOn(wall, at)
@@ -74,12 +74,12 @@ function lookAcross(
   corner: Corner,
   longestM: number,
   seen: Edge[],
-  feet: End[],
+  feet: LineEnd[],
 ): void {
   const {at: eye, walls} = corner;
   const windows: Window[] = [];
   openCone(corner, facing(corner), windows, seen);
-  const pending = windows.map(({right, left, edge}): Reach => ({
+  const pending = windows.map(({right, left, edge}): ChainedWindow => ({
     right,
     left,
     edge,
@@ -153,7 +153,7 @@ export function* shortestLines(
   const joined = new Set<number>();
   const reachM = longestM + SAME_END_M;
 
-  function add(corner: Corner, end: End, lengthM: number): void {
+  function add(corner: Corner, end: LineEnd, lengthM: number): void {
     const {walls} = corner;
     lines.push({
       ends: [endAt(corner), end],
@@ -171,7 +171,7 @@ export function* shortestLines(
   }
   function addFrom(corner: Corner): void {
     const seen: Edge[] = [];
-    const feet: End[] = [];
+    const feet: LineEnd[] = [];
     lookAcross(corner, reachM, seen, feet);
     for (let i = 0; i < feet.length; i++) {
       const {at, wall} = feet[i]!;
@@ -205,7 +205,7 @@ export function* shortestLines(
 /** The vertex at a line's end, made if need be. Its wall may have been split since. */
 export function vertexAtEnd(
   mesh: Mesh,
-  {at, wall}: End,
+  {at, wall}: LineEnd,
   walls: number,
 ): Vertex {
   const offM = distance(wall.from, at);

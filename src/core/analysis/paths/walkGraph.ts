@@ -1,5 +1,6 @@
 import type {Point} from '../../geometry/frame';
 import {between, boxOf, distance} from '../../geometry/planar';
+import {EAST} from '../../geometry/vectors';
 import type {Steps} from '../../steps';
 import {findCorners, grazes, openCone, reversed, type Corner} from './corners';
 import type {CrossingFinder} from './crossings';
@@ -19,15 +20,12 @@ export type WalkGraph = Graph & {
   /** The node of each door that the graph was made with. */
   doorNodes: Map<Spot, number>;
   isDoor: (node: number) => boolean;
-  /** Nodes far outside every obstacle. */
-  openGround: number[];
   /** The legs that a shortest walk from the spot may start with. */
   legsFrom: (spot: Spot) => Legs;
 };
 
 type Stop = Spot & {node: number; kind: 'door' | 'step' | 'open ground'};
 
-const EAST = {x: 1, y: 0};
 const WEST = {x: -1, y: 0};
 const STEP_SPACING_M = 4;
 const MOST_STEPS_ON_EDGE = 12;

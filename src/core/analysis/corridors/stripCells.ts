@@ -3,7 +3,7 @@ import {boxesMeet} from '../../geometry/nearby';
 import {between, boxOf, distance, turn, type Box} from '../../geometry/planar';
 import {MITRE_LIMIT, stripParts, type StripPart} from '../../geometry/strips';
 
-export type Cell = StripPart & {box: Box};
+export type StripCell = StripPart & {box: Box};
 export type Wall = {ends: [Point, Point]; box: Box};
 export type Side = 'left' | 'right';
 
@@ -12,8 +12,8 @@ export type Side = 'left' | 'right';
  * the line affect each other, so a corridor that loops or crosses itself must
  * be clear all the way round.
  */
-export type Lane = {
-  cells: Cell[];
+export type StripCells = {
+  cells: StripCell[];
   areNeighbours: (a: number, b: number) => boolean;
   /** One side of the strip, along this cell and its neighbours. */
   wallsNear: (cell: number, side: Side) => Wall[];
@@ -54,7 +54,7 @@ function uncovered(covered: Span[]): Span[] {
   return reached < 1 ? [...spans, [reached, 1]] : spans;
 }
 
-export function laneAlong(line: Point[], widthM: number): Lane {
+export function cellsAlong(line: Point[], widthM: number): StripCells {
   const cells = stripParts(line, widthM).map(part => ({
     ...part,
     box: boxOf(part.ring),
