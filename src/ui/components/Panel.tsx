@@ -5,6 +5,7 @@ import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {useBottomInset} from '../hooks/useBottomInset';
 import {useIsWide} from '../hooks/useIsWide';
+import {useQuietOpening} from '../hooks/useQuietOpening';
 import {colours, radius, shadow, sizes, space} from '../theme';
 import {FormScroll} from './FormScroll';
 import {noFling} from './noFling';
@@ -53,6 +54,7 @@ export function Panel({
   const {keyboard, homeBar} = useBottomInset();
   const [room, setRoom] = useState(0);
   const [isRaised, setIsRaised] = useState(false);
+  useQuietOpening();
 
   const share = keyboard > 0 ? 0.75 : 0.58;
   const low = Math.round(

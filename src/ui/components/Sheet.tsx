@@ -13,6 +13,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {useBottomInset} from '../hooks/useBottomInset';
 import {useIsWide} from '../hooks/useIsWide';
+import {useQuietOpening} from '../hooks/useQuietOpening';
 import {colours, radius, shadow, sizes, space} from '../theme';
 import {FormScroll} from './FormScroll';
 import {SheetHeader} from './SheetHeader';
@@ -55,6 +56,7 @@ function OpenSheet({
   const maxHeight = useWindowDimensions().height - keyboard - top - space.page;
   // Android gives no keyboard to a field that is focused before its window shows.
   const [isShown, setIsShown] = useState(Platform.OS !== 'android');
+  useQuietOpening();
 
   const content = (
     <View

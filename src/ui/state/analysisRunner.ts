@@ -14,12 +14,14 @@ type Start = (onProgress: (progress: Progress) => void) => Steps<Analysis>;
 
 /** Finer steps than this would not show on a bar. */
 const LEAST_SHARE = 0.02;
+/** A little more than the time between two keys of one number. */
+const TYPING_PAUSE_MS = 350;
 
 export type AnalysisRunner = StoreApi<AnalysisState> & {
   /** Apart from the results, which every screen reads. Null unless a run is going. */
   progress: StoreApi<Progress | null>;
-  /** Cancels the run before it. */
-  run(start: Start): void;
+  /** Cancels the run before it. After a key, one that the next key would overtake waits for a pause. */
+  run(start: Start, isTyped: boolean): void;
   cancel(): void;
 };
 
@@ -30,8 +32,11 @@ export function createAnalysisRunner(slicer: Slicer): AnalysisRunner {
   }));
   const progress = createStore<Progress | null>(() => null);
   let job: Job | undefined;
+  let pause: ReturnType<typeof setTimeout> | undefined;
+  let runsAreLong = false;
 
   function cancel(): void {
+    clearTimeout(pause);
     if (job) slicer.remove(job);
     progress.setState(null, true);
   }
@@ -50,8 +55,9 @@ export function createAnalysisRunner(slicer: Slicer): AnalysisRunner {
     );
   }
 
-  function run(start: Start): void {
+  function run(start: Start, isTyped: boolean): void {
     let isDone = false;
+    let workMs = 0;
     let steps: Steps<Analysis> | undefined;
 
     function advance(): AnalysisState | null {
@@ -66,14 +72,19 @@ export function createAnalysisRunner(slicer: Slicer): AnalysisRunner {
 
     cancel();
     job = () => {
+      const began = performance.now();
       const outcome = advance();
+      workMs += performance.now() - began;
+      const isLong = workMs > TYPING_PAUSE_MS;
+      if (isLong || outcome) runsAreLong = isLong;
       if (!outcome) return;
       isDone = true;
       cancel();
       store.setState(outcome);
     };
     // A small plan ends at once, and so never flickers as old.
-    slicer.add(job);
+    if (!isTyped || !runsAreLong) slicer.add(job);
+    else pause = setTimeout(slicer.add, TYPING_PAUSE_MS, job);
     if (!isDone && store.getState().status !== 'stale') {
       store.setState({status: 'stale'});
     }

@@ -9,7 +9,7 @@ jest.mock('scheduler', () => ({
   unstable_scheduleCallback: (_priority, task) => setTimeout(task),
 }));
 
-let slicer, project, preferences, analysis, stop, stepsRun;
+let slicer, project, preferences, analysis, stop, stepsRun, stepMs;
 const population = plan => plan.zones[0].population;
 const type = population =>
   project.setState(({plan}) => ({
@@ -19,13 +19,13 @@ const type = population =>
 const SITE = {tClearMin: 4, evacuation: 'pass'};
 const SETTLED = {verdict: 'pass', conditions: 2};
 
-// Ten steps of 5 ms each, and a fault on the last for 13 people.
+// Ten steps, and a fault on the last for 13 people.
 const slowAnalyser = {
   capacity: plan => ({population: population(plan)}),
   *steps(plan, {riskThresholds, onProgress}) {
     for (let step = 0; step < 10; step++) {
       stepsRun++;
-      performance.now.mockReturnValue(stepsRun * 5);
+      performance.now.mockReturnValue(stepsRun * stepMs);
       onProgress({share: step / 10, ...(step === 1 && {site: SITE})});
       onProgress({
         share: step / 10 + 0.001,
@@ -42,6 +42,7 @@ beforeEach(() => {
   jest.useFakeTimers();
   jest.spyOn(performance, 'now').mockReturnValue(0);
   stepsRun = 0;
+  stepMs = 5;
   project = createStore(() => ({plan: fixturePlan('capacity/rectangle')}));
   preferences = createStore(() => ({riskThresholds: [2, 3.5, 5]}));
   slicer = createSlicer();
@@ -112,6 +113,44 @@ it('gives the verdict once it is settled, and drops it at the next edit', () => 
   });
   type(2);
   expect(analysis.progress.getState().settled).toBeUndefined();
+});
+
+describe('after a key', () => {
+  function key(people) {
+    const {plan: before} = project.getState();
+    const plan = updateRecord(before, 'zones', before.zones[0].id, {
+      population: people,
+    });
+    project.setState({plan, lastChange: {before, after: plan, isTyped: true}});
+  }
+
+  it('starts a short run at once', () => {
+    key(1);
+    expect(stepsRun).toBe(2);
+  });
+
+  it('runs a long one for the whole number alone, and marks the figures as old meanwhile', () => {
+    stepMs = 50;
+    type(9);
+    jest.runAllTimers();
+    const before = stepsRun;
+    for (const people of [1, 12, 123]) {
+      key(people);
+      expect(analysis.results.getState().status).toBe('stale');
+      expect(analysis.progress.getState()).toBeNull();
+      jest.advanceTimersByTime(200);
+    }
+    expect(stepsRun).toBe(before);
+    jest.runAllTimers();
+    expect(stepsRun).toBe(before + 10);
+    expect(analysis.results.getState()).toMatchObject({
+      status: 'current',
+      analysis: {population: 123},
+    });
+
+    type(5);
+    expect(stepsRun).toBe(before + 11);
+  });
 });
 
 it('finishes one scenario before it starts the next', () => {

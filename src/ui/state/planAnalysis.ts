@@ -4,12 +4,9 @@ import type {createAnalyser} from '../../core/analysis/analyser';
 import type {CapacityAnalysis, Progress} from '../../core/analysis/results';
 import {sameItems} from '../../core/memo';
 import {scenarioOf} from '../../core/plan/edits';
-import {
-  OBJECT_LISTS,
-  type Plan,
-  type RiskThresholds,
-} from '../../core/plan/records';
+import {OBJECT_LISTS, type RiskThresholds} from '../../core/plan/records';
 import {createAnalysisRunner, type AnalysisState} from './analysisRunner';
+import type {ProjectState} from './projectStore';
 import {sameButForNames} from './sameButForNames';
 import type {Slicer} from './slicer';
 
@@ -34,7 +31,7 @@ const sameInputs = (a: Inputs, b: Inputs): boolean =>
 export function createPlanAnalysis(
   analyser: Analyser,
   slicer: Slicer,
-  project: StoreApi<{plan: Plan}>,
+  project: StoreApi<Pick<ProjectState, 'plan' | 'lastChange'>>,
   preferences: StoreApi<{riskThresholds: RiskThresholds}>,
   scenarioId?: string,
 ): PlanAnalysis {
@@ -87,8 +84,10 @@ export function createPlanAnalysis(
         if (analysed && sameInputs(now, analysed)) return;
         analysed = now;
         const [plan, options] = request();
-        runner.run(onProgress =>
-          analyser.steps(plan, {...options, onProgress}),
+        const {lastChange} = project.getState();
+        runner.run(
+          onProgress => analyser.steps(plan, {...options, onProgress}),
+          lastChange?.after === plan && lastChange.isTyped,
         );
       }
       const stops = [

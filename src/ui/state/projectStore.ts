@@ -23,6 +23,8 @@ export type PlanChange = {
   by: 'edit' | 'undo' | 'redo';
   before: Plan;
   after: Plan;
+  /** A key of a field, which the next key may overtake. */
+  isTyped: boolean;
 };
 
 export type ProjectState = {
@@ -60,13 +62,13 @@ export function createProjectStore(
   let open: OpenStep | null = null;
 
   const store = createStore<ProjectState>((set, get) => {
-    function save(plan: Plan, by?: PlanChange['by']): void {
+    function save(plan: Plan, by?: PlanChange['by'], isTyped = false): void {
       library.getState().savePlan(plan);
       set({
         plan,
         canUndo: past.length > 0,
         canRedo: future.length > 0,
-        ...(by && {lastChange: {by, before: get().plan, after: plan}}),
+        ...(by && {lastChange: {by, before: get().plan, after: plan, isTyped}}),
       });
     }
 
@@ -90,7 +92,7 @@ export function createProjectStore(
       const start = past.at(-1)!;
       ({past, future} = step);
       open = null;
-      save(restored(start), 'edit');
+      save(restored(start), 'edit', true);
       return null;
     }
 
@@ -123,7 +125,7 @@ export function createProjectStore(
           past = [...past, before].slice(-UNDO_DEPTH);
           future = [];
         }
-        save(editedNow(after), 'edit');
+        save(editedNow(after), 'edit', !!step);
         return null;
       },
 
