@@ -7,11 +7,12 @@ import {
   objectListWords,
   terms,
 } from '../../../core/text/words';
-import {Badge, verdictToShow} from '../../components/Badge';
+import {Badge} from '../../components/Badge';
 import {Section} from '../../components/Section';
 import {Text} from '../../components/Text';
 import {useProject} from '../../contexts/ProjectContext';
 import {useFormatter} from '../../hooks/useFormatter';
+import {useVerdict} from '../../hooks/useVerdict';
 import {colours} from '../../theme';
 import {ScenarioKey} from './Headings';
 import {Line, type Column} from './Line';
@@ -24,6 +25,12 @@ const m = defineMessages({
 });
 
 type Time = {tClearMin: number | null; evacuation?: string};
+
+/** A long run gives its verdict before its figures. */
+function Verdict({column}: {column: Column}): ReactElement {
+  const {verdict, conditions} = useVerdict(column);
+  return <Badge verdict={verdict} conditions={conditions} />;
+}
 
 export function SiteLines({columns}: {columns: Column[]}): ReactElement {
   const format = useFormatter();
@@ -72,11 +79,8 @@ export function SiteLines({columns}: {columns: Column[]}): ReactElement {
   return (
     <>
       <ScenarioKey columns={columns} />
-      {line('verdict', ({analysis, status}) => (
-        <Badge
-          verdict={verdictToShow(status, analysis?.site.verdict)}
-          conditions={analysis?.conditions.length}
-        />
+      {line('verdict', column => (
+        <Verdict column={column} />
       ))}
       {line('findings', ({analysis}) =>
         format.number(analysis?.findings.length),

@@ -12,7 +12,9 @@ import {SiteFigureRows} from '../../components/SiteFigureRows';
 import {Text} from '../../components/Text';
 import {VerdictBanner} from '../../components/VerdictBanner';
 import {useProject} from '../../contexts/ProjectContext';
+import {useAnalysis} from '../../hooks/useAnalysis';
 import {useFormatter} from '../../hooks/useFormatter';
+import {useVerdict} from '../../hooks/useVerdict';
 
 const m = defineMessages({
   label: {id: 'findings.verdict', defaultMessage: 'The plan’s verdict'},
@@ -45,7 +47,11 @@ const m = defineMessages({
 
 type Props = {analysis: Analysis | null; status: AnalysisStatus};
 
-export function PlanVerdict({analysis, status}: Props): ReactElement {
+/** A long run gives its verdict here before its findings are listed. */
+export function PlanVerdict(): ReactElement {
+  const figures = useAnalysis();
+  const {analysis, status} = figures;
+  const known = useVerdict(figures);
   const format = useFormatter();
   const {formatMessage} = format.intl;
   const target = useProject(({plan}) => plan.standard.targetClearMin);
@@ -61,8 +67,8 @@ export function PlanVerdict({analysis, status}: Props): ReactElement {
     <VerdictBanner
       testID="plan-verdict"
       label={formatMessage(m.label)}
-      verdict={verdict}
-      conditions={conditions}>
+      verdict={known.verdict}
+      conditions={known.conditions}>
       {(verdict === 'pass' || count > 0) && (
         <Dated status={status}>
           <Text variant="heading">{heading}</Text>

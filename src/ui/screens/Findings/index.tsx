@@ -86,9 +86,7 @@ export function FindingsScreen(): ReactElement {
         extraData={status}
         keyExtractor={finding => finding.id}
         contentContainerStyle={column}
-        ListHeaderComponent={
-          <PlanVerdict analysis={analysis} status={status} />
-        }
+        ListHeaderComponent={<PlanVerdict />}
         ListFooterComponent={
           <PassFigures analysis={analysis} status={status} />
         }

@@ -9,6 +9,7 @@ import {Text} from '../../../components/Text';
 import {useProject} from '../../../contexts/ProjectContext';
 import {useAnalysis, type Figures} from '../../../hooks/useAnalysis';
 import {useFormatter} from '../../../hooks/useFormatter';
+import {useProgress} from '../../../hooks/useProgress';
 import {useVerdict} from '../../../hooks/useVerdict';
 import {colours, shadow, sizes, space} from '../../../theme';
 
@@ -49,6 +50,18 @@ function headline({capacity, analysis, status}: Figures): keyof typeof m {
   return capacity.site.population === 0 ? 'ground' : 'people';
 }
 
+function ProgressLine({
+  progress,
+}: Pick<Figures, 'progress'>): ReactElement | null {
+  const share = useProgress(progress)?.share;
+  if (!share) return null;
+  return (
+    <View style={styles.track} testID="editor.progress">
+      <View style={[styles.done, {width: `${100 * share}%`}]} />
+    </View>
+  );
+}
+
 /** The site at a glance. A long run shows its time, then its verdict, as each is known. */
 export function StatusPill(): ReactElement {
   const format = useFormatter();
@@ -60,7 +73,7 @@ export function StatusPill(): ReactElement {
   const hasExit = useProject(({plan}) => !plan.exits.every(isVehicleGate));
   const figures = useAnalysis();
   const {capacity, analysis, status} = figures;
-  const {verdict, conditions, site, share} = useVerdict();
+  const {verdict, conditions, site} = useVerdict(figures);
 
   const kind = headline(figures);
   const people = formatMessage(m[kind], {
@@ -122,11 +135,7 @@ export function StatusPill(): ReactElement {
           {time}
         </Text>
       </View>
-      {share !== null && share > 0 && (
-        <View style={styles.track} testID="editor.progress">
-          <View style={[styles.done, {width: `${100 * share}%`}]} />
-        </View>
-      )}
+      {status === 'stale' && <ProgressLine progress={figures.progress} />}
     </Pressable>
   );
 }
