@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useIntl} from 'react-intl';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 
@@ -61,7 +61,7 @@ type Props = ({risk: Risk} | {verdict: BadgeVerdict}) & {
 };
 
 /** A risk or a verdict, as a word on its colour. */
-export function Badge(props: Props): ReactElement {
+export const Badge = memo(function Badge(props: Props): ReactElement {
   const intl = useIntl();
   const kind = 'risk' in props ? props.risk : props.verdict;
   const {fill, ink, icon} = LOOKS[kind];
@@ -90,7 +90,7 @@ export function Badge(props: Props): ReactElement {
       </Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   badge: {

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {Text} from './Text';
@@ -12,7 +12,7 @@ type Props = {
 };
 
 /** A headline figure under its name; set several in a `Row`. */
-export function Figure({
+export const Figure = memo(function Figure({
   label,
   value,
   unit,
@@ -28,7 +28,7 @@ export function Figure({
       </Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   figure: {flexGrow: 1, justifyContent: 'flex-end'},

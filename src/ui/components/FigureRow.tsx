@@ -1,4 +1,4 @@
-import type {ReactElement, ReactNode} from 'react';
+import {memo, type ReactElement, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {colours, space} from '../theme';
@@ -17,7 +17,7 @@ type Props = {
   testID?: string;
 };
 
-export function FigureRow({
+export const FigureRow = memo(function FigureRow({
   label,
   value,
   note,
@@ -51,7 +51,7 @@ export function FigureRow({
       ) : null}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: {

@@ -1,5 +1,5 @@
 import MaterialIcons from '@expo/vector-icons/MaterialIcons';
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 
 import {colours} from '../theme';
 
@@ -8,10 +8,10 @@ export type IconName = keyof typeof MaterialIcons.glyphMap;
 type Props = {name: IconName; size?: number; colour?: string};
 
 /** Decoration only: the control that holds it carries the name. */
-export function Icon({
+export const Icon = memo(function Icon({
   name,
   size = 24,
   colour = colours.text,
 }: Props): ReactElement {
   return <MaterialIcons name={name} size={size} color={colour} aria-hidden />;
-}
+});

@@ -1,11 +1,11 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {Text as NativeText, type TextProps} from 'react-native';
 
 import {colours, typography} from '../theme';
 
 type Props = TextProps & {variant?: keyof typeof typography; colour?: string};
 
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   colour = variant === 'note' ? colours.quiet : colours.text,
   style,
@@ -18,4 +18,4 @@ export function Text({
       {...props}
     />
   );
-}
+});

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 import {Linking, Platform, StyleSheet, View} from 'react-native';
 
@@ -76,7 +76,11 @@ function imagerySource({tiles}: Basemap): string {
 }
 
 /** The scale bar and the credits, in the corner that the insets leave free. */
-export function MapFooter({basemap}: {basemap: Basemap}): ReactElement {
+export const MapFooter = memo(function MapFooter({
+  basemap,
+}: {
+  basemap: Basemap;
+}): ReactElement {
   const {formatMessage} = useIntl();
   const {left, right, bottom} = useViewport().insets;
   const hasMap = canShowMap();
@@ -106,7 +110,7 @@ export function MapFooter({basemap}: {basemap: Basemap}): ReactElement {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   footer: {

@@ -1,9 +1,8 @@
 import {memo, useState, type ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 
-import {findRecord} from '../../core/plan/edits';
 import {setLinks} from '../../core/plan/exitLinks';
-import type {Plan} from '../../core/plan/records';
+import type {Exit, ObjectRef} from '../../core/plan/records';
 import {objectName} from '../../core/text/objectName';
 import {objectListWords} from '../../core/text/words';
 import {Button} from '../components/Button';
@@ -31,25 +30,38 @@ const noneYet = defineMessages({
 /** `list` is what is listed: an exit's zones, or a zone's exits. */
 type Props = {list: 'zones' | 'exits'; ownerId: string};
 
-function linkedIds(plan: Plan, {list, ownerId}: Props): Set<string> {
+function linkedIds(exits: Exit[], {list, ownerId}: Props): Set<string> {
   return new Set(
     list === 'zones'
-      ? findRecord(plan, 'exits', ownerId)?.zoneIds
-      : plan.exits
+      ? exits.find(({id}) => id === ownerId)?.zoneIds
+      : exits
           .filter(exit => exit.zoneIds.includes(ownerId))
           .map(exit => exit.id),
   );
 }
 
+type RowProps = {
+  target: ObjectRef;
+  value: boolean;
+  onChange: (isLinked: boolean) => void;
+};
+
+function LinkRow({target, ...link}: RowProps): ReactElement {
+  const intl = useIntl();
+  const name = useProject(({plan}) => objectName(intl, plan, target));
+  return <SwitchRow checkbox label={name} {...link} />;
+}
+
 export const Links = memo(function Links(props: Props): ReactElement {
   const {list, ownerId} = props;
   const intl = useIntl();
-  const plan = useProject(state => state.plan);
+  const exits = useProject(({plan}) => plan.exits);
+  const listed = useProject(({plan}) => plan[list]);
   const edit = useProject(state => state.edit);
-  const linked = linkedIds(plan, props);
+  const linked = linkedIds(exits, props);
   // Those linked on opening come first; a row does not jump when it is ticked.
   const [first] = useState(linked);
-  const ids = plan[list].map(({id}) => id);
+  const ids = listed.map(({id}) => id);
 
   function link(others: string[], isLinked: boolean): void {
     edit(current =>
@@ -82,10 +94,9 @@ export const Links = memo(function Links(props: Props): ReactElement {
           ...ids.filter(id => !first.has(id)),
         ]}>
         {id => (
-          <SwitchRow
+          <LinkRow
             key={id}
-            checkbox
-            label={objectName(intl, plan, {list, id})}
+            target={{list, id}}
             value={linked.has(id)}
             onChange={isLinked => link([id], isLinked)}
           />

@@ -13,9 +13,8 @@ import {ZoneSheet} from './ZoneSheet';
 
 /** Any object's fields and live figures, with the map still in use. */
 export function ObjectSheet(frame: FrameProps): ReactElement | null {
-  const plan = useProject(state => state.plan);
   const {list, id}: ObjectRef = frame.target;
-  const record = findRecord(plan, list, id);
+  const record = useProject(({plan}) => findRecord(plan, list, id));
   if (!record) return null;
   const Body = SHEETS[list];
   // The key keeps one object's half-typed text out of the next one's fields.

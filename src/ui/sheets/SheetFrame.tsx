@@ -1,4 +1,4 @@
-import type {ReactElement, ReactNode} from 'react';
+import {useDeferredValue, type ReactElement, type ReactNode} from 'react';
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 
@@ -7,6 +7,7 @@ import {objectName} from '../../core/text/objectName';
 import {Panel} from '../components/Panel';
 import {SheetHeader} from '../components/SheetHeader';
 import {useProject} from '../contexts/ProjectContext';
+import {useIsWide} from '../hooks/useIsWide';
 import {space} from '../theme';
 
 export type FrameProps = {
@@ -36,6 +37,11 @@ type Props = {
   children?: ReactNode;
   restingHeight?: number;
 };
+
+/** On a phone it is off the screen at first, and is drawn after the rest. From then on it never lags. */
+function AfterOpening({children}: {children: ReactNode}): ReactNode {
+  return useDeferredValue(true, useIsWide()) && children;
+}
 
 export function SheetFrame({
   frame: {target, onClose, onHeight, firstField, shapeFields, actions},
@@ -67,9 +73,11 @@ export function SheetFrame({
         {lead}
         {shapeFields}
       </View>
-      {fields}
-      <View style={[styles.lead, styles.actions]}>{actions}</View>
-      {children}
+      <AfterOpening>
+        {fields}
+        <View style={[styles.lead, styles.actions]}>{actions}</View>
+        {children}
+      </AfterOpening>
     </Panel>
   );
 }

@@ -6,7 +6,7 @@ import {Icon} from '../../components/Icon';
 import {colours, fonts} from '../../theme';
 import {openBox} from '../drawing/flatten';
 import {footerBox} from '../MapFooter';
-import type {Label, Tag, Viewport} from '../types';
+import type {Label, Size, Tag, Viewport} from '../types';
 import {useViewport} from '../ViewportContext';
 import {placeLabels, TAG} from './placeLabels';
 
@@ -52,6 +52,29 @@ export const TagPlate = memo(function TagPlate({
   );
 });
 
+type PlacedProps = Tag & Size & {left: number; top: number; testID: string};
+
+/** Its props are plain values, so an edit draws again only the labels that it changes. */
+const PlacedTag = memo(function PlacedTag({
+  left,
+  top,
+  width,
+  height,
+  testID,
+  ...tag
+}: PlacedProps): ReactElement {
+  return (
+    <View
+      testID={testID}
+      style={[
+        styles.place,
+        {width, height, transform: [{translateX: left}, {translateY: top}]},
+      ]}>
+      <TagPlate {...tag} />
+    </View>
+  );
+});
+
 /** Where the open part of the screen lies on a sheet that is drawn at the same zoom. */
 function openPart(screen: Viewport, sheet: Viewport): Box | undefined {
   if (screen.zoom !== sheet.zoom) return undefined;
@@ -79,22 +102,15 @@ export const LabelLayer = memo(function LabelLayer({
   const footer = open && footerBox(open, fontScale);
   return placeLabels(labels, view, fontScale, open, footer).map(
     ({key, tag, box}) => (
-      <View
+      <PlacedTag
         key={key}
         testID={`map.label.${key}`}
-        style={[
-          styles.place,
-          {
-            width: box.maxX - box.minX,
-            height: box.maxY - box.minY,
-            transform: [
-              {translateX: Math.round(box.minX)},
-              {translateY: Math.round(box.minY)},
-            ],
-          },
-        ]}>
-        <TagPlate {...tag} />
-      </View>
+        left={Math.round(box.minX)}
+        top={Math.round(box.minY)}
+        width={box.maxX - box.minX}
+        height={box.maxY - box.minY}
+        {...tag}
+      />
     ),
   );
 });

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 
@@ -16,10 +16,14 @@ import {useAnalysis} from '../../hooks/useAnalysis';
 import {useFormatter} from '../../hooks/useFormatter';
 import {space} from '../../theme';
 
-type Props = {target: ObjectRef; compact?: boolean; onPress: () => void};
+type Props = {
+  target: ObjectRef;
+  compact?: boolean;
+  onPress: (target: ObjectRef) => void;
+};
 
 /** An object's name, and enough about it to tell it from the others. */
-export function ObjectRow({
+export const ObjectRow = memo(function ObjectRow({
   target,
   compact,
   onPress,
@@ -52,11 +56,11 @@ export function ObjectRow({
           {fails && <Badge verdict="fail" />}
         </View>
       }
-      onPress={onPress}
+      onPress={() => onPress(target)}
       testID="objects.row"
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   badges: {alignItems: 'flex-end', gap: space.xs},

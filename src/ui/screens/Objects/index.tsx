@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {useCallback, type ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 import {SectionList} from 'react-native';
 
@@ -37,6 +37,11 @@ export function ObjectsScreen({
     }),
   );
 
+  const select = useCallback(
+    (target: ObjectRef) => navigation.popTo('Editor', {select: target}),
+    [navigation],
+  );
+
   if (sections.length === 0) {
     return (
       <Screen>
@@ -57,12 +62,7 @@ export function ObjectsScreen({
         stickySectionHeadersEnabled={false}
         contentContainerStyle={column}
         renderSectionHeader={({section}) => <Section title={section.title} />}
-        renderItem={({item}) => (
-          <ObjectRow
-            target={item}
-            onPress={() => navigation.popTo('Editor', {select: item})}
-          />
-        )}
+        renderItem={({item}) => <ObjectRow target={item} onPress={select} />}
       />
     </Screen>
   );

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 
@@ -20,7 +20,7 @@ const m = defineMessages({
 });
 
 /** Undo and redo, selecting several objects, and what can be done to a tapped corner. */
-export function EditButtons(): ReactElement {
+export const EditButtons = memo(function EditButtons(): ReactElement {
   const {formatMessage} = useIntl();
   const editor = useEditor();
   const canUndo = useProject(state => state.canUndo);
@@ -71,7 +71,7 @@ export function EditButtons(): ReactElement {
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   buttons: {pointerEvents: 'box-none', alignItems: 'flex-end', gap: space.s},

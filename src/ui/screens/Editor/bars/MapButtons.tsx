@@ -1,4 +1,4 @@
-import {useRef, type ReactElement} from 'react';
+import {memo, useRef, type ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 
@@ -16,7 +16,11 @@ const m = defineMessages({
 });
 
 /** Above a phone's sheet they would lie on the handles, so they step aside. */
-export function MapButtons({isCramped}: {isCramped: boolean}): ReactElement {
+export const MapButtons = memo(function MapButtons({
+  isCramped,
+}: {
+  isCramped: boolean;
+}): ReactElement {
   const {formatMessage} = useIntl();
   const {map} = useEditor();
   const isWide = useIsWide();
@@ -70,7 +74,7 @@ export function MapButtons({isCramped}: {isCramped: boolean}): ReactElement {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   // On a short screen it runs on into a second column.

@@ -1,5 +1,5 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useEffect, useEffectEvent, type ReactElement} from 'react';
+import {memo, useEffect, useEffectEvent, type ReactElement} from 'react';
 import {defineMessages} from 'react-intl';
 
 import {describeProblem} from '../../../../core/plan/problem';
@@ -19,7 +19,7 @@ const m = defineMessages({
 const topic = 'editor.toast';
 
 /** Why an edit was refused or what was deleted, with any other passing notice. */
-export function Toast(): ReactElement {
+export const Toast = memo(function Toast(): ReactElement {
   const format = useFormatter();
   const {store} = useEditor();
   const toast = useEditorState(state => state.toast);
@@ -49,4 +49,4 @@ export function Toast(): ReactElement {
   }, [isFocused, store]);
 
   return <NoticeSlot />;
-}
+});

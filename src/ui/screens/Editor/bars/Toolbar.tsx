@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 
@@ -13,7 +13,11 @@ const m = defineMessages({
 });
 
 /** Rows of tools at the foot of a phone, or a rail beside a wide map. */
-export function Toolbar({rail}: {rail: boolean}): ReactElement {
+export const Toolbar = memo(function Toolbar({
+  rail,
+}: {
+  rail: boolean;
+}): ReactElement {
   const {formatMessage} = useIntl();
   const editor = useEditor();
   const activeId = useEditorState(state => state.tool?.id);
@@ -44,7 +48,7 @@ export function Toolbar({rail}: {rail: boolean}): ReactElement {
       ))}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   toolbar: {padding: space.xs + 2},

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useState, type ReactElement} from 'react';
+import {memo, useState, type ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 
@@ -16,7 +16,11 @@ import {StatusPill} from './StatusPill';
 const m = defineMessages({menu: {id: 'editor.menu', defaultMessage: 'Menu'}});
 
 /** While `isBusy`, a phone gives the second row back to the map. */
-export function TopBar({isBusy}: {isBusy: boolean}): ReactElement {
+export const TopBar = memo(function TopBar({
+  isBusy,
+}: {
+  isBusy: boolean;
+}): ReactElement {
   const {formatMessage} = useIntl();
   const navigation = useNavigation();
   const {map} = useEditor();
@@ -48,7 +52,7 @@ export function TopBar({isBusy}: {isBusy: boolean}): ReactElement {
       {hasMenu && <EditorMenu onClose={() => setHasMenu(false)} />}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: {

@@ -24,7 +24,7 @@ export function GapRow({
       icon="swap-horiz"
       title={objectName(format.intl, plan, target)}
       subtitle={wideFact(format, gap.widthM)}
-      onPress={onPress}
+      onPress={() => onPress(target)}
       testID="objects.row"
     />
   );

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 
 import {isArea, type MapObject} from '../../../../core/editing/objects';
@@ -19,36 +19,46 @@ const m = defineMessages({
   },
 });
 
-export function ObjectActions({object}: {object: MapObject}): ReactElement {
+const CommonActions = memo(function CommonActions({
+  canRepeat,
+}: {
+  canRepeat: boolean;
+}): ReactElement {
   const {formatMessage} = useIntl();
   const editor = useEditor();
+  return (
+    <Row minWidth={140}>
+      {canRepeat && (
+        <Button
+          variant="outlined"
+          icon="view-week"
+          label={formatMessage(m.repeat)}
+          onPress={() => startRow(editor)}
+        />
+      )}
+      <Button
+        variant="outlined"
+        icon="content-copy"
+        label={formatMessage(actionWords.duplicate)}
+        onPress={() => duplicateSelected(editor)}
+      />
+      <Button
+        variant="outlined"
+        danger
+        icon="delete-outline"
+        label={formatMessage(actionWords.delete)}
+        onPress={() => deleteSelected(editor)}
+      />
+    </Row>
+  );
+});
+
+export function ObjectActions({object}: {object: MapObject}): ReactElement {
   return (
     <>
       <FenceButton object={object} />
       {'thicknessM' in object && <FillButton barrier={object} />}
-      <Row minWidth={140}>
-        {isArea(object) && (
-          <Button
-            variant="outlined"
-            icon="view-week"
-            label={formatMessage(m.repeat)}
-            onPress={() => startRow(editor)}
-          />
-        )}
-        <Button
-          variant="outlined"
-          icon="content-copy"
-          label={formatMessage(actionWords.duplicate)}
-          onPress={() => duplicateSelected(editor)}
-        />
-        <Button
-          variant="outlined"
-          danger
-          icon="delete-outline"
-          label={formatMessage(actionWords.delete)}
-          onPress={() => deleteSelected(editor)}
-        />
-      </Row>
+      <CommonActions canRepeat={isArea(object)} />
     </>
   );
 }

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 
 import type {IconName} from '../../../components/Icon';
@@ -29,7 +29,7 @@ const m = defineMessages({
 const MOST_TO_PICK = 12;
 
 /** Whatever the editor has to ask before it can go on. */
-export function PromptSheet(): ReactElement | null {
+export const PromptSheet = memo(function PromptSheet(): ReactElement | null {
   const {formatMessage} = useIntl();
   const editor = useEditor();
   const prompt = useEditorState(state => state.prompt);
@@ -92,4 +92,4 @@ export function PromptSheet(): ReactElement | null {
         </Sheet>
       );
   }
-}
+});

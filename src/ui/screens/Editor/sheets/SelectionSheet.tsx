@@ -1,7 +1,7 @@
-import {useMemo, useState, type ReactElement} from 'react';
+import {memo, useCallback, useMemo, useState, type ReactElement} from 'react';
 
 import {isArea, isZone, type MapObject} from '../../../../core/editing/objects';
-import {typeOf} from '../../../../core/editing/retype';
+import {typeOf, type AreaType} from '../../../../core/editing/retype';
 import {ObjectSheet} from '../../../sheets/ObjectSheet';
 import {useEditor, useEditorState} from '../state/EditorContext';
 import {select} from '../state/outcomes';
@@ -24,18 +24,22 @@ function useAsksTypeFirst(object: MapObject): boolean {
   return now.asks;
 }
 
-export function SelectionSheet({object, onHeight}: Props): ReactElement | null {
+export const SelectionSheet = memo(function SelectionSheet({
+  object,
+  onHeight,
+}: Props): ReactElement | null {
   const editor = useEditor();
   const selection = useEditorState(state => state.selection);
   const preview = useEditorState(state => state.drag?.preview);
   const asksTypeFirst = useAsksTypeFirst(object);
+  const retype = useCallback(
+    (type: AreaType) => retypeSelected(editor, type),
+    [editor],
+  );
   // The same elements on every frame of a drag, so React passes over them.
   const slots = useMemo(() => {
     const type = isArea(object) && (
-      <TypeTiles
-        value={typeOf(object)}
-        onChange={next => retypeSelected(editor, next)}
-      />
+      <TypeTiles value={typeOf(object)} onChange={retype} />
     );
     return {
       firstField: asksTypeFirst && type,
@@ -47,7 +51,7 @@ export function SelectionSheet({object, onHeight}: Props): ReactElement | null {
       ),
       actions: <ObjectActions object={object} />,
     };
-  }, [editor, object, asksTypeFirst]);
+  }, [object, asksTypeFirst, retype]);
   return (
     selection && (
       <ObjectSheet
@@ -59,4 +63,4 @@ export function SelectionSheet({object, onHeight}: Props): ReactElement | null {
       />
     )
   );
-}
+});

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 
 import {isStructureKind, type AreaType} from '../../../../core/editing/retype';
@@ -39,7 +39,10 @@ type Props = {
 };
 
 /** What an area is. The last tile turns a zone into a structure, or the reverse. */
-export function TypeTiles({value, onChange}: Props): ReactElement {
+export const TypeTiles = memo(function TypeTiles({
+  value,
+  onChange,
+}: Props): ReactElement {
   const {formatMessage} = useIntl();
   const zones = ZONE_TYPES.map((type): TileOption<AreaType> => ({
     value: type,
@@ -77,4 +80,4 @@ export function TypeTiles({value, onChange}: Props): ReactElement {
           {value: 'stall', icon: STRUCTURE_ICONS.stall, label: structure},
         ],
   );
-}
+});
