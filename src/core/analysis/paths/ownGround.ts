@@ -106,17 +106,19 @@ export function* ownGround(
   if (isPlain && thin.length === 0) return {rings, cells};
   yield;
 
-  // The other obstacles bound no sliver, and no cell lies on them.
+  // Within one plain outline, only the obstacles beside a thin cell can bound a sliver.
+  const boxes = isPlain
+    ? thin.map(cell => boxOf(cell.rings.flat(), 2 * MIN_GAP_M))
+    : [box];
   const inTheWay = distinct(
-    thin.flatMap(cell => {
-      const near = boxOf(cell.rings.flat(), 2 * MIN_GAP_M);
-      return [
+    boxes.flatMap(near =>
+      [
         ...itemsNear(obstacles.solids, near),
         ...(zone.isStage ? [] : itemsNear(obstacles.stages, near)),
       ]
         .flatMap(area => area.rings)
-        .concat(piecesNear(obstacles.barriers, near).map(({ring}) => ring));
-    }),
+        .concat(piecesNear(obstacles.barriers, near).map(({ring}) => ring)),
+    ),
   );
   const kept = withoutSlivers(difference(drawn, inTheWay));
   yield;
