@@ -24,7 +24,7 @@ const THICKEST_M = 2;
 const SAME_LINE_M = 0.1;
 const ROUNDING_M = 1e-3;
 /** The cosine within which two lines run the same way. */
-const ALONGSIDE = 0.99;
+export const ALONGSIDE = 0.99;
 
 export type Gate = {
   /** The stretch of the barrier's line that it opens, and the exit's place on it. */
