@@ -27,17 +27,35 @@ function riverside() {
   });
   // prettier-ignore
   plan.zones = [
-    zone('Main stage', 'stage', 0, box(-22, 48, 10, 60)),
-    zone('Front of stage', 'ga', 1408, box(-28, 28, 16, 44)),
-    zone('Main lawn', 'ga', 3200, outline('polygon', -28, 26, -40, 14, -40, -16, 28, -16, 28, 14, 16, 26)),
-    zone('VIP area', 'vip', 380, box(-40, -52, -12, -26)),
-    zone('Food court', 'other', 520, outline('polygon', -2, -24, -2, -52, 20, -52, 28, -44, 28, -24)),
+    zone('Main stage', 'stage', 0, box(-20, 46, 10, 57)),
+    {...zone('Front of stage', 'ga', 1400, box(-26, 27, 16, 43)), safeDensity: 3.5},
+    zone('Main lawn', 'ga', 3200, outline('polygon', -26, 27, -42, 14, -42, -20, 29, -20, 29, 14, 16, 27)),
+    zone('VIP area', 'vip', 320, box(-42, -54, -14, -27)),
+    zone('Food court', 'other', 520, box(-3, -54, 29, -27)),
   ];
+  const structure = (kind, name, shape) => ({
+    ...create.newStructure(plan, shape, kind),
+    name,
+  });
+  const stalls = [-2, 2.5, 7, 11.5, 16, 20.5, 25].map((x, i) =>
+    structure('stall', `Stall ${i + 1}`, box(x, -54, x + 3, -51)),
+  );
+  plan.structures = [
+    structure('no-public', 'Pit', box(-26, 43, 16, 46)),
+    structure('building', 'Mixer', box(-9, 14, -1, 20)),
+    structure('building', 'Toilets', box(-42, -20, -26, -14)),
+    structure('stall', 'Bar', box(17, -20, 29, -14)),
+    ...stalls,
+  ];
+  const gap = place => ({id: create.newId(), at: at(place), widthM: 2});
   // prettier-ignore
   plan.barriers = [
-    line(33, -60, -46, -60, -46, 36, -28, 66, 42, 66, 42, -60, 39, -60),
-    line(-11, -38, -11, -25, -41, -25, -41, -53, -11, -53, -11, -40),
-  ].map(corners => create.newBarrier(plan, corners));
+    create.newBarrier(plan, line(-46, -60, -46, 68, 41, 68, 41, -60, -46, -60)),
+    {
+      ...create.newBarrier(plan, plan.zones[3].geometry.coordinates[0]),
+      gaps: [gap([-14, -44]), gap([-32, -27])],
+    },
+  ];
   const exit = (name, widthM, place) => ({
     ...create.newExit(
       plan,
@@ -47,12 +65,19 @@ function riverside() {
     name,
     widthM,
   });
+  const vehicleGate = (name, place) => ({
+    ...exit(name, 5, place),
+    use: 'vehicles',
+    zoneIds: [],
+  });
   plan.exits = [
-    exit('Main gate', 4, [-6, -60]),
-    exit('West gate', 2.5, [-46, 20]),
-    exit('River gate', 3, [22, 66]),
+    exit('Main gate', 4, [-8, -60]),
+    exit('West gate', 4, [-46, 30]),
+    exit('River gate', 4, [41, 22]),
+    vehicleGate('EMS in', [35, -60]),
+    vehicleGate('EMS out', [-46, 62]),
   ];
-  plan.corridors = [create.newCorridor(plan, line(36, -62, 36, 50))];
+  plan.corridors = [create.newCorridor(plan, line(35, -66, 35, 62, -52, 62))];
   plan.scenarios.push({
     ...plan.scenarios[0],
     id: 'sold-out',
@@ -61,8 +86,8 @@ function riverside() {
     disabledExitIds: [plan.exits[1].id],
     isBaseline: false,
   });
-  const [lng, lat] = at([2, 2]);
-  plan.project = {...plan.project, zoom: 18.25, centre: {lng, lat}};
+  const [lng, lat] = at([1, 4]);
+  plan.project = {...plan.project, zoom: 18.2, centre: {lng, lat}};
   return plan;
 }
 
