@@ -1,5 +1,7 @@
 const {
   button,
+  chooseFile,
+  createProject,
   expect,
   fixturePlan,
   goBack,
@@ -124,6 +126,73 @@ for (const gapMs of [150, 400]) {
       expect(await plan()).toMatchObject({barriers: [{}, {}], exits: [{}]});
     });
 
+    test('on a fence', async ({page, site}) => {
+      await createProject(page);
+      const plan = async () => (await stored(page))[0];
+      await site.rectangle([-20, 20], 40, 30);
+      await site.press('Fence this zone');
+      await site.cutGap([-8, 20], 3);
+
+      await site.tap([-8, 20]);
+      await twice('Close the gap');
+      await expect(site.sheet).toBeHidden();
+      await expect(page.getByTestId('editor.toolPanel')).toBeHidden();
+      const {barriers} = await plan();
+      expect(barriers.map(({gaps = []}) => gaps)).toEqual([[]]);
+
+      await site.taps('Corridor', [8, 5], [8, 40]);
+      await site.press('Finish');
+      await twice(row(page, 'Add a vehicle gate'));
+      await isOn('Editor');
+      await expect(site.sheet).toHaveAccessibleName('Corridor 1');
+      expect(await plan()).toMatchObject({
+        exits: [{use: 'vehicles', enabled: true}],
+        corridors: [{kind: 'ems', widthM: 4}],
+      });
+    });
+
+    test('in Repeat and Select several', async ({page, site}) => {
+      await createProject(page);
+      const kinds = async () =>
+        (await stored(page))[0].structures.map(({kind}) => kind);
+      await site.tool('Structure');
+      await site.choose('Bar');
+      await site.tap([-30, 50]);
+
+      await twice('Repeat');
+      await site.drag([-30, 30], [-9, 30]);
+      await twice('Add 2 copies');
+      await expect(site.sheet).toHaveAccessibleName('Bar 1');
+      expect(await kinds()).toEqual(['stall', 'stall', 'stall']);
+
+      await twice('Select several');
+      await twice('Duplicate');
+      await twice('Set type');
+      await twice(option(page, 'Building'));
+      expect(await kinds()).toEqual(['stall', 'stall', 'stall', 'building']);
+      await twice('Delete');
+      await expect(page.getByTestId('editor.toolPanel')).toBeHidden();
+      expect(await kinds()).toEqual(['stall', 'stall', 'stall']);
+    });
+
+    test('in an import into the open project', async ({page, site}) => {
+      await openPlan(page, 'capacity/rectangle');
+      await site.goTo('Import');
+      const fence = {
+        type: 'LineString',
+        coordinates: [
+          [-0.166, 51.5073],
+          [-0.166, 51.5076],
+        ],
+      };
+      const opener = button(page, 'Choose a file');
+      await chooseFile(page, opener, 'fence.geojson', JSON.stringify(fence));
+      await twice('Import');
+      await isOn('Editor');
+      await expect(page.getByTestId('editor.toolPanel')).toBeHidden();
+      expect(await stored(page)).toMatchObject([{barriers: [{}]}]);
+    });
+
     test('in Scenarios and Compare', async ({page, site}) => {
       const plan = fixturePlan('capacity/clearance');
       Object.assign(plan.standard, {exitsNeeded: [], loseWorstExit: false});
@@ -205,6 +274,11 @@ for (const gapMs of [150, 400]) {
       await expect(site.field('Width')).toHaveValue('2');
 
       await visit('Results');
+      await twice('Edit event details');
+      await site.type('Venue', 'Mill field');
+      await twice('Done');
+      await isOn('Results');
+      expect((await stored(page))[0].project.venue).toBe('Mill field');
       await twice(
         page.getByTestId('screen.Results').getByRole('button').last(),
       );
