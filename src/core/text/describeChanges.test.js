@@ -61,6 +61,13 @@ test('an undo names what came back or went, and the scenario in force', () => {
   expect(undoing(many)).toBe('Undone. Removed A, B and 3 more.');
 });
 
+test('undoing a deletion says nothing of the object after it', () => {
+  const two = putRecord(plan, 'exits', {...fixture.exits[0], id: 'next'});
+  expect(undoing(removeRecord(two, 'exits', exitId), two)).toBe(
+    'Undone. Brought back North gate.',
+  );
+});
+
 test('a key that has no label yet is still reported, wherever it is', () => {
   const festival = fixturePlan('evacuation/festival-site');
   const edited = [

@@ -199,7 +199,10 @@ export function describeTravel(
     changes[how].length > 0
       ? [formatMessage(m[how], {names: namesOf(format, plan, changes[how])})]
       : [];
-  const objects = changes.changed.filter(({list}) => list !== 'scenarios');
+  // A deletion pins the next object's number, which changes nothing to see.
+  const objects = changes.changed.filter(
+    ({list, keys}) => list !== 'scenarios' && keys.join() !== 'autoNumber',
+  );
   return [
     formatMessage(m[way]),
     ...say('added', after),
