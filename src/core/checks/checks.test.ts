@@ -51,6 +51,12 @@ describe('one cause is one finding', () => {
     expect(checked(field(11_000)).findings).toEqual(['slow-queue']);
   });
 
+  test('a late queue is set against the target', () => {
+    expect(checked(field(11_000)).text('slow-queue')).toMatch(
+      /^Field needs [\d.]+ min through .+\. The target is 10 min\.$/,
+    );
+  });
+
   test('a zone in a late queue that is also too far to walk has one time', () => {
     const {findings, text} = checked(workedPlan('evacuation/long-street'));
     expect(findings).toEqual(['too-few-exits', 'slow-queue']);

@@ -24,6 +24,10 @@ const m = defineMessages({
     defaultMessage:
       'Widen the gap, cut another, or admit fewer people. A wider exit will not help.',
   },
+  late: {
+    id: 'finding.slowQueue.late',
+    defaultMessage: '{queue} The target is {target}.',
+  },
   tooFar: {
     id: 'finding.slowQueue.tooFar',
     defaultMessage:
@@ -112,7 +116,10 @@ export const slowQueue: Check<Detail> = {
 
   describe(detail, {format, plan}) {
     const queue = describeBottleneck(format, plan, detail);
-    if (detail.tooFarM === null) return queue;
+    if (detail.tooFarM === null) {
+      const target = format.limit('minutes', plan.standard.targetClearMin);
+      return format.intl.formatMessage(m.late, {queue, target});
+    }
     const distance = format.distance(detail.tooFarM);
     return format.intl.formatMessage(m.tooFar, {queue, distance});
   },
