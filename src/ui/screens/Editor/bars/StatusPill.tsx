@@ -166,6 +166,8 @@ const styles = StyleSheet.create({
     bottom: 0,
     left: sizes.touch / 2,
     right: sizes.touch / 2,
+    backgroundColor: colours.quiet,
   },
-  done: {height: 2, backgroundColor: colours.paleBlue},
+  // Anything pale would look like a notch of the map.
+  done: {height: 3, backgroundColor: colours.blue},
 });
