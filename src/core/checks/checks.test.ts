@@ -31,6 +31,18 @@ describe('one cause is one finding', () => {
     );
   });
 
+  test('too few exits names those that are drawn open and do not count', () => {
+    const exits = [
+      door(0, 30),
+      door(100, 30, 4, {name: 'East gate', zoneIds: []}),
+      door(50, 0, 4, {enabled: false}),
+      door(50, 60, 4, {use: 'vehicles'}),
+    ];
+    expect(checked(field(500, {exits})).text('too-few-exits')).toBe(
+      '500 people need 2 separate exits, and the site has 1. East gate does not count: it is blocked, or linked to no zone with people.',
+    );
+  });
+
   test('a plan with no exit yet has one finding, however many its zones', () => {
     const zones = [{rings: [rectangle(0, 70, 20, 20)], population: 100}];
     const {findings, text} = checked(field(900, {zones, exits: []}));

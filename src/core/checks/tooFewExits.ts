@@ -8,7 +8,7 @@ import {addExits} from './fixes/addExits';
 import {admitFewer} from './fixes/admitFewer';
 import {otherExits} from './fixes/otherExits';
 import {centreOfZone, occupiedIds, occupiedZones} from './subjects';
-import {ruleWords} from './words';
+import {exitNames, ruleWords} from './words';
 
 const m = defineMessages({
   title: {id: 'finding.title.tooFewExits', defaultMessage: 'Too few exits'},
@@ -16,6 +16,12 @@ const m = defineMessages({
     id: 'finding.tooFewExits',
     defaultMessage:
       '{people, plural, one {# person needs} other {# people need}} {needed, number} separate exits, and the site has {count, number}.{merged, select, true { Exits under {apart} apart count as one.} other {}}',
+  },
+  useless: {
+    id: 'finding.tooFewExits.useless',
+    description: 'Follows the count of separate exits',
+    defaultMessage:
+      '{text} {exits} {count, plural, one {does not count: it is} other {do not count: they are}} blocked, or linked to no zone with people.',
   },
   advice: {
     id: 'advice.tooFewExits',
@@ -35,16 +41,23 @@ type Detail = {
   count: number;
   /** Some exits are so near each other that they count as one. */
   merged: boolean;
+  /** Drawn as open to the public, so a planner would count them. */
+  uselessIds: string[];
 };
 
-function countOf({plan, figures: {site, waysOut}}: Measured): Detail {
+function countOf({plan, figures: {site, waysOut, exits}}: Measured): Detail {
+  const counted = new Set(waysOut.separateExits.flat());
   return {
     people: site.population,
-    needed: greatestOf(plan.standard.exitsNeeded, ([above, exits]) =>
-      site.population > above ? exits : 0,
+    needed: greatestOf(plan.standard.exitsNeeded, ([above, needed]) =>
+      site.population > above ? needed : 0,
     ),
     count: waysOut.separateExits.length,
     merged: waysOut.separateExits.some(ids => ids.length > 1),
+    uselessIds: exits
+      .filter(({state}) => state === 'open' || state === 'fenced-in')
+      .map(({id}) => id)
+      .filter(id => !counted.has(id)),
   };
 }
 
@@ -70,11 +83,19 @@ export const tooFewExits: Check<Detail> = {
   isCoveredBy: ({detail}, {kind}) =>
     detail.count === 0 && (kind === 'no-exit' || kind === 'cut-off'),
 
-  describe: (detail, {format}) =>
-    format.intl.formatMessage(m.text, {
+  describe({uselessIds, ...detail}, wording) {
+    const {format} = wording;
+    const text = format.intl.formatMessage(m.text, {
       ...detail,
       apart: format.length(SEPARATE_M),
-    }),
+    });
+    if (uselessIds.length === 0) return text;
+    return format.intl.formatMessage(m.useless, {
+      text,
+      exits: exitNames(wording, uselessIds),
+      count: uselessIds.length,
+    });
+  },
   advice: m.advice,
 
   fixes(found, trial) {

@@ -28,7 +28,8 @@ const m = defineMessages({
   },
   fencedIn: {
     id: 'exit.fencedIn',
-    defaultMessage: 'This exit is itself fenced in, so it does not count.',
+    defaultMessage:
+      'This exit is shut in by a fence or a structure, so it does not count. Move it to a clear place on the site’s edge.',
   },
   forVehicles: {
     id: 'exit.forVehicles',
