@@ -109,7 +109,9 @@ test('a fence that version 1 split opens as it was, follows its zone, and has ga
   await site.tap([0, 35]);
   await site.type('Length', 40);
   await site.closeSheet();
+  // From this far out a finger covers the gap and both ends of the fence.
   await site.tap([0, 60]);
+  await page.getByRole('dialog').getByText('Gap in Barrier 1').tap();
   await expect(site.field('Gap width')).toHaveValue('4');
   await site.press('Close the gap');
   const {barriers} = await storedPlan(page);

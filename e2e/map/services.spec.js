@@ -41,7 +41,11 @@ test('a search is sent on submit only, and its result moves the map', async ({
   expect(network.searchRequests.map(url => url.search)).toEqual([
     '?q=Hyde+Park&format=jsonv2&limit=8&accept-language=en',
   ]);
-  expect(await inFocus(site)).toEqual(near([151.2113, -33.8731]));
+  // Its bounds are fitted above the scale bar, so a few pixels off the middle.
+  const {toScreen, focus} = await site.view();
+  const {x, y} = toScreen([151.2113, -33.8731]);
+  expect(x).toBeCloseTo(focus.x, 0);
+  expect(Math.abs(y - focus.y)).toBeLessThan(24);
 });
 
 test('a refused or empty search says so, and leaves the map where it is', async ({
