@@ -22,7 +22,9 @@ function travel(editor: Editor, way: 'undo' | 'redo'): void {
     toast: null,
     task: hasLostSource ? null : task,
   });
-  const left = selection?.gapId ? findGap(plan, selection) : selectedObject(editor);
+  const left = selection?.gapId
+    ? findGap(plan, selection)
+    : selectedObject(editor);
   if (!left) editor.store.setState({selection: null});
 }
 
