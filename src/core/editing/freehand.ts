@@ -1,6 +1,7 @@
 import {frameAt, type Point} from '../geometry/frame';
 import {distance, signedArea, turn} from '../geometry/planar';
 import {simplified} from '../geometry/simplify';
+import {sumOf} from '../lists';
 import type {Position} from '../plan/records';
 import {edgesOf} from './paths';
 import {
@@ -33,7 +34,7 @@ function withArea(ring: Point[], areaM2: number): Point[] {
     ring.at(i - 1)!,
   ]);
   // A corner that moves a metre square to its chord adds half that chord's length.
-  const gainM = chords.reduce((sum, chord) => sum + distance(...chord) / 2, 0);
+  const gainM = sumOf(chords, chord => distance(...chord) / 2);
   const byM = (areaM2 - signedArea(ring)) / gainM;
   return ring.map((corner, i) =>
     step(corner, leftOf(heading(...chords[i]!)), byM),

@@ -1,6 +1,7 @@
 import {frameAt} from '../geometry/frame';
 import {distance, signedArea} from '../geometry/planar';
 import {samePosition} from '../geometry/tidy';
+import {sumOf} from '../lists';
 import type {Position} from '../plan/records';
 import {heading, ORIGIN, step} from '../geometry/vectors';
 
@@ -29,7 +30,7 @@ export function metresBetween(a: Position, b: Position): number {
 }
 
 export function lengthOf(path: Path): number {
-  return edgesOf(path).reduce((sum, [a, b]) => sum + metresBetween(a, b), 0);
+  return sumOf(edgesOf(path), ([a, b]) => metresBetween(a, b));
 }
 
 export function areaOf(corners: Position[]): number {

@@ -1,3 +1,4 @@
+import {sumOf} from '../lists';
 import {intersection, regionArea, type Region} from './clip';
 import type {Point} from './frame';
 import {boxesMeet} from './nearby';
@@ -56,7 +57,7 @@ export function insideConvex(ring: Point[], convex: Point[]): Point[] {
 }
 
 const cornerCount = (region: Region): number =>
-  region.reduce((sum, ring) => sum + ring.length, 0);
+  sumOf(region, ring => ring.length);
 
 /** Each piece adds what it covers, less what earlier ones covered of that. */
 function addUp(
@@ -86,8 +87,7 @@ function divide(pieces: Piece[], axis: 'X' | 'Y'): Division | null {
   const min = `min${axis}` as const;
   const max = `max${axis}` as const;
   const at =
-    pieces.reduce((sum, {box}) => sum + box[min] + box[max], 0) /
-    (2 * pieces.length);
+    sumOf(pieces, ({box}) => box[min] + box[max]) / (2 * pieces.length);
   const low = pieces.filter(({box}) => box[min] < at);
   const high = pieces.filter(({box}) => box[max] > at);
   if (low.length + high.length > MOST_SHARED * pieces.length) return null;

@@ -1,3 +1,4 @@
+import {distinct} from '../lists';
 import type {Plan} from './records';
 
 /** Links, or unlinks, each of these exits and each of these zones. */
@@ -12,7 +13,7 @@ export function setLinks(
   const exits = plan.exits.map(exit => {
     if (!chosen.has(exit.id)) return exit;
     const next = isLinked
-      ? [...new Set([...exit.zoneIds, ...zoneIds])]
+      ? distinct([...exit.zoneIds, ...zoneIds])
       : exit.zoneIds.filter(id => !zones.has(id));
     return next.length === exit.zoneIds.length
       ? exit

@@ -1,3 +1,4 @@
+import {sumOf} from '../lists';
 import {LIMITS} from './fieldRules';
 import {checkAcross, checkCounts, reachOf} from './limits';
 import type {PlanProblem} from './problem';
@@ -36,7 +37,7 @@ function extentOf(record: RecordOf<ObjectList>): Extent {
 /** The size limits of a plan whose records are each valid. */
 export function checkLimits(plan: Plan): PlanProblem | null {
   const all = OBJECT_LISTS.flatMap(list => plan[list].map(extentOf));
-  const points = all.reduce((sum, {positions}) => sum + positions.length, 0);
+  const points = sumOf(all, ({positions}) => positions.length);
   const problem = checkCounts({objects: all.length, points});
   if (problem) return problem;
   // A disc round each object settles it for all but the very widest sites.

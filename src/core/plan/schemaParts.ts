@@ -3,6 +3,7 @@ import * as v from 'valibot';
 import type {Position, ZoneShape} from '../geometry/shapes';
 import {tidyLine, tidyShape} from '../geometry/tidy';
 import {checkLine, checkPositions, checkZoneShape} from '../geometry/validity';
+import {distinct} from '../lists';
 import {checkField, type FieldName} from './fieldRules';
 import type {PlanProblem} from './problem';
 
@@ -36,7 +37,7 @@ export const optional = <T>(
 export const id = v.pipe(v.string(), v.nonEmpty());
 export const links = v.pipe(
   v.array(id),
-  v.transform(ids => [...new Set(ids)]),
+  v.transform(ids => distinct(ids)),
 );
 export const latLng = v.object({
   lat: field('latitude'),

@@ -1,5 +1,6 @@
 import {defineMessages} from '@formatjs/intl';
 
+import {distinct} from '../lists';
 import {changesBetween, type Changes, type RecordRef} from '../plan/changes';
 import {findRecord, scenarioOf} from '../plan/edits';
 import type {Plan} from '../plan/records';
@@ -105,7 +106,7 @@ function describeFields(
     ? intl.formatMessage(m.changed, {names: name})
     : intl.formatMessage(m.fields, {
         name,
-        fields: listNames(intl, [...new Set(fields)], MOST_NAMES),
+        fields: listNames(intl, distinct(fields), MOST_NAMES),
       });
 }
 

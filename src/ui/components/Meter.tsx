@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Line, Rect} from 'react-native-svg';
 
+import {sumOf} from '../../core/lists';
 import {colours} from '../theme';
 
 type Props = {
@@ -21,7 +22,7 @@ export function Meter({parts, limit, scale}: Props): ReactElement {
   const across = (value: number): string =>
     `${scale > 0 ? Math.min(100, (100 * value) / scale) : 0}%`;
   const ends = parts.map((_, last) =>
-    parts.slice(0, last + 1).reduce((sum, part) => sum + part.value, 0),
+    sumOf(parts.slice(0, last + 1), part => part.value),
   );
   const tick = across(limit);
   return (

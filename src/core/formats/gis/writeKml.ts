@@ -1,3 +1,4 @@
+import {distinct} from '../../lists';
 import {drawingOf} from '../../objects/drawing';
 import type {Attributes} from '../../objects/kind';
 import type {Look} from '../../objects/look';
@@ -92,7 +93,7 @@ export function writeKml(source: ReportSource): string {
 <kml xmlns="http://www.opengis.net/kml/2.2"><Document>
 <name>${plan.project.name}</name>
 <description>${description}</description>
-${[...new Set(looks.values())].map(style)}${extendedData({[SETTINGS_KEY]: JSON.stringify(planSettings(plan))})}
+${distinct([...looks.values()]).map(style)}${extendedData({[SETTINGS_KEY]: JSON.stringify(planSettings(plan))})}
 ${folders}</Document></kml>
 `.source;
 }

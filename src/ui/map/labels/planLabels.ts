@@ -1,5 +1,6 @@
 import {nearby, type Boxed} from '../../../core/geometry/nearby';
 import {boxOf} from '../../../core/geometry/planar';
+import {sumOf} from '../../../core/lists';
 import {createMemo} from '../../../core/memo';
 import type {Drawn} from '../../../core/objects/drawing';
 import {kindOf} from '../../../core/objects/registry';
@@ -85,8 +86,7 @@ export function planLabels(
   const isFailing = ({record}: Drawn): boolean => !!failures?.get(record.id);
   const zones = areas.filter(isGround).reverse();
   const middleLat =
-    zones.reduce((sum, {cover}) => sum + cover.lines[0]![0]![1], 0) /
-    zones.length;
+    sumOf(zones, ({cover}) => cover.lines[0]![0]![1]) / zones.length;
 
   const onArea = (drawn: Drawn): Label =>
     areaLabel({

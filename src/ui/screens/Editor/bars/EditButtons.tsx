@@ -2,6 +2,7 @@ import {memo, type ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 
+import {sumOf} from '../../../../core/lists';
 import {OBJECT_LISTS} from '../../../../core/plan/records';
 import {actionWords} from '../../../../core/text/words';
 import {Button} from '../../../components/Button';
@@ -29,8 +30,7 @@ export const EditButtons = memo(function EditButtons(): ReactElement {
   const hasCorner = useEditorState(state => state.corner !== null);
   const isFree = useEditorState(({tool, task}) => !tool && !task);
   const hasSeveral = useProject(
-    ({plan}) =>
-      OBJECT_LISTS.reduce((sum, list) => sum + plan[list].length, 0) > 1,
+    ({plan}) => sumOf(OBJECT_LISTS, list => plan[list].length) > 1,
   );
   return (
     <View style={styles.buttons}>

@@ -6,6 +6,7 @@ import {
   retype,
   type AreaType,
 } from '../../../../core/editing/retype';
+import {sumOf} from '../../../../core/lists';
 import type {ObjectRef} from '../../../../core/plan/records';
 import {noteFormChange} from '../../../hooks/formChanges';
 import type {Editor} from './editorStore';
@@ -30,7 +31,7 @@ function keepingPeople(
   proceed: () => void,
 ): void {
   const {zones} = onlyThese(project.getState().plan, refs);
-  const people = zones.reduce((sum, zone) => sum + zone.population, 0);
+  const people = sumOf(zones, zone => zone.population);
   if (people === 0 || !isStructureKind(type)) return proceed();
   const choose = (): null => {
     proceed();
