@@ -1,4 +1,5 @@
 const {button, createProject, expect, openPlan, test} = require('../support');
+const {riverside} = require('../pictures/riverside');
 
 const overlap = (a, b) =>
   a.x < b.x + b.width &&
@@ -43,7 +44,7 @@ test('no label or button lies on a handle', async ({page, site}) => {
       expect(
         knobs.filter(knob => others.some(box => overlap(knob, box))),
       ).toEqual([]);
-    }).toPass({timeout: 20_000});
+    }).toPass();
   }
 });
 
@@ -54,6 +55,7 @@ test('a tap straight after flicking a sheet away counts', async ({
 }) => {
   await openPlan(page, 'capacity/rectangle');
   await site.tap([10, 25]);
+  await button(page, 'Close').tap({trial: true});
   await site.view();
   const {x, y} = await page.getByRole('heading', {name: 'Field'}).boundingBox();
   const menu = await button(page, 'Menu').boundingBox();
@@ -83,4 +85,33 @@ test("a browser's doubled text breaks no figure's name in mid-word", async ({
     return range.getClientRects().length;
   });
   expect(linesOfLastWord).toBe(1);
+});
+
+test('no words on the map lie under a button, wherever it is moved', async ({
+  page,
+  site,
+}) => {
+  await openPlan(page, riverside());
+  await expect(page.getByTestId('editor.verdict')).toContainText('Pass');
+  for (const place of [
+    [-45, -20],
+    [-30, 45],
+    [-10, -70],
+  ]) {
+    await site.centreOn(place);
+    const buttons = await boxesOf(
+      page.getByRole('button').filter({visible: true}),
+    );
+    const labels = await boxesOf(
+      page.getByTestId(/^map\.label/).filter({hasText: /\w/}),
+    );
+    expect(labels.length).toBeGreaterThan(1);
+    const dockTop = (await button(page, 'Polygon').boundingBox()).y;
+    expect(
+      labels.filter(
+        label =>
+          label.y < dockTop - 20 && buttons.some(box => overlap(label, box)),
+      ),
+    ).toEqual([]);
+  }
 });

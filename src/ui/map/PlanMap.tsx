@@ -72,7 +72,10 @@ export function PlanMap(props: PlanMapProps): ReactElement {
             </Anchored>
             {props.underLabels}
             <ShapeLayer shapes={drawing.movingShapes} testID="map.moving" />
-            <PlanLabelLayer labels={drawing.labels} />
+            <PlanLabelLayer
+              labels={drawing.labels}
+              buttonsOver={props.buttonsOver}
+            />
             <LabelLayer labels={drawing.movingLabels} />
             {props.children}
           </View>

@@ -128,6 +128,8 @@ export type PlanMapProps = {
   selection?: ObjectRef | null;
   /** The scale bar and the attribution stay inside these. */
   insets?: Insets;
+  /** What buttons cover of the part inside the insets. Labels keep clear of it. */
+  buttonsOver?: (open: Box) => Box[];
   onTap?: (touch: MapTouch) => void;
   /**
    * Asked when one finger or the left button comes down. Null leaves the drag

@@ -6,7 +6,7 @@ import {Icon} from '../../components/Icon';
 import {colours, fonts} from '../../theme';
 import {openBox} from '../drawing/flatten';
 import {footerBox} from '../MapFooter';
-import type {Label, Size, Tag, Viewport} from '../types';
+import type {Label, PlanMapProps, Size, Tag, Viewport} from '../types';
 import {useViewport} from '../ViewportContext';
 import {placeLabels, TAG} from './placeLabels';
 
@@ -86,7 +86,7 @@ function openPart(screen: Viewport, sheet: Viewport): Box | undefined {
   return boxOf(corners.map(screen.toPosition).map(sheet.toScreen));
 }
 
-type Props = {
+type Props = Pick<PlanMapProps, 'buttonsOver'> & {
   labels: Label[];
   /** What the screen shows, where the layer is drawn on a larger sheet. */
   screen?: Viewport;
@@ -95,12 +95,18 @@ type Props = {
 export const LabelLayer = memo(function LabelLayer({
   labels,
   screen,
+  buttonsOver,
 }: Props): ReactElement[] {
   const view = useViewport();
   const fontScale = Math.min(useWindowDimensions().fontScale, MOST_FONT_SCALE);
   const open = openPart(screen ?? view, view);
-  const footer = open && footerBox(open, fontScale);
-  return placeLabels(labels, view, fontScale, open, footer).map(
+  const covered = open && [
+    // The bar of buttons along the top.
+    {...open, minY: open.minY - (screen ?? view).insets.top, maxY: open.minY},
+    footerBox(open, fontScale),
+    ...(buttonsOver?.(open) ?? []),
+  ];
+  return placeLabels(labels, view, fontScale, open, covered).map(
     ({key, tag, box}) => (
       <PlacedTag
         key={key}

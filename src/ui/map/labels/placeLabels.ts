@@ -52,13 +52,13 @@ function tagSize(tag: Tag, fontScale: number): Size {
   };
 }
 
-/** Earlier labels take their pick, no two overlap, and neither the edge of `open` nor the footer cuts any words. */
+/** Earlier labels take their pick, no two overlap, and neither the edge of `open` nor what is `covered` cuts any words. */
 export function placeLabels(
   labels: Label[],
   view: Viewport,
   fontScale: number = 1,
   open: Box = viewBox(view, 0),
-  footer?: Box,
+  covered: Box[] = [],
 ): PlacedLabel[] {
   const sizeOf = (tag: Tag): Size => tagSize(tag, fontScale);
   const seen = viewBox(view, 0);
@@ -84,7 +84,7 @@ export function placeLabels(
       if (reserved.some(box => boxesMeet(box, room))) continue;
       const isCut =
         (boxesMeet(around(0), open) && !boxWithin(around(0), open)) ||
-        (footer && boxesMeet(around(0), footer));
+        covered.some(box => boxesMeet(around(0), box));
       if (isCut && (tag.title || tag.detail)) continue;
       placed.push({key, tag, box: around(0)});
       break;

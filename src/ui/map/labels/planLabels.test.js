@@ -150,7 +150,7 @@ test('a label keeps from under the scale bar', () => {
   const view = viewOf(plan);
   const labels = planLabels(sceneOf(plan), createFormatter(intl, 'metric'));
   const [{box: footer}] = placeLabels(labels, view);
-  const [moved] = placeLabels(labels, view, 1, viewBox(view, 0), footer);
+  const [moved] = placeLabels(labels, view, 1, viewBox(view, 0), [footer]);
   expect(moved.tag.title).toBe(plan.zones[0].name);
   expect(boxesMeet(moved.box, footer)).toBe(false);
 });

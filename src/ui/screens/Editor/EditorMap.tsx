@@ -10,6 +10,7 @@ import {useAnalysis} from '../../hooks/useAnalysis';
 import {PlanMap} from '../../map/PlanMap';
 import type {Insets, MapDrag, MapTouch} from '../../map/types';
 import {GroundMarks} from '../HeatMap/GroundMarks';
+import {useButtonBoxes} from './bars/buttonBoxes';
 import {DraftOverlay} from './overlay/DraftOverlay';
 import {HandleOverlay} from './overlay/HandleOverlay';
 import {TaskOverlay} from './overlay/TaskOverlay';
@@ -46,6 +47,7 @@ export function EditorMap({insets}: {insets: Insets}): ReactElement {
   const task = useEditorState(state => state.task);
   const object = useSelectedObject();
   const marks = useMarks(analysis, object);
+  const buttonsOver = useButtonBoxes(Boolean(object ?? task));
   const {centre, zoom} = plan.project;
 
   const [analyser] = useState(() => createCapacityAnalyser());
@@ -104,6 +106,7 @@ export function EditorMap({insets}: {insets: Insets}): ReactElement {
         )
       }
       insets={insets}
+      buttonsOver={buttonsOver}
       onTap={onTap}
       claimDrag={claimDrag}
       onHover={onHover}

@@ -6,8 +6,9 @@ import {IconButton} from '../../../components/IconButton';
 import {useIsWide} from '../../../hooks/useIsWide';
 import {LayerButton} from '../../../map/controls/LayerButton';
 import {MyLocationButton} from '../../../map/controls/MyLocationButton';
-import {sizes, space} from '../../../theme';
+import {space} from '../../../theme';
 import {useEditor} from '../state/EditorContext';
+import {mapButtonsSize} from './buttonBoxes';
 
 const m = defineMessages({
   fit: {id: 'editor.fit', defaultMessage: 'Show the whole site'},
@@ -30,12 +31,9 @@ export const MapButtons = memo(function MapButtons({
   function showWholeSite(): void {
     const view = map.current?.viewport();
     if (!view) return;
-    const pitch = sizes.touch + space.s;
-    const perColumn = Math.floor((columnHeight.current + space.s) / pitch);
-    const columns = Math.ceil((isWide ? 5 : 3) / Math.max(1, perColumn));
     const openHeight = view.height - view.insets.top - view.insets.bottom;
     map.current?.fit(undefined, {
-      right: space.m + columns * pitch,
+      right: mapButtonsSize(isWide, columnHeight.current).width,
       bottom: openHeight - columnHeight.current,
     });
   }
