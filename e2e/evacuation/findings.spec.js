@@ -12,8 +12,11 @@ const verdict = page => page.getByTestId('plan-verdict');
 
 const findingOf = (page, title) =>
   page.getByTestId('finding').filter({hasText: title});
-const fixesAreIn = page =>
-  expect(page.getByTestId('fixes.searching')).toHaveCount(0);
+/** Until then, each fix that arrives pushes the findings under it down. */
+async function fixesAreIn(page) {
+  await expect(page.getByTestId('fix').first()).toBeEnabled();
+  await expect(page.getByTestId('fixes.searching')).toHaveCount(0);
+}
 
 test('a tent with one door goes from Fail to Pass by the offered fixes alone', async ({
   page,
@@ -87,6 +90,7 @@ test('a pass is shown with its conditions, and one says whom to send where', asy
 test('tapping a finding shows its place on the map', async ({page, site}) => {
   const plan = await openPlan(page, 'evacuation/shared-exit');
   await site.goTo('Findings');
+  await fixesAreIn(page);
   await findingOf(page, 'Too slow to clear').tap();
 
   await expect(page.getByTestId('screen.Editor')).toBeVisible();
@@ -101,12 +105,50 @@ test('tapping a finding shows its place on the map', async ({page, site}) => {
   );
 });
 
+test('a finding that is pushed from under the finger still takes the tap', async ({
+  page,
+  site,
+}) => {
+  await openPlan(page, 'evacuation/shared-exit');
+  await site.goTo('Findings');
+  await fixesAreIn(page);
+  const finding = findingOf(page, 'Too slow to clear');
+  await finding.evaluate(card =>
+    card.addEventListener('pointerdown', () => (card.style.top = '300px')),
+  );
+  await finding.tap();
+  await expect(page.getByTestId('editor.finding')).toContainText(
+    'West and East need',
+  );
+});
+
+test('a fix takes no tap in the moment that it arrives', async ({
+  page,
+  site,
+}) => {
+  await openPlan(page, 'evacuation/shared-exit');
+  await page.evaluate(() => {
+    window.onArrival = new Map();
+    new MutationObserver(() => {
+      for (const fix of document.querySelectorAll('[data-testid="fix"]')) {
+        if (!window.onArrival.has(fix)) window.onArrival.set(fix, fix.disabled);
+      }
+    }).observe(document.body, {subtree: true, childList: true});
+  });
+  await site.goTo('Findings');
+  await fixesAreIn(page);
+  expect(
+    await page.evaluate(() => [...new Set(window.onArrival.values())]),
+  ).toEqual([true]);
+});
+
 test('a gap that is too narrow is widened from its finding', async ({
   page,
   site,
 }) => {
   await openPlan(page, 'evacuation/narrow-gap');
   await site.goTo('Findings');
+  await fixesAreIn(page);
   await site.press('Widen the gap to 2.7 m');
   await expect(verdict(page)).toContainText('1 thing to put right');
   await expect(findingOf(page, 'Too slow to clear')).toBeHidden();

@@ -6,22 +6,18 @@ import {
   beginTap,
   endTap,
   forgetTap,
+  isWithin,
   onShieldChange,
   SHIELD_SIZE,
   shieldSpot,
+  TAP_SLOP,
   type Spot,
 } from './lastTap';
-
-/** A finger that ends farther than this from where it began was dragging. */
-const TAP_SLOP = 16;
 
 const spotOf = ({nativeEvent}: GestureResponderEvent): Spot => ({
   x: nativeEvent.pageX,
   y: nativeEvent.pageY,
 });
-
-const isWithin = (reach: number, a: Spot, b: Spot): boolean =>
-  Math.abs(a.x - b.x) <= reach && Math.abs(a.y - b.y) <= reach;
 
 type Touch = {start: Spot; isOnControl: boolean};
 

@@ -1,5 +1,6 @@
 import {useEffect, type ReactNode} from 'react';
 
+import {followMovedControls} from './followMovedControls';
 import {
   beginTap,
   endTap,
@@ -10,6 +11,7 @@ import {
 
 /** What `Pressable` and the header's links become. A field is left out, to select a word. */
 const CONTROL = 'a, button, div[tabindex="0"], [role="button"]';
+const FIELD = 'input, textarea';
 
 function createShield(): HTMLElement {
   const shield = document.createElement('div');
@@ -27,7 +29,7 @@ function shieldThePage(): () => void {
   const shield = createShield();
   const isOnControl = ({target}: Event): boolean =>
     target instanceof Element &&
-    !target.matches('input, textarea') &&
+    !target.matches(FIELD) &&
     !!target.closest(CONTROL);
 
   function note(event: MouseEvent): void {
@@ -57,6 +59,8 @@ function shieldThePage(): () => void {
 
 /** The shield is outside the app's own tree, so that it lies over modal sheets too. */
 export function TapShield({children}: {children: ReactNode}): ReactNode {
+  // First, so that the shield hears only of the click that counts.
+  useEffect(() => followMovedControls(`${CONTROL}, ${FIELD}`), []);
   useEffect(shieldThePage, []);
   return children;
 }

@@ -9,10 +9,16 @@ import {createStore} from 'zustand';
 export type Spot = {x: number; y: number};
 
 /** Longer than any double tap; shorter than reading what has appeared. */
-const SHIELD_MS = 500;
+export const SHIELD_MS = 500;
 
 /** Wider than a finger strays between two taps; clear of the next control's centre. */
 export const SHIELD_SIZE = 56;
+
+/** A finger that ends farther than this from where it began was dragging. */
+export const TAP_SLOP = 16;
+
+export const isWithin = (reach: number, a: Spot, b: Spot): boolean =>
+  Math.abs(a.x - b.x) <= reach && Math.abs(a.y - b.y) <= reach;
 
 type Tap = Spot & {
   hasEnded: boolean;

@@ -6,6 +6,7 @@ import type {CheckedFix} from '../../../core/checks/fixes/findFixes';
 import {Button} from '../../components/Button';
 import {Text} from '../../components/Text';
 import {useFormatter} from '../../hooks/useFormatter';
+import {useIsNew} from '../../taps/useIsNew';
 import {colours, sizes, space} from '../../theme';
 
 const m = defineMessages({
@@ -31,41 +32,54 @@ type Props = {
   onFix: (fix: CheckedFix) => void;
 };
 
-export function FixList({
-  fixes,
-  isSearching,
+function FixRow({
+  fix,
   isPassing,
   isMain,
   onFix,
-}: Props): ReactElement {
+}: Pick<Props, 'isPassing' | 'isMain' | 'onFix'> & {
+  fix: CheckedFix;
+}): ReactElement {
   const format = useFormatter();
-  const {formatMessage} = format.intl;
+  // It arrives where the next finding was, and it changes the plan.
+  const isNew = useIsNew();
+  const note = [
+    fix.note?.(format),
+    fix.verdict === 'pass' &&
+      format.intl.formatMessage(isPassing ? m.leaves : m.passes, {
+        count: fix.conditions,
+      }),
+  ].filter(Boolean);
+  return (
+    <View style={styles.fix}>
+      <Button
+        testID="fix"
+        variant={isMain ? 'filled' : 'outlined'}
+        label={fix.label(format)}
+        disabled={isNew}
+        onPress={() => onFix(fix)}
+      />
+      {note.length > 0 && (
+        <Text variant="note" style={styles.note}>
+          {note.join(' ')}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+export function FixList({
+  fixes,
+  isSearching,
+  isMain,
+  ...row
+}: Props): ReactElement {
+  const {formatMessage} = useFormatter().intl;
   return (
     <View style={styles.fixes}>
-      {fixes.map((fix, index) => {
-        const note = [
-          fix.note?.(format),
-          fix.verdict === 'pass' &&
-            formatMessage(isPassing ? m.leaves : m.passes, {
-              count: fix.conditions,
-            }),
-        ].filter(Boolean);
-        return (
-          <View key={index} style={styles.fix}>
-            <Button
-              testID="fix"
-              variant={isMain && index === 0 ? 'filled' : 'outlined'}
-              label={fix.label(format)}
-              onPress={() => onFix(fix)}
-            />
-            {note.length > 0 && (
-              <Text variant="note" style={styles.note}>
-                {note.join(' ')}
-              </Text>
-            )}
-          </View>
-        );
-      })}
+      {fixes.map((fix, index) => (
+        <FixRow key={index} fix={fix} isMain={isMain && index === 0} {...row} />
+      ))}
       {isSearching && (
         <View style={styles.searching} testID="fixes.searching">
           <ActivityIndicator aria-hidden color={colours.blue} />
