@@ -79,8 +79,8 @@ test('other units change what is shown, and no stored value', async ({
 }) => {
   await button(page, 'Settings').tap();
   await option(page, 'Imperial').tap();
-  await expect(field(page, 'High above')).toHaveValue('0.325');
-  await field(page, 'High above').tap();
+  await expect(field(page, 'High below')).toHaveValue('3.08');
+  await field(page, 'High below').tap();
   await option(page, 'Metric').tap();
   await expect(field(page, 'High above')).toHaveValue('3.5');
   await expect(button(page, 'Reset thresholds')).toBeHidden();
@@ -115,10 +115,9 @@ test('an address is checked, saved and put back', async ({page}) => {
 });
 
 test('the language changes at once, numbers included', async ({page}) => {
-  const spanish = require('../../messages/es.json');
   await button(page, 'Settings').tap();
   await option(page, 'Español').tap();
-  await expect(field(page, spanish['settings.highAbove'])).toHaveValue('3,5');
+  await expect(field(page, 'Alto, más de')).toHaveValue('3,5');
   await expect(page.locator('html')).toHaveAttribute('lang', 'es');
 });
 

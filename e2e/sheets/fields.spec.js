@@ -70,6 +70,33 @@ test('a value typed in feet reads back as typed, and is stored in metres', async
   expect((await stored(page)).zones[0].exclusionM2).toBe(92.90304);
 });
 
+test('in feet, a density is the ground that each person has, typed and shown', async ({
+  page,
+  site,
+}) => {
+  await openPlan(page, 'capacity/rectangle');
+  await site.goTo('Settings');
+  await site.choose('Imperial');
+  await goBack(page);
+  await site.tap(FIELD);
+  await expect(page.getByTestId('zone-density')).toContainText(
+    '7.2 ft²/person',
+  );
+
+  await site.press('Seats or its own density');
+  await site.type('Safe density', 1);
+  await expect(site.sheet).toContainText('is denser than the maximum');
+  await site.type('Safe density', 15);
+  await expect(page.getByTestId('zone-safe-capacity')).toContainText('717');
+  await site.sheet.getByText('Working').tap();
+  await expect(site.sheet).toContainText('10,763.9 ft² ÷ 15 ft²/person');
+
+  await site.goTo('Heat map');
+  await expect(page.getByTestId('heatMap.legend')).toContainText(
+    /ft²\/person.*Low> 5\.4Moderate5\.4–3\.1High3\.1–2\.2Critical< 2\.2/,
+  );
+});
+
 test('a zone links all exits with one tap', async ({page, site}) => {
   const plan = fixturePlan('capacity/rectangle');
   plan.exits = fixturePlan('capacity/two-exits')

@@ -13,7 +13,7 @@ const m = defineMessages({
   text: {
     id: 'condition.denseZone',
     defaultMessage:
-      '{zones} {count, plural, one {has a safe density of its own:} other {have safe densities of their own, up to}} {density}, where the standard gives {usual}.',
+      '{zones} {count, plural, one {has a safe density of its own:} other {have safe densities of their own, {units, select, imperial {down} other {up}} to}} {density}, where the standard gives {usual}.',
   },
   advice: {
     id: 'advice.denseZone',
@@ -56,7 +56,7 @@ export const denseZone: Check<Dense[]> = {
   },
 
   describe(zones, wording) {
-    const {intl, limit} = wording.format;
+    const {intl, limit, units} = wording.format;
     const {density, usual} = zones[0]!;
     return intl.formatMessage(m.text, {
       zones: zoneNames(
@@ -64,6 +64,7 @@ export const denseZone: Check<Dense[]> = {
         zones.map(({id}) => id),
       ),
       count: zones.length,
+      units,
       density: limit('density', density),
       usual: limit('density', usual),
     });

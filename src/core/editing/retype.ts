@@ -27,7 +27,7 @@ const m = defineMessages({
     description:
       "A zone's own safe density may not pass the maximum density of its type",
     defaultMessage:
-      'A safe density of {own} is over the maximum for this type of zone, {most}',
+      'A safe density of {own} is {units, select, imperial {denser than} other {over}} the maximum for this type of zone, {most}',
   },
 });
 

@@ -20,7 +20,12 @@ const m = defineMessages({
   one: {id: 'object.zone', defaultMessage: 'Zone'},
   many: {id: 'objects.zones', defaultMessage: 'Zones'},
   subject: {id: 'subject.zone', defaultMessage: 'Zone {name}'},
-  density: {id: 'map.densityPerArea', defaultMessage: '{density}/{area}'},
+  density: {
+    id: 'map.densityPerArea',
+    description: 'A density on the map, where room is short',
+    defaultMessage:
+      '{density}{units, select, imperial { ft² each} other {/m²}}',
+  },
 });
 
 export const zoneTypeWords = defineMessages({
@@ -164,7 +169,7 @@ function captions(
   const figure = format.figure('density', density);
   const detail = format.intl.formatMessage(m.density, {
     density: figure,
-    area: format.unit('area'),
+    units: format.units,
   });
   // Where both do not fit, a warning's word matters more than the zone's name.
   const middling: Caption[] =

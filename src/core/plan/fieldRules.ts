@@ -28,11 +28,13 @@ const m = defineMessages({
   },
   densities: {
     id: 'rule.densities',
-    defaultMessage: 'Safe density must be no more than maximum density',
+    defaultMessage:
+      'Safe density must {units, select, imperial {give each person at least as much room as} other {be no more than}} maximum density',
   },
   thresholds: {
     id: 'rule.thresholds',
-    defaultMessage: 'Risk thresholds must be three rising numbers above 0',
+    defaultMessage:
+      'Risk thresholds must be three {units, select, imperial {falling} other {rising}} numbers above 0',
   },
 });
 

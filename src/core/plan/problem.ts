@@ -20,7 +20,8 @@ export type PhraseValues = Record<string, string | number | Phrase | Amount>;
 export type Amount = {quantity: Quantity; value: number};
 
 function say(format: Formatter, {descriptor, values = {}}: Phrase): string {
-  const words: Record<string, string | number> = {};
+  // A density reads the other way up in imperial, so some refusals have words for each.
+  const words: Record<string, string | number> = {units: format.units};
   for (const [key, value] of Object.entries(values)) {
     if (typeof value !== 'object') words[key] = value;
     else if ('descriptor' in value) words[key] = say(format, value);

@@ -40,9 +40,7 @@ export function describeStandard(
   standard: Standard,
 ): string {
   return [
-    format.units === 'imperial'
-      ? format.areaEach(standard.safeDensity)
-      : format.density(standard.safeDensity),
+    format.density(standard.safeDensity),
     format.flowRate(standard.flowRatePpmPerM),
     format.target(standard.targetClearMin),
   ]

@@ -25,7 +25,8 @@ test('figures carry their units, in the language', () => {
   expect(metric.percent(1.7)).toBe('170 %');
   expect(imperial.area(1000)).toBe('10,763.9 ft²');
   expect(imperial.length(3.048)).toBe('10 ft');
-  expect(imperial.density(2)).toBe('0.186 people/ft² (5.4 ft² a person)');
+  expect(imperial.density(2)).toBe('5.4 ft²/person');
+  expect(imperial.density(0)).toBe('—');
   expect(imperial.flowRate(82)).toBe('24.99 people/ft/min');
   expect(spanish.area(12345.6)).toBe('12.345,6 m²');
 });
@@ -99,8 +100,9 @@ test('a figure and its limit compare as shown just as they do in truth', () => {
       (format, quantity, thousandths, off) => {
         const most = thousandths / 1000;
         const pair = format.against(quantity, most + off / 10_000, most);
+        const isRoomEach = format === imperial && quantity === 'density';
         expect(Math.sign(shown(pair.value) - shown(pair.limit))).toBe(
-          Math.sign(off),
+          Math.sign(isRoomEach ? 0 - off : off),
         );
       },
     ),
@@ -113,7 +115,7 @@ test('a density keeps to its own side of each risk threshold, unasked', () => {
   expect(metric.figure('density', 2)).toBe('2');
   expect(metric.density(3.5004)).toBe('3.501 people/m²');
   expect(metric.figure('density', 4.7001, {limit: 4.7})).toBe('4.701');
-  expect(shown(imperial.figure('density', 1.999))).toBeLessThan(
+  expect(shown(imperial.figure('density', 1.999))).toBeGreaterThan(
     shown(imperial.figure('density', 2)),
   );
   const strict = createFormatter(metric.intl, 'metric', [1.5, 2.125, 3]);
@@ -136,7 +138,7 @@ test('in feet, a minimum typed as its field shows it is met', () => {
 
 test('in feet, a round metric figure is read back as itself', () => {
   expect(imperial.toStored('length', 11.48)).toBe(3.5);
-  expect(imperial.toStored('density', 0.186)).toBe(2);
+  expect(imperial.toStored('density', 5.38)).toBe(2);
   expect(imperial.toStored('flowRate', 24.99)).toBe(82);
   expect(imperial.toStored('length', 21)).toBe(6.4008);
 });
@@ -179,9 +181,15 @@ test.each([
 });
 
 test('a density is typed as the square feet that each person has', () => {
-  const {value} = readNumber(imperial, '7 ft²', 'density');
-  expect(value).toBeCloseTo(1.5377, 4);
-  expect(imperial.areaEach(value)).toBe('7 ft² a person');
+  for (const text of ['7', '7 ft²', '7 ft²/person']) {
+    const {value} = readNumber(imperial, text, 'density');
+    expect(value).toBeCloseTo(1.5377, 4);
+    expect(imperial.density(value)).toBe('7 ft²/person');
+  }
+  expect(readNumber(imperial, '2/m2', 'density')).toEqual({value: 2});
+  expect(readNumber(imperial, '0', 'density', 'safeDensity').error).toMatch(
+    /above 0/,
+  );
   expect(readNumber(imperial, '0 ft²', 'density', 'safeDensity').error).toBe(
     'Safe density is too large',
   );

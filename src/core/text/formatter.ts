@@ -1,23 +1,16 @@
-import {defineMessages, type IntlShape} from '@formatjs/intl';
+import type {IntlShape} from '@formatjs/intl';
 
 import {roundDecimal} from '../analysis/rounding';
 import {createMemo} from '../memo';
 import {measureOf, type Quantity, type Units} from './quantities';
 import {
+  exactNumber,
   fieldDigits,
   isExactly,
   roundBeside,
   setNumber,
   storedValue,
 } from './shownNumbers';
-
-const m = defineMessages({
-  room: {
-    id: 'unit.areaEach',
-    defaultMessage: '{area} a person',
-    description: 'A density turned over: the ground that each person has',
-  },
-});
 
 export const NO_FIGURE = '—';
 
@@ -69,10 +62,8 @@ export type Formatter = {
   /** Of a walk: "60.4 m". */
   distance: Show;
   area: Show;
-  /** Never seems to cross a risk threshold. Imperial adds the ft² a person. */
+  /** Never seems to cross a risk threshold. In imperial it is the ft² a person. */
   density: Show;
-  /** A density as the ground that each person has: "5.4 ft² a person". */
-  areaEach: (density: Figure) => string;
   /** A time that was worked out. The target is null only where it has none. */
   minutes: (value: Figure, target: number | null) => string;
   /** A time that was typed: "10 min", "7.25 min". */
@@ -156,16 +147,20 @@ export function createFormatter(
     numberFormat(intl.locale, minDigits, digits + LIMIT_DIGITS).format(number);
 
   const figure: Formatter['figure'] = (quantity, value, how = {}) => {
-    if (!isFigure(value)) return NO_FIGURE;
-    const {size, digits: usualDigits} = measureOf(quantity, units);
+    const of = measureOf(quantity, units);
+    if (!isFigure(value) || (of.isInverse && value === 0)) return NO_FIGURE;
+    const usualDigits = of.digits;
     const {digits = usualDigits, minDigits} = how;
     const limit = nearestLimit(quantity, value, how);
     const rounded =
       limit === undefined
-        ? roundDecimal(value / size, digits)
+        ? roundDecimal(exactNumber(of, value), digits)
         : roundBeside(
-            value / size,
-            {exact: limit / size, shown: limitNumber(quantity, limit)},
+            exactNumber(of, value),
+            {
+              exact: exactNumber(of, limit),
+              shown: limitNumber(quantity, limit),
+            },
             digits,
           );
     return write(rounded, Math.max(digits, usualDigits), minDigits);
@@ -184,11 +179,6 @@ export function createFormatter(
     (quantity: Quantity, how?: FigureOptions): Show =>
     (value, beside = how?.limit) =>
       measure(quantity, value, {...how, limit: beside});
-
-  const areaEach: Formatter['areaEach'] = density =>
-    density
-      ? intl.formatMessage(m.room, {area: measure('area', 1 / density)})
-      : NO_FIGURE;
 
   return {
     intl,
@@ -223,13 +213,7 @@ export function createFormatter(
     neededWidth: value => limit('length', value),
     distance: show('distance'),
     area: show('area', {digits: 1}),
-    density: (value, most) => {
-      const text = measure('density', value, {limit: most});
-      return units === 'imperial' && value
-        ? `${text} (${areaEach(value)})`
-        : text;
-    },
-    areaEach,
+    density: show('density'),
     minutes: show('minutes', {minDigits: MIN_DIGITS.minutes}),
     target: value => limit('minutes', value),
     people: show('people'),

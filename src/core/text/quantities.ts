@@ -2,7 +2,7 @@ import {defineMessages, type MessageDescriptor} from '@formatjs/intl';
 
 const m = defineMessages({
   perM2: {id: 'unit.peoplePerM2', defaultMessage: 'people/m²'},
-  perFt2: {id: 'unit.peoplePerFt2', defaultMessage: 'people/ft²'},
+  ft2Each: {id: 'unit.ft2PerPerson', defaultMessage: 'ft²/person'},
   perMin: {id: 'unit.peoplePerMin', defaultMessage: 'people/min'},
   perM: {id: 'unit.peoplePerM', defaultMessage: 'people/m'},
   perFt: {id: 'unit.peoplePerFt', defaultMessage: 'people/ft'},
@@ -18,6 +18,8 @@ export type Measure = {
   size: number;
   /** The most decimals shown. */
   digits: number;
+  /** The number shown is one over the amount, and so falls as that rises. */
+  isInverse?: boolean;
 };
 
 export const FOOT = 0.3048;
@@ -34,7 +36,11 @@ const MEASURES = {
   distance: [unit('m', 1), unit('ft', 0, FOOT)],
   span: [unit('km', 1, 1000), unit('mi', 0, 5280 * FOOT)],
   area: [unit('m²', 2), unit('ft²', 1, FOOT ** 2)],
-  density: [unit(m.perM2, 2), unit(m.perFt2, 3, FOOT ** -2)],
+  // American codes give the ground that each person has.
+  density: [
+    unit(m.perM2, 2),
+    {...unit(m.ft2Each, 1, FOOT ** -2), isInverse: true},
+  ],
   flowRate: [unit(m.perMMin, 1), unit(m.perFtMin, 2, 1 / FOOT)],
   /** People to a metre of exit, however long they take. */
   perWidth: [unit(m.perM, 2), unit(m.perFt, 2, 1 / FOOT)],

@@ -17,6 +17,16 @@ const NOISE = 1e-4;
 const fitsIn = (number: number, digits: number): boolean =>
   roundDecimal(number, digits) === decimal(number);
 
+/** 0 stays 0, so that a rule refuses it as it does in any other measure. */
+const inverse = (size: number, number: number): number =>
+  number && size / number;
+
+/** A stored value in this measure, before any rounding. */
+export const exactNumber = (
+  {size, isInverse}: Measure,
+  value: number,
+): number => (isInverse ? inverse(size, value) : value / size);
+
 /** The decimals that a field shows. */
 export const fieldDigits = ({digits}: Measure): number => Math.max(digits, 2);
 
@@ -26,18 +36,19 @@ export const fieldDigits = ({digits}: Measure): number => Math.max(digits, 2);
  * from. A number that is round as typed, such as 21 or 3.25, means just that.
  */
 export function storedValue(measure: Measure, typed: number): number {
-  const {size} = measure;
+  const {size, isInverse} = measure;
   if (size === 1) return typed;
-  const exact = decimal(typed * size);
+  const exact = decimal(isInverse ? inverse(size, typed) : typed * size);
   const digits = fieldDigits(measure);
   if (fitsIn(typed, digits - 1) || fitsIn(typed * 4, 0)) return exact;
   const round = decimal(Math.round(exact / ROUND_STEP) * ROUND_STEP);
-  return roundDecimal(round / size, digits) === typed ? round : exact;
+  const shown = roundDecimal(exactNumber(measure, round), digits);
+  return shown === typed ? round : exact;
 }
 
 /** The least number with these decimals that, typed in, gives `value` or more. */
 function atLeast(measure: Measure, value: number, digits: number): number {
-  const nearest = roundDecimal(value / measure.size, digits);
+  const nearest = roundDecimal(exactNumber(measure, value), digits);
   return storedValue(measure, nearest) >= decimal(value)
     ? nearest
     : decimal(nearest + 10 ** -digits);
@@ -52,7 +63,7 @@ export function setNumber(
   value: number,
   how: {digits: number; spare: number; isMinimum: boolean},
 ): number {
-  const number = decimal(value / measure.size);
+  const number = decimal(exactNumber(measure, value));
   const rounded = roundDecimal(number, how.digits);
   if (storedValue(measure, rounded) === decimal(value)) return rounded;
   if (fitsIn(number, how.digits + how.spare)) return number;

@@ -40,11 +40,14 @@ const UNITS: Partial<Record<Quantity, TypedUnit[]>> = {
   length: LENGTHS,
   distance: LENGTHS,
   area: AREAS,
-  // American codes give the area for each person: "7 ft²".
-  density: AREAS.map(area => ({
-    ...area,
-    toStored: typed => 1 / area.toStored(typed),
-  })),
+  density: [
+    unit('(?:people|pers\\.?|p)?/m[2²]', 1),
+    // The area for each person: "7 ft²".
+    ...AREAS.map(area => ({
+      ...area,
+      toStored: (typed: number) => 1 / area.toStored(typed),
+    })),
+  ],
   minutes: [unit('mins?|minutes?|minutos?', 1), unit('s|secs?|seg', 1 / 60)],
   speed: [unit('m/s', 1), unit('ft/s', FOOT)],
   angle: [unit('º|deg', 1)],

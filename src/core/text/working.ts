@@ -61,10 +61,11 @@ export function capacityWorking(
     value: string,
     sum?: string,
   ): WorkingLine => ({label: formatMessage(label), value, sum});
+  const isMetric = format.units === 'metric';
   const capacity = (holds: number, density: number): string => {
     const exact = format.measure('density', density, {digits: 6});
     return formatMessage(holds === seats ? m.seated : m.roundedDown, {
-      sum: `${usable} × ${exact}`,
+      sum: `${usable} ${isMetric ? '×' : '÷'} ${exact}`,
     });
   };
 
@@ -93,8 +94,15 @@ export function capacityWorking(
         ? undefined
         : `${formatMessage(terms.multiplier)} ${format.number(popMultiplier)}`,
     ),
-    line(terms.density, format.density(zone.density), `${people} ÷ ${usable}`),
-    line(terms.areaPerPerson, format.measure('area', zone.areaPerPerson)),
+    line(
+      terms.density,
+      format.density(zone.density),
+      isMetric ? `${people} ÷ ${usable}` : `${usable} ÷ ${people}`,
+    ),
+    // In imperial, the density has said it.
+    ...(isMetric
+      ? [line(terms.areaPerPerson, format.measure('area', zone.areaPerPerson))]
+      : []),
     line(
       terms.safeCapacity,
       format.people(zone.safeCapacity),

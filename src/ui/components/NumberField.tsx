@@ -39,9 +39,6 @@ export function NumberField(props: Props): ReactElement {
         ? {value: null}
         : readNumber(format, text, quantity, rule),
   );
-  const isTurnedOver = quantity === 'density' && format.units === 'imperial';
-  const areaEach =
-    isTurnedOver && props.value ? format.areaEach(props.value) : undefined;
   return (
     <Input
       {...input}
@@ -52,7 +49,7 @@ export function NumberField(props: Props): ReactElement {
           ? () => setWantsLetters(!wantsLetters)
           : undefined
       }
-      hint={[areaEach, props.hint].filter(Boolean).join(' · ')}
+      hint={props.hint}
       placeholder={props.placeholder}
       autoFocus={props.autoFocus}
       onSubmitEditing={props.onSubmit}

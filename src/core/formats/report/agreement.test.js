@@ -139,9 +139,13 @@ describe('a rounded figure stays on its side of its limit', () => {
     const plan = updateRecord(field, 'zones', field.zones[0].id, {population});
     const report = capacityReport(reportSource(plan, units));
     const [zone] = rowsOf(report, 'Zone capacity');
-    const [, low] = JSON.stringify(report).match(/low below ([\d.]+)/);
+    const [, side, low] = JSON.stringify(report).match(
+      /low (below|above) ([\d.]+)/,
+    );
+    const over = numberIn(zone.Density) - Number(low);
+    expect(side).toBe(units === 'metric' ? 'below' : 'above');
     expect(zone.Risk).toBe(risk);
-    expect(numberIn(zone.Density) < Number(low)).toBe(risk === 'Low');
+    expect(side === 'below' ? over < 0 : over > 0).toBe(risk === 'Low');
   });
 
   test('a corridor just under its minimum, in feet', () => {

@@ -127,7 +127,9 @@ describe('the assumptions', () => {
       withStandard(blank, shipped('us-assembly')),
       'imperial',
     );
-    expect(text).toContain('Safe density: 0.142 people/ft² (7 ft² a person)');
+    expect(text).toContain('Safe density: 7 ft²/person');
+    expect(text).toContain('low above 5.4 ft²/person, moderate down to 3.1');
+    expect(text).not.toContain('people/ft²');
   });
 
   test('credit a document only with the values that it gives, while they are unchanged', () => {

@@ -31,7 +31,7 @@ function isOn(zone, {box}, view) {
 
 test.each([
   ['metric', '1.5/m² · Low'],
-  ['imperial', '0.139/ft² · Low'],
+  ['imperial', '7.2 ft² each · Low'],
 ])(
   'a zone shows its name, its %s density and its risk as a word',
   (units, detail) => {

@@ -80,11 +80,12 @@ export function RiskScale(): ReactElement {
   const [low, moderate, high] = usePreferences(
     preferences => preferences.riskThresholds,
   ).map(threshold => format.figure('density', threshold));
+  const [sparser, denser] = format.units === 'metric' ? ['<', '>'] : ['>', '<'];
   const ranges = {
-    low: `< ${low}`,
+    low: `${sparser} ${low}`,
     moderate: `${low}–${moderate}`,
     high: `${moderate}–${high}`,
-    critical: `> ${high}`,
+    critical: `${denser} ${high}`,
   };
   return (
     <Scale

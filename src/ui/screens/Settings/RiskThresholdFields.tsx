@@ -18,17 +18,25 @@ const m = defineMessages({
   note: {
     id: 'settings.thresholdsNote',
     defaultMessage:
-      'For every project. A zone above its maximum density is always critical.',
+      'For every project. A zone that is denser than its maximum is always critical.',
   },
   moderate: {id: 'settings.moderateFrom', defaultMessage: 'Moderate from'},
-  high: {id: 'settings.highAbove', defaultMessage: 'High above'},
-  critical: {id: 'settings.criticalAbove', defaultMessage: 'Critical above'},
+  high: {
+    id: 'settings.highAbove',
+    defaultMessage: 'High {units, select, imperial {below} other {above}}',
+  },
+  critical: {
+    id: 'settings.criticalAbove',
+    defaultMessage: 'Critical {units, select, imperial {below} other {above}}',
+  },
   reset: {id: 'settings.resetThresholds', defaultMessage: 'Reset thresholds'},
 });
 
 export function RiskThresholdFields(): ReactElement {
   const {formatMessage} = useIntl();
-  const {riskThresholds, set} = usePreferences(preferences => preferences);
+  const {riskThresholds, units, set} = usePreferences(
+    preferences => preferences,
+  );
   // New fields after a reset, with no refused text left in them.
   const [resets, setResets] = useState(0);
   const isChanged = riskThresholds.some(
@@ -49,7 +57,7 @@ export function RiskThresholdFields(): ReactElement {
         {[m.moderate, m.high, m.critical].map((label, index) => (
           <NumberField
             key={index}
-            label={formatMessage(label)}
+            label={formatMessage(label, {units})}
             quantity="density"
             rule="riskThreshold"
             value={riskThresholds[index]!}

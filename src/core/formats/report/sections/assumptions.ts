@@ -1,6 +1,5 @@
 import {defineMessages} from '@formatjs/intl';
 
-import type {StandardValue} from '../../../checks/check';
 import {
   describeValue,
   sourceOfValue,
@@ -28,6 +27,13 @@ const m = defineMessages({
     id: 'report.riskThresholds',
     defaultMessage:
       'Risk thresholds: low below {low}, moderate up to {moderate}, high up to {high}, and critical above that or above a zone’s maximum density.',
+  },
+  riskByRoom: {
+    id: 'report.riskThresholdsByRoom',
+    description:
+      'Each threshold is the ground that a person has, so less is denser',
+    defaultMessage:
+      'Risk thresholds: low above {low}, moderate down to {moderate}, high down to {high}, and critical below that or where a zone is denser than its maximum.',
   },
   edition: {
     id: 'report.edition',
@@ -126,19 +132,6 @@ function scenarioFacts({plan, analysis, format}: ReportSource): Fact[] {
   ];
 }
 
-/** In feet, codes give a density as the ground that each person has. */
-function valueFact(
-  {plan: {standard}, format}: ReportSource,
-  value: StandardValue,
-): Fact {
-  const label = format.intl.formatMessage(value.label);
-  const text = describeValue(format, standard, value);
-  const isDensity = value.form === 'number' && value.quantity === 'density';
-  return isDensity && format.units === 'imperial'
-    ? [label, `${text} (${format.areaEach(standard[value.key])})`]
-    : [label, text];
-}
-
 /** Every value of the standard and of the scenario, as it was typed. */
 export function assumptionsSection(source: ReportSource): Section {
   const {plan, format, riskThresholds} = source;
@@ -149,7 +142,10 @@ export function assumptionsSection(source: ReportSource): Section {
   );
   const facts: Fact[] = [
     [t(terms.standard), standardName(format.intl, standard)],
-    ...STANDARD_VALUES.map(value => valueFact(source, value)),
+    ...STANDARD_VALUES.map((value): Fact => [
+      t(value.label),
+      describeValue(format, standard, value),
+    ]),
     ...scenarioFacts(source),
   ];
   return {
@@ -157,7 +153,14 @@ export function assumptionsSection(source: ReportSource): Section {
     blocks: [
       {kind: 'facts', facts},
       ...policyTable(source),
-      {kind: 'text', text: t(m.risk, {low, moderate, high})},
+      {
+        kind: 'text',
+        text: t(format.units === 'metric' ? m.risk : m.riskByRoom, {
+          low,
+          moderate,
+          high,
+        }),
+      },
       {kind: 'text', text: `${sourcesText(source)} ${t(m.edition)}`},
       ...notesOf(format.units === 'imperial' && t(m.converted)),
     ],

@@ -24,7 +24,7 @@ const method = defineMessages({
   capacity: {
     id: 'report.method.capacity',
     defaultMessage:
-      'Safe and maximum capacity are usable area × density, rounded down, and no more than a zone’s seats. A zone policy, or a zone’s own safe density, replaces the standard’s. Maximum capacity is no figure to plan for.',
+      'Safe and maximum capacity are usable area {units, select, imperial {÷ area per person} other {× density}}, rounded down, and no more than a zone’s seats. A zone policy, or a zone’s own safe density, replaces the standard’s. Maximum capacity is no figure to plan for.',
   },
   walks: {
     id: 'report.method.walks',
@@ -143,6 +143,7 @@ export function methodSection(source: ReportSource): Section {
     least: format.length(MIN_GAP_M),
     apart: format.length(SEPARATE_M),
     low: format.percent(ERRS.permittedLow),
+    units: format.units,
   };
   return {
     title: format.intl.formatMessage(m.method),

@@ -79,7 +79,7 @@ export function zoneSections(source: ReportSource): Section[] {
           c.usable,
           c.population,
           c.density,
-          c.perPerson,
+          ...columnIf(format.units === 'metric', c.perPerson),
           c.safe,
           c.max,
           c.risk,
