@@ -16,7 +16,7 @@ import {obstaclesOf} from './ground/obstacles';
 import {createSiteShapes} from './ground/shapes';
 import {policyFor} from './occupancy';
 import {gapsAt, IN_GAP_M} from './paths/gaps';
-import {BLOCKABLE_M} from './paths/layout';
+import {BLOCKABLE_M} from './paths/shortestLines';
 import {gapsAmong} from './paths/shutGaps';
 import {ceilDecimal, decimal} from './rounding';
 

@@ -1,6 +1,7 @@
 /** Connected components of the numbers below `count`, by union–find. */
 export type Components = {
-  join: (a: number, b: number) => void;
+  /** Returns the component that they are then in. */
+  join: (a: number, b: number) => number;
   /** The lowest number in the component. */
   of: (item: number) => number;
 };
@@ -17,11 +18,12 @@ export function createComponents(count: number): Components {
     }
     return root;
   }
-  function join(a: number, b: number): void {
+  function join(a: number, b: number): number {
     const one = of(a);
     const other = of(b);
     if (one < other) parents[other] = one;
     else if (other < one) parents[one] = other;
+    return one < other ? one : other;
   }
   return {join, of};
 }

@@ -20,8 +20,10 @@ export function step(from: Point, direction: Point, length: number): Point {
 
 /** The unit vector from `a` to `b`; east when they are one point. */
 export function heading(a: Point, b: Point): Point {
-  const length = distance(a, b);
-  return length > 0 ? step(ORIGIN, minus(b, a), 1 / length) : EAST;
+  const x = b.x - a.x;
+  const y = b.y - a.y;
+  const length = Math.sqrt(x * x + y * y);
+  return length > 0 ? {x: x / length, y: y / length} : EAST;
 }
 
 /** Degrees clockwise from north. */
@@ -54,9 +56,11 @@ export function least<Item>(
 ): Item | undefined {
   let best: Item | undefined;
   let lowest = Infinity;
-  for (const item of items) {
-    const value = score(item);
-    if (value < lowest) [best, lowest] = [item, value];
+  for (let i = 0; i < items.length; i++) {
+    const value = score(items[i]!);
+    if (!(value < lowest)) continue;
+    best = items[i];
+    lowest = value;
   }
   return best;
 }

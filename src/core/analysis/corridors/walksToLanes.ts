@@ -145,7 +145,9 @@ function* walksOn(
         legs,
         spot,
         Infinity,
-        to => grazes(corner, to) && sees(spot, to),
+        to =>
+          grazes(corner, to.x - corner.at.x, to.y - corner.at.y) &&
+          sees(spot, to),
       );
     if (way) cornerEnds.push(endOf(corner.index, lengthOf(corner.at, way)));
   }

@@ -74,7 +74,7 @@ function* survey(
 
 /**
  * No cross-section can be overfull that passes twice what all the exits do, as
- * nobody crosses one more than there and back. Rounded up, so that few edits change it.
+ * nobody crosses one more than there and back.
  */
 function longestSectionM({exits, standard}: Plan): number {
   const fastest = greatestOf(
@@ -82,7 +82,7 @@ function longestSectionM({exits, standard}: Plan): number {
     exit => (exit.flowRatePpmPerM ?? 0) / standard.flowRatePpmPerM,
   );
   const allM = sumOf(exits, ({widthM}) => widthM) * Math.max(1, fastest);
-  return Math.max(16, 2 ** Math.ceil(Math.log2(2 * allM)));
+  return Math.max(16, 2 * allM);
 }
 
 /** Keeps the last survey until an edit changes what it was made from. */

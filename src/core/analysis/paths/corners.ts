@@ -2,7 +2,6 @@ import type {Point} from '../../geometry/frame';
 import {heading} from '../../geometry/vectors';
 import type {Steps} from '../../steps';
 import type {Edge, Mesh, Vertex} from './mesh';
-import {inCone, windowOn, type Cone, type Window} from './sight';
 
 /** A vertex with half a turn or more of open ground round it. */
 export type Corner = {
@@ -26,6 +25,8 @@ export type Corners = {
 
 /** The sine of a bend too slight to matter. */
 const STRAIGHT = 1e-7;
+/** A point this near a wall's line is in line with the wall. */
+const IN_LINE_M = 1e-5;
 
 export const reversed = ({x, y}: Point): Point => ({x: -x, y: -y});
 
@@ -69,34 +70,11 @@ export function* findCorners(
   return corners;
 }
 
-/** Whether a taut line to the point only grazes the corner. */
-export function grazes({at, first, last}: Corner, point: Point): boolean {
-  const x = point.x - at.x;
-  const y = point.y - at.y;
+/** Whether a taut line that runs along (x, y) only grazes the corner. */
+export function grazes({first, last}: Corner, x: number, y: number): boolean {
   const a = x * first.y - y * first.x;
   const b = x * last.y - y * last.x;
-  return a * b >= 0 || Math.min(a * a, b * b) < 1e-12 * (x * x + y * y);
-}
-
-/** Adds the corner's windows within the cone, and an edge out of each neighbour there. */
-export function openCone(
-  {at, wall, walls}: Corner,
-  cone: Cone,
-  windows: Window[],
-  seen: Edge[],
-): void {
-  for (let spoke = wall; ; spoke = spoke.next.next.twin!) {
-    const whole = windowOn(at, spoke.next);
-    const isLast = (spoke.next.next.covers & walls) !== 0;
-    const hasRight = inCone(cone, whole.right);
-    if (hasRight || inCone(whole, cone.right)) {
-      const hasLeft = inCone(cone, whole.left);
-      if (hasRight) seen.push(whole.edge);
-      else whole.right = cone.right;
-      if (!hasLeft) whole.left = cone.left;
-      else if (isLast) seen.push(whole.edge.next);
-      windows.push(whole);
-    }
-    if (isLast) return;
-  }
+  return a < b
+    ? a > -IN_LINE_M || b < IN_LINE_M
+    : b > -IN_LINE_M || a < IN_LINE_M;
 }

@@ -16,6 +16,7 @@ import {
   OFF_GROUND,
   SOLID,
   STAGE,
+  type Edge,
   type Mesh,
   type Vertex,
 } from './mesh';
@@ -51,24 +52,50 @@ export function wallUp(mesh: Mesh, lines: Line[], cover: number): void {
   }
 }
 
+/** The walls that start at a vertex with another vertex or an edge straight ahead of it, nearer than this. */
+function wallsInTightPlaces({edges, vertices}: Mesh, withinM: number): Edge[] {
+  const isTight = new Uint8Array(vertices.length);
+  const walls: Edge[] = [];
+  const within = withinM * withinM;
+  for (let i = 0; i < edges.length; i++) {
+    const edge = edges[i]!;
+    if (edge.face.cover === SOLID) continue;
+    const {from, next, covers} = edge;
+    if (covers & OFF_GROUND) walls.push(edge);
+    const x = next.from.x - from.x;
+    const y = next.from.y - from.y;
+    const squared = x * x + y * y;
+    if (squared < within && !(covers & SOLID)) isTight[from.id] = 1;
+    const apex = next.next.from;
+    const apexX = apex.x - from.x;
+    const apexY = apex.y - from.y;
+    const off = x * apexY - y * apexX;
+    if (off * off >= within * squared) continue;
+    const along = x * apexX + y * apexY;
+    if (along >= 0 && along <= squared) isTight[apex.id] = 1;
+  }
+  return walls.filter(({from}) => isTight[from.id]);
+}
+
 /** Walls up the openings that are too narrow: for everybody, then between stages and gates' posts, then for walks on the ground. */
 export function* closeNarrowGaps(
   mesh: Mesh,
   hasStagesAndGates: boolean,
 ): Steps<void> {
+  let tight: Edge[] | undefined;
   for (const [walls, cover] of [
     [SOLID, SOLID],
     [GATES_OPEN, STAGE],
     [OFF_GROUND, GATE],
   ] as const) {
     if (cover === STAGE && !hasStagesAndGates) continue;
-    const corners = yield* findCorners(mesh, [walls]);
-    const lines = yield* shortestLines(corners, MIN_GAP_M);
-    wallUp(
-      mesh,
-      lines.filter(({widthM, endsOnGate}) => widthM < MIN_GAP_M && !endsOnGate),
-      cover,
+    tight ??= wallsInTightPlaces(mesh, MIN_GAP_M);
+    const corners = yield* findCorners(mesh, [walls], tight);
+    const lines = (yield* shortestLines(corners, MIN_GAP_M)).filter(
+      ({widthM, endsOnGate}) => widthM < MIN_GAP_M && !endsOnGate,
     );
+    if (lines.length > 0) tight = undefined;
+    wallUp(mesh, lines, cover);
   }
 }
 

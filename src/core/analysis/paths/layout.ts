@@ -1,19 +1,20 @@
 import {createComponents} from '../../geometry/components';
 import type {Point} from '../../geometry/frame';
 import {itemsNear} from '../../geometry/nearby';
-import {between, boxOf} from '../../geometry/planar';
+import {between, boxOf, distance} from '../../geometry/planar';
 import {step} from '../../geometry/vectors';
 import type {Steps} from '../../steps';
 import {cutAtGates, stretchesOpened, type Gate} from '../ground/gates';
 import type {Obstacles} from '../ground/obstacles';
 import {isClear, layLine} from './connect';
 import {findCorners, type Corners} from './corners';
+import {flowLimits} from './enclosures';
 import {linesAcrossFlares} from './flares';
 import {closeNarrowGaps, gapsAt, verticesOf} from './gaps';
-import {GATES_OPEN, OFF_GROUND, SOLID, type Mesh} from './mesh';
+import {GATE, GATES_OPEN, OFF_GROUND, SOLID, type Mesh} from './mesh';
 import {obstacleMesh} from './obstacleMesh';
 import {roomsOf, type Rooms} from './rooms';
-import {shortestLines, type Line} from './shortestLines';
+import {BLOCKABLE_M, endOn, shortestLines, type Line} from './shortestLines';
 
 /** An exit that is no gate. */
 export type FreeExit = {at: Point; widthM: number};
@@ -40,10 +41,10 @@ export type Layout = {
 
 export type OpenExits = {gates: Gate[]; others: FreeExit[]};
 
-/** One blockage can close a way under this width. */
-export const BLOCKABLE_M = 10;
 /** A way this narrow bounds a room even where another crosses it. */
 const NARROW_M = 2;
+/** As a share of the line's length. */
+const JUST_MISSES = 0.25;
 const HAIR_M = 1e-4;
 
 /** Every triangle has one cover, and openings too narrow to use are walled up. */
@@ -80,11 +81,9 @@ function* linesOnStages(
   const corners = yield* findCorners(mesh, [SOLID]);
   const isOnStage = (points: Point[], marginM: number): boolean =>
     itemsNear(stages, boxOf(points, marginM)).length > 0;
-  const lines = yield* shortestLines(
-    corners,
-    longestM,
-    corners.all.filter(({at}) => isOnStage([at], NARROW_M)),
-  );
+  const lines = yield* shortestLines(corners, longestM, {
+    from: corners.all.filter(({at}) => isOnStage([at], NARROW_M)),
+  });
   return lines.filter(
     ({ends: [a, b], endsOnGate}) =>
       !endsOnGate && isOnStage([between(a.at, b.at, 0.5)], NARROW_M),
@@ -101,17 +100,36 @@ function* linesToGateCorners(
   longestM: number,
 ): Steps<Line[]> {
   const standing = new Set(withGatesOpen.all.map(({at}) => at));
-  const corners = yield* findCorners(mesh, [OFF_GROUND]);
-  const lines = yield* shortestLines(
-    corners,
-    longestM,
-    corners.all.filter(({at}) => !standing.has(at)),
+  const {all: added} = yield* findCorners(
+    mesh,
+    [OFF_GROUND],
+    mesh.edges.filter(({covers, from}) => covers & GATE && !standing.has(from)),
   );
+  if (added.length === 0) return [];
+  const corners = yield* findCorners(mesh, [OFF_GROUND]);
+  const lines = yield* shortestLines(corners, longestM, {
+    from: corners.all.filter(({at}) => !standing.has(at)),
+  });
   return lines.map(line => ({
     ...line,
     ends: [line.ends[1], line.ends[0]],
     endsOnGate: true,
   }));
+}
+
+/**
+ * A line that just misses the end of a wall would cut a sliver off the triangle that it lies in.
+ * That triangle's edge parts the same rooms, and adds no vertex to the mesh.
+ */
+function alongEdge(line: Line): Line {
+  const [corner, {at, wall}] = line.ends;
+  if (wall.next.next.from !== corner.at) return line;
+  const isAtStart = distance(at, wall.from) < distance(at, wall.next.from);
+  const edge = isAtStart ? wall.next.next : wall.next;
+  const end = isAtStart ? wall.from : wall.next.from;
+  return edge.fixed || distance(at, end) > JUST_MISSES * line.widthM
+    ? line
+    : {...line, ends: [corner, endOn(wall, end)]};
 }
 
 /** Lays the narrow cross-sections into the mesh, narrowest first, so that they bound its rooms. */
@@ -130,7 +148,10 @@ function* layIn(
     .sort((a, b) => a.line.widthM - b.line.widthM);
   const vertices = verticesOf(
     mesh,
-    narrow.map(({line}) => line),
+    narrow.map(({line, index}) =>
+      // Who is trapped turns on exactly where a line that can be closed lies.
+      gaps.has(line) || sections[index]!.divides ? line : alongEdge(line),
+    ),
   );
   for (let i = 0; i < narrow.length; i++) {
     if (i % 64 === 0) yield;
@@ -157,7 +178,8 @@ export function* layOut(
   const mesh = yield* walledMesh(obstacles, gates);
   const corners = yield* findCorners(mesh, [GATES_OPEN]);
   const flares = yield* linesAcrossFlares(mesh, longestM);
-  const lines = (yield* shortestLines(corners, longestM)).concat(
+  const limits = yield* flowLimits(mesh);
+  const lines = (yield* shortestLines(corners, longestM, {limits})).concat(
     yield* linesOnStages(mesh, obstacles, longestM),
     yield* linesToGateCorners(mesh, corners, longestM),
     flares.ends,

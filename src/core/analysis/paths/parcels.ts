@@ -5,10 +5,11 @@ import {boxOf, centreOfMass, distance, type Box} from '../../geometry/planar';
 import {groupBy, sumOf} from '../../lists';
 import type {Steps} from '../../steps';
 import type {CrossingFinder} from './crossings';
-import {BLOCKABLE_M, type Layout} from './layout';
+import type {Layout} from './layout';
 import {spotAt, spotIn, type Spot} from './locate';
 import type {Mesh} from './mesh';
 import {NO_AREA_M2, type Cell} from './ownGround';
+import {BLOCKABLE_M} from './shortestLines';
 import {sees} from './sight';
 
 /** Some of a zone's ground, all in one room, whose people are taken to start from one spot. */

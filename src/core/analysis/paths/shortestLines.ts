@@ -1,10 +1,11 @@
 import type {Point} from '../../geometry/frame';
 import {distance, nearestOnSegment} from '../../geometry/planar';
-import {dot, heading, leftOf, minus, step} from '../../geometry/vectors';
+import {dot, heading, leftOf, ORIGIN} from '../../geometry/vectors';
 import type {Steps} from '../../steps';
-import {openCone, type Corner, type Corners} from './corners';
+import type {Corner, Corners} from './corners';
+import type {FlowLimits} from './enclosures';
 import {FREE, GATE, split, type Edge, type Mesh, type Vertex} from './mesh';
-import {inCone, widened, type Cone, type Window} from './sight';
+import {outlookFrom, widened, type Cone, type Window} from './sight';
 
 /** Where a line meets an obstacle: at the start of `wall`, or along it. */
 export type LineEnd = {at: Point; wall: Edge; inward: Point};
@@ -23,11 +24,8 @@ export type Line = {
 export const PARALLEL = 2e-3;
 /** A line that ends this near a vertex ends on it. */
 const SAME_END_M = 2e-3;
-/**
- * A line cannot be overfull when a chain of shorter ones alongside it is at most
- * this share of its length. The rest is room for those who stand between the two.
- */
-const CHAIN_SHARE = 0.8;
+/** One blockage can close a way under this width, so no such line is left out. */
+export const BLOCKABLE_M = 10;
 
 /**
  * Farther apart than this, the posts of two gates are joined only if they face each
@@ -35,8 +33,27 @@ const CHAIN_SHARE = 0.8;
  */
 const FAR_POSTS_M = 60;
 
-/** A window, with the open length of a chain from the eye to each end of its edge. */
-type ChainedWindow = Window & {rightM: number; leftM: number; widestM: number};
+/**
+ * A window, with limits to the flow across the lines through it, as far as its edge.
+ * Who crosses such a line also crosses a chain of edges beside it, or starts between the two.
+ */
+type Lookout = Omit<Window, 'rest'> & {
+  /** What can cross the chains from the eye to each end of the edge. */
+  rightM: number;
+  leftM: number;
+  /** What the people on the triangles so far add. */
+  standingM: number;
+  /** What can cross any line in the enclosure that holds those triangles. */
+  enclosedM: number;
+};
+
+/** Is told of a vertex that shows, by an edge out of it, or of a foot on a wall. No more than `mostM` can cross the line to it. */
+type Meeting = (
+  corner: Corner,
+  edge: Edge,
+  foot: Point | null,
+  mostM: number,
+) => void;
 
 /** To the millimetre, so that a gap drawn 0.5 m wide is that wide. */
 export const widthOf = (lengthM: number): number =>
@@ -56,7 +73,7 @@ function endAt({at, wall, first, last}: Corner): LineEnd {
   const bisector = {x: first.x + last.x, y: first.y + last.y};
   return dot(bisector, bisector) < 0.01
     ? endOn(wall, at)
-    : {at, wall, inward: heading(at, step(at, bisector, 1))};
+    : {at, wall, inward: heading(ORIGIN, bisector)};
 }
 
 function isPost({wall, walls}: Corner): boolean {
@@ -66,76 +83,120 @@ function isPost({wall, walls}: Corner): boolean {
   }
 }
 
-const openLength = (edge: Edge, walls: number): number =>
-  edge.covers & walls ? 0 : distance(edge.from, edge.next.from);
+function lookoutOn(
+  {edge, rightX, rightY, leftX, leftY}: Window,
+  limits: FlowLimits | undefined,
+): Lookout {
+  const right = edge.next.next.id;
+  const left = edge.next.id;
+  return {
+    edge,
+    rightX,
+    rightY,
+    leftX,
+    leftY,
+    rightM: limits?.acrossM[right] ?? Infinity,
+    leftM: limits?.acrossM[left] ?? Infinity,
+    standingM: limits?.standingM[edge.face.id] ?? Infinity,
+    enclosedM: limits
+      ? Math.min(limits.enclosedM[right]!, limits.enclosedM[left]!)
+      : Infinity,
+  };
+}
 
-/** Looks out from a corner. Adds an edge out of each vertex seen, and each wall met square on. */
+/** A line of this length may be left out when no more than this could cross it. */
+const isNeedless = (lengthM: number, mostM: number): boolean =>
+  lengthM > mostM && lengthM >= BLOCKABLE_M;
+
+/** Looks out from a corner, as far as a line could be overfull. */
 function lookAcross(
   corner: Corner,
   longestM: number,
-  seen: Edge[],
-  feet: LineEnd[],
+  limits: FlowLimits | undefined,
+  meet: Meeting,
 ): void {
   const {at: eye, walls} = corner;
-  const windows: Window[] = [];
-  openCone(corner, facing(corner), windows, seen);
-  const pending = windows.map(({right, left, edge}): ChainedWindow => ({
-    right,
-    left,
-    edge,
-    rightM: distance(eye, edge.from),
-    leftM: distance(eye, edge.next.from),
-    widestM: 0,
-  }));
+  const {x: eyeX, y: eyeY} = eye;
+  const {windows, beside} = outlookFrom(corner, facing(corner));
+  for (let i = 0; i < beside.length; i++) {
+    const edge = beside[i]!;
+    meet(corner, edge, null, limits?.enclosedM[edge.next.next.id] ?? Infinity);
+  }
+  const pending: Lookout[] = [];
+  for (let first = windows; first; first = first.rest)
+    pending.push(lookoutOn(first, limits));
   while (pending.length > 0) {
-    let {right, left, edge, rightM, leftM, widestM} = pending.pop()!;
-    for (;;) {
-      const {from} = edge;
-      const to = edge.next.from;
-      const foot = nearestOnSegment(eye, from, to);
-      const awayM = distance(eye, foot);
-      if (awayM > longestM) break;
-      const isWall = (edge.covers & walls) !== 0;
-      if (
-        (isWall || (edge.covers & GATE && edge.face.cover === FREE)) &&
-        foot !== from &&
-        foot !== to &&
-        inCone({right, left}, minus(foot, eye))
-      ) {
-        feet.push(endOn(edge, foot));
+    const lookout = pending.pop()!;
+    const {rightX, rightY} = lookout;
+    let {edge, leftX, leftY, rightM, leftM, standingM, enclosedM} = lookout;
+    /** Squared, the distance to one end of the edge. */
+    for (let toEnd = Infinity; ;) {
+      const {covers, from, next} = edge;
+      if (covers & walls || (covers & GATE && edge.face.cover === FREE)) {
+        const foot = nearestOnSegment(eye, from, next.from);
+        if (foot !== from && foot !== next.from) {
+          const x = foot.x - eyeX;
+          const y = foot.y - eyeY;
+          const chainM = Math.min(rightM, leftM) + standingM;
+          if (rightX * y >= rightY * x && x * leftY >= y * leftX)
+            meet(corner, edge, foot, Math.min(chainM, enclosedM));
+        }
+        if (covers & walls) break;
       }
-      if (isWall) break;
-      widestM = Math.max(widestM, distance(from, to));
-      if (Math.min(rightM, leftM) + widestM <= CHAIN_SHARE * awayM) break;
+
+      // The two chains share the edge between them, so one takes no more than the mean.
+      let reachM = longestM;
+      if (limits) {
+        const meanM =
+          (rightM + leftM + limits.acrossM[edge.id]!) / 2 + standingM;
+        if (meanM < reachM) reachM = meanM > BLOCKABLE_M ? meanM : BLOCKABLE_M;
+      }
+      if (
+        toEnd > reachM * reachM &&
+        distance(eye, nearestOnSegment(eye, from, next.from)) > reachM
+      )
+        break;
 
       const toApex = edge.twin!.next;
       const fromApex = toApex.next;
-      const apexM = Math.min(
-        rightM + openLength(toApex, walls),
-        leftM + openLength(fromApex, walls),
-      );
-      const way = minus(fromApex.from, eye);
-      const pastRight = right.x * way.y - right.y * way.x;
+      let apexM = Infinity;
+      if (limits) {
+        const byRightM = rightM + limits.acrossM[toApex.id]!;
+        const byLeftM = leftM + limits.acrossM[fromApex.id]!;
+        apexM = byRightM < byLeftM ? byRightM : byLeftM;
+        standingM += limits.standingM[toApex.face.id]!;
+        const outerM = limits.enclosedM[edge.id]!;
+        if (outerM > enclosedM) enclosedM = outerM;
+      }
+      const x = fromApex.from.x - eyeX;
+      const y = fromApex.from.y - eyeY;
+      toEnd = x * x + y * y;
+      const pastRight = rightX * y - rightY * x;
       if (pastRight < 0) {
         edge = fromApex;
         rightM = apexM;
         continue;
       }
-      const beforeLeft = way.x * left.y - way.y * left.x;
+      const beforeLeft = x * leftY - y * leftX;
       if (beforeLeft >= 0) {
-        seen.push(fromApex);
+        const chainM = apexM + standingM;
+        meet(corner, fromApex, null, chainM < enclosedM ? chainM : enclosedM);
         if (beforeLeft > 0) {
           pending.push({
-            right: way,
-            left,
             edge: fromApex,
+            rightX: x,
+            rightY: y,
+            leftX,
+            leftY,
             rightM: apexM,
             leftM,
-            widestM,
+            standingM,
+            enclosedM,
           });
         }
         if (pastRight === 0) break;
-        left = way;
+        leftX = x;
+        leftY = y;
       }
       edge = toApex;
       leftM = apexM;
@@ -143,20 +204,23 @@ function lookAcross(
   }
 }
 
-/** The locally shortest lines from these corners, up to a length. */
+/** The locally shortest lines from these corners, up to a length. With `limits`, only those that could be overfull. */
 export function* shortestLines(
   {all, byEdge}: Corners,
   longestM: number,
-  from: Corner[] = all,
+  {from = all, limits}: {from?: Corner[]; limits?: FlowLimits} = {},
 ): Steps<Line[]> {
   const lines: Line[] = [];
   const joined = new Set<number>();
   const reachM = longestM + SAME_END_M;
+  const ends = new Array<LineEnd | undefined>(all.length);
+  const endOf = (corner: Corner): LineEnd =>
+    (ends[corner.index] ??= endAt(corner));
 
   function add(corner: Corner, end: LineEnd, lengthM: number): void {
     const {walls} = corner;
     lines.push({
-      ends: [endAt(corner), end],
+      ends: [endOf(corner), end],
       widthM: widthOf(lengthM),
       walls,
       endsOnGate: (end.wall.covers & walls) === 0,
@@ -167,37 +231,37 @@ export function* shortestLines(
       Math.min(a.index, b.index) * all.length + Math.max(a.index, b.index);
     if (joined.has(pair)) return;
     joined.add(pair);
-    add(a, endAt(b), lengthM);
+    add(a, endOf(b), lengthM);
   }
-  function addFrom(corner: Corner): void {
-    const seen: Edge[] = [];
-    const feet: LineEnd[] = [];
-    lookAcross(corner, reachM, seen, feet);
-    for (let i = 0; i < feet.length; i++) {
-      const {at, wall} = feet[i]!;
-      const lengthM = distance(corner.at, at);
-      const beside = distance(at, wall.from) < SAME_END_M ? wall : wall.next;
-      const other = distance(at, beside.from) < SAME_END_M && byEdge[beside.id];
+  const meet: Meeting = (corner, edge, foot, mostM) => {
+    if (foot) {
+      const lengthM = distance(corner.at, foot);
+      if (lengthM > reachM || isNeedless(lengthM, mostM)) return;
+      const beside = distance(foot, edge.from) < SAME_END_M ? edge : edge.next;
+      const other =
+        distance(foot, beside.from) < SAME_END_M && byEdge[beside.id];
       if (other) join(corner, other, lengthM);
-      else add(corner, feet[i]!, lengthM);
+      else add(corner, endOn(edge, foot), lengthM);
+      return;
     }
-    for (let i = 0; i < seen.length; i++) {
-      const other = byEdge[seen[i]!.id];
-      if (!other) continue;
-      const lengthM = distance(corner.at, other.at);
-      if (lengthM > FAR_POSTS_M && isPost(corner) && isPost(other)) continue;
-      if (
-        lengthM <= reachM &&
-        inCone(facing(other), minus(corner.at, other.at))
-      ) {
-        join(corner, other, lengthM);
-      }
-    }
-  }
+    const other = byEdge[edge.id];
+    if (!other) return;
+    // The line is no shorter from along either of the other corner's walls.
+    const {at, first, last} = other;
+    const x = corner.at.x - at.x;
+    const y = corner.at.y - at.y;
+    const lengthM = Math.sqrt(x * x + y * y);
+    const leanM = PARALLEL * lengthM;
+    if (x * first.x + y * first.y > leanM || x * last.x + y * last.y > leanM)
+      return;
+    if (lengthM > reachM || isNeedless(lengthM, mostM)) return;
+    if (lengthM > FAR_POSTS_M && isPost(corner) && isPost(other)) return;
+    join(corner, other, lengthM);
+  };
 
   for (let i = 0; i < from.length; i++) {
-    if (i % 16 === 0) yield;
-    addFrom(from[i]!);
+    if (i % 32 === 0) yield;
+    lookAcross(from[i]!, reachM, limits, meet);
   }
   return lines;
 }

@@ -1,24 +1,30 @@
 import type {Point} from '../../geometry/frame';
 import {turn} from '../../geometry/planar';
-import {minus} from '../../geometry/vectors';
+import {grazes, type Corner} from './corners';
 import type {Spot} from './locate';
 import {wallsFor, type Edge} from './mesh';
 
 /** The directions from `right` anticlockwise to `left`, under a half turn. */
 export type Cone = {right: Point; left: Point};
-/** The part of an edge that the eye looks out through. */
-export type Window = Cone & {edge: Edge};
-
-/** What an eye sees: an edge out of each vertex, and any of the spots that it looks for. */
-export type View<Sought extends Spot> = {
-  edges: Edge[];
-  spots: Sought[];
-  /** By face id. */
-  sought: readonly (Sought[] | undefined)[];
+/** A cone on an edge that the eye looks out through, and the windows that wait behind it. */
+export type Window = {
+  edge: Edge;
+  rightX: number;
+  rightY: number;
+  leftX: number;
+  leftY: number;
+  rest: Window | null;
 };
+/** The windows round an eye, and an edge out of each vertex beside it. */
+export type Outlook = {windows: Window | null; beside: Edge[]};
 
-export const inCone = ({right, left}: Cone, way: Point): boolean =>
-  right.x * way.y >= right.y * way.x && way.x * left.y >= way.y * left.x;
+/** What an eye looks for: corners by the edges out of them, and other nodes by their faces. */
+export type Sought = {
+  corners: readonly (Corner | undefined)[];
+  spots: readonly ((Point & {node: number})[] | undefined)[];
+};
+/** Nodes, and how far off each is. */
+export type View = {others: number[]; lengthsM: number[]};
 
 export function widened({right, left}: Cone, radians: number): Cone {
   return {
@@ -27,70 +33,125 @@ export function widened({right, left}: Cone, radians: number): Cone {
   };
 }
 
-export function windowOn(eye: Point, edge: Edge): Window {
-  return {
-    right: minus(edge.from, eye),
-    left: minus(edge.next.from, eye),
-    edge,
-  };
+/** What lies within a cone from a corner. */
+export function outlookFrom(
+  {at, wall, walls}: Corner,
+  {right, left}: Cone,
+): Outlook {
+  const beside: Edge[] = [];
+  let windows: Window | null = null;
+  let x = wall.next.from.x - at.x;
+  let y = wall.next.from.y - at.y;
+  let pastRight = right.x * y - right.y * x;
+  let isIn = pastRight >= 0 && x * left.y >= y * left.x;
+  for (let edge = wall.next; ; edge = edge.next.twin!.next) {
+    const {from: to, covers} = edge.next;
+    const toX = to.x - at.x;
+    const toY = to.y - at.y;
+    const toPastRight = right.x * toY - right.y * toX;
+    const isToIn = toPastRight >= 0 && toX * left.y >= toY * left.x;
+    if (isIn) beside.push(edge);
+    if (isIn || (pastRight <= 0 && toPastRight >= 0)) {
+      windows = {
+        edge,
+        rightX: isIn ? x : right.x,
+        rightY: isIn ? y : right.y,
+        leftX: isToIn ? toX : left.x,
+        leftY: isToIn ? toY : left.y,
+        rest: windows,
+      };
+    }
+    if (covers & walls) {
+      if (isToIn) beside.push(edge.next);
+      return {windows, beside};
+    }
+    x = toX;
+    y = toY;
+    pastRight = toPastRight;
+    isIn = isToIn;
+  }
+}
+
+function see({others, lengthsM}: View, node: number, x: number, y: number) {
+  others.push(node);
+  lengthsM.push(Math.sqrt(x * x + y * y));
 }
 
 /**
- * Triangular expansion (Bungiu and others, 2014). Uses up `windows`, and adds
- * to the view what shows through them.
+ * Triangular expansion (Bungiu and others, 2014). Adds to the view the spots that
+ * show, and the corners that a line from the eye grazes.
  */
-export function look<Sought extends Spot>(
-  eye: Point,
-  windows: Window[],
+export function look(
+  {x: eyeX, y: eyeY}: Point,
+  {windows, beside}: Outlook,
   walls: number,
-  {edges, spots, sought}: View<Sought>,
+  {corners, spots}: Sought,
+  view: View,
 ): void {
-  const {x: eyeX, y: eyeY} = eye;
-  while (windows.length > 0) {
-    let {right, left, edge} = windows.pop()!;
+  for (let i = 0; i < beside.length; i++) {
+    const corner = corners[beside[i]!.id];
+    if (corner === undefined) continue;
+    const x = corner.at.x - eyeX;
+    const y = corner.at.y - eyeY;
+    if (grazes(corner, x, y)) see(view, corner.index, x, y);
+  }
+  while (windows !== null) {
+    const {rightX, rightY} = windows;
+    let {edge, leftX, leftY} = windows;
+    windows = windows.rest;
     while ((edge.covers & walls) === 0) {
       const toApex = edge.twin!.next;
-      const inside = sought[toApex.face.id];
+      const inside = spots[toApex.face.id];
       if (inside !== undefined) {
         for (let i = 0; i < inside.length; i++) {
           const spot = inside[i]!;
           const x = spot.x - eyeX;
           const y = spot.y - eyeY;
-          if (right.x * y >= right.y * x && x * left.y >= y * left.x) {
-            spots.push(spot);
-          }
+          if (rightX * y >= rightY * x && x * leftY >= y * leftX)
+            see(view, spot.node, x, y);
         }
       }
-      const fromApex = toApex.next;
-      const x = fromApex.from.x - eyeX;
-      const y = fromApex.from.y - eyeY;
-      const pastRight = right.x * y - right.y * x;
-      if (pastRight < 0) {
-        edge = fromApex;
-        continue;
-      }
-      const beforeLeft = x * left.y - y * left.x;
+      edge = toApex.next;
+      const x = edge.from.x - eyeX;
+      const y = edge.from.y - eyeY;
+      const pastRight = rightX * y - rightY * x;
+      if (pastRight < 0) continue;
+      const beforeLeft = x * leftY - y * leftX;
       if (beforeLeft >= 0) {
-        edges.push(fromApex);
-        const way = {x, y};
-        if (beforeLeft > 0) windows.push({right: way, left, edge: fromApex});
+        const corner = corners[edge.id];
+        if (corner !== undefined && grazes(corner, x, y))
+          see(view, corner.index, x, y);
+        if (beforeLeft > 0 && (edge.covers & walls) === 0)
+          windows = {edge, rightX: x, rightY: y, leftX, leftY, rest: windows};
         if (pastRight === 0) break;
-        left = way;
+        leftX = x;
+        leftY = y;
       }
       edge = toApex;
     }
   }
 }
 
-export function viewFrom<Sought extends Spot>(
-  spot: Spot,
-  sought: View<Sought>['sought'],
-): View<Sought> {
-  const {edge, id} = spot.face;
-  const edges = [edge, edge.next, edge.next.next];
-  const view = {edges, spots: sought[id]?.slice() ?? [], sought};
-  const windows = edges.map(side => windowOn(spot, side));
-  look(spot, windows, wallsFor(spot.face), view);
+/** Looks all round from a spot. */
+export function viewFrom(spot: Spot, sought: Sought): View {
+  const {x, y, face} = spot;
+  const view: View = {others: [], lengthsM: []};
+  sought.spots[face.id]?.forEach(at => see(view, at.node, at.x - x, at.y - y));
+  const beside = [face.edge, face.edge.next, face.edge.next.next];
+  let windows: Window | null = null;
+  for (let i = 0; i < 3; i++) {
+    const edge = beside[i]!;
+    const {from, next} = edge;
+    windows = {
+      edge,
+      rightX: from.x - x,
+      rightY: from.y - y,
+      leftX: next.from.x - x,
+      leftY: next.from.y - y,
+      rest: windows,
+    };
+  }
+  look(spot, {windows, beside}, wallsFor(face), sought, view);
   return view;
 }
 
@@ -101,19 +162,24 @@ export function wallAhead(
   walls: number,
   onCrossing?: (edge: Edge) => void,
 ): Edge | null {
+  const {x, y} = spot;
+  const dx = target.x - x;
+  const dy = target.y - y;
   let edge = spot.face.edge;
+  let wasRight = dx * (edge.from.y - y) < dy * (edge.from.x - x);
   for (let tries = 0; ; tries++, edge = edge.next) {
     if (tries === 3) return null;
-    const isAhead =
-      turn(spot, target, edge.from) < 0 &&
-      turn(spot, target, edge.next.from) >= 0;
-    if (isAhead) break;
+    const to = edge.next.from;
+    const isRight = dx * (to.y - y) < dy * (to.x - x);
+    if (wasRight && !isRight) break;
+    wasRight = isRight;
   }
   while (turn(edge.from, edge.next.from, target) < 0) {
     if (edge.covers & walls) return edge;
     onCrossing?.(edge);
     const {next} = edge.twin!;
-    edge = turn(spot, target, next.next.from) >= 0 ? next : next.next;
+    const apex = next.next.from;
+    edge = dx * (apex.y - y) < dy * (apex.x - x) ? next.next : next;
   }
   return null;
 }

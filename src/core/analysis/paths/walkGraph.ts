@@ -2,13 +2,13 @@ import type {Point} from '../../geometry/frame';
 import {between, boxOf, distance} from '../../geometry/planar';
 import {EAST} from '../../geometry/vectors';
 import type {Steps} from '../../steps';
-import {findCorners, grazes, openCone, reversed, type Corner} from './corners';
+import {findCorners, reversed, type Corner} from './corners';
 import type {CrossingFinder} from './crossings';
 import type {Layout} from './layout';
 import {spotAt, spotIn, type Spot} from './locate';
-import {FREE, OFF_GROUND, OFF_STAGE, STAGE, type Edge, type Mesh} from './mesh';
+import {FREE, OFF_GROUND, OFF_STAGE, STAGE, type Mesh} from './mesh';
 import {crossingOf, type Graph, type Legs} from './search';
-import {look, viewFrom, widened, type Cone, type Window} from './sight';
+import {look, outlookFrom, viewFrom, widened, type Cone} from './sight';
 
 /**
  * A visibility graph. A shortest walk bends only at corners, and only grazes
@@ -24,7 +24,8 @@ export type WalkGraph = Graph & {
   legsFrom: (spot: Spot) => Legs;
 };
 
-type Stop = Spot & {node: number; kind: 'door' | 'step' | 'open ground'};
+type Stop = Point & {node: number};
+type Kind = 'corner' | 'door' | 'step' | 'open ground';
 
 const WEST = {x: -1, y: 0};
 const STEP_SPACING_M = 4;
@@ -96,52 +97,49 @@ export function* walkGraph(
   const {all, byEdge} = yield* findCorners(mesh, [OFF_GROUND, OFF_STAGE]);
   const nodes = all.map(({at}) => noLegs(at));
   const none = new Array<undefined>(mesh.faces.length).fill(undefined);
-  const link = (a: number, b: number): void => {
-    const lengthM = distance(nodes[a]!.at, nodes[b]!.at);
-    addLeg(nodes[a]!, b, lengthM);
-    addLeg(nodes[b]!, a, lengthM);
-  };
-  function grazedFrom(eye: Point, seen: Edge[]): number[] {
-    const grazed: number[] = [];
-    for (let i = 0; i < seen.length; i++) {
-      const corner = byEdge[seen[i]!.id];
-      if (corner !== undefined && grazes(corner, eye))
-        grazed.push(corner.index);
-    }
-    return grazed;
-  }
 
   // Corner to corner.
-  for (const corner of all) {
-    if (corner.index % 16 === 0) yield;
-    const windows: Window[] = [];
-    const edges: Edge[] = [];
-    for (const cone of northward(corner))
-      openCone(corner, cone, windows, edges);
-    look(corner.at, windows, corner.walls, {edges, spots: [], sought: none});
-    const grazed = grazedFrom(corner.at, edges);
-    for (let i = 0; i < grazed.length; i++) link(corner.index, grazed[i]!);
+  const corners = {corners: byEdge, spots: none};
+  for (let i = 0; i < all.length; i++) {
+    if (i % 32 === 0) yield;
+    const corner = all[i]!;
+    const legs = nodes[i]!;
+    const known = legs.others.length;
+    const cones = northward(corner);
+    for (let c = 0; c < cones.length; c++) {
+      const outlook = outlookFrom(corner, cones[c]!);
+      look(corner.at, outlook, corner.walls, corners, legs);
+    }
+    for (let leg = known; leg < legs.others.length; leg++)
+      addLeg(nodes[legs.others[leg]!]!, i, legs.lengthsM[leg]!);
   }
 
   // Each other node to the corners, and to the earlier nodes of other kinds.
   const stopsIn: (Stop[] | undefined)[] = none.slice();
   const endsIn: (Stop[] | undefined)[] = none.slice();
-  function addStop(spot: Spot, kind: Stop['kind']): number {
+  const stops = {corners: byEdge, spots: stopsIn};
+  const ends = {corners: byEdge, spots: endsIn};
+  const kinds = all.map((): Kind => 'corner');
+  function addStop(spot: Spot, kind: Kind): number {
     const {x, y, face} = spot;
-    const stop = {x, y, face, node: nodes.push(noLegs(spot)) - 1, kind};
-    const {edges, spots} = viewFrom(spot, kind === 'door' ? none : stopsIn);
-    // No walk goes on from a door, so only the door has a leg between the two.
-    const join = (door: number, other: number): void =>
-      addLeg(nodes[door]!, other, distance(nodes[door]!.at, nodes[other]!.at));
-    for (const corner of grazedFrom(spot, edges))
-      (kind === 'door' ? join : link)(stop.node, corner);
-    for (const other of spots)
-      if (other.kind !== kind)
-        (other.kind === 'door' ? join : link)(other.node, stop.node);
+    const node = nodes.push(noLegs(spot)) - 1;
+    kinds.push(kind);
+    const {others, lengthsM} = viewFrom(
+      spot,
+      kind === 'door' ? corners : stops,
+    );
+    for (let i = 0; i < others.length; i++) {
+      const other = others[i]!;
+      if (kinds[other] === kind) continue;
+      // No walk goes on from a door, so only the door has a leg between the two.
+      if (kinds[other] !== 'door') addLeg(nodes[node]!, other, lengthsM[i]!);
+      if (kind !== 'door') addLeg(nodes[other]!, node, lengthsM[i]!);
+    }
+    const stop = {x, y, node};
     (stopsIn[face.id] ??= []).push(stop);
     if (kind === 'door' || face.cover === STAGE)
       (endsIn[face.id] ??= []).push(stop);
-    return stop.node;
+    return node;
   }
   const doorNodes = new Map<Spot, number>();
   for (const door of doors) {
@@ -158,10 +156,7 @@ export function* walkGraph(
   );
 
   function legsFrom(spot: Spot): Legs {
-    const {edges, spots} = viewFrom(spot, endsIn);
-    const others = grazedFrom(spot, edges);
-    for (let i = 0; i < spots.length; i++) others.push(spots[i]!.node);
-    const lengthsM = others.map(node => distance(spot, nodes[node]!.at));
+    const {others, lengthsM} = viewFrom(spot, ends);
     return {at: spot, others, lengthsM, crossed: new Array(others.length)};
   }
   for (const legs of nodes) legs.crossed = new Array(legs.others.length);
@@ -175,7 +170,7 @@ export function* walkGraph(
       )),
     corners: all,
     doorNodes,
-    isDoor: node => node >= all.length && node < all.length + doors.length,
+    isDoor: node => kinds[node] === 'door',
     openGround,
     legsFrom,
   };

@@ -1,0 +1,85 @@
+/*
+ * Whoever crosses a line in a pen also leaves by one of the pen's gaps. So that line
+ * passes no more than the gaps do, twice over for those who cross it and come back.
+ */
+import {createComponents} from '../../geometry/components';
+import {distance, turn} from '../../geometry/planar';
+import type {Steps} from '../../steps';
+import {GATE, GATES_OPEN, type Edge, type Mesh} from './mesh';
+
+/** What a mesh tells of the flows on it with gates open, each as the width that such a flow fills. */
+export type FlowLimits = {
+  /** By edge: the most that can cross it. */
+  acrossM: number[];
+  /** By edge: the most that can cross a line that stays in the same enclosure. */
+  enclosedM: number[];
+  /** By face: what the people who stand on it add. */
+  standingM: number[];
+};
+
+/** The people on this much ground pass a metre of width in 0.4 min, at 2 to a m². */
+export const GROUND_M2_PER_M = 16;
+/** Wider openings are not worth trying as the ways out of an enclosure. */
+const WIDEST_GAP_M = 16;
+
+/** Joins the triangles across their edges, widest first. Each union is an enclosure. */
+export function* flowLimits({edges, faces}: Mesh): Steps<FlowLimits> {
+  const acrossM = new Array<number>(edges.length).fill(0);
+  const standingM = new Array<number>(faces.length).fill(0);
+  /** By face, and then by union: the width of all the ways out. */
+  const waysOutM = standingM.slice();
+  const wide: Edge[] = [];
+  const narrow: Edge[] = [];
+  for (let i = 0; i < edges.length; i++) {
+    if (i % 4096 === 0) yield;
+    const edge = edges[i]!;
+    const {face, twin, from, next} = edge;
+    if (face.cover & GATES_OPEN) continue;
+    if (edge === face.edge) {
+      standingM[face.id] =
+        turn(from, next.from, next.next.from) / (2 * GROUND_M2_PER_M);
+    }
+    if (!twin) waysOutM[face.id] = Infinity;
+    if (edge.covers & GATES_OPEN || twin!.id < i) continue;
+    const lengthM = distance(from, next.from);
+    acrossM[i] = acrossM[twin!.id] = lengthM;
+    waysOutM[face.id]! += lengthM;
+    waysOutM[twin!.face.id]! += lengthM;
+    (lengthM < WIDEST_GAP_M ? narrow : wide).push(edge);
+  }
+  const open = wide.concat(
+    narrow.sort((a, b) => acrossM[b.id]! - acrossM[a.id]!),
+  );
+  yield;
+
+  // The enclosure that each edge makes: its ways out, and the next one round it.
+  const leastM = new Array<number>(open.length);
+  const within = new Array<number | undefined>(open.length);
+  const latest = new Array<number>(faces.length).fill(-1);
+  const unions = createComponents(faces.length);
+  for (let i = 0; i < open.length; i++) {
+    if (i % 4096 === 0) yield;
+    const {id, face, twin} = open[i]!;
+    const one = unions.of(face.id);
+    const other = unions.of(twin!.face.id);
+    if (latest[one]! >= 0) within[latest[one]!] = i;
+    if (latest[other]! >= 0) within[latest[other]!] = i;
+    const bothM = waysOutM[one]! + (one === other ? 0 : waysOutM[other]!);
+    const union = unions.join(one, other);
+    leastM[i] = waysOutM[union] = bothM - 2 * acrossM[id]!;
+    latest[union] = i;
+  }
+
+  const enclosedM = new Array<number>(edges.length).fill(Infinity);
+  for (let i = open.length - 1; i >= 0; i--) {
+    const outer = within[i];
+    if (outer !== undefined && leastM[outer]! < leastM[i]!)
+      leastM[i] = leastM[outer]!;
+    const {id, twin, covers} = open[i]!;
+    // The lines through a gate also tell how wide it is.
+    const mostM = covers & GATE ? Infinity : 2 * leastM[i]!;
+    enclosedM[id] = enclosedM[twin!.id] = mostM;
+    if (mostM < acrossM[id]!) acrossM[id] = acrossM[twin!.id] = mostM;
+  }
+  return {acrossM, enclosedM, standingM};
+}
