@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {defineMessages} from 'react-intl';
-import {StyleSheet, View} from 'react-native';
+import {Platform, StyleSheet, View} from 'react-native';
 import Svg, {Rect} from 'react-native-svg';
 
 import type {Risk} from '../../../core/analysis/results';
@@ -130,7 +130,8 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: space.m,
   },
-  scale: {flexDirection: 'row', gap: space.xs},
-  step: {flex: 1},
+  scale: {flexDirection: 'row', flexWrap: 'wrap', gap: space.xs},
+  // A browser can enlarge text without telling us. Widen the step, and break no word.
+  step: {flex: 1, ...Platform.select({web: {minWidth: 'auto'} as const})},
   small: {flexShrink: 1, fontSize: 13},
 });

@@ -116,10 +116,11 @@ export function StatusPill(): ReactElement {
             ? colours.hairline
             : colours.ground
         }
-        maxFontSizeMultiplier={MOST_FONT_SCALE}>
+        maxFontSizeMultiplier={MOST_FONT_SCALE}
+        style={styles.people}>
         {people}
       </Text>
-      <View style={styles.verdict}>
+      <View style={[styles.verdict, time !== name && styles.wraps]}>
         <Badge
           small
           verdict={isUnfinished ? 'failed' : verdict}
@@ -154,12 +155,16 @@ const styles = StyleSheet.create({
     ...shadow,
   },
   pressed: {backgroundColor: colours.darkBlue},
+  people: {textAlign: 'center'},
   verdict: {
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.xs + 2,
+    justifyContent: 'center',
+    columnGap: space.xs + 2,
   },
+  // Large text puts the time on a line of its own. A name is cut short instead.
+  wraps: {flexWrap: 'wrap'},
   time: {flexShrink: 1},
   track: {
     position: 'absolute',

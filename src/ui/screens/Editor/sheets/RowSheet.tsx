@@ -1,6 +1,6 @@
 import {useState, type ReactElement} from 'react';
 import {defineMessages} from 'react-intl';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {checkCount, checkSpacing} from '../../../../core/editing/repeat';
 import {describeProblem, PlanProblem} from '../../../../core/plan/problem';
@@ -50,6 +50,10 @@ const m = defineMessages({
   },
 });
 
+/** The sheet's heading, and a margin under its buttons. */
+const ROUND_BODY = 72;
+const USUAL_HEIGHT = 250;
+
 type Props = {task: RowTask; onHeight: (pixels: number) => void};
 
 export function RowSheet({task, onHeight}: Props): ReactElement {
@@ -59,6 +63,8 @@ export function RowSheet({task, onHeight}: Props): ReactElement {
   const plan = useProject(state => state.plan);
   const [isCountValid, setCountValid] = useState(true);
   const [isSpacingValid, setSpacingValid] = useState(true);
+  const [bodyHeight, setBodyHeight] = useState(0);
+  const {fontScale} = useWindowDimensions();
   const {source, settings, guide, start} = task;
   const row = rowFor(plan, task);
   const isRefused = row instanceof PlanProblem;
@@ -71,11 +77,19 @@ export function RowSheet({task, onHeight}: Props): ReactElement {
     <Panel
       label={title}
       testID="editor.row"
-      restingHeight={250}
+      // Tall enough to show its buttons, however the text has wrapped.
+      restingHeight={Math.max(
+        USUAL_HEIGHT,
+        (bodyHeight + ROUND_BODY) / fontScale,
+      )}
       onHeight={onHeight}
       onClose={close}
       header={<SheetHeader title={title} lines={1} onClose={close} />}>
-      <View style={styles.body}>
+      <View
+        style={styles.body}
+        onLayout={({nativeEvent: {layout}}) =>
+          setBodyHeight(before => Math.max(before, layout.height))
+        }>
         {isRefused ? (
           <Text variant="label" role="alert" colour={colours.danger}>
             {describeProblem(format, row)}
