@@ -74,6 +74,5 @@ module.exports = {
   catchPrintJob,
   downloadExport,
   fullPlan,
-  pagesOf,
   printExport,
 };

@@ -26,7 +26,8 @@ main { counter-reset: part }
 section > * + *, section > :first-child:not(h2) { margin-top: 7pt }
 .note { break-before: avoid }
 .short { break-inside: avoid }
-.project { font-size: 15pt; margin: 3pt 0 10pt }
+.project { font-size: 15pt; margin: 3pt 0 }
+.disclaimer { font-size: 8pt; font-weight: bold; margin-bottom: 7pt }
 .stamp { display: inline-block; margin-bottom: 9pt; padding: 3pt 8pt; border: 1.5pt solid; font-weight: bold; letter-spacing: 0.5pt }
 .particulars { display: grid; grid-template-columns: repeat(4, 1fr); gap: 5pt 12pt; font-size: 9pt; line-height: 1.3; padding: 7pt 0; margin-bottom: 12pt; border: solid ${PAPER.hairline}; border-width: 0.5pt 0 }
 .wide { grid-column: 1 / -1 }
@@ -77,10 +78,9 @@ figcaption svg { margin-right: 3pt; vertical-align: middle }
 .signatures { display: flex; gap: 22pt; padding-top: 6pt; break-inside: avoid }
 .signatures div { flex: 1 }
 .signatures p { margin-top: 26pt; border-top: 0.7pt solid ${PAPER.text}; font-size: 8pt; color: ${PAPER.quiet} }
-footer { margin-top: 16pt; padding-top: 6pt; border-top: 1pt solid ${PAPER.darkBlue}; font-weight: bold }
 `;
 
-/** iOS prints no margin boxes, so nothing may be said in them alone. */
+/** iOS prints no margin boxes, so nothing may be said in them alone: the first page has their words in its header. */
 export function printStyles(runningHead: string, runningFoot: string): Markup {
   const margin = `font: 7pt ${FONT}; color: ${PAPER.quiet}`;
   return new Markup(`
@@ -90,6 +90,6 @@ export function printStyles(runningHead: string, runningFoot: string): Markup {
   @bottom-left { content: ${cssString(runningFoot)}; ${margin}; width: 165mm }
   @bottom-right { content: counter(page) " / " counter(pages); ${margin} }
 }
-@page :first { @top-left { content: "" } }
+@page :first { @top-left { content: "" } @bottom-left { content: "" } }
 ${BODY}`);
 }

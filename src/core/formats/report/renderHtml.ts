@@ -131,16 +131,14 @@ export function renderHtml(report: Report): string {
     section =>
       markup`<section class="${section.title && isShort(section) && 'short'}">${section.title && markup`<h2>${section.title}</h2>`}${section.blocks.map(block => blockHtml(block, hasSitePlan))}</section>\n`,
   );
-  // Kept with the last section, or it could be left alone on a page.
-  const ending = markup`<div class="short">${sections.pop()}<footer>${disclaimer}</footer></div>`;
   const runningHead = [title, projectName, stamp].filter(Boolean).join(' · ');
   return markup`<!doctype html>
 <html lang="${report.language}"><head><meta charset="utf-8">
 <meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">
 <title>${title}: ${projectName}</title>
 <style>${printStyles(runningHead, disclaimer)}</style></head><body>
-<header>${stamp && markup`<p class="stamp">${stamp}</p>`}<h1>${title}</h1><p class="project">${projectName}</p><dl class="particulars">${report.particulars.map(particularHtml)}</dl></header>
-<main>${sections}${ending}</main>
+<header>${stamp && markup`<p class="stamp">${stamp}</p>`}<h1>${title}</h1><p class="project">${projectName}</p><p class="disclaimer">${disclaimer}</p><dl class="particulars">${report.particulars.map(particularHtml)}</dl></header>
+<main>${sections}</main>
 </body></html>
 `.source;
 }
