@@ -1,6 +1,7 @@
 import {DEFAULT_STANDARD, SHIPPED_STANDARDS} from '../plan/standards';
 import {fixtureText} from '../testing/cases';
-import {readProjectFile, writeProjectFile} from './projectFile';
+import {writeProjectFile} from './projectFile';
+import {readProjectFile} from '../testing/readProjectFile';
 import {AWKWARD_NAME} from './testing/samples';
 
 const text = fixtureText('project-v1.json');

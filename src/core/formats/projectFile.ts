@@ -3,7 +3,7 @@ import {defineMessages} from '@formatjs/intl';
 import {PlanProblem} from '../plan/problem';
 import type {Plan} from '../plan/records';
 import {parsePlan} from '../plan/validate';
-import {isObject, jsonByLines, numberIfNumeric, parseJson} from './json';
+import {isObject, jsonByLines, numberIfNumeric} from './json';
 
 const m = defineMessages({
   otherFormat: {
@@ -20,6 +20,7 @@ const m = defineMessages({
 const FORMAT = 'crowd-capacity-plan';
 const VERSION = 2;
 
+/** The whole plan, or a PlanProblem that names the object and the cause. */
 export function planFromProjectData(data: unknown): Plan {
   if (!isObject(data) || data.format !== FORMAT) {
     throw new PlanProblem(m.otherFormat, {format: FORMAT});
@@ -33,11 +34,6 @@ export function planFromProjectData(data: unknown): Plan {
     });
   }
   return parsePlan(plan);
-}
-
-/** The whole plan, or a PlanProblem that names the object and the cause. */
-export function readProjectFile(text: string): Plan {
-  return planFromProjectData(parseJson(text));
 }
 
 export function writeProjectFile(plan: Plan): string {

@@ -1,7 +1,8 @@
 import {objectsAt} from '../editing/hitTest';
 import {geoJson} from '../formats/exporting/geoJson';
 import {kml} from '../formats/exporting/kml';
-import {readProjectFile, writeProjectFile} from '../formats/projectFile';
+import {writeProjectFile} from '../formats/projectFile';
+import {readProjectFile} from '../testing/readProjectFile';
 import {sitePlanSection} from '../formats/report/drawing/sitePlan';
 import {reportSource} from '../formats/testing/reportSource';
 import {importAsProject} from '../formats/testing/samples';

@@ -1,4 +1,4 @@
-import {readProjectFile} from '../formats/projectFile';
+import {readProjectFile} from './readProjectFile';
 import {fixtureText} from './cases';
 
 /** A worked plan, such as 'capacity/rectangle'. */

@@ -5,7 +5,7 @@ import {english as intl} from '../../text/english';
 import {addShapes} from '../importing/addShapes';
 import {projectFromShapes} from '../importing/projectFromShapes';
 import {readFile} from '../importing/readFile';
-import {readProjectFile} from '../projectFile';
+import {readProjectFile} from '../../testing/readProjectFile';
 
 export const AWKWARD_NAME = '<b>&"Ü"</b> ]]> 🎪';
 

@@ -8,7 +8,7 @@ import {safeFileName} from '../../../core/formats/exporting/fileName';
 import {EXPORT_FORMATS} from '../../../core/formats/exporting/registry';
 import {projectFromShapes} from '../../../core/formats/importing/projectFromShapes';
 import {readFile} from '../../../core/formats/importing/readFile';
-import {readProjectFile} from '../../../core/formats/projectFile';
+import {readProjectFile} from '../../../core/testing/readProjectFile';
 import {DEFAULT_RISK_THRESHOLDS} from '../../../core/plan/records';
 import {createFormatter} from '../../../core/text/formatter';
 
