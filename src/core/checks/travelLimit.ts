@@ -65,7 +65,10 @@ export const travelLimit: Check<Detail> = {
   advice: m.advice,
   fixes: (found, trial) => [
     ...otherExits(trial, [found.detail.id]),
-    addExits(trial, found, [found.detail.id], {isForWalk: true}),
+    addExits(trial, found, [found.detail.id], {
+      isForWalk: true,
+      withinM: found.detail.limitM,
+    }),
   ],
 
   requirement(wording) {

@@ -34,11 +34,11 @@ const m = defineMessages({
 });
 
 const USUAL_WIDTH_M = 2;
-/** Past this, the width that is lacking goes to several exits. */
+/** Past this, the width that is lacking goes to a few exits. */
 const WIDE_EXIT_M = 8;
-/** Each try is a whole analysis. Giving up only offers no fix. */
-const MOST_EXITS = 6;
-const MOST_TRIES = 9;
+const FEW_EXITS = 3;
+/** The search ends after this many tries in a row that get nowhere. Each is a whole analysis. */
+const MOST_IDLE_TRIES = 6;
 const MOST_ZONES = 8;
 const PLACES = 72;
 /** A new exit keeps this much farther from the others than it must. */
@@ -51,6 +51,8 @@ type Options = {
   lackingM?: number;
   /** The finding is at the place that needs an exit near it. */
   isForWalk?: boolean;
+  /** How near. */
+  withinM?: number;
 };
 
 type Crowd = {at: Point; people: number}[];
@@ -73,7 +75,7 @@ function widthFor(
       ? 0
       : sumOf(others, ({widthM}) => widthM) / others.length;
   const wantedM = lackingM
-    ? lackingM / Math.min(MOST_EXITS / 2, Math.ceil(lackingM / WIDE_EXIT_M))
+    ? lackingM / Math.min(FEW_EXITS, Math.ceil(lackingM / WIDE_EXIT_M))
     : Math.min(likeOthersM, WIDE_EXIT_M);
   const widthM = Math.max(USUAL_WIDTH_M, standard.minExitWidthM, wantedM);
   return ceilDecimal(widthM * 2) / 2;
@@ -177,7 +179,13 @@ export function* addExits(
 
   function bestPlace(): ExitPlace | undefined {
     const needy = toPoint(left.at);
-    if (options.isForWalk) return least(places, ({at}) => distance(at, needy));
+    if (options.isForWalk) {
+      const walkTo = ({at}: ExitPlace): number => distance(at, needy);
+      return least(
+        places.filter(place => walkTo(place) <= (options.withinM ?? Infinity)),
+        walkTo,
+      );
+    }
     const doors = [...serving, ...added.map(({exit}) => exit)].map(pointOf);
     const walks = crowd.map(({at}) =>
       Math.min(...doors.map(door => distance(door, at))),
@@ -185,11 +193,9 @@ export function* addExits(
     return least(places, place => costOf(crowd, walks, place));
   }
 
-  for (
-    let tries = 0;
-    tries < MOST_TRIES && added.length < MOST_EXITS;
-    tries++
-  ) {
+  // Each try uses up a place, so it ends.
+  for (let idle = 0; idle < MOST_IDLE_TRIES;) {
+    idle++;
     const place = bestPlace();
     if (!place) return null;
     const exit = {...newExit(plan, toPosition(place.at), zoneIds), widthM};
@@ -204,7 +210,13 @@ export function* addExits(
       return yield* withNoneToSpare(trial, all, fix);
     // It may have become another finding, as when a queue gives way to a long walk.
     const now = after.left ?? left;
-    added.push({exit, place, hasEased: now.excess < EASED * left.excess});
+    const hasEased = now.excess < EASED * left.excess;
+    // Of many walks that are as long as each other, an exit mends one.
+    const isElsewhere =
+      options.isForWalk &&
+      distance(toPoint(now.at), toPoint(left.at)) > SEPARATE_M;
+    if (hasEased || isElsewhere) idle = 0;
+    added.push({exit, place, hasEased});
     left = now;
   }
   return null;

@@ -116,6 +116,26 @@ describe('new exits', () => {
     expect(analyse(fixed).zones[0].farthestM).toBeLessThanOrEqual(45);
   });
 
+  const tent = (lengthM, widthM) =>
+    under(
+      planOf({
+        zones: [{rings: [rectangle(0, 0, lengthM, widthM)], population: 2000}],
+        exits: [door(30, 0)],
+      }),
+      {maxTravelM: 18},
+    );
+
+  test('are as many as a long marquee needs', () => {
+    const plan = tent(100, 30);
+    const fixed = fixOf(plan, 'travel-limit', 'add-exit').apply(plan);
+    expect(fixed.exits.length).toBeGreaterThan(8);
+    expect(analyse(fixed).zones[0].farthestM).toBeLessThanOrEqual(18);
+  });
+
+  test('are not offered where the middle is too far from every wall', () => {
+    expect(checked(tent(100, 50)).fixes('travel-limit')).toEqual([]);
+  });
+
   test('bring a long street within the target', () => {
     const plan = workedPlan('evacuation/long-street');
     const fixed = fixOf(plan, 'slow-queue', 'add-exit').apply(plan);

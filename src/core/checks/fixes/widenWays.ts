@@ -33,8 +33,8 @@ export type Need = {openings: Opening[]} & ({eachM: number} | {factor: number});
 /** An opening, and the width that it is to have. */
 type Widened = {opening: Opening; widthM: number};
 
-/** Giving up offers no fix, so it errs toward no pass. */
-const MOST_ROUNDS = 16;
+/** The search ends after this many rounds in a row that take in no other opening. */
+const MOST_IDLE_ROUNDS = 16;
 /** An opening that has come this near to its new width has taken it. */
 const TAKEN_M = 0.02;
 
@@ -135,7 +135,8 @@ export function* widenWays<Detail>(
     chosen.find(one => isSameOpening(one.opening, opening));
 
   let need = needOf(found.detail);
-  for (let round = 0; need && round < MOST_ROUNDS; round++) {
+  let mostChosen = 0;
+  for (let idle = 0; need && idle < MOST_IDLE_ROUNDS; idle++) {
     for (const opening of need.openings) {
       const asked = chosenAs(opening);
       if (!asked || opening.widthM >= asked.widthM - TAKEN_M) continue;
@@ -168,6 +169,7 @@ export function* widenWays<Detail>(
     if (raised.length === 0) return null;
     const replaced = raised.map(({opening}) => chosenAs(opening));
     chosen = [...chosen.filter(one => !replaced.includes(one)), ...raised];
+    if (chosen.length > mostChosen) [mostChosen, idle] = [chosen.length, 0];
 
     const fix = widening(trial.plan, chosen);
     const after = yield* trial.after(fix);
