@@ -99,9 +99,12 @@ function divide(pieces: Piece[], axis: 'X' | 'Y'): Division | null {
 
 /** The part of the region left of a → b. */
 export function sideOf(region: Region, a: Point, b: Point): Region {
-  return region
-    .map(ring => keepLeft(ring, a, b))
-    .filter(ring => ring.length > 0);
+  const kept: Region = [];
+  for (let i = 0; i < region.length; i++) {
+    const ring = keepLeft(region[i]!, a, b);
+    if (ring.length > 0) kept.push(ring);
+  }
+  return kept;
 }
 
 /**

@@ -1,13 +1,11 @@
 import {polygonsOf, union, type Region} from '../../geometry/clip';
 import {sideOf} from '../../geometry/coverage';
-import {boxOf, centreOfMass, distance} from '../../geometry/planar';
+import {distance} from '../../geometry/planar';
 import {heading, leftOf, step} from '../../geometry/vectors';
 import {greatestOf} from '../../lists';
 import type {Steps} from '../../steps';
 import {zoneGround} from '../evacuation/zoneGround';
-import {spotIn} from '../paths/locate';
-import type {Cell} from '../paths/ownGround';
-import {midline, partLeftOf} from '../paths/parcels';
+import {partsOf, type Cell} from '../paths/cells';
 import type {Access} from '.';
 import type {ReachBand} from './figures';
 import type {SurveyedPlan} from './reach';
@@ -31,14 +29,13 @@ function* sorted(
   for (const pending = [...cells]; pending.length > 0; yield) {
     const cell = pending.pop()!;
     const points = cell.rings.flat();
-    const centre = spotIn(cell.face, centreOfMass(cell.rings));
+    const {centre} = cell;
     const radiusM = greatestOf(points, point => distance(centre, point));
     const way = wayFrom(centre);
     const walkM = lengthOf(centre, way);
     const [first, last] = [bandOf(walkM - radiusM), bandOf(walkM + radiusM)];
     if (first < last && radiusM > SMALL_M) {
-      const [a, b] = midline(boxOf(points));
-      pending.push(...partLeftOf(cell, a, b), ...partLeftOf(cell, b, a));
+      pending.push(...partsOf(cell));
       continue;
     }
     let rest = cell.rings;

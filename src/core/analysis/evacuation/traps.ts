@@ -18,16 +18,14 @@ const knownStands = createMemo<Stand[]>();
 
 export const standsOf = ({zones}: Site): Stand[] =>
   knownStands.get([zones], () =>
-    zones.flatMap(({starts}, zone) =>
-      [...groupBy(starts, ({parcel}) => parcel.at.face.room)].map(
-        ([room, own]) => ({
-          zone,
-          room,
-          share: sumOf(own, ({share}) => share),
-          areaM2: sumOf(own, ({parcel}) => parcel.areaM2),
-        }),
-      ),
-    ),
+    zones.flatMap(({starts}, zone) => {
+      const cells = starts.flatMap(({parcel}) => parcel.cells);
+      const zoneM2 = sumOf(cells, cell => cell.areaM2);
+      return [...groupBy(cells, ({face}) => face.room)].map(([room, own]) => {
+        const areaM2 = sumOf(own, cell => cell.areaM2);
+        return {zone, room, share: areaM2 / zoneM2, areaM2};
+      });
+    }),
   );
 
 /** Stands that share their fate over these connections: in one component, with the same exits. */

@@ -16,6 +16,8 @@ import {widestWays, type Narrowest} from './widestWays';
 const NOOK_M2 = 10;
 /** Two traps, one inside the other, that hold about the same people are one cause. */
 const SAME_TRAP = 0.8;
+/** Lines that cross leave slivers, so a trap is inside another that holds all but this share of its people. */
+const STRAYS = 0.01;
 
 export const isOverOneExit = (site: Site, stands: Stand[]): boolean =>
   roundDecimal(peopleIn(site, stands), 6) > oneExitLimit(site.plan.standard);
@@ -71,8 +73,13 @@ function soleWays(site: Site, traps: Trap[]): Crowding[] {
     .sort((a, b) => b.crowding.people - a.crowding.people);
   const causes: {stands: Set<Stand>; traps: typeof over}[] = [];
   for (const trap of over) {
-    const outer = causes.find(({stands}) =>
-      trap.stands.every(stand => stands.has(stand)),
+    const outer = causes.find(
+      ({stands}) =>
+        peopleIn(
+          site,
+          trap.stands.filter(stand => !stands.has(stand)),
+        ) <=
+        STRAYS * trap.crowding.people,
     );
     const first = outer?.traps[0]!.crowding;
     if (!outer) causes.push({stands: new Set(trap.stands), traps: [trap]});

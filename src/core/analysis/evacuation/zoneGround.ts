@@ -62,14 +62,12 @@ export function zoneGround(
       const own = yield* ownGroundOf(survey.layout, shapes, index);
       yield;
       const parcels: ZoneGround['parcels'] = [];
-      for (const parcel of yield* parcelsOf(
-        survey.layout,
-        survey.crossings,
-        own.cells,
-        count,
-      )) {
-        parcels.push({...parcel, legs: survey.graph.legsFrom(parcel.at)});
-        yield;
+      const all = yield* parcelsOf(survey.layout, own.cells, count);
+      for (let i = 0; i < all.length; i++) {
+        if (i % 16 === 15) yield;
+        const {at, areaM2, cells, lookout} = all[i]!;
+        const legs = survey.graph.legsFrom(at);
+        parcels.push({at, areaM2, cells, lookout, legs});
       }
       return {...own, parcels};
     },

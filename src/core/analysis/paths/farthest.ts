@@ -2,12 +2,13 @@ import FlatQueue from 'flatqueue';
 
 import type {Region} from '../../geometry/clip';
 import type {Point} from '../../geometry/frame';
-import {boxOf, centreOfMass, distance, turn} from '../../geometry/planar';
+import {distance, turn} from '../../geometry/planar';
 import type {Steps} from '../../steps';
+import {partsOf, type Cell} from './cells';
 import {spotIn, type Spot} from './locate';
 import {wallsFor, type Edge} from './mesh';
-import {isOnGround, type Cell} from './ownGround';
-import {midline, partLeftOf, type Parcel} from './parcels';
+import {isOnGround} from './ownGround';
+import {walkWithin, type Parcel} from './parcels';
 import {wallAhead} from './sight';
 
 /** Whoever sees `at` has a walk of their distance to it, plus `restM`. */
@@ -27,32 +28,49 @@ const KEPT_WAYPOINTS = 3;
 /** Lowers the patch's bound to the longest walk by way of a point that all of it sees. */
 function boundBy(patch: Patch, from: Point, restM: number): void {
   let far = from;
-  let farM = -1;
-  for (const ring of patch.cell.rings) {
+  let squared = -1;
+  const {rings} = patch.cell;
+  for (let r = 0; r < rings.length; r++) {
+    const ring = rings[r]!;
     for (let i = 0; i < ring.length; i++) {
-      const awayM = distance(from, ring[i]!);
-      if (awayM <= farM) continue;
-      farM = awayM;
+      const x = ring[i]!.x - from.x;
+      const y = ring[i]!.y - from.y;
+      const own = x * x + y * y;
+      if (own <= squared) continue;
+      squared = own;
       far = ring[i]!;
     }
   }
-  if (restM + farM >= patch.lengthM) return;
-  patch.lengthM = restM + farM;
+  const lengthM = restM + Math.sqrt(squared);
+  if (lengthM >= patch.lengthM) return;
+  patch.lengthM = lengthM;
   patch.at = far;
 }
 
+/** The corners of a cell that are farthest to each side, as seen from a point outside it. */
+function sidesOf({rings, centre}: Cell, from: Point): [Point, Point] {
+  let right: Point = centre;
+  let left = right;
+  for (let r = 0; r < rings.length; r++) {
+    const ring = rings[r]!;
+    for (let i = 0; i < ring.length; i++) {
+      if (turn(from, right, ring[i]!) < 0) right = ring[i]!;
+      else if (turn(from, left, ring[i]!) > 0) left = ring[i]!;
+    }
+  }
+  return [right, left];
+}
+
 function tryWaypoint(patch: Patch, {at, restM}: Waypoint): void {
-  const {face, rings} = patch.cell;
-  const centre = spotIn(face, centreOfMass(rings));
+  const {face, centre} = patch.cell;
   // All of the cell sees the point if its sight lines all cross the same edges.
+  let sides: [Point, Point] | undefined;
   let isSeenWhole = true;
   const noteEdge = ({from, next}: Edge): void => {
-    isSeenWhole &&= rings.every(ring =>
-      ring.every(
-        point =>
-          turn(point, at, from) < 1e-6 && turn(point, at, next.from) > -1e-6,
-      ),
-    );
+    if (!isSeenWhole) return;
+    sides ??= sidesOf(patch.cell, at);
+    isSeenWhole =
+      turn(at, sides[1], from) > -1e-6 && turn(at, sides[0], next.from) < 1e-6;
   };
   if (wallAhead(centre, at, wallsFor(face), noteEdge)) return;
   if (isSeenWhole) boundBy(patch, at, restM);
@@ -80,7 +98,7 @@ export function* farthest(
         waypoints: [way],
         isTried: false,
       };
-      boundBy(patch, cell.centre, restM + cell.awayM);
+      boundBy(patch, cell.centre, restM + walkWithin(parcel, cell));
       queue.push(patch, -patch.lengthM);
     }
   }
@@ -88,7 +106,7 @@ export function* farthest(
   let found: Farthest = {lengthM: -Infinity, at: parcels[0]!.parcel.at};
   let atMostM = 0;
   for (let turns = 1; queue.length > 0; turns++) {
-    if (turns % 8 === 0) yield;
+    if (turns % 16 === 0) yield;
     const patch = queue.pop()!;
     if (!patch.isTried && patch.lengthM > Math.max(enoughM, found.lengthM)) {
       for (const way of patch.waypoints) tryWaypoint(patch, way);
@@ -116,23 +134,14 @@ export function* farthest(
       tryWaypoint(patch, way);
       patch.waypoints = [way, ...patch.waypoints].slice(0, KEPT_WAYPOINTS);
     }
-    const box = boxOf(cell.rings.flat());
+    const {box} = cell;
     if (box.maxX - box.minX + box.maxY - box.minY < TINY_M) {
       atMostM = Math.max(atMostM, patch.lengthM);
     } else if (isSettled()) {
       queue.push(patch, -patch.lengthM);
     } else {
-      const [a, b] = midline(box);
-      for (const half of [
-        ...partLeftOf(cell, a, b),
-        ...partLeftOf(cell, b, a),
-      ]) {
-        const part = {
-          ...patch,
-          cell: half,
-          at: centreOfMass(half.rings),
-          isTried: false,
-        };
+      for (const half of partsOf(cell)) {
+        const part = {...patch, cell: half, at: half.centre, isTried: false};
         if (way) boundBy(part, spot, distance(spot, way.at) + way.restM);
         queue.push(part, -part.lengthM);
       }

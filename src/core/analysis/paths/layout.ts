@@ -13,7 +13,7 @@ import {linesAcrossFlares} from './flares';
 import {closeNarrowGaps, gapsAt, verticesOf} from './gaps';
 import {GATE, GATES_OPEN, OFF_GROUND, SOLID, type Mesh} from './mesh';
 import {obstacleMesh} from './obstacleMesh';
-import {roomsOf, type Rooms} from './rooms';
+import {blocksOf, roomsOf, type Rooms} from './rooms';
 import {BLOCKABLE_M, endOn, shortestLines, type Line} from './shortestLines';
 
 /** An exit that is no gate. */
@@ -35,6 +35,8 @@ export type Layout = {
   mesh: Mesh;
   sections: CrossSection[];
   rooms: Rooms;
+  /** By room: its block. A block is one room, or a few that are very small for the ways between them. */
+  blocks: number[];
   /** The cross-sections that closing each open exit would shut. */
   gapsOf: Map<FreeExit, number[]>;
 };
@@ -219,5 +221,12 @@ export function* layOut(
     }));
   yield* layIn(mesh, lines, sections, gaps);
   yield;
-  return {obstacles, mesh, sections, rooms: roomsOf(mesh), gapsOf};
+  const rooms = roomsOf(mesh);
+  yield;
+  const closable = new Set([...gapsOf.values()].flat());
+  const blocks = blocksOf(rooms, section => {
+    const {widthM, divides} = sections[section]!;
+    return divides || closable.has(section) || widthM < NARROW_M ? 0 : widthM;
+  });
+  return {obstacles, mesh, sections, rooms, blocks, gapsOf};
 }

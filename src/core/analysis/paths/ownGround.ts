@@ -10,51 +10,62 @@ import type {Point} from '../../geometry/frame';
 import {itemsNear} from '../../geometry/nearby';
 import {boxOf, distance, ringsContain, turn} from '../../geometry/planar';
 import {footOn} from '../../geometry/stations';
+import {heading, leftOf, step} from '../../geometry/vectors';
 import {distinct} from '../../lists';
 import type {Steps} from '../../steps';
 import {withoutAreas, type Area} from '../ground/area';
 import {areaFor} from '../ground/obstacles';
 import {piecesNear, type ZoneOutline} from '../ground/shapes';
+import {cellOf, NO_AREA_M2, type Cell} from './cells';
 import {MIN_GAP_M} from './gaps';
 import type {Layout} from './layout';
 import {facesIn} from './locate';
 import {FREE, STAGE, wallsFor, type Face} from './mesh';
 
-/** The part of some ground that lies in one triangle, so all in sight of itself. */
-export type Cell = {face: Face; rings: Region; areaM2: number};
 /** Where a zone's people stand. `rings` holds the cells, and maybe obstacles too. */
 export type OwnGround = {rings: Region; cells: Cell[]};
 
 /** This much ground with no walk cuts a zone off. Less is a speck. */
 export const CUT_OFF_M2 = 1;
-export const NO_AREA_M2 = 1e-4;
+/** Zones that share no more than this only touch. */
+const TOUCHING_M2 = 0.01;
 const ON_EDGE_M = 1e-3;
 const SHARP_TURN = (2 * Math.PI) / 3;
 
-function cellsOf(faces: Face[], rings: Region): Cell[] {
+function cellsOf(faces: Face[], region: Region): Cell[] {
+  const rings = region.map(ring => ({ring, box: boxOf(ring)}));
   const cells: Cell[] = [];
   for (let i = 0; i < faces.length; i++) {
     const face = faces[i]!;
     const {from, next} = face.edge;
     const triangle = [from, next.from, next.next.from];
-    const inside = rings
-      .map(ring => insideConvex(ring, triangle))
-      .filter(ring => ring.length > 2);
-    const areaM2 = regionArea(inside);
-    if (areaM2 > NO_AREA_M2) cells.push({face, rings: inside, areaM2});
+    const near = rings.length > 1 ? itemsNear(rings, boxOf(triangle)) : rings;
+    const inside: Region = [];
+    for (let r = 0; r < near.length; r++) {
+      const ring = insideConvex(near[r]!.ring, triangle);
+      if (ring.length > 2) inside.push(ring);
+    }
+    const cell = cellOf(face, inside);
+    if (cell) cells.push(cell);
   }
   return cells;
 }
 
 /** Whether the zone's outline leaves the cell no more than a thin strip along a wall. */
-function hugsWall({face, rings, areaM2}: Cell): boolean {
+function hugsWall({face, rings, areaM2, centre}: Cell, zone: Region): boolean {
+  const walls = wallsFor(face);
   for (let i = 0, edge = face.edge; i < 3; i++, edge = edge.next) {
-    if ((edge.covers & wallsFor(face)) === 0) continue;
+    if ((edge.covers & walls) === 0) continue;
     const {from, next} = edge;
     const to = next.from;
     if (areaM2 > turn(from, to, next.next.from) / 2 - NO_AREA_M2) return false;
-    const least = MIN_GAP_M * distance(from, to);
-    if (rings[0]!.every(point => turn(from, to, point) < least)) return true;
+    const lengthM = distance(from, to);
+    if (rings[0]!.some(point => turn(from, to, point) >= MIN_GAP_M * lengthM))
+      continue;
+    // It may be only the triangle that is thin there.
+    const outM = MIN_GAP_M - turn(from, to, centre) / lengthM;
+    if (!ringsContain(zone, step(centre, leftOf(heading(from, to)), outM)))
+      return true;
   }
   return false;
 }
@@ -100,10 +111,12 @@ export function* ownGround(
     over,
   );
   const cells = cellsOf(faces, drawn);
-  const thin = cells.filter(hugsWall);
+  const thin = cells.filter(cell => hugsWall(cell, drawn));
   const isPlain =
-    drawn === rings && rings.length === 1 && !comesToPoint(rings[0]!);
-  if (isPlain && thin.length === 0) return {rings, cells};
+    drawn.length === 1 &&
+    regionArea(rings) - regionArea(drawn) < TOUCHING_M2 &&
+    !comesToPoint(drawn[0]!);
+  if (isPlain && thin.length === 0) return {rings: drawn, cells};
   yield;
 
   // Within one plain outline, only the obstacles beside a thin cell can bound a sliver.

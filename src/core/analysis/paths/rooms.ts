@@ -1,4 +1,5 @@
 import {createComponents} from '../../geometry/components';
+import {turn} from '../../geometry/planar';
 import {FREE, STAGE, type Face, type Mesh} from './mesh';
 
 /** A way from one room into the next, over a cross-section. */
@@ -11,6 +12,8 @@ export type Rooms = {
   links: RoomLink[];
   /** From a room on a stage to one that people step off into. */
   steps: Omit<RoomLink, 'section'>[];
+  /** By room. */
+  areasM2: number[];
 };
 
 /** The room of the open ground beyond all obstacles. */
@@ -18,12 +21,14 @@ export const OUTSIDE = 0;
 
 /** Gives each triangle that people can stand on its room. */
 export function roomsOf(mesh: Mesh): Rooms {
-  const rooms: Rooms = {count: 0, links: [], steps: []};
+  const rooms: Rooms = {count: 0, links: [], steps: [], areasM2: []};
   const fill = (start: Face): void => {
     if ((start.cover & (FREE | STAGE)) === 0 || start.room >= 0) return;
     const room = (start.room = rooms.count++);
+    let twiceM2 = 0;
     for (const pending = [start]; pending.length > 0;) {
       let {edge} = pending.pop()!;
+      twiceM2 += turn(edge.from, edge.next.from, edge.next.next.from);
       for (let i = 0; i < 3; i++, edge = edge.next) {
         const beyond = edge.twin?.face;
         if (!beyond || beyond.room === room) continue;
@@ -47,10 +52,36 @@ export function roomsOf(mesh: Mesh): Rooms {
         }
       }
     }
+    rooms.areasM2.push(twiceM2 / 2);
   };
   fill(mesh.corner.edge.face);
   mesh.faces.forEach(fill);
   return rooms;
+}
+
+/** At 2 people to a m², half this much ground passes a metre of width in 3 seconds. */
+const BLOCK_M2_PER_M = 4;
+
+const fits = (areaM2: number, widthM: number): boolean =>
+  areaM2 <= BLOCK_M2_PER_M * widthM;
+
+/** By room: joins those that are so small that it hardly matters on which side of the way between them people start. */
+export function blocksOf(
+  {count, links, areasM2}: Rooms,
+  widthOf: (section: number) => number,
+): number[] {
+  const {join, of} = createComponents(count);
+  const blocksM2 = areasM2.slice();
+  const ways = links
+    .map(({from, to, section}) => ({from, to, widthM: widthOf(section)}))
+    .filter(({from, to, widthM}) => fits(areasM2[from]! + areasM2[to]!, widthM))
+    .sort((a, b) => b.widthM - a.widthM);
+  for (const {from, to, widthM} of ways) {
+    const bothM2 = blocksM2[of(from)]! + blocksM2[of(to)]!;
+    if (of(from) !== of(to) && fits(bothM2, widthM))
+      blocksM2[join(from, to)] = bothM2;
+  }
+  return areasM2.map((_, room) => of(room));
 }
 
 export type Connections = {
