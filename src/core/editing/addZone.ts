@@ -5,6 +5,7 @@ import {frameAt} from '../geometry/frame';
 import {boxOf} from '../geometry/planar';
 import {checkZoneShape} from '../geometry/validity';
 import {zoneRings} from '../geometry/zoneRings';
+import {isVehicleGate} from '../objects/exit';
 import {newZone} from '../plan/create';
 import {setLinks} from '../plan/exitLinks';
 import {nextNumber} from '../plan/numbering';
@@ -13,6 +14,7 @@ import type {TextIntl} from '../text/formatter';
 import {outlinesNear, sizeOf} from './nearby';
 import {centreOf} from './objects';
 import {added, type Change} from './outcome';
+import {nearestZone} from './placeExit';
 
 const m = defineMessages({
   name: {id: 'editing.zoneName', defaultMessage: 'Zone {number}'},
@@ -55,10 +57,24 @@ function exitsAround(plan: Plan, zone: Zone): string[] {
   return [];
 }
 
+/** Exits that serve no zone, and would have been linked to this one had it been drawn first. */
+function exitsWaiting(plan: Plan, zone: Zone): string[] {
+  const withZone = {...plan, zones: [...plan.zones, zone]};
+  return plan.exits
+    .filter(
+      exit =>
+        exit.zoneIds.length === 0 &&
+        !isVehicleGate(exit) &&
+        nearestZone(withZone, exit.point.coordinates) === zone,
+    )
+    .map(({id}) => id);
+}
+
 export function addZone(plan: Plan, shape: ZoneShape, intl: TextIntl): Change {
   const problem = checkZoneShape(shape);
   if (problem) throw problem;
   const zone = newZone(plan, freeName(plan, intl), shape);
-  const linked = setLinks(plan, exitsAround(plan, zone), [zone.id], true);
+  const exitIds = [...exitsAround(plan, zone), ...exitsWaiting(plan, zone)];
+  const linked = setLinks(plan, exitIds, [zone.id], true);
   return added(linked, 'zones', zone);
 }

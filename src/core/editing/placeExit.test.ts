@@ -26,6 +26,26 @@ test('an exit on an empty site has no zones', () => {
   expect(site().draw(exit, [0, 0]).zoneIds).toEqual([]);
 });
 
+test('a zone takes the exits that were placed before it, if it is their nearest', () => {
+  const s = site();
+  const far = s.draw(rectangle, [200, 0], [240, 40]);
+  const [, , gate, unlinked] = [0, 40, 20, 200].map(x => s.draw(exit, [x, 0]));
+  const linked = s.draw(exit, [0, 20]);
+  for (const {id} of s.plan.exits.filter(one => one !== linked)) {
+    s.plan = updateRecord(s.plan, 'exits', id, {zoneIds: []});
+  }
+  s.plan = updateRecord(s.plan, 'exits', gate.id, {use: 'vehicles'});
+
+  const field = s.draw(rectangle, [0, 0], [40, 40]);
+  expect(s.plan.exits).toMatchObject([
+    {zoneIds: [field.id]},
+    {zoneIds: [field.id]},
+    {id: gate.id, zoneIds: []},
+    {id: unlinked.id, zoneIds: []},
+    {id: linked.id, zoneIds: [far.id]},
+  ]);
+});
+
 test('an opening between two zones is a gap, and the pen gains the real exits', () => {
   const {s, field, pen} = fieldWithPen();
   s.draw(exit, [80, 30]);
