@@ -10,6 +10,7 @@ import {
 } from '../geometry/track';
 import {least} from '../geometry/vectors';
 import {sumOf} from '../lists';
+import {createMemo} from '../memo';
 import {coverOf} from '../objects/footprint';
 import {newBarrier} from '../plan/create';
 import {updateRecord} from '../plan/edits';
@@ -37,8 +38,16 @@ export const outlineOf = (zone: Zone): Track =>
 export const stretchOn = (zone: Zone, barrier: Barrier): Stretch | null =>
   stretchUnder(outlineOf(zone), lineOf(barrier));
 
-const barriersOn = (plan: Plan, zone: Zone): Barrier[] =>
-  plan.barriers.filter(barrier => stretchOn(zone, barrier));
+const known = createMemo<Barrier[]>();
+
+/** A zone's sheet asks at every key, and only the zone's shape matters. */
+const barriersOn = ({barriers}: Plan, zone: Zone): Barrier[] =>
+  known.get(
+    zone.shape === 'circle'
+      ? [barriers, zone.centre, zone.radiusM]
+      : [barriers, zone.geometry],
+    () => barriers.filter(barrier => stretchOn(zone, barrier)),
+  );
 
 /** The zone whose outline it lies on. Of several, its own, or else the one that is fenced most fully. */
 export function zoneUnder(plan: Plan, barrier: Barrier): Zone | undefined {
