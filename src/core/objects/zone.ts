@@ -179,7 +179,8 @@ function captions(
   return [
     {title, detail: `${detail} · ${word}`, tone},
     ...middling.map((caption): Caption => ({...caption, tone})),
-    {title: figure, tone: tone ?? 'bare'},
+    // A stage is too dark for bare words.
+    {title: figure, tone: tone ?? (type === 'stage' ? 'quiet' : 'bare')},
   ];
 }
 

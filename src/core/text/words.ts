@@ -48,7 +48,7 @@ export const limitWords = defineMessages({
   'no-way-out': {
     id: 'limit.noWayOut',
     description: 'No exit, cut off from its exits, or too far from them',
-    defaultMessage: 'No way out that counts',
+    defaultMessage: 'Not all of it has an exit within reach',
   },
   exits: {id: 'limit.exits', defaultMessage: 'Limited by exits'},
   'too-few-exits': {
