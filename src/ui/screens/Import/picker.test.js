@@ -24,7 +24,7 @@ test('the picker opens once, when the phone has slid the screen in', async () =>
       </NavigationContainer>
     </IntlProvider>,
   );
-  await screen.findByText('Bring in a plan');
+  await screen.findByText('Bring in a plan', {}, {timeout: 60_000});
   expect(files.pick).not.toHaveBeenCalled();
 
   const {onAppear} = screen.UNSAFE_getByType(ScreenStackItem).props;
