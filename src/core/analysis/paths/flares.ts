@@ -1,21 +1,22 @@
 /*
  * A street that widens has no locally shortest line but at its narrow end. Yet
- * its own crowd adds to the flow all along it, so a wider part can be the fullest.
+ * its own crowd adds to the flow all along it, so a wider part can be the fullest:
+ * most of all just before a side gate, where some of the crowd leave it.
  */
 import type {Point} from '../../geometry/frame';
 import {between, distance, nearestOnSegment, turn} from '../../geometry/planar';
-import {dot, heading, leftOf, step} from '../../geometry/vectors';
+import {dot, heading} from '../../geometry/vectors';
 import type {Steps} from '../../steps';
 import {MIN_GAP_M} from './gaps';
-import {spotIn} from './locate';
-import {OFF_GROUND, type Edge, type Mesh} from './mesh';
+import {GATE, OFF_GROUND, type Edge, type Mesh} from './mesh';
 import {endOn, PARALLEL, widthOf, type Line} from './shortestLines';
-import {sees, wallAhead} from './sight';
+import {wallFacing} from './sight';
 
 /** The cosine of the most that a wall may bend, or two walls splay, and still make a street. */
 const STREET = Math.cos((25 * Math.PI) / 180);
+const STREET_SLOPE = Math.tan(Math.acos(STREET));
 const SHORTEST_WALL_M = 15;
-/** A street's walls are at least this many times its width long, for a line at its end and for lines along it. */
+/** A street's walls are at least this many times its width long, for a line at an end or a gate and for lines along it. */
 const LENGTHS = {end: 2, along: 4};
 /** Each line along a street is this much wider than the last, and is given the width half-way back. */
 const WIDER = 0.03;
@@ -23,143 +24,166 @@ const STRIDE_M = {least: 0.5, most: 10};
 const INSET_M = 1e-3;
 
 /** Walls that follow one another with no sharp bend. */
-type Run = {index: number; walls: Edge[]; lengthM: number};
+type Run = {index: number; walls: Wall[]; lengthM: number};
+type Wall = {
+  edge: Edge;
+  way: Point;
+  lengthM: number;
+  next: Wall | null;
+  isFirst: boolean;
+  run: Run;
+};
+/** A line to the wall that faces another, and the sine of the angle between the two. */
+type Across = {from: Point; to: Point; other: Wall; splay: number};
 
-const wayOf = ({from, next}: Edge): Point => heading(from, next.from);
-const isWall = ({covers, face, twin}: Edge): boolean =>
-  (covers & OFF_GROUND) !== 0 &&
-  (face.cover & OFF_GROUND) === 0 &&
-  twin !== null;
-
-function wallAfter(wall: Edge): Edge {
-  let edge = wall.next;
-  while ((edge.covers & OFF_GROUND) === 0) edge = edge.twin!.next;
-  return edge;
-}
-
-/** By edge id: the run that a wall is in. */
-function runsOf({edges}: Mesh): Map<number, Run> {
-  const walls = edges.filter(isWall);
-  const following = new Map<Edge, Edge>();
-  for (const wall of walls) {
-    const next = wallAfter(wall);
-    if (dot(wayOf(wall), wayOf(next)) > STREET) following.set(wall, next);
+/** The runs, and the walls by their edges' ids. */
+function runsOf({edges}: Mesh): {runs: Run[]; walls: (Wall | undefined)[]} {
+  const walls = new Array<Wall | undefined>(edges.length);
+  const all: Wall[] = [];
+  for (let i = 0; i < edges.length; i++) {
+    const edge = edges[i]!;
+    if (!(edge.covers & OFF_GROUND) || edge.face.cover & OFF_GROUND) continue;
+    if (!edge.twin) continue;
+    const way = heading(edge.from, edge.next.from);
+    const lengthM = distance(edge.from, edge.next.from);
+    all.push(
+      (walls[i] = {edge, way, lengthM, next: null, isFirst: true, run: null!}),
+    );
   }
-  const followers = new Set(following.values());
-  const runs = new Map<number, Run>();
-  // A closed curve has no first wall, so the rest are tried too.
-  for (const first of walls
-    .filter(wall => !followers.has(wall))
-    .concat(walls)) {
-    const run: Run = {index: first.id, walls: [], lengthM: 0};
-    for (
-      let wall: Edge | undefined = first;
-      wall && !runs.has(wall.id);
-      wall = following.get(wall)
-    ) {
-      runs.set(wall.id, run);
+  for (let i = 0; i < all.length; i++) {
+    const wall = all[i]!;
+    let after = wall.edge.next;
+    while ((after.covers & OFF_GROUND) === 0) after = after.twin!.next;
+    const next = walls[after.id]!;
+    if (dot(wall.way, next.way) <= STREET) continue;
+    wall.next = next;
+    next.isFirst = false;
+  }
+  const runs: Run[] = [];
+  const addRun = (first: Wall): void => {
+    if (first.run) return;
+    const run: Run = {index: runs.length, walls: [], lengthM: 0};
+    for (let wall: Wall | null = first; wall && !wall.run; wall = wall.next) {
+      wall.run = run;
       run.walls.push(wall);
-      run.lengthM += distance(wall.from, wall.next.from);
+      run.lengthM += wall.lengthM;
     }
-  }
-  return runs;
+    runs.push(run);
+  };
+  all.filter(({isFirst}) => isFirst).forEach(addRun);
+  // A closed curve has no first wall.
+  all.forEach(addRun);
+  return {runs, walls};
 }
+
+const isGate = ({edge}: Wall): boolean => edge.twin!.face.cover === GATE;
 
 /** The lines square across each street whose walls are not parallel: at its ends, and along it. */
 export function* linesAcrossFlares(
   mesh: Mesh,
   longestM: number,
 ): Steps<{ends: Line[]; along: Line[]}> {
-  const runs = runsOf(mesh);
+  const {runs, walls} = runsOf(mesh);
   const found = {ends: [] as Line[], along: [] as Line[]};
 
-  /** The line from a wall to the one that faces it: square to the first, or if it `leans` along the wall, to the second. */
+  /** Square to the first wall, or if it `leans` along that, to the second. Null outside a street. */
   function across(
-    wall: Edge,
+    {edge, way, lengthM, run}: Wall,
     alongM: number,
     lengths: number,
     leans = 0,
-  ): (Line & {splay: number; run: Run}) | null {
-    const own = runs.get(wall.id)!;
-    const at = between(
-      wall.from,
-      wall.next.from,
-      alongM / distance(wall.from, wall.next.from),
-    );
-    const spot = spotIn(wall.face, at);
-    const way = leftOf(wayOf(wall));
-    const far = step(
-      at,
-      step(way, wayOf(wall), leans),
-      Math.min(longestM, own.lengthM / lengths),
-    );
-    const other = wallAhead(spot, far, OFF_GROUND);
-    const run = other && runs.get(other.id);
-    if (!run || dot(wayOf(wall), wayOf(other)) > -STREET) return null;
-    const near = turn(other.from, other.next.from, at);
-    const hit =
+  ): Across | null {
+    const from = between(edge.from, edge.next.from, alongM / lengthM);
+    const reachM = Math.min(longestM, run.lengthM / lengths);
+    const far = {
+      x: from.x + (leans * way.x - way.y) * reachM,
+      y: from.y + (leans * way.y + way.x) * reachM,
+    };
+    const met = wallFacing(edge, from, far, OFF_GROUND);
+    const other = met && walls[met.id];
+    if (!other || dot(way, other.way) > -STREET) return null;
+    const a = met.from;
+    const b = met.next.from;
+    const near = turn(a, b, from);
+    const to =
       leans === 0
-        ? between(
-            at,
-            far,
-            near / (near - turn(other.from, other.next.from, far)),
-          )
-        : nearestOnSegment(at, other.from, other.next.from);
-    const splay = Math.abs(dot(way, wayOf(other)));
-    if (splay < PARALLEL || run.lengthM < lengths * distance(at, hit))
+        ? between(from, far, near / (near - turn(a, b, far)))
+        : nearestOnSegment(from, a, b);
+    if (other.run.lengthM < lengths * distance(from, to)) return null;
+    if (
+      leans !== 0 &&
+      wallFacing(edge, from, between(to, from, INSET_M), OFF_GROUND)
+    )
       return null;
-    if (leans !== 0 && !sees(spot, between(hit, at, INSET_M))) return null;
-    return {
-      ends: [endOn(wall, at), endOn(other, hit)],
-      widthM: widthOf(distance(at, hit)),
+    const splay = Math.abs(way.x * other.way.y - way.y * other.way.x);
+    return {from, to, other, splay};
+  }
+
+  function add(
+    lines: Line[],
+    wall: Wall,
+    line: Across | null,
+    lessM = 0,
+  ): void {
+    if (!line || line.splay < PARALLEL) return;
+    const {from, to, other} = line;
+    const widthM = widthOf(distance(from, to) - lessM);
+    if (widthM < MIN_GAP_M) return;
+    lines.push({
+      ends: [endOn(wall.edge, from), endOn(other.edge, to)],
+      widthM,
       walls: OFF_GROUND,
       endsOnGate: false,
-      splay,
-      run,
-    };
+    });
   }
 
-  /** At a street's mouth, a line square to one wall passes beyond the end of the other. */
-  const atEnd = (wall: Edge, alongM: number, inward: number): Line | null =>
-    across(wall, alongM, LENGTHS.end) ??
-    across(wall, alongM, LENGTHS.end, inward * Math.tan(Math.acos(STREET)));
+  /** At the start of a wall, or at its end. There a line square to it may pass beyond the end of the other. */
+  function addAtEnd(lines: Line[], wall: Wall, isStart: boolean): void {
+    const alongM = isStart ? INSET_M : wall.lengthM - INSET_M;
+    const leans = isStart ? STREET_SLOPE : -STREET_SLOPE;
+    const line =
+      across(wall, alongM, LENGTHS.end) ??
+      across(wall, alongM, LENGTHS.end, leans);
+    add(lines, wall, line);
+  }
 
-  for (const run of new Set(runs.values())) {
-    if (run.lengthM < SHORTEST_WALL_M) continue;
-    const last = run.walls.at(-1)!;
-    for (const line of [
-      atEnd(run.walls[0]!, INSET_M, 1),
-      atEnd(last, distance(last.from, last.next.from) - INSET_M, -1),
-    ]) {
-      if (line) found.ends.push(line);
-    }
-    if (run.lengthM < 2 * SHORTEST_WALL_M) continue;
+  function addAlong(run: Run): void {
     let alongM = STRIDE_M.least;
     for (const wall of run.walls) {
-      const lengthM = distance(wall.from, wall.next.from);
-      while (alongM < lengthM) {
+      while (alongM < wall.lengthM) {
         const line = across(wall, alongM, LENGTHS.along);
-        const counts =
+        let strideM = STRIDE_M.most;
+        if (
           line &&
-          line.run.index >= run.index &&
-          line.run.lengthM >= 2 * SHORTEST_WALL_M;
-        const strideM = counts
-          ? Math.min(
-              STRIDE_M.most,
-              Math.max(STRIDE_M.least, (WIDER * line.widthM) / line.splay),
-            )
-          : STRIDE_M.most;
-        if (counts)
-          found.along.push({
-            ...line,
-            widthM: widthOf(line.widthM - (strideM * line.splay) / 2),
-          });
+          line.other.run.index >= run.index &&
+          line.other.run.lengthM >= 2 * SHORTEST_WALL_M
+        ) {
+          const widerM = WIDER * distance(line.from, line.to);
+          strideM = Math.min(
+            strideM,
+            Math.max(STRIDE_M.least, widerM / line.splay),
+          );
+          add(found.along, wall, line, (strideM * line.splay) / 2);
+        }
         alongM += strideM;
       }
-      alongM -= lengthM;
+      alongM -= wall.lengthM;
     }
-    yield;
   }
-  const isOpen = ({widthM}: Line): boolean => widthM >= MIN_GAP_M;
-  return {ends: found.ends.filter(isOpen), along: found.along.filter(isOpen)};
+
+  const long = runs.filter(({lengthM}) => lengthM >= SHORTEST_WALL_M);
+  for (let i = 0; i < long.length; i++) {
+    if (i % 32 === 0) yield;
+    const run = long[i]!;
+    addAtEnd(found.ends, run.walls[0]!, true);
+    addAtEnd(found.ends, run.walls.at(-1)!, false);
+    for (const wall of run.walls) {
+      const {next} = wall;
+      if (!next || isGate(wall) === isGate(next)) continue;
+      if (isGate(wall)) addAtEnd(found.along, next, true);
+      else addAtEnd(found.along, wall, false);
+    }
+    if (run.lengthM >= 2 * SHORTEST_WALL_M) addAlong(run);
+  }
+  return found;
 }

@@ -155,6 +155,37 @@ export function viewFrom(spot: Spot, sought: Sought): View {
   return view;
 }
 
+/** The first wall on a sight line, from the first edge that it meets on. */
+function wallFrom(
+  first: Edge,
+  {x, y}: Point,
+  target: Point,
+  walls: number,
+  onCrossing?: (edge: Edge) => void,
+): Edge | null {
+  const dx = target.x - x;
+  const dy = target.y - y;
+  for (let edge = first; turn(edge.from, edge.next.from, target) < 0;) {
+    if (edge.covers & walls) return edge;
+    onCrossing?.(edge);
+    const {next} = edge.twin!;
+    const apex = next.next.from;
+    edge = dx * (apex.y - y) < dy * (apex.x - x) ? next.next : next;
+  }
+  return null;
+}
+
+/** The first wall on the sight line from a point on this one. */
+export function wallFacing(
+  {next}: Edge,
+  at: Point,
+  target: Point,
+  walls: number,
+): Edge | null {
+  const first = turn(at, target, next.next.from) < 0 ? next.next : next;
+  return wallFrom(first, at, target, walls);
+}
+
 /** The first wall on the sight line to the target. `onCrossing` is told of each edge before it. */
 export function wallAhead(
   spot: Spot,
@@ -174,14 +205,7 @@ export function wallAhead(
     if (wasRight && !isRight) break;
     wasRight = isRight;
   }
-  while (turn(edge.from, edge.next.from, target) < 0) {
-    if (edge.covers & walls) return edge;
-    onCrossing?.(edge);
-    const {next} = edge.twin!;
-    const apex = next.next.from;
-    edge = dx * (apex.y - y) < dy * (apex.x - x) ? next.next : next;
-  }
-  return null;
+  return wallFrom(edge, spot, target, walls, onCrossing);
 }
 
 export const sees = (

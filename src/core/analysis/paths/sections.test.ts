@@ -1,0 +1,97 @@
+import {rectangle} from '../../testing/sites';
+import {analyse} from '../analyser';
+import {checkRoutes} from '../testing/checkRoutes';
+import {diceOf} from '../testing/dice';
+import {onSketches, SKIP} from '../testing/onSketches';
+import {randomStreet} from '../testing/randomStreet';
+import {planFrom} from '../testing/sketch';
+
+// The model holds only some lines as cross-sections. The checker tries them all.
+
+/** What is wrong with the routes, given this many times the site's time. Null without a time. */
+function faultsOf(sketch, more) {
+  const {site, origin, routes} = analyse(planFrom(sketch));
+  if (site.tClearMin === null) return null;
+  const minutes = site.tClearMin * more;
+  const slower = routes.map(route => ({
+    ...route,
+    flowPpm: route.people / (minutes - route.walkMin),
+  }));
+  return checkRoutes(sketch, {origin, routes: slower}, () => minutes);
+}
+
+test.each([44, 66, 105, 172])(
+  'street %i, which widens, is not overfull just before a side gate',
+  seed => {
+    expect(faultsOf(randomStreet(diceOf(seed)), 1.02)).toEqual([]);
+  },
+);
+
+/** A dense crowd in rows of stalls and pens, with one very wide exit, so that the queues are among them. */
+function randomRows(dice) {
+  const [wideM, longM] = [dice.between(5, 14), dice.between(6, 16)];
+  const [columns, rows] = [dice.whole(2, 4), dice.whole(2, 3)];
+  const field = rectangle(0, 0, columns * wideM, rows * longM);
+  const plots = Array.from({length: columns * rows}, (_, i) =>
+    rectangle(
+      (i % columns) * wideM + dice.between(0.6, 1.2),
+      Math.floor(i / columns) * longM + dice.between(1, 2),
+      wideM - dice.between(2, 3),
+      longM - dice.between(3, 4),
+    ),
+  );
+  const pens = plots.filter(() => wideM > 8 && dice.oneOf([true, false]));
+  const gapIn = (a, b) => ({
+    at: [(a[0] + b[0]) / 2, a[1]],
+    widthM: dice.between(1, 3),
+  });
+  return {
+    zones: [
+      {
+        id: 'crowd',
+        rings: [field],
+        population: Math.round(
+          dice.between(1, 3) * columns * wideM * rows * longM,
+        ),
+      },
+    ],
+    structures: plots
+      .filter(plot => !pens.includes(plot))
+      .map((plot, i) => ({id: `stall${i}`, rings: [plot]})),
+    barriers: [
+      {
+        id: 'sides',
+        line: [field[3], field[0], field[1], field[2]],
+        thicknessM: 0.1,
+      },
+      ...pens.map(([a, b, c, d], i) => ({
+        id: `pen${i}`,
+        line: [a, b, c, d, a],
+        thicknessM: 0.1,
+        gaps: [gapIn(a, b), gapIn(c, d)],
+      })),
+    ],
+    exits: [
+      {
+        id: 'square',
+        at: [dice.between(0, columns * wideM), rows * longM + 45],
+        widthM: 80,
+        zoneIds: ['crowd'],
+      },
+    ],
+    standard: {startDelayMin: 0},
+    place: {turn: dice.between(0, 7)},
+  };
+}
+
+test('among stalls and pens, no line that is left out is overfull', () => {
+  onSketches(
+    6,
+    sketch => {
+      const faults = faultsOf(sketch, 1.02);
+      if (!faults) return SKIP;
+      expect(faults).toEqual([]);
+    },
+    randomRows,
+  );
+});
