@@ -27,23 +27,23 @@ test.each([44, 66, 105, 172])(
   },
 );
 
-/** A dense crowd in rows of stalls and pens, with one very wide exit, so that the queues are among them. */
+/** A dense crowd among large blocks and pens, with one very wide exit, so that the queues are at wide lines. */
 function randomRows(dice) {
-  const [wideM, longM] = [dice.between(5, 14), dice.between(6, 16)];
-  const [columns, rows] = [dice.whole(2, 4), dice.whole(2, 3)];
+  const [wideM, longM] = [dice.between(35, 60), dice.between(35, 60)];
+  const [columns, rows] = [dice.whole(1, 3), dice.whole(2, 3)];
   const field = rectangle(0, 0, columns * wideM, rows * longM);
   const plots = Array.from({length: columns * rows}, (_, i) =>
     rectangle(
-      (i % columns) * wideM + dice.between(0.6, 1.2),
-      Math.floor(i / columns) * longM + dice.between(1, 2),
-      wideM - dice.between(2, 3),
-      longM - dice.between(3, 4),
+      (i % columns) * wideM + dice.between(1, 12),
+      Math.floor(i / columns) * longM + dice.between(1, 12),
+      wideM - dice.between(13, 20),
+      longM - dice.between(13, 20),
     ),
   );
-  const pens = plots.filter(() => wideM > 8 && dice.oneOf([true, false]));
+  const pens = plots.filter(() => dice.chance(0.4));
   const gapIn = (a, b) => ({
     at: [(a[0] + b[0]) / 2, a[1]],
-    widthM: dice.between(1, 3),
+    widthM: dice.between(3, 12),
   });
   return {
     zones: [
@@ -74,8 +74,8 @@ function randomRows(dice) {
     exits: [
       {
         id: 'square',
-        at: [dice.between(0, columns * wideM), rows * longM + 45],
-        widthM: 80,
+        at: [dice.between(0, columns * wideM), rows * longM + 100],
+        widthM: 100,
         zoneIds: ['crowd'],
       },
     ],
@@ -84,7 +84,7 @@ function randomRows(dice) {
   };
 }
 
-test('among stalls and pens, no line that is left out is overfull', () => {
+test('among blocks and pens, no line that is left out is overfull', () => {
   onSketches(
     6,
     sketch => {
