@@ -97,11 +97,12 @@ function pair(a: Edge, b: Edge): void {
   b.twin = a;
 }
 
-/** Covers the whole plane with triangles between these distinct vertices. */
-export function triangulate(vertices: Vertex[]): Mesh {
-  const [corner] = [-WORLD_M, WORLD_M].flatMap(x =>
-    [-WORLD_M, WORLD_M].map(y => addVertex(vertices, x, y)),
+/** Covers the whole plane with triangles between some of these distinct vertices. */
+export function triangulate(all: Vertex[], some: Vertex[]): Mesh {
+  const corners = [-WORLD_M, WORLD_M].flatMap(x =>
+    [-WORLD_M, WORLD_M].map(y => addVertex(all, x, y)),
   );
+  const vertices = some.concat(corners);
   const coords = new Float64Array(vertices.length * 2);
   for (let i = 0; i < vertices.length; i++) {
     coords[2 * i] = vertices[i]!.x;
@@ -109,7 +110,7 @@ export function triangulate(vertices: Vertex[]): Mesh {
     coords[2 * i + 1] = -vertices[i]!.y;
   }
   const {triangles, halfedges} = new Delaunator(coords);
-  const mesh: Mesh = {vertices, edges: [], faces: [], corner: corner!};
+  const mesh: Mesh = {vertices: all, edges: [], faces: [], corner: corners[0]!};
   for (let i = 0; i < triangles.length; i += 3) {
     close(
       addFace(mesh, FREE),
@@ -161,8 +162,8 @@ function isInCircle(a: Point, b: Point, c: Point, p: Point): boolean {
   return first + second + third > 1e-6 * (Math.abs(first) + Math.abs(second));
 }
 
-/** Flips these edges, and their neighbours, until the triangles are fat again. */
-export function relax(mesh: Mesh, pending: Edge[]): void {
+/** Flips these edges, and their neighbours, until the triangles are fat again. A new vertex's own edges already are. */
+export function relax(mesh: Mesh, pending: Edge[], added?: Vertex): void {
   for (let flips = mesh.edges.length; pending.length > 0 && flips > 0;) {
     const edge = pending.pop()!;
     if (edge.fixed) continue;
@@ -173,21 +174,21 @@ export function relax(mesh: Mesh, pending: Edge[]): void {
       flip(edge)
     ) {
       flips--;
-      pending.push(edge.next, edge.next.next, twin.next, twin.next.next);
+      pending.push(edge.next.next, twin.next);
+      if (apex !== added) pending.push(edge.next, twin.next.next);
     }
   }
 }
 
-/** Puts a vertex on a fixed edge, which then ends there. */
-export function split(mesh: Mesh, edge: Edge, at: Point): Vertex {
-  const vertex = addVertex(mesh.vertices, at.x, at.y);
+/** Puts a vertex on an edge, which then ends there. */
+function putOnEdge(mesh: Mesh, edge: Edge, vertex: Vertex): Vertex {
   const twin = edge.twin!;
   const outer: Edge[] = [];
   const [edgeRest, twinRest] = [edge, twin].map(half => {
     const {next, face} = half;
     const previous = next.next;
     const rest = addEdge(mesh, vertex);
-    rest.fixed = true;
+    rest.fixed = half.fixed;
     rest.winding = half.winding;
     rest.covers = half.covers;
     rest.section = half.section;
@@ -202,6 +203,43 @@ export function split(mesh: Mesh, edge: Edge, at: Point): Vertex {
   });
   pair(edge, twinRest!);
   pair(twin, edgeRest!);
-  relax(mesh, outer);
+  relax(mesh, outer, vertex);
   return vertex;
+}
+
+export const split = (mesh: Mesh, edge: Edge, {x, y}: Point): Vertex =>
+  putOnEdge(mesh, edge, addVertex(mesh.vertices, x, y));
+
+/** Joins a vertex to a mesh that has no outlines yet. `near` is in it already. */
+export function insert(mesh: Mesh, vertex: Vertex, near: Vertex): void {
+  let edge = near.edge;
+  let on: Edge | null = null;
+  let steps = mesh.edges.length;
+  for (let passed = 0; passed < 3; edge = edge.next) {
+    if (steps-- === 0) throw new Error('The mesh is folded');
+    const left = side(edge.from, edge.next.from, vertex);
+    if (left < 0) {
+      edge = edge.twin!;
+      on = null;
+      passed = 0;
+    } else if (left === 0) {
+      on = edge;
+    }
+    passed++;
+  }
+  if (on) return void putOnEdge(mesh, on, vertex);
+
+  const outer = [edge, edge.next, edge.next.next];
+  const spokes = outer.map(() => addEdge(mesh, vertex));
+  for (let i = 0; i < 3; i++) {
+    const back = addEdge(mesh, outer[(i + 1) % 3]!.from);
+    pair(back, spokes[(i + 1) % 3]!);
+    close(
+      i === 0 ? edge.face : addFace(mesh, FREE),
+      outer[i]!,
+      back,
+      spokes[i]!,
+    );
+  }
+  relax(mesh, outer, vertex);
 }

@@ -6,6 +6,7 @@ import {
   addVertex,
   FREE,
   GATE,
+  insert,
   SOLID,
   STAGE,
   triangulate,
@@ -21,6 +22,8 @@ export type Covers = {stages: Region; gates: Region; solids: Region};
 const CELLS_PER_M = 8192;
 /** Each cover counts in its own digits of one winding number, and the highest wins. */
 const WEIGHTS = {stages: 1, gates: 2 ** 10, solids: 2 ** 20};
+/** Delaunator cannot pause, so it is given only this many. The rest are added one by one. */
+const VERTICES_AT_ONCE = 256;
 
 type Side = {to: Vertex; winding: number};
 
@@ -97,7 +100,15 @@ export function* obstacleMesh(covers: Covers): Steps<Mesh> {
   const vertices: Vertex[] = [];
   const sides = yield* sidesOf(covers, vertices);
   yield;
-  const mesh = triangulate(vertices);
+  const stride = Math.ceil(sides.length / VERTICES_AT_ONCE);
+  const mesh = triangulate(
+    vertices,
+    vertices.filter(({id}) => id % stride === 0),
+  );
+  for (let i = 0; i < sides.length; i++) {
+    if (i % 256 === 0) yield;
+    if (i % stride > 0) insert(mesh, vertices[i]!, vertices[i - 1]!);
+  }
   let winding = 0;
   const wind = (edge: Edge): void => {
     edge.winding += winding;
