@@ -3,7 +3,7 @@ import type {Site} from './site';
 import type {Trap} from './traps';
 
 /** A batch takes no more than this share of any width beyond what its widest exit does. */
-const EXTRA_SHARE = 0.025;
+const EXTRA_SHARE = 0.02;
 
 type Batch = {traps: Trap[]; lostM: Map<readonly number[], number[]>};
 

@@ -138,17 +138,19 @@ export function* tryLosses(
           isWarm: true,
         },
       );
+      const minutes = Math.max(answer, floorMin);
       lost = {
-        ...loss,
-        routing,
-        minutes: Math.max(answer, floorMin),
+        ...(known && known.minutes < minutes
+          ? known
+          : {...loss, routing, minutes}),
         isBest: isBest || answer <= floorMin,
       };
     }
 
     // Exits that do harm together are tried again, half at a time.
-    const isWorse = (lost.isBest ? lost.minutes : floorMin) > worstMin;
-    if (batch.length > 1 && (isWorse || loss.strandsSome)) {
+    const doesHarm =
+      lost.minutes > Math.min(asBad, passes(worstMin) ? limit : Infinity);
+    if (batch.length > 1 && (doesHarm || loss.strandsSome)) {
       const half = batch.length >> 1;
       pending.unshift(
         {batch: batch.slice(0, half)},
@@ -157,8 +159,9 @@ export function* tryLosses(
       continue;
     }
     done.push({batch, lost});
-    if (isWorse)
-      [worst, worstMin] = [lost, lost.isBest ? lost.minutes : floorMin];
+    const atLeastMin = lost.isBest ? lost.minutes : floorMin;
+    if (batch.length === 1 && atLeastMin > worstMin)
+      [worst, worstMin] = [lost, atLeastMin];
     onProgress(done.length / (done.length + pending.length));
   }
   return {...losses, trials: done.concat(pending), worst};

@@ -26,6 +26,7 @@ export function* nearestExit(site: Site): Steps<Departure & {minutes: number}> {
   const problem = {
     ...whole,
     sources: parts,
+    known: parts.map(({route}) => [route]),
     people: parts.map(({source, share}) => whole.people[source]! * share),
   };
   const {routing} = yield* steadyFlows(

@@ -1,13 +1,7 @@
 import {greatestOf, groupBy, indexesOf, sumOf} from '../../lists';
 import type {Steps} from '../../steps';
-import {
-  fairShares,
-  loadOf,
-  type Row,
-  type Rule,
-  type Share,
-} from '../flows/fairShares';
-import {flowRule} from '../flows/flowRule';
+import {fairShares, loadOf, type Row, type Share} from '../flows/fairShares';
+import {flowRule, type FlowRule} from '../flows/flowRule';
 import {steadyFlows} from '../flows/steadyFlows';
 import {populationUsed} from '../occupancy';
 import {floorDecimal} from '../rounding';
@@ -27,14 +21,12 @@ type Limit = Row<PermittedLimit>;
 const TO_SPARE = 0.994;
 /** Routes that were made for this multiple of the time allowed are a poor start. */
 const FAR_OVER = 1.25;
-/** Past this many losses, or parcels in all of them, routing every loss afresh at every level takes too long. */
-const MOST_AT_ONCE = {losses: 24, parcels: 12_000};
-/** How far the zones may grow on one set of routes, on a small site and a large one. */
-const SUITS_UP_TO = {small: 1.06, large: 1.15};
+/** From this many losses on, many are nearly as bad as the worst, and the zones grow farther on one set of routes. */
+const MANY_LOSSES = 8;
+const SUITS_UP_TO = {few: 1.06, many: 1.15};
+const MARGIN = {few: 0, many: 0.01};
 /** As shares of a zone's people, and of an empty zone's safe capacity. */
 const FINEST = {occupied: 1e-3, empty: 0.05};
-/** A loss that overfills nothing by more than this is met by fewer people, not by better routes. */
-const SMALL_CUT = 1.03;
 /** In people: a share that is a whole number but for rounding is not floored past it. */
 const ROUNDING = 1e-6;
 
@@ -128,6 +120,20 @@ function* plainRows(site: Site, losses: Lost[]): Steps<Limit[]> {
   ];
 }
 
+/** Shares out again for as long as that overfills an opening which had no row. */
+function* untilBorne(
+  rules: FlowRule<PermittedLimit>[],
+  shareOut: () => Steps<Share<PermittedLimit>[]>,
+): Steps<Share<PermittedLimit>[]> {
+  for (;;) {
+    const shares = yield* shareOut();
+    const people = shares.map(share => share.people);
+    let isBorne = true;
+    for (const rule of rules) isBorne = (yield* rule.bears(people)) && isBorne;
+    if (isBorne) return shares;
+  }
+}
+
 /** Each zone's share, when the site may hold `counted` people at most. */
 function* sharesOf(
   site: Site,
@@ -139,14 +145,12 @@ function* sharesOf(
   const {loseWorstExit, peoplePerExitM} = plan.standard;
   const each = problemOf(
     site,
-    most.map(() => 1),
+    most.map(own => (own > 0 ? 1 : 0)),
   );
   const withinMin = Math.max(0, movingMin(plan.standard)) * TO_SPARE;
-  const terms = {groups, most, withinMin};
+  const terms = {groups, withinMin};
   const losses = loseWorstExit ? lost : [];
-  const isLarge =
-    losses.length > MOST_AT_ONCE.losses ||
-    losses.length * site.sources.length > MOST_AT_ONCE.parcels;
+  const amount = losses.length < MANY_LOSSES ? 'few' : 'many';
 
   const isFar = whole.minutes > FAR_OVER * withinMin;
   const start = isFar
@@ -157,10 +161,8 @@ function* sharesOf(
     reason: 'exits',
   });
   const rows = [counted, ...(yield* plainRows(site, losses))];
-  const rules: Rule<PermittedLimit>[] = [
-    {rows: rows.filter(row => loadOf(row, most) > row.room)},
-    inTime,
-  ];
+  const couldFill = rows.filter(row => loadOf(row, most) > row.room);
+  const rules = [inTime];
   if (peoplePerExitM !== null) {
     const problem = {
       ...each,
@@ -174,11 +176,12 @@ function* sharesOf(
       }),
     );
   }
-  for (const {capacities, routing} of isLarge ? [] : losses) {
+  for (const {capacities, routing} of losses) {
     rules.push(
       yield* flowRule({...each, capacities}, isFar ? start : routing, {
         ...terms,
         reason: 'exit-lost',
+        margin: MARGIN[amount],
       }),
     );
   }
@@ -190,57 +193,35 @@ function* sharesOf(
       : capacity[zone]!.population > 0
         ? 1
         : 2;
-  let shares = most.map((): Share<PermittedLimit> => ({
-    people: 0,
-    reason: null,
-  }));
-  for (const turn of [0, 1, 2]) {
-    const claims = capacity.map(({population, safeCapacity}, zone) => ({
-      fewest: shares[zone]!.people,
-      weight: turnOf(zone) !== turn ? 0 : turn < 2 ? population : safeCapacity,
-      most: most[zone]!,
+  return yield* untilBorne(rules, function* () {
+    let shares = most.map((): Share<PermittedLimit> => ({
+      people: 0,
+      reason: null,
     }));
-    if (claims.every(claim => claim.weight * claim.most === 0)) continue;
-    const next = yield* fairShares(claims, rules, {
-      from: passes && turn < 2 ? 1 : 0,
-      finest: turn < 2 ? FINEST.occupied : FINEST.empty,
-      suitsUpTo: isLarge ? SUITS_UP_TO.large : SUITS_UP_TO.small,
-      onProgress: share => onProgress(isLarge ? share / 2 : share),
-    });
-    shares = shares.map((share, zone) =>
-      turnOf(zone) === turn ? next[zone]! : share,
-    );
-  }
-  if (!isLarge) return shares;
-
-  // A large site is shared out whole, and the shares are then cut in proportion until they bear each loss.
-  const shared = shares.map(({people}) => people);
-  const cuts: Rule<PermittedLimit>[] = [];
-  for (const {capacities} of losses) {
-    const {rows: own} = yield* flowRule<PermittedLimit>(
-      {...each, capacities},
-      inTime.routing(),
-      {
-        ...terms,
-        most: shared,
-        reason: 'exit-lost',
-        enough: SMALL_CUT,
-      },
-    );
-    onProgress(0.5 + cuts.push({rows: own}) / losses.length / 2);
-  }
-  const kept = yield* fairShares(
-    shared.map((people, zone) => {
-      const isSettled = passes || site.shapes.zones[zone]!.isStage;
-      const fewest = isSettled
-        ? Math.min(people, capacity[zone]!.population)
-        : 0;
-      return {fewest, weight: people - fewest, most: people};
-    }),
-    cuts,
-    {from: 0, suitsUpTo: 1, finest: 0, onProgress: () => {}},
-  );
-  return kept.map((share, zone) => (share.reason ? share : shares[zone]!));
+    for (const turn of [0, 1, 2]) {
+      const claims = capacity.map(({population, safeCapacity}, zone) => ({
+        fewest: shares[zone]!.people,
+        weight:
+          turnOf(zone) !== turn ? 0 : turn < 2 ? population : safeCapacity,
+        most: most[zone]!,
+      }));
+      if (claims.every(claim => claim.weight * claim.most === 0)) continue;
+      const next = yield* fairShares(
+        claims,
+        [{rows: () => couldFill}, ...rules],
+        {
+          from: passes && turn < 2 ? 1 : 0,
+          finest: turn < 2 ? FINEST.occupied : FINEST.empty,
+          suitsUpTo: SUITS_UP_TO[amount],
+          onProgress,
+        },
+      );
+      shares = shares.map((share, zone) =>
+        turnOf(zone) === turn ? next[zone]! : share,
+      );
+    }
+    return shares;
+  });
 }
 
 /** The most that can be typed for a zone without the multiplier taking it past this. */

@@ -3,21 +3,25 @@ import {createLastMemo, createMemo, type Memo} from '../../memo';
 import type {Plan, Scenario} from '../../plan/records';
 import type {Steps} from '../../steps';
 import type {Problem} from '../flows/network';
+import {routesToExits} from '../flows/nearbyExits';
+import {createRouter} from '../flows/router';
+import {createWatch} from '../flows/watch';
 import type {SiteShapes} from '../ground/shapes';
 import type {ZoneCapacity} from '../results';
 import type {Survey} from './survey';
 import {waysOf, type Ways} from './ways';
 
 /** A plan in one scenario, ready for its flows. */
-export type Site = Ways & {
-  plan: Plan;
-  scenario: Scenario;
-  shapes: SiteShapes;
-  survey: Survey;
-  capacity: ZoneCapacity[];
-  /** By opening, in people a minute. */
-  capacities: number[];
-};
+export type Site = Ways &
+  Pick<Problem, 'router' | 'watch' | 'known'> & {
+    plan: Plan;
+    scenario: Scenario;
+    shapes: SiteShapes;
+    survey: Survey;
+    capacity: ZoneCapacity[];
+    /** By opening, in people a minute. */
+    capacities: number[];
+  };
 
 function linksOf({zones, exits}: Plan, {places}: Survey): number[][] {
   const linked = new Map(zones.map(({id}) => [id, [] as number[]]));
@@ -43,31 +47,43 @@ function capacitiesOf({exits, standard}: Plan, {openings}: Survey): number[] {
 }
 
 /** Only the latest ways are kept for each survey and set of shapes. */
-const known = createMemo<Memo<Ways>['steps']>();
+const knownWays = createMemo<Memo<Ways>['steps']>();
 
 export function* siteOf(
-  parts: Omit<Site, keyof Ways | 'capacities'>,
+  parts: Omit<Site, keyof Ways | keyof Problem>,
 ): Steps<Site> {
   const {plan, shapes, survey} = parts;
   const links = linksOf(plan, survey);
   const minPerM = 1 / (60 * plan.standard.walkSpeedMps);
-  const last = known.get(
+  const last = knownWays.get(
     [survey, shapes.zones, shapes.barriers],
     createLastMemo,
   );
   const ways = yield* last([JSON.stringify(links), minPerM], () =>
     waysOf(survey, shapes, links, minPerM),
   );
-  return {...parts, ...ways, capacities: capacitiesOf(plan, survey)};
+  return {
+    ...parts,
+    ...ways,
+    capacities: capacitiesOf(plan, survey),
+    router: createRouter(ways.network),
+    watch: createWatch(ways.network),
+    known: (yield* routesToExits(ways.network, ways.sources)).map(own =>
+      own.slice(),
+    ),
+  };
 }
 
 /** The flow problem with this many people in each zone. */
 export function problemOf(
-  {network, sources, groups, capacity, capacities}: Site,
+  {network, router, watch, known, sources, groups, capacity, capacities}: Site,
   people: number[] = capacity.map(({population}) => population),
 ): Problem {
   return {
     network,
+    router,
+    watch,
+    known,
     sources,
     people: sources.map(
       ({share}, source) => share * people[groups.of[source]!]!,

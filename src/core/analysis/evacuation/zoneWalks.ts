@@ -98,11 +98,11 @@ export function createWalker(
       const legs = graph.legsFrom(from);
       const way = wayBy(legs);
       if (!way) return null;
-      const {path, owner} = search.walkFrom(way.node);
+      const walk = search.walkFrom(way.node);
       return {
         isWhole: parcels.length === ways.starts.length,
         travelM: distance(from, way.at) + way.restM,
-        path: [...pointsOf(graph, from, path), places[owner]!.at],
+        path: [...pointsOf(graph, from, walk), places[walk.end.owner]!.at],
         farthest: yield* farthest(
           ways.ground.rings,
           parcels,

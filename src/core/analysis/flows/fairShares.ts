@@ -18,7 +18,7 @@ export type Row<Reason> = {
 
 /** Rows that hold together. Where they come from routes, better routes give looser rows. */
 export type Rule<Reason> = {
-  rows: Row<Reason>[];
+  rows: () => Row<Reason>[];
   /**
    * New rows that suit these people, and how to keep them. With `justFit`, any
    * rows that fit them will do. Groups that have stopped will not grow.
@@ -132,10 +132,9 @@ export function* fairShares<Reason>(
       const next = tightest(rows).level;
       const isBetter =
         next >= state.atLeast &&
-        (rows.every(fits) || !state.rule.rows.every(fits));
+        (rows.every(fits) || !state.rule.rows().every(fits));
       if (isBetter) {
         keep();
-        state.rule.rows = rows;
         state.atLeast = next;
       }
       state.hasTriedToFit = justFit && isBest;
@@ -153,7 +152,7 @@ export function* fairShares<Reason>(
         people: peopleAt(Infinity, group),
         reason: reasons[group]!,
       }));
-    const now = tightest(state.rule.rows);
+    const now = tightest(state.rule.rows());
     if (now.level > state.atLeast) {
       state.atLeast = now.level;
     } else if (Math.max(level, now.level) > state.bestUpTo) {

@@ -1,30 +1,35 @@
 import type {Steps} from '../../steps';
 import {loadOf, type Row, type Rule} from './fairShares';
+import {openRoutes} from './members';
 import {trafficOf, type Problem, type Routing} from './network';
 import {withRoutesKept, type Groups} from './ownTimes';
 import {steadyFlows} from './steadyFlows';
-import {createPicker, flowsOf, NO_TIME_MIN} from './tally';
+import {flowsOf, NO_TIME_MIN} from './tally';
 
 /** A group that has stopped keeps its routes once it passes an opening that such groups fill this far. */
 const NEARLY_FULL = 0.9;
+const OVERFULL = 1 + 1e-5;
 
 export type FlowTerms<Reason> = {
   groups: Groups;
-  /** By group. */
-  most: number[];
   withinMin: number;
   reason: Reason;
-  /** The first routes are worked at until the most people overfill nothing by more than this. */
-  enough?: number;
+  /** The share of its room that the rule gives up once at its best, so that rules much like it are easily met. */
+  margin?: number;
+};
+
+export type FlowRule<Reason> = Rule<Reason> & {
+  /** Only watched openings have rows. If these people overfill another, it gets one, and this is false. */
+  bears: (people: number[]) => Steps<boolean>;
 };
 
 /** That everybody gets out in time, as a rule for `fairShares`. `shares.people` is each source's share of its group. */
 export function* flowRule<Reason>(
   shares: Problem,
   start: Routing,
-  {groups, most, withinMin, reason, enough = Infinity}: FlowTerms<Reason>,
-): Steps<Rule<Reason> & {routing: () => Routing}> {
-  const {capacities} = shares;
+  {groups, withinMin, reason, margin = 0}: FlowTerms<Reason>,
+): Steps<FlowRule<Reason>> {
+  const {capacities, watch} = shares;
   const problemFor = (people: number[]): Problem => ({
     ...shares,
     people: shares.people.map(
@@ -32,77 +37,84 @@ export function* flowRule<Reason>(
     ),
   });
 
-  /** A row for each opening that could fill. A group's sources come one after another. */
-  function* rowsOf(routes: Routing): Steps<Row<Reason>[]> {
-    yield;
-    const traffic = trafficOf(problemFor(most), routes);
-    const couldFill = flowsOf(shares, traffic, () => withinMin).map(
-      (flow, opening) => flow > capacities[opening]!,
-    );
-    yield;
-    const pick = createPicker(couldFill);
-    const rows = new Array<Row<Reason> | undefined>(capacities.length);
-    const all: Row<Reason>[] = [];
-    for (let t = 0; t < traffic.length; t++) {
-      if (t % 512 === 0) yield;
-      const {source, route, people} = traffic[t]!;
+  /** A group's sources come one after another. */
+  function* linesOf(routing: Routing, spare: number) {
+    const rows = new Map<number, Row<Reason>>();
+    for (let source = 0; source < routing.length; source++) {
+      if (source % 1024 === 1023) yield;
       const group = groups.of[source]!;
-      const each =
-        people /
-        most[group]! /
-        Math.max(NO_TIME_MIN, withinMin - route.walkMin);
-      const openings = pick(route);
-      for (let i = 0; i < openings.length; i++) {
-        let row = rows[openings[i]!];
-        if (!row) {
-          row = rows[openings[i]!] = {
-            groups: [],
-            each: [],
-            room: capacities[openings[i]!]!,
-            reason,
-          };
-          all.push(row);
-        }
-        const last = row.groups.length - 1;
-        if (last >= 0 && row.groups[last] === group) {
-          row.each[last]! += each;
-        } else {
-          row.groups.push(group);
-          row.each.push(each);
+      const own = routing[source]!;
+      for (let r = 0; r < own.length; r++) {
+        const {route, share} = own[r]!;
+        const left = withinMin - route.walkMin;
+        const each =
+          (shares.people[source]! * share) / (left > 0 ? left : NO_TIME_MIN);
+        const openings = watch.on(route);
+        for (let i = 0; i < openings.length; i++) {
+          const opening = openings[i]!;
+          const row = rows.get(opening);
+          if (!row) {
+            const room = capacities[opening]! * (1 - spare);
+            rows.set(opening, {groups: [group], each: [each], room, reason});
+          } else if (row.groups[row.groups.length - 1] === group) {
+            row.each[row.each.length - 1]! += each;
+          } else {
+            row.groups.push(group);
+            row.each.push(each);
+          }
         }
       }
     }
-    return all;
+    return {
+      routing,
+      spare,
+      rows: [...rows.values()],
+      watched: watch.openings.length,
+    };
   }
 
-  let {routing} = yield* steadyFlows(problemFor(most), start, {
-    withinMin,
-    enough,
-    isWarm: true,
-  });
-  const rule: Rule<Reason> & {routing: () => Routing} = {
-    rows: yield* rowsOf(routing),
-    routing: () => routing,
+  let kept = yield* linesOf(yield* openRoutes(shares, start), 0);
+  return {
+    rows: () => kept.rows,
+    *bears(people) {
+      const traffic = trafficOf(problemFor(people), kept.routing);
+      const fullness = flowsOf(shares, traffic, () => withinMin).map(
+        (flow, opening) => flow / capacities[opening]!,
+      );
+      yield;
+      if (!fullness.some(own => own > OVERFULL)) return true;
+      watch.addFullest(
+        traffic.map(({route}) => route),
+        fullness,
+        OVERFULL,
+      );
+      const unseen = watch.openings.slice(kept.watched);
+      if (!unseen.some(opening => fullness[opening]! > OVERFULL)) return true;
+      kept = yield* linesOf(kept.routing, kept.spare);
+      return false;
+    },
     *improve(people, hasStopped, justFit) {
       const stopped = people.map((own, group) => (hasStopped[group] ? own : 0));
       const keepsRoutes = people.map(() => false);
-      for (const row of rule.rows) {
+      for (const row of kept.rows) {
         if (loadOf(row, stopped) < NEARLY_FULL * row.room) continue;
         for (const group of row.groups) keepsRoutes[group] = hasStopped[group]!;
       }
-      const solution = yield* steadyFlows(
-        withRoutesKept(problemFor(people), routing, source =>
-          keepsRoutes[groups.of[source]!] ? withinMin : 0,
-        ),
-        routing,
+      const problem = problemFor(people);
+      const {routing, isBest} = yield* steadyFlows(
+        keepsRoutes.includes(true)
+          ? withRoutesKept(problem, kept.routing, source =>
+              keepsRoutes[groups.of[source]!] ? withinMin : 0,
+            )
+          : problem,
+        kept.routing,
         {withinMin, enough: justFit ? 1 : 0, isWarm: true},
       );
-      return {
-        rows: yield* rowsOf(solution.routing),
-        isBest: solution.isBest,
-        keep: () => void (routing = solution.routing),
-      };
+      const next = yield* linesOf(
+        routing,
+        isBest && !keepsRoutes.includes(true) ? margin : 0,
+      );
+      return {rows: next.rows, isBest, keep: () => void (kept = next)};
     },
   };
-  return rule;
 }

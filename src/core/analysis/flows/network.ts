@@ -1,4 +1,12 @@
-import type {Crossing, Graph, Legs, Path} from '../paths/search';
+import {
+  crossingsOn,
+  type Crossing,
+  type Graph,
+  type Legs,
+  type Walk,
+} from '../paths/search';
+import type {Router} from './router';
+import type {Watch} from './watch';
 
 /**
  * A place where walks end. Cross-sections, and the stretches that exits are
@@ -28,16 +36,36 @@ export type Source = {legs: Legs; exits: readonly number[]};
 export type Route = {
   exit: number;
   walkMin: number;
-  /** Leg by leg, and last the exit with the way beyond. It may pass an opening twice. */
-  crossings: Crossing[];
-  path: Path;
+  /** The stretch of the exit that it takes. */
+  stretch: number;
+  /** Its first leg, and the walk on from there. */
+  legs: Legs;
+  leg: number;
+  path: Walk<number>;
+  graph: Graph;
+  /** Filled in by `crossingsOf`: many routes are never taken. */
+  crossings: Crossing[] | null;
+  /** Scratch space for `watch.ts`. */
+  watched: number[];
+  watchMark: number;
 };
+
+/** Leg by leg, and last the exit with the way beyond. A route may pass an opening twice. */
+export const crossingsOf = (route: Route): Crossing[] =>
+  (route.crossings ??= [route.graph.crossedOn(route.legs, route.leg)].concat(
+    crossingsOn(route.graph, route.path),
+  ));
 
 /** By source: the share of its people on each route. Empty where it has no way out. */
 export type Routing = {route: Route; share: number}[][];
 
 export type Problem = {
   network: Network;
+  /** These learn as they go, so the problems of one analysis share them. */
+  router: Router;
+  watch: Watch;
+  /** By source: the routes found so far, which are tried before a search. */
+  known: Route[][];
   sources: Source[];
   /** By source. One with nobody in it is left as it is. */
   people: number[];

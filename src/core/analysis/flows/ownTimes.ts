@@ -2,6 +2,7 @@ import FlatQueue from 'flatqueue';
 
 import {greatestOf, sumOf} from '../../lists';
 import type {Steps} from '../../steps';
+import {openRoutes} from './members';
 import {trafficOf, type Problem, type Routing, type Traffic} from './network';
 import {steadyFlows} from './steadyFlows';
 import {flowsOf, trafficThrough} from './tally';
@@ -12,7 +13,10 @@ export type Groups = {of: number[]; count: number};
 export type Schedule = {routing: Routing; times: number[]};
 
 /** Groups this near the longest time were routed well along with it. */
-const ROUTED_WELL = 0.8;
+const ROUTED_WELL = {few: 0.97, many: 0.8};
+const FEW_GROUPS = 10;
+/** An opening this full has a queue. */
+export const FULL = 0.9;
 /** Once some opening is overfull, all that are this full are taken in with it. */
 const LIKELY_TO_FILL = 0.8;
 /** A group this near its floor has nothing to gain from other routes. */
@@ -146,6 +150,27 @@ export function withRoutesKept(
   };
 }
 
+/** By group: whether some of it cannot keep away from the openings that are full at this time. */
+function* heldAt(
+  problem: Problem,
+  routing: Routing,
+  groups: Groups,
+  timeMin: number,
+): Steps<boolean[]> {
+  const flows = flowsOf(problem, trafficOf(problem, routing), () => timeMin);
+  const capacities = problem.capacities.slice();
+  for (const opening of problem.watch.openings) {
+    if (flows[opening]! > FULL * capacities[opening]!) capacities[opening] = 0;
+  }
+  const isHeld = new Array<boolean>(groups.count).fill(false);
+  const avoiding = yield* openRoutes({...problem, capacities}, routing);
+  avoiding.forEach((own, source) => {
+    if (problem.people[source]! > 0 && own.length === 0)
+      isHeld[groups.of[source]!] = true;
+  });
+  return isHeld;
+}
+
 /**
  * From routes that are best for the whole site, the time of each group: those
  * with the longest keep their routes, and the rest are routed again on the room
@@ -163,13 +188,24 @@ export function* ownTimes(
   for (;;) {
     const own = yield* timesOn(problem, routing, groups);
     const longest = greatestOf(own, timeMin => timeMin);
-    const canGain = (timeMin: number, group: number): boolean =>
-      timeMin > floors[group]! * NEAR_FLOOR;
+    const isHeld = yield* heldAt(problem, routing, groups, longest);
+    const near =
+      longest * ROUTED_WELL[groups.count > FEW_GROUPS ? 'many' : 'few'];
+    // One that shares the longest queue, yet could keep out of it, is routed again too.
+    const isFinal = own.map(
+      (timeMin, group) =>
+        timeMin <= floors[group]! * NEAR_FLOOR ||
+        (timeMin >= near && (timeMin < longest || isHeld[group]!)),
+    );
+    const isStuck = !own.some(
+      (timeMin, group) => timeMin >= near && isFinal[group],
+    );
     const next = greatestOf(own, (timeMin, group) =>
-      timeMin < longest * ROUTED_WELL && canGain(timeMin, group) ? timeMin : 0,
+      isFinal[group] || (isStuck && timeMin >= near) ? 0 : timeMin,
     );
     own.forEach((timeMin, group) => {
-      if (timeMin > next) times[group] = timeMin;
+      if (timeMin > next || (timeMin >= near && isFinal[group]))
+        times[group] = timeMin;
     });
     if (next === 0) return {routing, times};
 

@@ -1,14 +1,12 @@
 import {createComponents} from '../../geometry/components';
 import {distinct, groupBy, sumOf} from '../../lists';
 import {trafficOf, type Problem, type Traffic} from './network';
-import type {Groups, Schedule} from './ownTimes';
+import {FULL, type Groups, type Schedule} from './ownTimes';
 import {flowsOf, trafficThrough} from './tally';
 
 /** Full openings, side by side, that set the time of some groups. Nobody is counted twice. */
 export type Queue = {openings: number[]; groups: number[]; traffic: Traffic[]};
 
-/** An opening this full has a queue. */
-const FULL = 0.9;
 /** How much less full a preferred opening may be, and still name the queue. */
 const PREFERENCE = 0.01;
 /** Groups whose times are this close wait together. */

@@ -1,6 +1,8 @@
 import type {Steps} from '../../steps';
-import {priceOf} from '../paths/search';
-import type {Choice, Loads} from './loads';
+import {priceOf} from '../paths/pricing';
+import type {Loads} from './loads';
+import type {Choice, Member} from './members';
+import {NO_TIME_MIN} from './tally';
 
 /** Costs this close are equal. */
 const SAME_COST = 1 + 1e-4;
@@ -8,8 +10,10 @@ const SAME_COST = 1 + 1e-4;
 const WORTH_MOVING = 1.005;
 /** Stepping past the balance makes up for the others, who will move back. */
 const OVERSHOOT = 1.5;
+/** So few people are neither moved nor left behind, or they would tie their zone to a queue. */
+const DUST = 1e-4;
 const SOURCES_A_STEP = 64;
-const KEPT_UNUSED = 1;
+const KEPT_UNUSED = 2;
 
 /**
  * Moves people from one route to another until the two cost the same, by a
@@ -21,11 +25,11 @@ function shift(
   loads: Loads,
   changes: number[],
 ): void {
-  const {flows, prices, capacities, perFullness, steepness} = loads;
+  const {flows, prices, capacities, perFullness, steepness, timeMin} = loads;
 
   // How each flow changes for each person moved. On a shared opening little does.
-  const loses = 1 / loads.leftMin(from.route);
-  const gains = 1 / loads.leftMin(to.route);
+  const loses = 1 / Math.max(NO_TIME_MIN, timeMin - from.route.walkMin);
+  const gains = 1 / (timeMin - to.route.walkMin);
   const openings = from.watched.slice();
   for (let i = 0; i < openings.length; i++) changes[openings[i]!]! -= loses;
   for (let i = 0; i < to.watched.length; i++) {
@@ -70,20 +74,21 @@ function shift(
       const rises = (change * perFullness) / capacity;
       if (rises * moved < 1) continue;
       const exponent = (perFullness * flows[opening]!) / capacity - steepness;
-      const room = Math.log((saves * capacity) / change) - exponent;
+      const room = Math.log(saves / change) - exponent;
       moved = Math.min(moved, Math.max(0, room) / (rises + falls));
     }
+    if (from.people - moved < DUST) moved = from.people;
+    else if (moved < DUST) moved = 0;
   }
 
-  from.people = moved < from.people ? from.people - moved : 0;
+  from.people -= moved;
   to.people += moved;
   for (let i = 0; i < openings.length; i++) {
     const opening = openings[i]!;
     if (moved > 0) {
       const capacity = capacities[opening]!;
       const flow = (flows[opening]! += moved * changes[opening]!);
-      prices[opening] =
-        Math.exp((perFullness * flow) / capacity - steepness) / capacity;
+      prices[opening] = Math.exp((perFullness * flow) / capacity - steepness);
     }
     changes[opening] = 0;
   }
@@ -125,12 +130,12 @@ function costOfMoving(own: Choice[], {prices, timeMin}: Loads): number {
 }
 
 /** One sweep. Those who gain most move first, so that room goes to those who are near it. */
-export function* rebalance(choices: Choice[][], loads: Loads): Steps<void> {
+export function* rebalance(members: Member[], loads: Loads): Steps<void> {
   const changes = new Array<number>(loads.flows.length).fill(0);
   const costs: number[] = [];
   const gaining: {own: Choice[]; cost: number}[] = [];
-  for (let s = 0; s < choices.length; s++) {
-    const own = choices[s]!;
+  for (let s = 0; s < members.length; s++) {
+    const own = members[s]!.choices;
     const cost = own.length > 1 ? costOfMoving(own, loads) : 1;
     if (cost * WORTH_MOVING < 1) gaining.push({own, cost});
     if (s % 512 === 511) yield;
@@ -143,9 +148,14 @@ export function* rebalance(choices: Choice[][], loads: Loads): Steps<void> {
 }
 
 /** Forgets all but the newest of the routes that nobody takes. */
-export function dropUnused(own: Choice[]): void {
-  let unused = 0;
-  for (let c = own.length - 1; c >= 0; c--) {
-    if (own[c]!.people === 0 && ++unused > KEPT_UNUSED) own.splice(c, 1);
+export function dropUnused(members: Member[]): void {
+  for (let m = 0; m < members.length; m++) {
+    const {choices} = members[m]!;
+    let kept = 0;
+    for (let c = 0; c < choices.length; c++) {
+      if (choices[c]!.people > 0 || c >= choices.length - KEPT_UNUSED)
+        choices[kept++] = choices[c]!;
+    }
+    if (kept < choices.length) choices.length = kept;
   }
 }

@@ -1,9 +1,9 @@
+import type {Box} from '../../geometry/planar';
 import {least} from '../../geometry/vectors';
+import {createPricer, priceOf, type Pricing} from '../paths/pricing';
 import {
   createSearch,
-  priceOf,
-  pricingOf,
-  type Pricing,
+  crossingsOn,
   type End,
   type Graph,
   type Legs,
@@ -21,6 +21,7 @@ export type Router = {
     exits: readonly number[],
     perM: number,
     toMiddle?: boolean,
+    within?: Box,
   ) => void;
   routeBy: (legs: Legs, leg: number) => Route;
 };
@@ -61,7 +62,7 @@ export function waysBeyond(
     if (!way) return null;
     return [
       graph.crossedOn(way.legs, way.leg),
-      ...search.walkFrom(way.node).crossings,
+      ...crossingsOn(graph, search.walkFrom(way.node)),
     ].flatMap(({openings}) => openings);
   };
 }
@@ -74,6 +75,7 @@ export const pricesToShut = (capacities: number[]): number[] | null =>
 
 export function createRouter({graph, exits, minPerM}: Network): Router {
   const search = createSearch<number>(graph);
+  const pricingOf = createPricer(graph);
   let prices: number[] | null = null;
   let pricing: Pricing | null = null;
   let beyond: ReturnType<typeof waysBeyond> | undefined;
@@ -104,25 +106,30 @@ export function createRouter({graph, exits, minPerM}: Network): Router {
     search,
     setPrices(next) {
       prices = next;
-      pricing = next && pricingOf(graph, next);
+      pricing = next && pricingOf(next);
       beyond = undefined;
     },
-    searchFrom(from, perM, toMiddle = false) {
+    searchFrom(from, perM, toMiddle = false, within) {
       search.start(
         from.flatMap(exit => endsOf(exit, toMiddle)),
         pricing,
         perM,
+        within,
       );
     },
     routeBy(legs, leg) {
-      const {lengthM, crossings, path, owner} = search.walkFrom(
-        legs.others[leg]!,
-      );
+      const path = search.walkFrom(legs.others[leg]!);
       return {
-        exit: owner,
-        walkMin: (legs.lengthsM[leg]! + lengthM) * minPerM,
-        crossings: [graph.crossedOn(legs, leg)].concat(crossings),
+        exit: path.end.owner,
+        walkMin: (legs.lengthsM[leg]! + path.lengthM) * minPerM,
+        stretch: path.end.crossed[0]!,
+        legs,
+        leg,
         path,
+        graph,
+        crossings: null,
+        watched: [],
+        watchMark: 0,
       };
     },
   };

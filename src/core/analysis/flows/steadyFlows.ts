@@ -7,15 +7,12 @@
  * others, 1994), on temporally repeated flows (Ford and Fulkerson, 1958). The
  * answer is read from the routes alone, so stopping early can only err long.
  */
-import {boxOf} from '../../geometry/planar';
-import {groupBy} from '../../lists';
 import type {Steps} from '../../steps';
-import {priceOf} from '../paths/search';
-import {createLoads, type Choice, type Loads} from './loads';
-import type {Problem, Routing, Source} from './network';
+import {offerKnownRoutes, paidBy, seekNewRoutes} from './cheaperRoutes';
+import {createLoads, type Takings} from './loads';
+import {membersOf, routingOf} from './members';
+import type {Problem, Routing} from './network';
 import {dropUnused, rebalance} from './rebalance';
-import {createRouter, pricesToShut, type Router} from './router';
-import {createPicker} from './tally';
 
 export type Goal = {
   /** Fixes T. The answer is then how full the fullest opening is, and 1 is just full. */
@@ -37,8 +34,9 @@ export type Solution = {
 
 /** It stops once the prices show that no answer is this much lower, */
 const CLOSE = 0.006;
-/** or this much, if the last round gained less than `CLOSE`: their bound is loose. */
+/** or this much, if the last round gained little: their bound is loose. */
 const NEAR = 0.04;
+const LITTLE = 0.01;
 /** While a pass is still possible, it stops only this close. */
 const CLOSE_AT_LIMIT = 0.0003;
 const MOST_ROUNDS = {usual: 50, atLimit: 150};
@@ -46,266 +44,139 @@ const MOST_ROUNDS = {usual: 50, atLimit: 150};
 const PATIENCE = 8;
 /** It waits three times as long while the bound is this far off. */
 const FAR = 0.2;
-/** How sharply a price rises with fullness. */
-const STEEPNESS = {cold: 4, warm: 12, growth: 2, most: 3000};
+/** Of two answers this close, the later has had longer to settle. */
+const SAME_ANSWER = 1.0002;
+
+/** How sharply a price rises with fullness. At s, flows come within about 1 / s of their best. */
+const STEEPNESS = {cold: 8, warm: 16, near: 50, growth: 2, most: 3000};
 /** The prices steepen once moving would save less than this multiple of what their flatness costs the bound. */
 const STEEPEN_UNDER = 4;
-/** How many of the sources with the same exits get a new route in one round. */
-const NEW_ROUTES = {fewest: 100, share: 0.35};
-/** A route must save this share of the cost to count as cheaper. */
-const LEAST_SAVING = 1e-3;
-/** The rough search goes this far past the dearest known route. */
-const SEARCH_MARGIN = 1.05;
-/** The share of its known cost that a source adds to every route, to favour short ones. */
-const TIE_BREAK = 0.05;
-/** How often people move between two searches for routes. */
-const SWEEPS = 5;
+/** Between two searches, people are offered their known routes so many times, and move in so many sweeps after each. */
+const TURNS = {usual: 4, atLimit: 12};
+const SWEEPS = 3;
+/** A turn is worth another if it gains this share of what is sought. */
+const GOOD_TURN = 0.25;
 /** No one price of walking suits every source, so the rounds take these multiples in turn. */
 const WALK_PRICES = [1, 0.4, 2];
-/** A source whose routes cost less than this share of a typical one's seeks no others. */
-const NEGLIGIBLE = 1e-3;
-
-/** A source with people, and the routes that it knows. */
-type Member = {
-  index: number;
-  source: Source;
-  people: number;
-  choices: Choice[];
-};
-
-/** Keeps each source's open routes, and gives one with none its shortest. */
-function* membersOf(
-  {sources, people, capacities}: Problem,
-  start: Routing,
-  router: Router,
-): Steps<Member[]> {
-  const shut = pricesToShut(capacities);
-  const shutOn = createPicker(shut ?? []);
-  const members: Member[] = [];
-  for (let index = 0; index < sources.length; index++) {
-    if (people[index] === 0) continue;
-    const known = start[index] ?? [];
-    const open = shut
-      ? known.filter(({route}) => shutOn(route).length === 0)
-      : known;
-    let kept = 0;
-    for (let i = 0; i < open.length; i++) kept += open[i]!.share;
-    const choices = open.map(({route, share}): Choice => ({
-      route,
-      people: (people[index]! * share) / kept,
-      watched: [],
-    }));
-    members.push({
-      index,
-      source: sources[index]!,
-      people: people[index]!,
-      choices,
-    });
-    if (index % 512 === 0) yield;
-  }
-  router.setPrices(shut);
-  const lacking = members.filter(({choices}) => choices.length === 0);
-  for (const [exits, group] of groupBy(lacking, ({source}) => source.exits)) {
-    router.searchFrom(exits, 1);
-    for (const {source, people: all, choices} of group) {
-      const leg = router.search.cheapestLeg(source.legs);
-      if (leg < 0) continue;
-      const route = router.routeBy(source.legs, leg);
-      choices.push({route, people: all, watched: []});
-      yield;
-    }
-  }
-  return members.filter(({choices}) => choices.length > 0);
-}
-
-/**
- * Gives each source any route that is cheaper than those it knows. A route costs
- * a person its price / (T − w). Returns what all would pay on their cheapest.
- */
-function* addCheaperRoutes(
-  sets: Member[][],
-  loads: Loads,
-  router: Router,
-  minPerM: number,
-  walkPrice: number,
-): Steps<number> {
-  const {prices, timeMin, leftMin} = loads;
-  const {search} = router;
-  const costed = sets.map(members =>
-    members.map(member => {
-      let cost = Infinity;
-      let walkMin = 0;
-      for (const {route, watched} of member.choices) {
-        const own = priceOf(watched, prices) / leftMin(route);
-        if (own >= cost) continue;
-        cost = own;
-        walkMin = route.walkMin;
-      }
-      return {member, cost, walkMin};
-    }),
-  );
-  const typicalOf = (all: (typeof costed)[number]): number => {
-    let paid = 0;
-    let weighted = 0;
-    for (const {member, cost} of all) {
-      paid += member.people * cost;
-      weighted += member.people * cost * cost;
-    }
-    return paid > 0 ? weighted / paid : 0;
-  };
-  const negligible = NEGLIGIBLE * typicalOf(costed.flat());
-  yield;
-
-  router.setPrices(prices);
-  let paid = 0;
-  for (const set of costed) {
-    const seeking = set.filter(({cost}) => cost > negligible);
-    if (seeking.length === 0) continue;
-    // A route is cheaper than one of cost c when price + c × w < c × T.
-    const perMin = typicalOf(seeking) * walkPrice;
-    let dearest = 0;
-    for (const {cost, walkMin} of seeking) {
-      dearest = Math.max(
-        dearest,
-        cost * (timeMin - walkMin) + perMin * walkMin,
-      );
-    }
-    router.searchFrom(seeking[0]!.member.source.exits, perMin * minPerM);
-    const box = boxOf(seeking.map(({member}) => member.source.legs.at));
-    yield* search.settleFrom(box, SEARCH_MARGIN * dearest);
-    const {costs, prices: toPay, lengthsM: toWalk} = search;
-    const found: {member: Member; leg: number; saving: number}[] = [];
-    for (let s = 0; s < seeking.length; s++) {
-      const {member, cost: known} = seeking[s]!;
-      const {legs} = member.source;
-      const {others, lengthsM} = legs;
-      // A small price on every route makes the shortest of those that are free the cheapest.
-      const base = TIE_BREAK * known * timeMin;
-      let least = Infinity;
-      let cost = known;
-      let best = -1;
-      for (let leg = 0; leg < others.length; leg++) {
-        const node = others[leg]!;
-        const left = timeMin - (toWalk[node]! + lengthsM[leg]!) * minPerM;
-        const atLeast = toPay[node]!;
-        if (
-          atLeast >= known * left ||
-          atLeast + base >= least * left ||
-          costs[node] === Infinity
-        )
-          continue;
-        const price = atLeast + search.priceOn(legs, leg);
-        if (price >= known * left || price + base >= least * left) continue;
-        least = (price + base) / left;
-        cost = price / left;
-        best = leg;
-      }
-      paid += member.people * cost;
-      if (cost < known * (1 - LEAST_SAVING))
-        found.push({member, leg: best, saving: known - cost});
-      if (s % 64 === 63) yield;
-    }
-    // Those who save most will fill the room, so the rest need not be told of it.
-    const told = Math.max(NEW_ROUTES.fewest, set.length * NEW_ROUTES.share);
-    for (const {member, leg} of found
-      .sort((a, b) => b.saving - a.saving)
-      .slice(0, told)) {
-      const route = router.routeBy(member.source.legs, leg);
-      member.choices.push({route, people: 0, watched: []});
-      yield;
-    }
-  }
-  return paid;
-}
-
-function routingOf(
-  members: Member[],
-  {people}: Problem,
-  start: Routing,
-): Routing {
-  const routing = people.map((own, index) =>
-    own > 0 ? [] : (start[index] ?? []),
-  );
-  for (const {index, people: all, choices} of members) {
-    for (let i = 0; i < choices.length; i++) {
-      const {route, people: own} = choices[i]!;
-      if (own > 0) routing[index]!.push({route, share: own / all});
-    }
-  }
-  return routing;
-}
 
 export function* steadyFlows(
   problem: Problem,
   start: Routing,
-  {withinMin, enough = 0, limit = 0, isWarm = false}: Goal = {},
+  goal: Goal = {},
 ): Steps<Solution> {
-  const router = createRouter(problem.network);
-  const members = yield* membersOf(problem, start, router);
-  if (members.length === 0) {
-    return {
-      routing: routingOf(members, problem, start),
-      answer: 0,
-      isBest: true,
-    };
-  }
-  const sets = [...groupBy(members, ({source}) => source.exits).values()];
-  const choices = members.map(member => member.choices);
-  const loads = createLoads(choices, problem.capacities, withinMin);
-  let steepness = isWarm ? STEEPNESS.warm : STEEPNESS.cold;
+  const {withinMin, enough = 0, limit = 0, isWarm = false} = goal;
+  const members = yield* membersOf(problem, start);
+  const routingNow = (): Routing => routingOf(members, problem, start);
+  if (members.length === 0)
+    return {routing: routingNow(), answer: 0, isBest: true};
+
+  const loads = createLoads(members, problem, withinMin);
+  let answer = yield* loads.estimate();
+  if (!isWarm && answer > enough) answer = yield* loads.read();
+  const firstAnswer = answer;
   let best: Solution = {routing: start, answer: Infinity, isBest: true};
   let lastGain = {round: 0, answer: Infinity};
-  let bounds = [0, 0];
+  /** No answer is lower, as far as the prices show. */
+  let bound = 0;
+  let lastBound = 0;
+
+  const mayPass = (): boolean =>
+    limit > 0 && best.answer > limit && bound > 0 && bound <= limit;
+  /** The share by which the answer is still to fall. */
+  function sought(): number {
+    const aim = Math.max(enough, mayPass() ? limit : bound);
+    return aim > 0
+      ? Math.max(CLOSE_AT_LIMIT, 1 - aim / answer)
+      : isWarm
+        ? NEAR
+        : 1;
+  }
+
+  let steepness = isWarm
+    ? Math.min(STEEPNESS.near, Math.max(STEEPNESS.warm, 1 / sought()))
+    : STEEPNESS.cold;
+  function steepenIfSettled({worth, paid}: Takings, most: number): void {
+    if (
+      paid - paidBy(members) < STEEPEN_UNDER * (worth - paid) &&
+      steepness < most
+    )
+      steepness = Math.min(most, steepness * STEEPNESS.growth);
+  }
 
   for (let round = 0; round < MOST_ROUNDS.atLimit; round++) {
-    // 1. Read the answer from the routes.
-    const answer = yield* loads.read();
-    const gain = 1 - answer / best.answer;
-    if (answer < best.answer) {
-      best = {
-        routing: routingOf(members, problem, start),
-        answer,
-        isBest: true,
-      };
+    // 1. Price each opening by how full it is, and move people from dear routes to cheap ones.
+    const turns = mayPass() ? TURNS.atLimit : TURNS.usual;
+    for (let turn = 0; turn < turns && answer > enough; turn++) {
+      if (turn > 0 || round === 0) {
+        const takings = loads.price(steepness);
+        yield* offerKnownRoutes(members, loads, problem);
+        // Steep prices would hide all but the fullest openings from the search.
+        if (turn > 0)
+          steepenIfSettled(
+            takings,
+            Math.min(STEEPNESS.most, STEEPEN_UNDER / sought()),
+          );
+      }
+      for (let sweep = 0; sweep < SWEEPS; sweep++) {
+        loads.price(steepness);
+        yield* rebalance(members, loads);
+      }
+      dropUnused(members);
+      const before = answer;
+      answer = yield* loads.estimate();
+      const worthwhile = mayPass()
+        ? 0
+        : GOOD_TURN * Math.min(0.1, Math.max(LITTLE, sought()));
+      if (before - answer <= worthwhile * answer) break;
     }
+
+    // 2. Read the answer from the routes, over every opening.
+    answer = yield* loads.read();
+    const gain = 1 - answer / best.answer;
+    const losesPass = best.answer <= limit && answer > limit;
+    if (answer < best.answer * SAME_ANSWER && !losesPass)
+      best = {routing: routingNow(), answer, isBest: true};
     if (answer <= enough) return {...best, isBest: false};
 
-    // 2. Price each opening by how full it is, and look for cheaper routes.
-    const {worth, paid} = loads.price(steepness);
-    const cheapest = yield* addCheaperRoutes(
-      sets,
+    // 3. Stop if it is close to the bound, or no longer gains.
+    const mayFall = 1 - bound / best.answer;
+    if (mayFall <= (mayPass() ? CLOSE_AT_LIMIT : gain < LITTLE ? NEAR : CLOSE))
+      break;
+    const wanted = mayPass() ? Math.min(NEAR, 1 - limit / best.answer) : NEAR;
+    if (best.answer < lastGain.answer * (1 - wanted / 10))
+      lastGain = {round, answer: best.answer};
+    if (round - lastGain.round >= PATIENCE * (mayFall < FAR ? 1 : 3)) break;
+    if (round >= MOST_ROUNDS.usual && !mayPass() && mayFall < 2 * NEAR) break;
+
+    // 4. Search for cheaper routes.
+    const takings = loads.price(steepness);
+    yield* offerKnownRoutes(members, loads, problem);
+    yield* seekNewRoutes(
+      members,
       loads,
-      router,
-      problem.network.minPerM,
+      problem,
       WALK_PRICES[round % WALK_PRICES.length]!,
     );
 
-    // 3. If all would pay the openings' whole worth even on their cheapest routes, no T is lower.
-    bounds = [bounds[1]!, (answer * cheapest) / worth];
-    const bound =
-      cheapest > paid * (1 - LEAST_SAVING) ? bounds[1]! : Math.min(...bounds);
-    const mayFall = 1 - bound / best.answer;
-    const mayPass = limit > 0 && best.answer > limit && bound <= limit;
-    if (mayFall <= (mayPass ? CLOSE_AT_LIMIT : gain < CLOSE ? NEAR : CLOSE))
-      break;
-    const sought = mayPass ? Math.min(NEAR, 1 - limit / best.answer) : NEAR;
-    if (best.answer < lastGain.answer * (1 - sought / 10))
-      lastGain = {round, answer: best.answer};
-    if (round - lastGain.round >= PATIENCE * (mayFall < FAR ? 1 : 3)) break;
-    if (round >= MOST_ROUNDS.usual && !mayPass && mayFall < 2 * NEAR) break;
+    // 5. If all would pay the openings' whole worth even on their cheapest routes, no T is lower.
+    // One search can miss some of those, so it counts alone only if it found little.
+    const cheapest = paidBy(members);
+    const ownBound = (answer * cheapest) / takings.worth;
+    const foundLittle =
+      cheapest > takings.paid * (1 - (mayPass() ? CLOSE_AT_LIMIT : LITTLE));
+    bound = Math.max(
+      bound,
+      foundLittle ? ownBound : Math.min(ownBound, lastBound),
+    );
+    lastBound = ownBound;
 
-    // 4. Once the routes suit these prices, make the prices steeper.
-    if (paid - cheapest < STEEPEN_UNDER * (worth - paid)) {
-      steepness = Math.min(STEEPNESS.most, steepness * STEEPNESS.growth);
-    }
-
-    // 5. Move people from dear routes to cheap ones. The prices follow at once.
-    yield* loads.watch();
-    for (let sweep = 0; sweep < SWEEPS; sweep++) {
-      loads.price(steepness);
-      yield* rebalance(choices, loads);
-    }
-    for (const own of choices) dropUnused(own);
+    steepenIfSettled(takings, STEEPNESS.most);
+    if (bound > answer * (1 - NEAR))
+      steepness = Math.max(steepness, STEEPNESS.near);
   }
-  return best;
+  if (best.answer <= firstAnswer * SAME_ANSWER) return best;
+
+  // The routes that it started with may have been the best.
+  const first = yield* steadyFlows(problem, start, {...goal, enough: Infinity});
+  return first.answer < best.answer ? {...first, isBest: true} : best;
 }

@@ -3,7 +3,7 @@
  * cross-sections. So sums and searches over routes visit each leg's list once.
  */
 import type {Crossing} from '../paths/search';
-import type {Problem, Route, Traffic} from './network';
+import {crossingsOf, type Problem, type Route, type Traffic} from './network';
 
 /** What is left for a route whose walk takes all the time, or more. */
 export const NO_TIME_MIN = 1e-9;
@@ -13,8 +13,8 @@ let lastMark = 0;
 
 export type Tally = {
   add: (route: Route, amount: number) => void;
-  /** Adds the amounts to `sums`, by opening, and empties the tally. Returns the openings that it met. */
-  addTo: (sums: number[]) => number[];
+  /** Adds the amounts to `sums`, by opening, and empties the tally. */
+  addTo: (sums: number[]) => void;
 };
 
 /**
@@ -27,7 +27,7 @@ export function createTally(): Tally {
   let amounts: number[] = [];
   return {
     add(route, amount) {
-      const own = route.crossings;
+      const own = route.crossings ?? crossingsOf(route);
       for (let i = 0; i < own.length; i++) {
         const crossing = own[i]!;
         if (crossing.mark === mark) {
@@ -40,20 +40,15 @@ export function createTally(): Tally {
       }
     },
     addTo(sums) {
-      const met: number[] = [];
       for (let c = 0; c < crossings.length; c++) {
         const {openings} = crossings[c]!;
         const amount = amounts[c]!;
-        for (let i = 0; i < openings.length; i++) {
-          const opening = openings[i]!;
-          if (sums[opening] === 0) met.push(opening);
-          sums[opening]! += amount;
-        }
+        for (let i = openings.length - 1; i >= 0; i--)
+          sums[openings[i]!]! += amount;
       }
       mark = ++lastMark;
       crossings = [];
       amounts = [];
-      return met;
     },
   };
 }
@@ -61,10 +56,11 @@ export function createTally(): Tally {
 /** Gives those of a route's openings that are wanted, in order. `isWanted` is by opening, and must not change. */
 export function createPicker(
   isWanted: readonly unknown[],
-): (route: Route, into?: number[]) => number[] {
+): (route: Route) => number[] {
   const mark = ++lastMark;
-  return ({crossings}, picked = []) => {
-    let count = 0;
+  return route => {
+    const crossings = route.crossings ?? crossingsOf(route);
+    let picked = NONE;
     for (let c = 0; c < crossings.length; c++) {
       const crossing = crossings[c]!;
       if (crossing.pickMark !== mark) {
@@ -79,9 +75,8 @@ export function createPicker(
         crossing.picked = own;
       }
       const own = crossing.picked;
-      for (let i = 0; i < own.length; i++) picked[count++] = own[i]!;
+      if (own !== NONE) picked = picked === NONE ? own : picked.concat(own);
     }
-    picked.length = count;
     return picked;
   };
 }

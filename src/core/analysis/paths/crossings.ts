@@ -8,6 +8,18 @@ export type Segment = {a: Point; b: Point};
 /** Which of the segments a straight line crosses. */
 export type CrossingFinder = (from: Point, to: Point) => number[];
 
+/** A point on the segment counts as right of it, so a walk through it crosses once. */
+export function crosses({x, y}: Point, to: Point, {a, b}: Segment): boolean {
+  const dx = to.x - x;
+  const dy = to.y - y;
+  const isALeft = dx * (a.y - y) > dy * (a.x - x);
+  if (isALeft === dx * (b.y - y) > dy * (b.x - x)) return false;
+  const ex = b.x - a.x;
+  const ey = b.y - a.y;
+  const startsLeft = ex * (y - a.y) > ey * (x - a.x);
+  return startsLeft !== ex * (to.y - a.y) > ey * (to.x - a.x);
+}
+
 const MOST_CELLS_EACH = 2;
 /** In cells: a line along a cell's edge is listed on both sides of it. */
 const MARGIN = 1e-6;
@@ -66,9 +78,6 @@ export function* crossingFinder(segments: Segment[]): Steps<CrossingFinder> {
   let queries = 0;
   return (from, to) => {
     const query = ++queries;
-    const {x, y} = from;
-    const dx = to.x - x;
-    const dy = to.y - y;
     const crossed: number[] = [];
     const count = findCells(from, to);
     for (let k = 0; k < count; k++) {
@@ -78,15 +87,7 @@ export function* crossingFinder(segments: Segment[]): Steps<CrossingFinder> {
         const index = cell[i]!;
         if (triedIn[index] === query) continue;
         triedIn[index] = query;
-        const {a, b} = segments[index]!;
-        const isALeft = dx * (a.y - y) > dy * (a.x - x);
-        if (isALeft === dx * (b.y - y) > dy * (b.x - x)) continue;
-        // A point on the segment counts as right of it, so a walk through it crosses once.
-        const ex = b.x - a.x;
-        const ey = b.y - a.y;
-        const startsLeft = ex * (y - a.y) > ey * (x - a.x);
-        if (startsLeft !== ex * (to.y - a.y) > ey * (to.x - a.x))
-          crossed.push(index);
+        if (crosses(from, to, segments[index]!)) crossed.push(index);
       }
     }
     return crossed;

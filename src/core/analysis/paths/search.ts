@@ -2,8 +2,8 @@ import FlatQueue from 'flatqueue';
 
 import type {Point} from '../../geometry/frame';
 import type {Box} from '../../geometry/planar';
-import {finish, type Steps} from '../../steps';
-import {crossingFinder, type Segment} from './crossings';
+import type {Segment} from './crossings';
+import type {Pricing} from './pricing';
 
 /** The openings that one leg of a walk passes. The other keys are scratch space for `flows/tally.ts`. */
 export type Crossing = {
@@ -41,9 +41,6 @@ export type Graph = {
   crossedOn: (legs: Legs, leg: number) => Crossing;
 };
 
-/** What it costs to take a leg, its length aside. */
-export type Pricing = (legs: Legs, leg: number) => number;
-
 /** Where a walk may end, what ending there costs, and what lies on the way on. */
 export type End<Owner> = {
   node: number;
@@ -56,22 +53,50 @@ export type End<Owner> = {
 /** The nodes of a walk, first to last. Walks share their later parts. */
 export type Path = {node: number; rest: Path | null};
 export type Walk<Owner> = {
+  node: number;
+  rest: Walk<Owner> | null;
+  /** Which of the next node's legs leads to it. */
+  leg: number;
   lengthM: number;
-  crossings: Crossing[];
-  path: Path;
-  owner: Owner;
+  end: End<Owner>;
+  /** Filled in by `crossingsOn`, as it is needed. */
+  crossings: Crossing[] | null;
 };
+
+/** Leg by leg, and last what the end passes. */
+export function crossingsOn(graph: Graph, walk: Walk<unknown>): Crossing[] {
+  const unknown: Walk<unknown>[] = [];
+  for (
+    let part: typeof walk | null = walk;
+    part && !part.crossings;
+    part = part.rest
+  )
+    unknown.push(part);
+  for (let i = unknown.length - 1; i >= 0; i--) {
+    const {rest, leg, end} = unknown[i]!;
+    unknown[i]!.crossings = rest
+      ? [graph.crossedOn(graph.nodes[rest.node]!, leg)].concat(rest.crossings!)
+      : [crossingOf(end.crossed)];
+  }
+  return walk.crossings!;
+}
 
 /**
  * Dijkstra's search back from some ends, for the least price + `perM` × length.
  * It goes only as far as it is asked to. Starting again forgets the last search.
  */
 export type Search<Owner> = {
-  start: (ends: End<Owner>[], pricing: Pricing | null, perM: number) => void;
-  /** Settles every node that costs no more than this. */
-  settle: (cost: number) => void;
-  /** The same, roughly and for the last time, for walks that start in a box. */
-  settleFrom: (box: Box, cost: number) => Steps<void>;
+  /** If every walk will start `within` a box, it heads that way first, as A* does. */
+  start: (
+    ends: End<Owner>[],
+    pricing: Pricing | null,
+    perM: number,
+    within?: Box,
+  ) => void;
+  /** Finds every walk that costs no more than this. False if it stopped first, at about `most` nodes. */
+  settle: (cost: number, most?: number) => boolean;
+  /** Every walk that costs less than this has been found. */
+  settled: () => number;
   /** The leg that starts the cheapest walk, or -1. */
   cheapestLeg: (legs: Legs) => number;
   priceOn: Pricing;
@@ -83,55 +108,12 @@ export type Search<Owner> = {
   ends: readonly End<Owner>[];
 };
 
-/** A rough search takes walks that differ by less than this as equal. */
-const ROUGH_M = 2;
-const NODES_A_STEP = 256;
+/** Nodes this close in cost wait in one bucket, in no order, which spares the heap (Dial, 1969). */
+const BUCKET_M = 5;
 /** How much farther to search while no walk is known at all. */
 const FIRST_REACH_M = 50;
 
-export function priceOf(crossed: number[], prices: number[]): number {
-  let price = 0;
-  for (let i = 0; i < crossed.length; i++) price += prices[crossed[i]!]!;
-  return price;
-}
-
-/**
- * Prices legs by the cross-sections that they cross; one of Infinity is shut.
- * Few have a price, and a long leg crosses hundreds, so only those few are looked for.
- */
-export function pricingOf(
-  {nodes, sections}: Graph,
-  prices: number[],
-): Pricing | null {
-  const priced: number[] = [];
-  for (let i = 0; i < sections.length; i++) if (prices[i]! > 0) priced.push(i);
-  if (priced.length === 0) return null;
-  const ownPrices = priced.map(section => prices[section]!);
-  const find = finish(
-    crossingFinder(priced.map(section => sections[section]!)),
-  );
-  const known = new Map<Legs, (number | undefined)[]>();
-  let last: Legs | undefined;
-  let own: (number | undefined)[] = [];
-  return (legs, leg) => {
-    if (legs !== last) {
-      own = known.get((last = legs)) ?? new Array(legs.others.length);
-      known.set(legs, own);
-    }
-    return (own[leg] ??= priceOf(
-      find(legs.at, nodes[legs.others[leg]!]!.at),
-      ownPrices,
-    ));
-  };
-}
-
-function distanceToBox({x, y}: Point, {minX, minY, maxX, maxY}: Box): number {
-  const dx = x < minX ? minX - x : x > maxX ? x - maxX : 0;
-  const dy = y < minY ? minY - y : y > maxY ? y - maxY : 0;
-  return Math.sqrt(dx * dx + dy * dy);
-}
-
-export function createSearch<Owner>({nodes, crossedOn}: Graph): Search<Owner> {
+export function createSearch<Owner>({nodes}: Graph): Search<Owner> {
   const byNode = <Value>(value: Value): Value[] =>
     new Array<Value>(nodes.length).fill(value);
   const costs = byNode(Infinity);
@@ -141,101 +123,120 @@ export function createSearch<Owner>({nodes, crossedOn}: Graph): Search<Owner> {
   const onward = byNode(-1);
   const onwardLeg = byNode(-1);
   const walks = byNode<Walk<Owner> | null>(null);
-  const queue = new FlatQueue<number>();
+  const isWaiting = byNode(false);
+  const buckets = new Map<number, number[]>();
+  const ranks = new FlatQueue<number>();
   let reached: number[] = [];
   let pricing: Pricing | null = null;
   let perM = 1;
-  let settled = 0;
+  let box: Box | undefined;
 
   const priceOn: Pricing = (legs, leg) => (pricing ? pricing(legs, leg) : 0);
 
-  function start(from: End<Owner>[], by: Pricing | null, each: number): void {
+  const settled = (): number => (ranks.peek() ?? Infinity) * perM * BUCKET_M;
+
+  function reach(node: number, cost: number): void {
+    if (costs[node] === Infinity) reached.push(node);
+    costs[node] = cost;
+    isWaiting[node] = true;
+    let atLeastM = cost / perM;
+    if (box !== undefined) {
+      const {x, y} = nodes[node]!.at;
+      const dx = x < box.minX ? box.minX - x : x > box.maxX ? x - box.maxX : 0;
+      const dy = y < box.minY ? box.minY - y : y > box.maxY ? y - box.maxY : 0;
+      if (dx + dy > 0) atLeastM += Math.sqrt(dx * dx + dy * dy);
+    }
+    const rank = Math.floor(atLeastM / BUCKET_M);
+    const bucket = buckets.get(rank);
+    if (bucket !== undefined) {
+      bucket.push(node);
+    } else {
+      buckets.set(rank, [node]);
+      ranks.push(rank, rank);
+    }
+  }
+
+  const start: Search<Owner>['start'] = (from, by, each, within) => {
     for (let i = 0; i < reached.length; i++) {
       costs[reached[i]!] = Infinity;
       walks[reached[i]!] = null;
     }
     reached = [];
-    queue.clear();
+    buckets.clear();
+    ranks.clear();
     pricing = by;
     perM = each;
-    settled = -1;
-    for (const end of from) {
-      const {node, price, restM} = end;
+    box = within;
+    for (let i = 0; i < from.length; i++) {
+      const {node, price, restM} = from[i]!;
       const cost = price + perM * restM;
       if (cost >= costs[node]!) continue;
-      reached.push(node);
-      costs[node] = cost;
+      reach(node, cost);
       prices[node] = price;
       lengthsM[node] = restM;
-      ends[node] = end;
+      ends[node] = from[i]!;
       onward[node] = -1;
-      queue.push(node, cost);
     }
-  }
+  };
 
-  /** Returns false if it stopped for having settled `most` nodes. */
-  function settle(limit: number, from?: Box, most = Infinity): boolean {
-    const slack = from ? perM * ROUGH_M : 0;
+  function settle(limit: number, most = Infinity): boolean {
     const known = costs;
     const each = perM;
-    for (let count = 0; queue.length > 0; count++) {
-      if (count === most) return false;
-      const cost = queue.peekValue()!;
-      if (cost > limit) break;
-      const node = queue.pop()!;
-      if (cost > known[node]!) continue;
-      const legs = nodes[node]!;
-      const {others, lengthsM: steps} = legs;
-      for (let leg = others.length - 1; leg >= 0; leg--) {
-        const other = others[leg]!;
-        const atLeast = cost + each * steps[leg]!;
-        // Most legs lose on length alone, and so never have to be priced.
-        const toBeat = known[other]! - slack;
-        if (atLeast >= toBeat) continue;
-        if (
-          from &&
-          atLeast + each * distanceToBox(nodes[other]!.at, from) > limit
-        )
-          continue;
-        const price = pricing === null ? 0 : pricing(legs, leg);
-        if (atLeast + price >= toBeat) continue;
-        if (known[other] === Infinity) reached.push(other);
-        known[other] = atLeast + price;
-        prices[other] = prices[node]! + price;
-        lengthsM[other] = lengthsM[node]! + steps[leg]!;
-        ends[other] = ends[node]!;
-        onward[other] = node;
-        onwardLeg[other] = leg;
-        queue.push(other, atLeast + price);
+    for (let count = 0; ranks.length > 0 && settled() <= limit;) {
+      if (count >= most) return false;
+      const rank = ranks.pop()!;
+      const bucket = buckets.get(rank)!;
+      for (let i = 0; i < bucket.length; i++) {
+        const node = bucket[i]!;
+        if (!isWaiting[node]) continue;
+        isWaiting[node] = false;
+        count++;
+        const cost = known[node]!;
+        const legs = nodes[node]!;
+        const {others, lengthsM: steps} = legs;
+        for (let leg = others.length - 1; leg >= 0; leg--) {
+          const other = others[leg]!;
+          const atLeast = cost + each * steps[leg]!;
+          // Most legs lose on length alone, and so never have to be priced.
+          if (atLeast >= known[other]!) continue;
+          const price = pricing === null ? 0 : pricing(legs, leg);
+          if (atLeast + price >= known[other]!) continue;
+          reach(other, atLeast + price);
+          prices[other] = prices[node]! + price;
+          lengthsM[other] = lengthsM[node]! + steps[leg]!;
+          ends[other] = ends[node]!;
+          onward[other] = node;
+          onwardLeg[other] = leg;
+        }
       }
+      buckets.delete(rank);
     }
-    settled = queue.peekValue() ?? Infinity;
     return true;
-  }
-
-  function* settleFrom(box: Box, cost: number): Steps<void> {
-    while (!settle(cost, box, NODES_A_STEP)) yield;
   }
 
   function cheapestLeg(legs: Legs): number {
     const {others, lengthsM: steps} = legs;
+    const known = costs;
+    const each = perM;
     for (;;) {
       let least = Infinity;
       let best = -1;
       for (let leg = 0; leg < others.length; leg++) {
-        const atLeast = costs[others[leg]!]! + perM * steps[leg]!;
+        const atLeast = known[others[leg]!]! + each * steps[leg]!;
         if (atLeast >= least) continue;
-        const cost = atLeast + priceOn(legs, leg);
+        const cost = pricing === null ? atLeast : atLeast + pricing(legs, leg);
         if (cost >= least) continue;
         least = cost;
         best = leg;
       }
-      if (least <= settled) return best;
-      settle(best >= 0 ? least : 2 * settled + FIRST_REACH_M * perM);
+      if (least <= settled()) return best;
+      settle(best >= 0 ? least : 2 * settled() + FIRST_REACH_M * perM);
     }
   }
 
+  /** Its length is added up from its own legs, so that it is always a real walk's. */
   function walkFrom(first: number): Walk<Owner> {
+    if (walks[first]) return walks[first];
     const unknown: number[] = [];
     for (let node = first; node >= 0 && !walks[node]; node = onward[node]!) {
       unknown.push(node);
@@ -244,13 +245,16 @@ export function createSearch<Owner>({nodes, crossedOn}: Graph): Search<Owner> {
       const node = unknown[i]!;
       const next = onward[node]!;
       const rest = next < 0 ? null : walks[next]!;
+      const leg = onwardLeg[node]!;
       walks[node] = {
-        lengthM: lengthsM[node]!,
-        crossings: rest
-          ? [crossedOn(nodes[next]!, onwardLeg[node]!)].concat(rest.crossings)
-          : [crossingOf(ends[node]!.crossed)],
-        path: {node, rest: rest && rest.path},
-        owner: ends[node]!.owner,
+        node,
+        rest,
+        leg,
+        lengthM: rest
+          ? nodes[next]!.lengthsM[leg]! + rest.lengthM
+          : ends[node]!.restM,
+        end: rest ? rest.end : ends[node]!,
+        crossings: null,
       };
     }
     return walks[first]!;
@@ -259,7 +263,7 @@ export function createSearch<Owner>({nodes, crossedOn}: Graph): Search<Owner> {
   return {
     start,
     settle,
-    settleFrom,
+    settled,
     cheapestLeg,
     priceOn,
     walkFrom,

@@ -1,0 +1,140 @@
+/* A route costs a person its price / (T − w). */
+import {groupBy, sumOf} from '../../lists';
+import type {Steps} from '../../steps';
+import {priceOf} from '../paths/pricing';
+import type {Loads} from './loads';
+import {boxRound, type Member} from './members';
+import type {Problem, Route} from './network';
+import {NO_TIME_MIN} from './tally';
+
+/** A route must save this share of the cost to count as cheaper. */
+const LEAST_SAVING = 1e-3;
+/** How many of the sources with the same exits get a new route from one search. */
+const NEW_ROUTES = {fewest: 100, share: 0.35};
+const MOST_KNOWN = 16;
+/** The share of its known cost that a source adds to every route, to favour short ones. */
+const TIE_BREAK = 0.05;
+/** A source whose routes cost less than this share of a typical one's seeks no others. */
+const NEGLIGIBLE = 1e-3;
+const NODES_A_STEP = 256;
+
+export const paidBy = (members: Member[]): number =>
+  sumOf(members, ({people, cost}) => people * cost);
+
+/** Makes each source's cheapest known route one of its choices, and notes its cost. */
+export function* offerKnownRoutes(
+  members: Member[],
+  {prices, timeMin}: Loads,
+  {watch}: Problem,
+): Steps<void> {
+  for (let m = 0; m < members.length; m++) {
+    const member = members[m]!;
+    const {choices, known} = member;
+    let cost = Infinity;
+    for (let c = 0; c < choices.length; c++) {
+      const {route, watched} = choices[c]!;
+      const left = timeMin - route.walkMin;
+      const own = priceOf(watched, prices) / (left > 0 ? left : NO_TIME_MIN);
+      if (own < cost) cost = own;
+    }
+    const base = TIE_BREAK * cost * timeMin;
+    const toBeat = cost * (1 - LEAST_SAVING);
+    let least = Infinity;
+    let best: Route | null = null;
+    for (let r = 0; r < known.length; r++) {
+      const route = known[r]!;
+      const left = timeMin - route.walkMin;
+      const atLeast = prices[route.stretch]!;
+      if (atLeast >= toBeat * left || atLeast + base >= least * left) continue;
+      const price = priceOf(watch.on(route), prices);
+      if (price >= toBeat * left || price + base >= least * left) continue;
+      least = (price + base) / left;
+      cost = price / left;
+      best = route;
+    }
+    member.cost = cost;
+    if (best) choices.push({route: best, people: 0, watched: watch.on(best)});
+    if (m % 512 === 511) yield;
+  }
+}
+
+/** The mean cost, weighted by what each pays. */
+function typicalOf(members: Member[]): number {
+  const paid = paidBy(members);
+  return paid > 0
+    ? sumOf(members, ({people, cost}) => people * cost * cost) / paid
+    : 0;
+}
+
+/** Searches for routes that are cheaper than any that is known, and notes their cost. */
+export function* seekNewRoutes(
+  members: Member[],
+  {prices, timeMin}: Loads,
+  {router, watch, network: {minPerM}}: Problem,
+  walkPrice: number,
+): Steps<void> {
+  const {search} = router;
+  const {costs, prices: toPay, lengthsM: toWalk} = search;
+  const negligible = NEGLIGIBLE * typicalOf(members);
+  const seeking = members.filter(({cost}) => cost > negligible);
+  router.setPrices(prices);
+  for (const [exits, set] of groupBy(seeking, member => member.exits)) {
+    // A route is cheaper than one of cost c when price + c × w < c × T.
+    const perM = typicalOf(set) * walkPrice * minPerM;
+    router.searchFrom(exits, perM, false, boxRound(set));
+    const found: {member: Member; leg: number; saving: number}[] = [];
+    let settled = 0;
+    for (let m = 0; m < set.length; m++) {
+      const member = set[m]!;
+      const {legs, cost: known} = member;
+      const {others, lengthsM} = legs;
+
+      // Search on until its cheapest walk, at the set's price of walking, must be among those found.
+      let needed = Infinity;
+      for (let c = 0; c < member.choices.length; c++) {
+        const {route, watched} = member.choices[c]!;
+        const own = priceOf(watched, prices) + (perM * route.walkMin) / minPerM;
+        if (own < needed) needed = own;
+      }
+      if (needed > settled) {
+        while (!search.settle(needed, NODES_A_STEP)) yield;
+        settled = search.settled();
+      }
+
+      // A small price on every route makes the shortest of those that are free the cheapest.
+      const base = TIE_BREAK * known * timeMin;
+      let least = Infinity;
+      let best = -1;
+      for (let leg = 0; leg < others.length; leg++) {
+        const node = others[leg]!;
+        const left = timeMin - (toWalk[node]! + lengthsM[leg]!) * minPerM;
+        const atLeast = toPay[node]!;
+        if (
+          atLeast >= known * left ||
+          atLeast + base >= least * left ||
+          costs[node] === Infinity
+        )
+          continue;
+        const price = atLeast + search.priceOn(legs, leg);
+        if (price >= known * left || price + base >= least * left) continue;
+        least = (price + base) / left;
+        member.cost = price / left;
+        best = leg;
+      }
+      if (member.cost < known * (1 - LEAST_SAVING))
+        found.push({member, leg: best, saving: known - member.cost});
+      if (m % 64 === 63) yield;
+    }
+
+    // Those who save most will fill the room, so the rest need not be told of it.
+    const told = Math.max(NEW_ROUTES.fewest, set.length * NEW_ROUTES.share);
+    found.sort((a, b) => b.saving - a.saving);
+    for (let i = 0; i < found.length && i < told; i++) {
+      const {member, leg} = found[i]!;
+      const route = router.routeBy(member.legs, leg);
+      member.choices.push({route, people: 0, watched: watch.on(route)});
+      if (member.known.length < MOST_KNOWN) member.known.push(route);
+      if (i % 16 === 15) yield;
+    }
+  }
+}
