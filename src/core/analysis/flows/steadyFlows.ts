@@ -95,13 +95,12 @@ export function* steadyFlows(
   let steepness = isWarm
     ? Math.min(STEEPNESS.near, Math.max(STEEPNESS.warm, 1 / sought()))
     : STEEPNESS.cold;
-  function steepenIfSettled({worth, paid}: Takings, most: number): void {
-    if (
-      paid - paidBy(members) < STEEPEN_UNDER * (worth - paid) &&
-      steepness < most
-    )
+  const steepen = (most: number): void => {
+    if (steepness < most)
       steepness = Math.min(most, steepness * STEEPNESS.growth);
-  }
+  };
+  const suit = ({worth, paid}: Takings): boolean =>
+    paid - paidBy(members) < STEEPEN_UNDER * (worth - paid);
 
   for (let round = 0; round < MOST_ROUNDS.atLimit; round++) {
     // 1. Price each opening by how full it is, and move people from dear routes to cheap ones.
@@ -111,11 +110,8 @@ export function* steadyFlows(
         const takings = loads.price(steepness);
         yield* offerKnownRoutes(members, loads, problem);
         // Steep prices would hide all but the fullest openings from the search.
-        if (turn > 0)
-          steepenIfSettled(
-            takings,
-            Math.min(STEEPNESS.most, STEEPEN_UNDER / sought()),
-          );
+        if (turn > 0 && suit(takings))
+          steepen(Math.min(STEEPNESS.most, STEEPEN_UNDER / sought()));
       }
       for (let sweep = 0; sweep < SWEEPS; sweep++) {
         loads.price(steepness);
@@ -151,6 +147,7 @@ export function* steadyFlows(
     // 4. Search for cheaper routes.
     const takings = loads.price(steepness);
     yield* offerKnownRoutes(members, loads, problem);
+    const cheapestKnown = paidBy(members);
     yield* seekNewRoutes(
       members,
       loads,
@@ -170,7 +167,10 @@ export function* steadyFlows(
     );
     lastBound = ownBound;
 
-    steepenIfSettled(takings, STEEPNESS.most);
+    // 6. Make the prices steeper once the routes suit them, or nothing else helps.
+    const isStuck =
+      gain < CLOSE_AT_LIMIT && cheapest > cheapestKnown * (1 - LITTLE);
+    if (suit(takings) || isStuck) steepen(STEEPNESS.most);
     if (bound > answer * (1 - NEAR))
       steepness = Math.max(steepness, STEEPNESS.near);
   }
