@@ -1,3 +1,4 @@
+import {greatestOf} from '../../lists';
 import type {Steps} from '../../steps';
 import type {Member} from './members';
 import type {Problem, Route} from './network';
@@ -13,14 +14,16 @@ export type Loads = {
   flows: number[];
   capacities: number[];
   prices: number[];
-  /** A person pays exp(`perFullness` × flow / capacity − `steepness`), which is 1 at the fullest. */
-  steepness: number;
+  /** A person pays exp(`perFullness` × flow / capacity − `offsets`), both by opening. */
+  offsets: number[];
   perFullness: number;
   /** The answer for the routes as they are, over the watched openings alone. It can be short. */
   estimate: () => Steps<number>;
   /** The answer over every opening, after an estimate. Any that is fuller is watched from now on. */
   read: () => Steps<number>;
   price: (steepness: number) => Takings;
+  /** Builds the last prices into the next, which brings the flows level as steeper prices would. */
+  remember: () => void;
 };
 
 /** An opening may be watched once it is this share of the greatest fullness. */
@@ -30,6 +33,8 @@ const LEAST_WEIGHT = 1e-4;
 /** A fullness this near 1 is just full. Any excess is added to T. */
 const JUST_FULL = 1e-4;
 const MOST_TRIES = 60;
+/** The logarithm of the most that remembering can cut a price by, so that it can soon rise again. */
+const MOST_DISCOUNT = 3;
 const SOURCES_A_STEP = 1024;
 
 export function createLoads(
@@ -43,6 +48,8 @@ export function createLoads(
   /** How fast each flow falls as T grows. */
   const slopes = byOpening();
   const prices = byOpening();
+  const offsets = byOpening();
+  const discounts = byOpening();
   const watched = watch.openings;
   /** Of the fullest watched opening. */
   let fullness = 0;
@@ -157,7 +164,6 @@ export function createLoads(
 
   function price(steepness: number): Takings {
     fullness = fullest();
-    loads.steepness = steepness;
     loads.perFullness = steepness / fullness;
     let worth = 0;
     let paid = 0;
@@ -169,7 +175,10 @@ export function createLoads(
         continue;
       }
       const own = flows[opening]! / capacity;
-      const weight = Math.exp(loads.perFullness * own - steepness);
+      const weight = Math.exp(
+        loads.perFullness * own -
+          (offsets[opening] = steepness + discounts[opening]!),
+      );
       prices[opening] = weight > LEAST_WEIGHT ? weight : 0;
       if (capacity === Infinity) continue;
       worth += weight * capacity * fullness;
@@ -178,16 +187,28 @@ export function createLoads(
     return {worth, paid};
   }
 
+  function remember(): void {
+    const open = watched.filter(opening => capacities[opening]! > 0);
+    const dearest = greatestOf(open, opening => prices[opening]!);
+    for (const opening of open) {
+      discounts[opening] = Math.min(
+        MOST_DISCOUNT,
+        Math.log(dearest / prices[opening]!),
+      );
+    }
+  }
+
   const loads: Loads = {
     timeMin: withinMin ?? 0,
     flows,
     capacities,
     prices,
-    steepness: 0,
+    offsets,
     perFullness: 0,
     estimate,
     read,
     price,
+    remember,
   };
   return loads;
 }

@@ -25,7 +25,7 @@ function shift(
   loads: Loads,
   changes: number[],
 ): void {
-  const {flows, prices, capacities, perFullness, steepness, timeMin} = loads;
+  const {flows, prices, capacities, perFullness, offsets, timeMin} = loads;
 
   // How each flow changes for each person moved. On a shared opening little does.
   const loses = 1 / Math.max(NO_TIME_MIN, timeMin - from.route.walkMin);
@@ -73,7 +73,8 @@ function shift(
       const change = changes[opening]!;
       const rises = (change * perFullness) / capacity;
       if (rises * moved < 1) continue;
-      const exponent = (perFullness * flows[opening]!) / capacity - steepness;
+      const exponent =
+        (perFullness * flows[opening]!) / capacity - offsets[opening]!;
       const room = Math.log(saves / change) - exponent;
       moved = Math.min(moved, Math.max(0, room) / (rises + falls));
     }
@@ -88,7 +89,9 @@ function shift(
     if (moved > 0) {
       const capacity = capacities[opening]!;
       const flow = (flows[opening]! += moved * changes[opening]!);
-      prices[opening] = Math.exp((perFullness * flow) / capacity - steepness);
+      prices[opening] = Math.exp(
+        (perFullness * flow) / capacity - offsets[opening]!,
+      );
     }
     changes[opening] = 0;
   }

@@ -48,7 +48,7 @@ const FAR = 0.2;
 const SAME_ANSWER = 1.0002;
 
 /** How sharply a price rises with fullness. At s, flows come within about 1 / s of their best. */
-const STEEPNESS = {cold: 8, warm: 16, near: 50, growth: 2, most: 3000};
+const STEEPNESS = {cold: 8, warm: 16, most: 32};
 /** The prices steepen once moving would save less than this multiple of what their flatness costs the bound. */
 const STEEPEN_UNDER = 4;
 /** Between two searches, people are offered their known routes so many times, and move in so many sweeps after each. */
@@ -93,12 +93,14 @@ export function* steadyFlows(
   }
 
   let steepness = isWarm
-    ? Math.min(STEEPNESS.near, Math.max(STEEPNESS.warm, 1 / sought()))
+    ? Math.min(STEEPNESS.most, Math.max(STEEPNESS.warm, 1 / sought()))
     : STEEPNESS.cold;
-  const steepen = (most: number): void => {
-    if (steepness < most)
-      steepness = Math.min(most, steepness * STEEPNESS.growth);
-  };
+  /** Past the most, people would move in tiny steps, so it goes on by the method of multipliers (Bertsekas, 1982). */
+  function steepen(): void {
+    if (steepness < STEEPNESS.most)
+      steepness = Math.min(STEEPNESS.most, 2 * steepness);
+    else loads.remember();
+  }
   const suit = ({worth, paid}: Takings): boolean =>
     paid - paidBy(members) < STEEPEN_UNDER * (worth - paid);
 
@@ -110,8 +112,8 @@ export function* steadyFlows(
         const takings = loads.price(steepness);
         yield* offerKnownRoutes(members, loads, problem);
         // Steep prices would hide all but the fullest openings from the search.
-        if (turn > 0 && suit(takings))
-          steepen(Math.min(STEEPNESS.most, STEEPEN_UNDER / sought()));
+        if (turn > 0 && suit(takings) && steepness * sought() < STEEPEN_UNDER)
+          steepen();
       }
       for (let sweep = 0; sweep < SWEEPS; sweep++) {
         loads.price(steepness);
@@ -170,9 +172,8 @@ export function* steadyFlows(
     // 6. Make the prices steeper once the routes suit them, or nothing else helps.
     const isStuck =
       gain < CLOSE_AT_LIMIT && cheapest > cheapestKnown * (1 - LITTLE);
-    if (suit(takings) || isStuck) steepen(STEEPNESS.most);
-    if (bound > answer * (1 - NEAR))
-      steepness = Math.max(steepness, STEEPNESS.near);
+    if (suit(takings) || isStuck) steepen();
+    if (bound > answer * (1 - NEAR)) steepness = STEEPNESS.most;
   }
   if (best.answer <= firstAnswer * SAME_ANSWER) return best;
 
