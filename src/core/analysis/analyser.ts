@@ -17,7 +17,7 @@ import {
   type Losses,
 } from './evacuation/exitLost';
 import {permittedOf, sitePermitted} from './evacuation/permitted';
-import {siteOf, type Site} from './evacuation/site';
+import {siteOf, withWalks, type Site} from './evacuation/site';
 import {createSurveyor} from './evacuation/survey';
 import {createSiteShapes} from './ground/shapes';
 import type {
@@ -99,13 +99,14 @@ export function createAnalyser(): Analyser {
       capacity: capacity.zones,
     });
     const time = yield* siteTime(site);
-    return {capacity, site, time, clearance: clearanceOf(site, time)};
+    return {capacity, site, time, clearance: yield* clearanceOf(site, time)};
   }
 
   function* checked(plan: Plan, options: AnalysisOptions) {
-    const {capacity, site, time, clearance} = yield* timed(plan, options);
+    const {capacity, site: bare, time, clearance} = yield* timed(plan, options);
     stage(options, {site: clearance}, DONE.clearance, DONE.routes)(0);
 
+    const site = yield* withWalks(bare);
     const {zones, nearestExitMin, ...evacuation} = yield* evacuationOf(
       site,
       time,

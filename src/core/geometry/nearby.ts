@@ -14,6 +14,19 @@ export function boxesMeet(a: Box, b: Box): boolean {
   );
 }
 
+/** There must be an item. */
+export function boxRound(items: readonly Boxed[]): Box {
+  let {minX, minY, maxX, maxY} = items[0]!.box;
+  for (let i = 1; i < items.length; i++) {
+    const {box} = items[i]!;
+    if (box.minX < minX) minX = box.minX;
+    if (box.minY < minY) minY = box.minY;
+    if (box.maxX > maxX) maxX = box.maxX;
+    if (box.maxY > maxY) maxY = box.maxY;
+  }
+  return {minX, minY, maxX, maxY};
+}
+
 function indexOf(items: readonly Boxed[]): Flatbush {
   let index = indexes.get(items);
   if (index) return index;

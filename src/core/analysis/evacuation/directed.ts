@@ -1,4 +1,4 @@
-import {greatestOf} from '../../lists';
+import {greatestOf, indexesOf, sumOf} from '../../lists';
 import type {Steps} from '../../steps';
 import {trafficOf, type Routing} from '../flows/network';
 import {ownTimes} from '../flows/ownTimes';
@@ -12,12 +12,17 @@ import {
   type TimesAlone,
 } from './formula';
 import {bottleneckOf, longestFirst, queuesIn, type Departure} from './leaving';
-import {exitsPpmOf, problemOf, type Site} from './site';
+import {
+  exitsPpmOf,
+  overExits,
+  problemOf,
+  walkerOn,
+  type BareSite,
+  type Site,
+} from './site';
 
 /** Everyone leaving, directed as well as can be. Times leave out the start delay. */
 export type SiteTime = {
-  /** By zone; null without a way out. */
-  alone: (TimesAlone | null)[];
   routing: Routing;
   /** Of those who can get out. */
   minutes: number;
@@ -28,15 +33,11 @@ export type Directed = Departure & {bottlenecks: Bottleneck[]};
 /** Times that differ by less than this share are the same time. */
 const ROUNDING = 1e-5;
 
-const floorsOf = ({capacity}: Site, alone: SiteTime['alone']): number[] =>
-  alone.map((times, zone) =>
-    times && capacity[zone]!.population > 0 ? times.floorMin : 0,
-  );
-
-export function* siteTime(site: Site): Steps<SiteTime> {
+/** By zone; null without a way out. */
+export function timesAloneOf(site: Site): (TimesAlone | null)[] {
   const {plan, zones, capacity} = site;
   const exitsPpm = exitsPpmOf(site);
-  const alone = zones.map(
+  return zones.map(
     ({walks}, zone) =>
       walks &&
       timesAlone(
@@ -46,22 +47,60 @@ export function* siteTime(site: Site): Steps<SiteTime> {
         capacity[zone]!.population,
       ),
   );
-  const floorMin = greatestOf(floorsOf(site, alone), minutes => minutes);
+}
+
+/**
+ * The site's time is no less than any zone's alone, nor than all the exits need
+ * for all the people. Only the zones that could raise that are walked.
+ */
+function* floorOf(site: BareSite): Steps<number> {
+  const {plan, zones, capacity, capacities, network} = site;
+  const exitsPpm = exitsPpmOf(site);
+  const leaving = site.order
+    .map(zone => ({zone, people: capacity[zone]!.population}))
+    .filter(({zone, people}) => people > 0 && zones[zone]!.starts.length > 0);
+  if (leaving.length === 0) return 0;
+  let floorMin =
+    sumOf(leaving, ({people}) => people) /
+    overExits(site, indexesOf(plan.exits), opening => capacities[opening]!);
+  const slowestFirst = leaving
+    .map(({zone, people}) => ({
+      zone,
+      people,
+      atMostMin:
+        people / exitsPpm[zone]! + zones[zone]!.walksUnderM * network.minPerM,
+    }))
+    .sort((a, b) => b.atMostMin - a.atMostMin);
+  const walksOf = walkerOn(site);
+  for (const {zone, people, atMostMin} of slowestFirst) {
+    if (atMostMin < floorMin) break;
+    const walks = (yield* walksOf(zone))!;
+    const alone = timesAlone(plan.standard, walks, exitsPpm[zone]!, people);
+    floorMin = Math.max(floorMin, alone.floorMin);
+  }
+  return floorMin;
+}
+
+export function* siteTime(site: BareSite): Steps<SiteTime> {
+  const floorMin = yield* floorOf(site);
   const {routing, answer} = yield* steadyFlows(problemOf(site), site.shortest, {
     enough: floorMin,
-    limit: movingMin(plan.standard),
+    limit: movingMin(site.plan.standard),
   });
-  return {alone, routing, minutes: Math.max(answer, floorMin)};
+  return {routing, minutes: Math.max(answer, floorMin)};
 }
 
 /** Each zone's own time, and the queues that set them. */
 export function* directed(
   site: Site,
-  {alone, routing, minutes}: SiteTime,
+  {routing, minutes}: SiteTime,
 ): Steps<Directed> {
   const {groups, plan, zones, survey} = site;
   const problem = problemOf(site);
-  const floors = floorsOf(site, alone);
+  const alone = timesAloneOf(site);
+  const floors = alone.map((times, zone) =>
+    times && site.capacity[zone]!.population > 0 ? times.floorMin : 0,
+  );
   const schedule = yield* ownTimes(problem, routing, groups, floors);
   const departure = {...schedule, problem, groups, zoneOf: groups.of};
   // The longest is the site's own, but for rounding.

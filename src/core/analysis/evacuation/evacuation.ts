@@ -5,24 +5,30 @@ import type {Clearance, EvacuationFigures} from './figures';
 import {isInTime, isPastLimit, withDelay} from './formula';
 import {bottlenecksOf, routesOf} from './leaving';
 import {nearestExit, redirectionsOf} from './nearestExit';
-import type {Site} from './site';
+import {walkerOn, type BareSite, type Site} from './site';
 import {narrowestOf, waysOutOf} from './waysOut';
 import {zoneFigures} from './zoneFigures';
 
-export function clearanceOf(
-  {plan, zones, capacity}: Site,
+export function* clearanceOf(
+  site: BareSite,
   {minutes}: SiteTime,
-): Clearance {
+): Steps<Clearance> {
+  const {plan, zones, capacity, order} = site;
   const {standard} = plan;
-  const occupied = zones.filter((_, zone) => capacity[zone]!.population > 0);
+  const occupied = order.filter(zone => capacity[zone]!.population > 0);
   if (occupied.length === 0) return {tClearMin: null, evacuation: 'empty'};
-  if (occupied.some(({walks}) => !walks))
+  if (occupied.some(zone => zones[zone]!.starts.length === 0))
     return {tClearMin: null, evacuation: 'fail'};
   const tClearMin = withDelay(standard, minutes);
-  const passes =
-    isInTime(standard, tClearMin) &&
-    !occupied.some(({walks}) => isPastLimit(standard, walks!));
-  return {tClearMin, evacuation: passes ? 'pass' : 'fail'};
+  if (!isInTime(standard, tClearMin)) return {tClearMin, evacuation: 'fail'};
+  const walksOf = walkerOn(site);
+  for (const zone of occupied) {
+    const isNear =
+      Math.ceil(zones[zone]!.walksUnderM) <= (standard.maxTravelM ?? Infinity);
+    if (!isNear && isPastLimit(standard, (yield* walksOf(zone))!))
+      return {tClearMin, evacuation: 'fail'};
+  }
+  return {tClearMin, evacuation: 'pass'};
 }
 
 /** All that follows from the routes, with every exit open. */
@@ -32,7 +38,7 @@ export function* evacuationOf(
 ): Steps<EvacuationFigures> {
   const whenDirected = yield* directed(site, time);
   const undirected = yield* nearestExit(site);
-  const zones = zoneFigures(site, time, whenDirected, yield* narrowestOf(site));
+  const zones = zoneFigures(site, whenDirected, yield* narrowestOf(site));
   yield;
   const routes = routesOf(site, whenDirected);
   yield;
@@ -42,7 +48,7 @@ export function* evacuationOf(
   };
   yield;
   const waysOut = yield* waysOutOf(site, time.routing);
-  const {tClearMin} = clearanceOf(site, time);
+  const {tClearMin} = yield* clearanceOf(site, time);
   const nearestMin = withDelay(site.plan.standard, undirected.minutes);
   return {
     zones,

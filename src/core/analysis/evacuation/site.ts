@@ -10,9 +10,10 @@ import type {SiteShapes} from '../ground/shapes';
 import type {ZoneCapacity} from '../results';
 import type {Survey} from './survey';
 import {waysOf, type Ways} from './ways';
+import {createWalker, type Walker, type ZoneWalks} from './zoneWalks';
 
 /** A plan in one scenario, ready for its flows. */
-export type Site = Ways &
+export type BareSite = Ways &
   Pick<Problem, 'router' | 'watch' | 'known'> & {
     plan: Plan;
     scenario: Scenario;
@@ -22,6 +23,11 @@ export type Site = Ways &
     /** By opening, in people a minute. */
     capacities: number[];
   };
+
+/** The same, with each zone's walks, which are null without a way out. The site's time needs few of them. */
+export type Site = Omit<BareSite, 'zones'> & {
+  zones: (Ways['zones'][number] & {walks: ZoneWalks | null})[];
+};
 
 function linksOf({zones, exits}: Plan, {places}: Survey): number[][] {
   const linked = new Map(zones.map(({id}) => [id, [] as number[]]));
@@ -50,8 +56,8 @@ function capacitiesOf({exits, standard}: Plan, {openings}: Survey): number[] {
 const knownWays = createMemo<Memo<Ways>['steps']>();
 
 export function* siteOf(
-  parts: Omit<Site, keyof Ways | keyof Problem>,
-): Steps<Site> {
+  parts: Omit<BareSite, keyof Ways | keyof Problem>,
+): Steps<BareSite> {
   const {plan, shapes, survey} = parts;
   const links = linksOf(plan, survey);
   const minPerM = 1 / (60 * plan.standard.walkSpeedMps);
@@ -74,9 +80,48 @@ export function* siteOf(
   };
 }
 
+const knownWalks = createMemo<ZoneWalks | null>();
+
+/** Gives a zone's walks with every exit open. */
+export function walkerOn({
+  zones,
+  shapes,
+  survey,
+  network,
+}: BareSite): (zone: number) => Steps<ZoneWalks | null> {
+  let walker: Walker | undefined;
+  return zone =>
+    knownWalks.steps([zones[zone]], () => {
+      walker ??= createWalker(survey, network, null);
+      return walker.walksOf(shapes.zones[zone]!, zones[zone]!);
+    });
+}
+
+const walkedZones = createMemo<Site['zones']>();
+
+export function* withWalks(site: BareSite): Steps<Site> {
+  const zones = yield* walkedZones.steps([site.zones], function* () {
+    const walksOf = walkerOn(site);
+    const walked = new Array<Site['zones'][number]>(site.zones.length);
+    for (const zone of site.order)
+      walked[zone] = {...site.zones[zone]!, walks: yield* walksOf(zone)};
+    return walked;
+  });
+  return {...site, zones};
+}
+
 /** The flow problem with this many people in each zone. */
 export function problemOf(
-  {network, router, watch, known, sources, groups, capacity, capacities}: Site,
+  {
+    network,
+    router,
+    watch,
+    known,
+    sources,
+    groups,
+    capacity,
+    capacities,
+  }: BareSite,
   people: number[] = capacity.map(({population}) => population),
 ): Problem {
   return {
@@ -94,7 +139,7 @@ export function problemOf(
 
 /** The sum of some value over the stretches of these exits. An overlap counts once. */
 export const overExits = (
-  {survey}: Site,
+  {survey}: BareSite,
   exits: readonly number[],
   valueOf: (opening: number) => number,
 ): number =>
@@ -104,7 +149,10 @@ export const overExits = (
   );
 
 /** By zone: Σ exit width × flow rate. Zones with the same exits share the sum. */
-export function exitsPpmOf(site: Site, capacities = site.capacities): number[] {
+export function exitsPpmOf(
+  site: BareSite,
+  capacities = site.capacities,
+): number[] {
   const sums = new Map(
     distinct(site.zones.map(({exits}) => exits)).map(exits => [
       exits,

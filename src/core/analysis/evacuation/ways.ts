@@ -1,13 +1,16 @@
-import {groupBy, indexesOf} from '../../lists';
+import {boxRound} from '../../geometry/nearby';
+import {greatestOf, groupBy, indexesOf} from '../../lists';
 import type {Steps} from '../../steps';
 import type {Network, Routing, Source} from '../flows/network';
 import type {Groups} from '../flows/ownTimes';
 import {createRouter} from '../flows/router';
+import {areaFor} from '../ground/obstacles';
 import type {SiteShapes} from '../ground/shapes';
+import {walkAcross} from '../paths/farthest';
+import type {Legs} from '../paths/search';
 import {createExitFilter} from './reached';
 import type {Survey} from './survey';
 import {zoneGround, type ZoneGround} from './zoneGround';
-import {createWalker, type ZoneWalks} from './zoneWalks';
 import {zoneWays, type Start, type ZoneWays} from './zoneWays';
 
 /** Where people stand and how they can leave. It does not depend on how many they are. */
@@ -16,8 +19,8 @@ export type Ways = {
   zones: (ZoneWays & {
     /** Those of the linked exits that some of its ground can reach, and that lead out. */
     exits: readonly number[];
-    /** Null without a way out. */
-    walks: ZoneWalks | null;
+    /** No walk from it to the middle of its nearest exit is longer. */
+    walksUnderM: number;
   })[];
   /** The zones in an order in which those with the same exits come together. */
   order: number[];
@@ -49,20 +52,19 @@ function onlyTowards(
   const own = new Set(
     linked.flatMap(exit => exits[exit]!.doors.map(({node}) => node)),
   );
-  const isOfUse = (node: number): boolean =>
-    !graph.isDoor(node) || own.has(node);
   return ground => ({
     ...ground,
     parcels: ground.parcels.map(parcel => {
-      const {at, others, lengthsM} = parcel.legs;
-      const kept = indexesOf(others).filter(leg => isOfUse(others[leg]!));
-      const legs = {
-        at,
-        others: kept.map(leg => others[leg]!),
-        lengthsM: kept.map(leg => lengthsM[leg]!),
-        crossed: new Array(kept.length),
-      };
-      return {...parcel, legs};
+      const {at, areaM2, cells, lookout, legs: all} = parcel;
+      const legs: Legs = {at, others: [], lengthsM: [], crossed: []};
+      for (let leg = 0; leg < all.others.length; leg++) {
+        const node = all.others[leg]!;
+        if (graph.isDoor(node) && !own.has(node)) continue;
+        legs.others.push(node);
+        legs.lengthsM.push(all.lengthsM[leg]!);
+      }
+      legs.crossed = new Array(legs.others.length);
+      return {at, areaM2, cells, lookout, legs};
     }),
   });
 }
@@ -76,29 +78,49 @@ export function* waysOf(
 ): Steps<Ways> {
   const network = {graph: survey.graph, exits: survey.exits, minPerM};
   const router = createRouter(network);
-  const walker = createWalker(survey, network, null);
   const usableFrom = createExitFilter(survey);
   const intern = createInterner();
   const sets = groupBy(indexesOf(links), zone => intern(links[zone]!));
   const zones = new Array<Ways['zones'][number]>(links.length);
   for (const [linked, members] of sets) {
-    router.searchFrom(linked, 1);
+    const within = boxRound(members.map(zone => areaFor(shapes.zones[zone]!)));
+    router.searchFrom(linked, 1, false, within);
+    const toMiddleM = greatestOf(
+      linked.flatMap(exit => survey.exits[exit]!.doors),
+      ({offM}) => offM,
+    );
     const towards = onlyTowards(survey, linked);
     for (const zone of members) {
       const ground =
         linked.length > 0 ? yield* zoneGround(survey, shapes, zone) : NO_GROUND;
-      const ways = yield* zoneWays(survey, router, towards(ground), linked);
+      const ways = yield* zoneWays(
+        survey,
+        router,
+        towards(ground),
+        linked,
+        within,
+      );
       const exits = intern(
         usableFrom(ground, linked).filter(
           exit => survey.exits[exit]!.doors.length > 0,
         ),
       );
-      const walks = yield* walker.walksOf(shapes.zones[zone]!, ways);
-      zones[zone] = {...ways, starts: walks ? ways.starts : [], exits, walks};
+      const toDoorM = greatestOf(
+        ways.starts,
+        ({parcel, nearest}) =>
+          walkAcross(parcel) + nearest[0]!.route.walkMin / minPerM,
+      );
+      zones[zone] = {...ways, exits, walksUnderM: toDoorM + toMiddleM};
     }
   }
   const sources = zones.flatMap(({starts, linked}) =>
-    starts.map(start => ({...start, legs: start.parcel.legs, exits: linked})),
+    starts.map(({parcel, share, nearest}) => ({
+      parcel,
+      share,
+      nearest,
+      legs: parcel.legs,
+      exits: linked,
+    })),
   );
   return {
     network,

@@ -2,7 +2,7 @@ import {polygonsOf} from '../../geometry/clip';
 import {groupBy, sumOf} from '../../lists';
 import {trafficOf} from '../flows/network';
 import {roundDecimal} from '../rounding';
-import type {Directed, SiteTime} from './directed';
+import {timesAloneOf, type Directed} from './directed';
 import type {Opening, ZoneEvacuation} from './figures';
 import {isInTime, isPastLimit, withDelay} from './formula';
 import {peopleOf} from './leaving';
@@ -10,7 +10,6 @@ import {exitsPpmOf, overExits, type Site} from './site';
 
 export function zoneFigures(
   site: Site,
-  {alone}: SiteTime,
   {times, problem, routing, zoneOf}: Directed,
   narrowest: (Opening | null)[],
 ): ZoneEvacuation[] {
@@ -18,6 +17,7 @@ export function zoneFigures(
   const {standard} = plan;
   const {toPosition} = shapes.frame;
   const exitsPpm = exitsPpmOf(site);
+  const alone = timesAloneOf(site);
   const trafficByZone = groupBy(
     trafficOf(problem, routing),
     ({source}) => zoneOf[source]!,

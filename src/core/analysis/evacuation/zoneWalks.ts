@@ -1,17 +1,19 @@
+import {boxDistance} from '../../geometry/closest';
 import type {Point} from '../../geometry/frame';
-import {centreOfMass, distance} from '../../geometry/planar';
+import {boxOf, centreOfMass, distance} from '../../geometry/planar';
 import {footOn} from '../../geometry/stations';
 import {least} from '../../geometry/vectors';
 import type {Steps} from '../../steps';
 import type {Network} from '../flows/network';
 import {createRouter, type Router} from '../flows/router';
 import type {ZoneOutline} from '../ground/shapes';
+import type {Cell} from '../paths/cells';
 import {farthest, type Farthest, type Waypoint} from '../paths/farthest';
 import {faceAt, spotIn, type Spot} from '../paths/locate';
 import {isOnGround} from '../paths/ownGround';
 import {pointsOf, type Legs} from '../paths/search';
 import type {Survey} from './survey';
-import type {Start, ZoneWays} from './zoneWays';
+import type {ZoneWays} from './zoneWays';
 
 /** The shortest walks from a zone to the middles of its exits. */
 export type ZoneWalks = {
@@ -25,12 +27,10 @@ export type ZoneWalks = {
 /** The zone's centre of mass, or else the nearest point of its ground. */
 function travelStart(
   {layout}: Survey,
-  zone: ZoneOutline,
+  centre: Point,
   {ground}: ZoneWays,
-  starts: Start[],
-): Spot {
-  const centre = centreOfMass(zone.rings);
-  const cells = starts.flatMap(({parcel}) => parcel.cells);
+  cells: Cell[],
+): Spot | undefined {
   const face = faceAt(layout.mesh, centre, cells[0]!.face);
   if (
     cells.some(cell => cell.face === face) &&
@@ -38,15 +38,22 @@ function travelStart(
   ) {
     return spotIn(face, centre);
   }
-  const nearest = cells
-    .flatMap(cell =>
-      cell.rings.map(ring => ({cell, ...footOn([...ring, ring[0]!], centre)})),
-    )
-    .sort((a, b) => a.offM - b.offM)
-    .find(({at}) => isOnGround(ground.rings, at));
-  return nearest
-    ? spotIn(nearest.cell.face, nearest.at)
-    : least(starts, ({parcel}) => distance(parcel.at, centre))!.parcel.at;
+  let nearest: Spot | undefined;
+  let nearestM = Infinity;
+  const middle = boxOf([centre]);
+  const byDistance = cells
+    .map(cell => ({cell, atLeastM: boxDistance(cell.box, middle)}))
+    .sort((a, b) => a.atLeastM - b.atLeastM);
+  for (const {cell, atLeastM} of byDistance) {
+    if (atLeastM >= nearestM) break;
+    for (const ring of cell.rings) {
+      const {at, offM} = footOn([...ring, ring[0]!], centre);
+      if (offM >= nearestM || !isOnGround(ground.rings, at)) continue;
+      nearest = spotIn(cell.face, at);
+      nearestM = offM;
+    }
+  }
+  return nearest;
 }
 
 export type Walker = {
@@ -80,24 +87,28 @@ export function createWalker(
   return {
     *walksOf(zone, ways, enoughM) {
       if (ways.linked !== searched) {
-        router.searchFrom((searched = ways.linked), 1, true);
+        router.searchFrom((searched = ways.linked), 1, true, ways.within);
       }
       const parcels = [];
-      for (const start of ways.starts) {
-        const way = wayBy(start.parcel.legs);
-        if (way) parcels.push({start, parcel: start.parcel, way});
-        yield;
+      for (let i = 0; i < ways.starts.length; i++) {
+        if (i % 16 === 0) yield;
+        const {parcel} = ways.starts[i]!;
+        const way = wayBy(parcel.legs);
+        if (way) parcels.push({parcel, way});
       }
       if (parcels.length === 0) return null;
-      const from = travelStart(
+      const centre = centreOfMass(zone.rings);
+      const start = travelStart(
         survey,
-        zone,
+        centre,
         ways,
-        parcels.map(({start}) => start),
+        parcels.flatMap(({parcel}) => parcel.cells),
       );
-      const legs = graph.legsFrom(from);
-      const way = wayBy(legs);
-      if (!way) return null;
+      const own = start && wayBy(graph.legsFrom(start));
+      const nearest = least(parcels, ({parcel}) =>
+        distance(parcel.at, centre),
+      )!;
+      const [from, way] = own ? [start, own] : [nearest.parcel.at, nearest.way];
       const walk = search.walkFrom(way.node);
       return {
         isWhole: parcels.length === ways.starts.length,

@@ -1,7 +1,8 @@
 import {grown, regionArea, union, type Region} from '../../geometry/clip';
 import type {Point} from '../../geometry/frame';
-import {dot, heading, minus} from '../../geometry/vectors';
-import {sumOf} from '../../lists';
+import type {Box} from '../../geometry/planar';
+import {dot, heading, least, minus} from '../../geometry/vectors';
+import {groupBy, sumOf} from '../../lists';
 import type {Steps} from '../../steps';
 import type {Route} from '../flows/network';
 import type {Router} from '../flows/router';
@@ -22,6 +23,8 @@ export type ZoneWays = {
   ground: ZoneGround;
   /** The open exits that it is linked to. Zones with the same ones share the array. */
   linked: readonly number[];
+  /** Round all the zones with those exits. */
+  within: Box;
   /** Empty if the zone is cut off. */
   starts: Start[];
   cutOff: Region;
@@ -44,25 +47,31 @@ function nearestRoutes(
   const {legs, areaM2} = parcel;
   const first = search.cheapestLeg(legs);
   if (first < 0) return [];
-  const walkM = (leg: number): number =>
-    search.costs[legs.others[leg]!]! + legs.lengthsM[leg]!;
-  const exitOf = (leg: number): number => search.ends[legs.others[leg]!]!.owner;
-  const wayOf = (leg: number): Point =>
-    heading(legs.at, graph.nodes[legs.others[leg]!]!.at);
+  const {others, lengthsM} = legs;
+  const {costs, ends} = search;
   const acrossM = Math.sqrt(areaM2);
-  const atMostM = walkM(first) + acrossM;
+  const atMostM = costs[others[first]!]! + lengthsM[first]! + acrossM;
   search.settle(atMostM);
 
-  const legByExit = new Map([[exitOf(first), first]]);
-  const {costs} = search;
-  for (let leg = 0; leg < legs.others.length; leg++) {
-    if (costs[legs.others[leg]!]! + legs.lengthsM[leg]! >= atMostM) continue;
-    const known = legByExit.get(exitOf(leg));
-    const isShorter = known === undefined || walkM(leg) < walkM(known);
-    if (isShorter && search.priceOn(legs, leg) === 0)
-      legByExit.set(exitOf(leg), leg);
+  const nearestExit = ends[others[first]!]!.owner;
+  const rivals: number[] = [];
+  for (let leg = 0; leg < others.length; leg++) {
+    const node = others[leg]!;
+    if (
+      costs[node]! + lengthsM[leg]! < atMostM &&
+      ends[node]!.owner !== nearestExit
+    )
+      rivals.push(leg);
   }
-  const odds = [...legByExit.values()].flatMap(leg => {
+  if (rivals.length === 0)
+    return [{route: router.routeBy(legs, first), share: 1}];
+
+  const walkM = (leg: number): number => costs[others[leg]!]! + lengthsM[leg]!;
+  const wayOf = (leg: number): Point =>
+    heading(legs.at, graph.nodes[others[leg]!]!.at);
+  const byExit = groupBy(rivals, leg => ends[others[leg]!]!.owner);
+  const best = [...byExit.values()].map(own => least(own, walkM)!);
+  const odds = [first, ...best].flatMap(leg => {
     if (leg === first) return {leg, odds: 1};
     const turned = minus(wayOf(leg), wayOf(first));
     const share =
@@ -83,15 +92,17 @@ export function* zoneWays(
   router: Router,
   ground: ZoneGround,
   linked: readonly number[],
+  within: Box,
 ): Steps<ZoneWays> {
   const starts: Start[] = [];
   const stranded: Region = [];
-  for (const parcel of ground.parcels) {
+  for (let i = 0; i < ground.parcels.length; i++) {
+    if (i % 16 === 0) yield;
+    const parcel = ground.parcels[i]!;
     const nearest = nearestRoutes(router, survey, parcel);
     if (nearest.length > 0)
       starts.push({parcel, share: parcel.areaM2, nearest});
     else stranded.push(...parcel.cells.flatMap(({rings}) => rings));
-    yield;
   }
   const cutOff =
     linked.length > 0 && stranded.length > 0
@@ -103,6 +114,7 @@ export function* zoneWays(
   return {
     ground,
     linked,
+    within,
     starts: cutOffM2 < CUT_OFF_M2 ? starts : [],
     cutOff,
     cutOffM2,

@@ -1,3 +1,4 @@
+import {boxRound} from '../../geometry/nearby';
 import {distance, type Box} from '../../geometry/planar';
 import {groupBy, sumOf} from '../../lists';
 import {createMemo} from '../../memo';
@@ -29,18 +30,6 @@ const LONGEST = 1.8;
 /** The length of a walk from the centre of one of its cells to where a parcel starts. */
 export const walkWithin = ({at, lookout}: Parcel, {centre}: Cell): number =>
   distance(centre, lookout) + distance(lookout, at);
-
-function boxRound(cells: Cell[]): Box {
-  let {minX, minY, maxX, maxY} = cells[0]!.box;
-  for (let i = 1; i < cells.length; i++) {
-    const {box} = cells[i]!;
-    if (box.minX < minX) minX = box.minX;
-    if (box.minY < minY) minY = box.minY;
-    if (box.maxX > maxX) maxX = box.maxX;
-    if (box.maxY > maxY) maxY = box.maxY;
-  }
-  return {minX, minY, maxX, maxY};
-}
 
 /** Starts a parcel from its centre of mass, unless something is in the way. */
 function moveToCentre({mesh, blocks}: Layout, parcel: Parcel): void {
