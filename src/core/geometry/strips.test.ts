@@ -3,7 +3,7 @@ import fc from 'fast-check';
 
 import {between, gridLines, holds} from '../testing/arbitraries';
 import {pairs} from '../testing/sites';
-import {regionArea} from './clip';
+import {regionArea, union} from './clip';
 import {turn} from './planar';
 import {stripOutline, stripPieces} from './strips';
 
@@ -34,6 +34,13 @@ test('every piece is convex and anticlockwise', () => {
       ring.map((at, i) => turn(ring.at(i - 2), ring.at(i - 1), at)),
     );
     expect(Math.min(...turns)).toBeGreaterThan(-1e-9);
+  });
+});
+
+test('an outline holds the ground of its pieces, however the line winds', () => {
+  holds(500, gridLines(6, 1), between(0.1, 6), (line, widthM) => {
+    const pieces = union(stripPieces(points(line), widthM));
+    expect(areaOf(line, widthM)).toBeCloseTo(regionArea(pieces), 3);
   });
 });
 

@@ -1,4 +1,5 @@
 import {union, type Region} from './clip';
+import {ringMeetsItself} from './crossings';
 import type {Point} from './frame';
 import {distance} from './planar';
 
@@ -126,6 +127,18 @@ export function stripPieces(line: Point[], widthM: number): Point[][] {
 
 /** The edge of a line's strip. A line that loops leaves a hole. */
 export function stripOutline(line: Point[], widthM: number): Region {
-  const pieces = stripPieces(line, widthM);
-  return pieces.length > 1 ? union(pieces) : pieces;
+  const parts = stripParts(line, widthM);
+  if (parts.length < 2) return parts.map(({ring}) => ring);
+  // A wedge has no edge on its inner side, which passes through the bend itself.
+  const edge = (side: Point[], other: Point[], ring: Point[]): Point[] =>
+    side.length > 0 ? side : ring.filter(point => !other.includes(point));
+  // Out along the right and back along the left winds once round each part,
+  // so only a ring that meets itself needs the slow union.
+  const ring = [
+    ...parts.flatMap(({right, left, ring}) => edge(right, left, ring)),
+    ...parts
+      .flatMap(({right, left, ring}) => edge(left, right, ring))
+      .reverse(),
+  ].filter((point, i, all) => point !== all[i - 1]);
+  return ringMeetsItself(ring) ? union([ring]) : [ring];
 }
