@@ -127,6 +127,22 @@ it('neither lists nor gives a new project before it is stored', async () => {
   expect(await services.repository.listProjects()).toHaveLength(2);
 });
 
+it('opens a new project without reading it back, until it changes or goes', async () => {
+  const {library, saved} = await startServices(rectangle);
+  const added = await library().addProject(rectangle);
+  const {id} = added.project;
+  expect((await library().loadPlan(id)).zones).toBe(added.zones);
+
+  library().savePlan({...added, zones: [{...added.zones[0], population: 7}]});
+  await saved();
+  expect((await library().loadPlan(id)).zones[0].population).toBe(7);
+
+  const {project} = await library().addProject(rectangle);
+  library().deleteProject(project.id);
+  await saved();
+  await expect(library().loadPlan(project.id)).rejects.toThrow();
+});
+
 it('still gives a new project when storage fails, and says so', async () => {
   const {services, library} = await startServices(rectangle);
   services.repository.failing = true;

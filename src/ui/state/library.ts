@@ -54,6 +54,8 @@ export async function loadLibrary(
   const projects = await repository.listProjects();
   const stored = await repository.listStandards();
   const unsaved = new Map<string, Plan>();
+  /** Most often opened next. Read back, it would have to be measured afresh. */
+  let lastAdded: Plan | undefined;
 
   return createStore<Library>((set, get) => {
     const has = (projectId: string): boolean =>
@@ -63,6 +65,7 @@ export async function loadLibrary(
       const {id} = plan.project;
       const ground = measure(plan);
       unsaved.set(id, plan);
+      lastAdded = undefined;
       queue.add({
         subject: `project ${id}`,
         whole: true,
@@ -82,7 +85,10 @@ export async function loadLibrary(
       standards: stored.reduce(put, SHIPPED_STANDARDS),
 
       async loadPlan(id) {
-        const plan = unsaved.get(id) ?? (await repository.loadPlan(id));
+        const plan =
+          lastAdded?.project.id === id
+            ? lastAdded
+            : (unsaved.get(id) ?? (await repository.loadPlan(id)));
         // Only as a check: the repository saves by comparing with what it read.
         parsePlan(plan);
         return followStandard(plan, get().standards);
@@ -94,6 +100,7 @@ export async function loadLibrary(
           has(id) || unsaved.has(id) ? copyOfPlan(plan, name) : plan;
         const added = settleStandard(unique, get().standards);
         const summary = write(added);
+        lastAdded = added;
         await queue.settled();
         list(summary);
         return added;
@@ -105,6 +112,7 @@ export async function loadLibrary(
 
       deleteProject(id) {
         unsaved.delete(id);
+        lastAdded = undefined;
         queue.addRemoval({
           subject: `project ${id}`,
           run: () => repository.deleteProject(id),

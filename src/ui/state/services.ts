@@ -54,6 +54,8 @@ export async function createServices(
 ): Promise<Services> {
   const current: Services['current'] = createStore(() => ({project: null}));
   let stopAnalysis = (): void => {};
+  /** For projects that are not open. The next to open takes it, with what it has measured. */
+  let spare = createAnalyser();
 
   function measure(plan: Plan): ZoneGround[] | null {
     const open = current.getState().project;
@@ -61,7 +63,7 @@ export async function createServices(
     const {riskThresholds} = preferences.getState();
     try {
       // The screen needs the same figures next, and finds them cached.
-      const analyser = isOpen ? open.analyser : createAnalyser();
+      const analyser = isOpen ? open.analyser : spare;
       return zoneGrounds(plan, analyser.capacity(plan, {riskThresholds}));
     } catch {
       // A plan that cannot be measured must still be saved.
@@ -78,7 +80,8 @@ export async function createServices(
     stopAnalysis();
     current.getState().project?.store.close();
     const store = createProjectStore(plan, library, queue);
-    const analyser = createAnalyser();
+    const analyser = spare;
+    spare = createAnalyser();
     const slicer = createSlicer();
     const analysisOf = (scenarioId?: string): PlanAnalysis =>
       createPlanAnalysis(analyser, slicer, store, preferences, scenarioId);
