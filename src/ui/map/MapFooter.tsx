@@ -5,7 +5,7 @@ import {Linking, Platform, StyleSheet, View} from 'react-native';
 import type {Box} from '../../core/geometry/planar';
 import {Text} from '../components/Text';
 import {usePreferences} from '../contexts/PreferencesContext';
-import {colours, space} from '../theme';
+import {colours, sizes, space} from '../theme';
 import type {Basemap} from './adapters/adapter';
 import {canShowMap} from './adapters/MapAdapter';
 import {scaleFor} from './scale';
@@ -119,7 +119,7 @@ const styles = StyleSheet.create({
     gap: 3,
     padding: space.s,
     // Room for the round buttons on the right.
-    paddingRight: 72,
+    paddingRight: space.m + 3 * sizes.touch,
     pointerEvents: 'box-none',
   },
   scale: {
