@@ -1,7 +1,15 @@
 import BottomSheet from '@gorhom/bottom-sheet';
-import {createContext, useContext, useEffect, useMemo, useState} from 'react';
+import {
+  createContext,
+  memo,
+  useContext,
+  useEffect,
+  useMemo,
+  useState,
+} from 'react';
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {useSafeAreaFrame} from 'react-native-safe-area-context';
 
 import {useBottomInset} from '../hooks/useBottomInset';
 import {useIsWide} from '../hooks/useIsWide';
@@ -27,17 +35,47 @@ type Props = {
   testID?: string;
 };
 
-// The library remounts its handle whenever it is given another component.
-const HeaderContext = createContext<ReactNode>(null);
+/** Goes round the library's sheet, so that a keystroke does not draw that again. */
+const PartsContext = createContext<{header?: ReactNode; body?: ReactNode}>({});
 
 function Handle(): ReactElement {
   return (
     <View ref={noFling}>
       <View style={styles.grip} />
-      {useContext(HeaderContext)}
+      {useContext(PartsContext).header}
     </View>
   );
 }
+
+const Body = (): ReactNode => useContext(PartsContext).body;
+
+type SliderProps = {
+  low: number;
+  high: number;
+  onRaise: (isRaised: boolean) => void;
+  onClose: () => void;
+};
+
+const Slider = memo(function Slider({
+  low,
+  high,
+  onRaise,
+  onClose,
+}: SliderProps): ReactElement {
+  const snapPoints = useMemo(() => [low, high], [low, high]);
+  return (
+    <BottomSheet
+      {...SHEET_PROPS}
+      snapPoints={snapPoints}
+      enableDynamicSizing={false}
+      enablePanDownToClose
+      handleComponent={Handle}
+      onAnimate={(_from, to) => onRaise(to === 1)}
+      onClose={onClose}>
+      <Body />
+    </BottomSheet>
+  );
+});
 
 /** A sheet that leaves the map in use. It fills its parent, to the foot. */
 export function Panel({
@@ -52,7 +90,8 @@ export function Panel({
   const isWide = useIsWide();
   const {fontScale} = useWindowDimensions();
   const {keyboard, homeBar} = useBottomInset();
-  const [room, setRoom] = useState(0);
+  // Until it is measured, so that the sheet is drawn in the frame of the tap.
+  const [room, setRoom] = useState(useSafeAreaFrame().height - keyboard);
   const [isRaised, setIsRaised] = useState(false);
   useQuietOpening();
 
@@ -61,7 +100,6 @@ export function Panel({
     Math.min(restingHeight * fontScale + homeBar, room * share),
   );
   const high = Math.round(room * 0.88);
-  const snapPoints = useMemo(() => [low, high], [low, high]);
   const covered = isWide ? 0 : low + keyboard;
 
   useEffect(() => {
@@ -74,6 +112,16 @@ export function Panel({
     <FormScroll contentContainerStyle={{paddingBottom: space.page + homeBar}}>
       {children}
     </FormScroll>
+  );
+  // At rest the sheet's foot is off the screen; the list ends above it.
+  const raisable = (
+    <View
+      role="region"
+      aria-label={label}
+      testID={testID}
+      style={{flex: 1, marginBottom: isRaised ? 0 : high - low}}>
+      {body}
+    </View>
   );
 
   return (
@@ -91,25 +139,14 @@ export function Panel({
         </View>
       ) : (
         room > 0 && (
-          <HeaderContext value={header}>
-            <BottomSheet
-              {...SHEET_PROPS}
-              snapPoints={snapPoints}
-              enableDynamicSizing={false}
-              enablePanDownToClose
-              handleComponent={Handle}
-              onAnimate={(_from, to) => setIsRaised(to === 1)}
-              onClose={onClose}>
-              {/* At rest the sheet's foot is off the screen; the list ends above it. */}
-              <View
-                role="region"
-                aria-label={label}
-                testID={testID}
-                style={{flex: 1, marginBottom: isRaised ? 0 : high - low}}>
-                {body}
-              </View>
-            </BottomSheet>
-          </HeaderContext>
+          <PartsContext value={{header, body: raisable}}>
+            <Slider
+              low={low}
+              high={high}
+              onRaise={setIsRaised}
+              onClose={onClose}
+            />
+          </PartsContext>
         )
       )}
       {/* Raised, it covers the place where the screen behind it says things. */}

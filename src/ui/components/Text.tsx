@@ -1,9 +1,11 @@
 import {memo, type ReactElement} from 'react';
-import {Text as NativeText, type TextProps} from 'react-native';
+import {StyleSheet, Text as NativeText, type TextProps} from 'react-native';
 
 import {colours, typography} from '../theme';
 
 type Props = TextProps & {variant?: keyof typeof typography; colour?: string};
+
+const variants = StyleSheet.create(typography);
 
 export const Text = memo(function Text({
   variant = 'body',
@@ -14,7 +16,7 @@ export const Text = memo(function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={variant === 'display' ? 1.4 : 2}
-      style={[typography[variant], {color: colour}, style]}
+      style={[variants[variant], {color: colour}, style]}
       {...props}
     />
   );

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {defineMessages} from 'react-intl';
 
 import type {ZoneFigures} from '../../core/analysis/results';
@@ -35,11 +35,18 @@ const m = defineMessages({
 });
 
 /** How one zone's time comes about, or why it has none. */
-export function ZoneClearance({zone}: {zone: ZoneFigures}): ReactElement {
+export const ZoneClearance = memo(function ZoneClearance({
+  zone,
+}: {
+  zone: ZoneFigures;
+}): ReactElement {
   const format = useFormatter();
   const {formatMessage} = format.intl;
-  const plan = useProject(state => state.plan);
-  const {maxTravelM} = plan.standard;
+  const standard = useProject(({plan}) => plan.standard);
+  const exitNames = useProject(({plan}) =>
+    objectNames(format.intl, plan, 'exits', zone.exitIds, 6),
+  );
+  const {maxTravelM} = standard;
 
   if (zone.tClearMin === null) {
     return zone.population === 0 ? (
@@ -57,8 +64,8 @@ export function ZoneClearance({zone}: {zone: ZoneFigures}): ReactElement {
     <>
       <Working
         lines={[
-          ...clearanceWorking(format, zone, plan.standard),
-          ...leavingWorking(format, zone, plan.standard),
+          ...clearanceWorking(format, zone, standard),
+          ...leavingWorking(format, zone, standard),
         ]}
       />
       <FigureRow
@@ -76,8 +83,8 @@ export function ZoneClearance({zone}: {zone: ZoneFigures}): ReactElement {
       <FigureRow
         label={formatMessage(objectListWords.exits)}
         value={format.width(zone.exitWidthM)}
-        note={objectNames(format.intl, plan, 'exits', zone.exitIds, 6)}
+        note={exitNames}
       />
     </>
   );
-}
+});

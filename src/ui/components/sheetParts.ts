@@ -1,5 +1,6 @@
 import type {BottomSheetProps} from '@gorhom/bottom-sheet';
 import {Platform, type ViewStyle} from 'react-native';
+import {Easing} from 'react-native-reanimated';
 
 import {colours, radius, shadow} from '../theme';
 
@@ -9,7 +10,7 @@ export const SHEET_PROPS = {
   accessible: false,
   accessibilityRole: null,
   accessibilityLabel: null,
-  animationConfigs: {duration: 180},
+  animationConfigs: {duration: 180, easing: Easing.out(Easing.cubic)},
   backgroundComponent: null,
   enableContentPanningGesture: false,
   enableOverDrag: false,

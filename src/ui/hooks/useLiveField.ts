@@ -104,7 +104,8 @@ export function useLiveField<Value>(
     reset({text: field.value});
     if (!isFocused.current) typing.current = null;
   });
-  const formChanges = useFormChanges();
+  // A field that is in order is not drawn again for another's keystroke.
+  const formChanges = useFormChanges(count => refusal.current && count);
   useEffect(() => offerAgain(), [formChanges]);
 
   function onBlur(): void {

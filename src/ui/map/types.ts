@@ -101,6 +101,8 @@ export type PlanMapHandle = {
   /** Moves only if it must, and as little as it can, to uncover these. */
   reveal: (positions: Position[]) => void;
   zoomBy: (levels: number) => void;
+  /** Puts the camera where it is gliding to. */
+  skipGlide: () => void;
 };
 
 export type PlanMapProps = {

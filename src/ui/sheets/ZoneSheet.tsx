@@ -12,6 +12,7 @@ import {Row} from '../components/Row';
 import {usePreferences} from '../contexts/PreferencesContext';
 import {useProject} from '../contexts/ProjectContext';
 import {useAnalysis} from '../hooks/useAnalysis';
+import {useButForPopulation} from '../hooks/useButForPopulation';
 import {useFormatter} from '../hooks/useFormatter';
 import {useRecordEdit} from '../hooks/useRecordEdit';
 import {useScenarioName} from '../hooks/useScenarioName';
@@ -46,6 +47,7 @@ export function ZoneSheet({record, frame}: SheetProps<Zone>): ReactElement {
   const format = useFormatter();
   const {formatMessage} = format.intl;
   const bind = useRecordEdit('zones', record);
+  const butPeople = useButForPopulation(record);
   const nameOf = useScenarioName();
   const scenario = useProject(({plan}) => scenarioOf(plan));
   const capacity = useCapacity(record.id, frame.preview);
@@ -85,7 +87,7 @@ export function ZoneSheet({record, frame}: SheetProps<Zone>): ReactElement {
         />
       }
       lead={lead}
-      fields={<ZoneFields zone={record} />}>
+      fields={<ZoneFields zone={butPeople} />}>
       <ZoneDetails zoneId={record.id} figures={figures} status={status} />
     </SheetFrame>
   );

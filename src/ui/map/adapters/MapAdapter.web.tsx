@@ -8,6 +8,7 @@ import {
   type TileEvent,
 } from 'leaflet';
 import {
+  memo,
   useEffect,
   useLayoutEffect,
   useRef,
@@ -112,13 +113,16 @@ function LeafletTiles({tiles}: Pick<Basemap, 'tiles'>): ReactElement {
   return <div ref={host} style={hostStyle} data-testid="map.tiles" />;
 }
 
-export function MapAdapter({basemap, shapes}: AdapterProps): ReactElement {
+export const MapAdapter = memo(function MapAdapter({
+  basemap,
+  shapes,
+}: AdapterProps): ReactElement {
   return (
     <GridAdapter shapes={shapes}>
       <LeafletTiles tiles={basemap.tiles} />
     </GridAdapter>
   );
-}
+});
 
 const hostStyle: CSSProperties = {
   position: 'absolute',

@@ -30,6 +30,7 @@ export type CameraControl = {
   /** Goes on at this speed, in pixels a millisecond, and slows to a stop. */
   coast: (velocity: ScreenPoint) => void;
   glideTo: (camera: Camera) => void;
+  jumpTo: (camera: Camera) => void;
   /** Ends a glide or a coast where it is. */
   halt: () => void;
   /** With reduced motion, glides jump and flicks do not coast. */
@@ -75,6 +76,12 @@ export function createCameraControl(): CameraControl {
     target = null;
   }
 
+  function jumpTo(camera: Camera): void {
+    halt();
+    place(camera);
+    publish();
+  }
+
   function animate(durationMs: number, at: (share: number) => Camera): void {
     halt();
     const start = performance.now();
@@ -91,6 +98,7 @@ export function createCameraControl(): CameraControl {
   return {
     store,
     halt,
+    jumpTo,
     current: () => viewport,
     destination() {
       const now = viewport;
@@ -132,11 +140,7 @@ export function createCameraControl(): CameraControl {
         (distance(start, end) * 2 ** Math.min(0, levels)) / from.height;
       const isFar =
         screens > LONGEST_GLIDE || Math.abs(levels) > 2 * LONGEST_GLIDE;
-      if (isFar || reducedMotion) {
-        halt();
-        place(camera);
-        return publish();
-      }
+      if (isFar || reducedMotion) return jumpTo(camera);
       animate(GLIDE_MS, share => {
         if (share === 1) return camera;
         const eased = 1 - (1 - share) ** 3;

@@ -80,6 +80,10 @@ export function useCamera(
       fit: (positions = planPositions(plan), covered) =>
         glide(from => cameraFitting(positions, uncovered(from, covered))),
       reveal: positions => glide(from => cameraRevealing(positions, from)),
+      skipGlide() {
+        const camera = control.destination();
+        if (camera && camera !== control.current()) control.jumpTo(camera);
+      },
       zoomBy: levels =>
         glide(from =>
           cameraPinning(

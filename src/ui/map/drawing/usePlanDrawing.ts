@@ -18,6 +18,8 @@ export type PlanDrawing = {
   movingLabels: Label[];
 };
 
+const NONE: never[] = [];
+
 /** The same plan until something drawn changes: saving the camera is no reason to redraw. */
 function useDrawnPlan(plan: Plan): Plan {
   const [drawn, setDrawn] = useState(plan);
@@ -67,12 +69,14 @@ export function usePlanDrawing(props: PlanMapProps): PlanDrawing {
   const shapes = useSameList(
     useMemo(() => planShapes(still, shading), [still, shading]),
   );
-  const highlights = useMemo(
-    () => [
-      ...(failures ? failureShapes(still, failures) : []),
-      ...(selection ? selectionShapes(still, selection) : []),
-    ],
-    [still, selection, failures],
+  const highlights = useSameList(
+    useMemo(
+      () => [
+        ...(failures ? failureShapes(still, failures) : []),
+        ...(selection ? selectionShapes(still, selection) : []),
+      ],
+      [still, selection, failures],
+    ),
   );
   const labels = useMemo(
     () => planLabels(still, format, marks, failures),
@@ -80,7 +84,7 @@ export function usePlanDrawing(props: PlanMapProps): PlanDrawing {
   );
 
   const live = useMemo(() => {
-    if (!preview) return {movingShapes: draft ?? [], movingLabels: []};
+    if (!preview) return {movingShapes: draft ?? NONE, movingLabels: NONE};
     const before = capacity.zones.filter(({id}) => moving.zones?.includes(id));
     const scene = createScene(
       preview,

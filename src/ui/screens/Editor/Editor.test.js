@@ -51,11 +51,11 @@ it('draws and reshapes a zone on a phone, and Back closes its sheet', async () =
   const map = await screen.findByTestId('map', {}, PATIENCE);
   fireEvent(map, 'layout', {nativeEvent: {layout: PHONE}});
 
-  // A pixel is 0.3725 m here.
+  // A pixel is 0.3725 m here. The zone is clear of its sheet, so the map stays still.
   await press('Rectangle');
-  await touch([100, 400], [200, 300]);
+  await touch([100, 300], [200, 200]);
   expect(lengths().map(parseFloat).map(Math.round)).toEqual([37, 37, 37, 37]);
-  await touch([200, 300], [300, 300]);
+  await touch([200, 200], [300, 200]);
   expect(lengths().map(parseFloat).map(Math.round)).toEqual([74, 37, 74, 37]);
 
   const newestFirst = listen.mock.calls.map(([, onBack]) => onBack).reverse();

@@ -1,4 +1,4 @@
-import {useMemo, useState, type ReactElement} from 'react';
+import {memo, useMemo, useState, type ReactElement} from 'react';
 import {
   ScrollView,
   StyleSheet,
@@ -10,7 +10,6 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {PANEL_INSET} from '../../components/Panel';
 import {useIsWide} from '../../hooks/useIsWide';
 import type {Insets} from '../../map/types';
-import type {Routes} from '../../navigation/routes';
 import {colours, radius, shadow, sizes, space} from '../../theme';
 import {EditButtons} from './bars/EditButtons';
 import {FindingCard} from './bars/FindingCard';
@@ -25,10 +24,8 @@ import {GroupSheet} from './sheets/GroupSheet';
 import {PromptSheet} from './sheets/PromptSheet';
 import {RowSheet} from './sheets/RowSheet';
 import {SelectionSheet} from './sheets/SelectionSheet';
-import {useEditorState, useSelectedObject} from './state/EditorContext';
+import {useEditorState, useHasSelection} from './state/EditorContext';
 import {useKeepInView} from './useKeepInView';
-import {useKeys} from './useKeys';
-import {useArrival, useDraftGuard} from './useRouteEffects';
 
 const RAIL_WIDTH = 200;
 
@@ -42,27 +39,24 @@ function useHeight(): [number, (event: LayoutChangeEvent) => void] {
 }
 
 /** The map fills the screen. All else floats on it, and tells it what is covered. */
-export function EditorLayout({
-  params,
-}: {
-  params: Routes['Editor'];
-}): ReactElement {
+export const EditorLayout = memo(function EditorLayout(): ReactElement {
   const isWide = useIsWide();
   const safe = useSafeAreaInsets();
   const tool = useEditorState(state => state.tool);
   const task = useEditorState(state => state.task);
-  const object = useSelectedObject();
+  const hasSelection = useHasSelection();
   const [barHeight, measureBar] = useHeight();
   const [dockHeight, measureDock] = useHeight();
   const [sheetHeight, setSheetHeight] = useState(0);
 
-  const hasSheet = Boolean(object ?? task);
+  const hasSheet = hasSelection || task !== null;
   const isBusy = hasSheet || tool !== null;
   const hasDock = isWide ? tool !== null : !hasSheet;
   const top = safe.top + space.s + barHeight;
   const left = safe.left + (isWide ? RAIL_WIDTH + space.m : 0);
   const right = safe.right + (isWide && hasSheet ? PANEL_INSET : 0);
-  const phoneFoot = hasSheet ? sheetHeight : dockHeight;
+  const isOpening = !isWide && hasSheet && sheetHeight === 0;
+  const phoneFoot = hasSheet && !isOpening ? sheetHeight : dockHeight;
   const wideFoot = safe.bottom + (tool ? dockHeight + space.m : 0);
   const bottom = isWide ? wideFoot : phoneFoot;
   const insets = useMemo(
@@ -70,10 +64,7 @@ export function EditorLayout({
     [top, right, bottom, left],
   );
 
-  useKeys();
-  useArrival(params);
-  useDraftGuard();
-  useKeepInView(insets);
+  useKeepInView(isOpening ? null : insets);
 
   return (
     <View style={styles.screen}>
@@ -120,7 +111,7 @@ export function EditorLayout({
           {tool ? <ToolPanel tool={tool} /> : <Toolbar rail={false} />}
         </View>
       )}
-      {object && <SelectionSheet object={object} onHeight={setSheetHeight} />}
+      <SelectionSheet onHeight={setSheetHeight} />
       {task?.kind === 'group' && (
         <GroupSheet refs={task.refs} onHeight={setSheetHeight} />
       )}
@@ -130,7 +121,7 @@ export function EditorLayout({
       <PromptSheet />
     </View>
   );
-}
+});
 
 const surface = {
   position: 'absolute',

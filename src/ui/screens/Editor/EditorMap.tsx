@@ -1,4 +1,4 @@
-import {useMemo, useState, type ReactElement} from 'react';
+import {memo, useMemo, useState, type ReactElement} from 'react';
 import {Keyboard} from 'react-native';
 
 import {createCapacityAnalyser} from '../../../core/analysis/capacity';
@@ -7,6 +7,7 @@ import type {Plan} from '../../../core/plan/records';
 import {usePreferences} from '../../contexts/PreferencesContext';
 import {useProject} from '../../contexts/ProjectContext';
 import {useAnalysis} from '../../hooks/useAnalysis';
+import {useButForPopulation} from '../../hooks/useButForPopulation';
 import {PlanMap} from '../../map/PlanMap';
 import type {Insets, MapDrag, MapTouch} from '../../map/types';
 import {GroundMarks} from '../HeatMap/GroundMarks';
@@ -34,7 +35,11 @@ function previewOf(plan: Plan, task: Task): Plan | undefined {
 }
 
 /** The map, with its gestures routed to the active tool, the task or the selection. */
-export function EditorMap({insets}: {insets: Insets}): ReactElement {
+export const EditorMap = memo(function EditorMap({
+  insets,
+}: {
+  insets: Insets;
+}): ReactElement {
   const editor = useEditor();
   const {store, map} = editor;
   const plan = useProject(state => state.plan);
@@ -45,7 +50,7 @@ export function EditorMap({insets}: {insets: Insets}): ReactElement {
   const selection = useEditorState(state => state.selection);
   const preview = useEditorState(state => state.drag?.preview);
   const task = useEditorState(state => state.task);
-  const object = useSelectedObject();
+  const object = useButForPopulation(useSelectedObject());
   const marks = useMarks(analysis, object);
   const buttonsOver = useButtonBoxes(Boolean(object ?? task));
   const {centre, zoom} = plan.project;
@@ -117,4 +122,4 @@ export function EditorMap({insets}: {insets: Insets}): ReactElement {
       {object && <HandleOverlay object={object} />}
     </PlanMap>
   );
-}
+});

@@ -4,10 +4,20 @@ import {useIntl} from 'react-intl';
 import {usePreferences} from '../../contexts/PreferencesContext';
 import {useOpenProject} from '../../contexts/ProjectContext';
 import type {PlanMapHandle} from '../../map/types';
-import type {ScreenProps} from '../../navigation/routes';
+import type {Routes, ScreenProps} from '../../navigation/routes';
 import {EditorLayout} from './EditorLayout';
 import {EditorContext} from './state/EditorContext';
 import {createEditorStore, type Editor} from './state/editorStore';
+import {useKeys} from './useKeys';
+import {useArrival, useDraftGuard} from './useRouteEffects';
+
+/** Apart from the layout, which a change of route has no need to draw again. */
+function RouteEffects({params}: {params: Routes['Editor']}): null {
+  useKeys();
+  useArrival(params);
+  useDraftGuard();
+  return null;
+}
 
 export function EditorScreen({route}: ScreenProps<'Editor'>): ReactElement {
   const intl = useIntl();
@@ -21,7 +31,8 @@ export function EditorScreen({route}: ScreenProps<'Editor'>): ReactElement {
   );
   return (
     <EditorContext value={editor}>
-      <EditorLayout params={route.params} />
+      <EditorLayout />
+      <RouteEffects params={route.params} />
     </EditorContext>
   );
 }

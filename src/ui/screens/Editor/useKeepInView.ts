@@ -29,16 +29,18 @@ function withSpare(box: Box, view: Viewport): Position[] {
 /**
  * Moves the map, if it must, so that the sheet does not hide the selection.
  * Zoom that this takes is given back when the sheet closes.
+ * It waits while `insets` is null, for a sheet that has yet to give its height.
  */
-export function useKeepInView(insets: Insets): void {
+export function useKeepInView(insets: Insets | null): void {
   const editor = useEditor();
   const wish = useEditorState(state => state.keepInView);
   const loan = useRef<Loan>(null);
+  const met = useRef<typeof wish>(null);
 
   useEffect(() => {
     const map = editor.map.current;
     const view = map?.viewport();
-    if (!map || !view) return;
+    if (!map || !view || !insets) return;
     const object = selectedObject(editor);
 
     if (!object) {
@@ -70,5 +72,7 @@ export function useKeepInView(insets: Insets): void {
       loan.current = {fromZoom, toZoom, corners};
     }
     map.reveal(places);
+    if (wish.isArrival && wish !== met.current) map.skipGlide();
+    met.current = wish;
   }, [editor, wish, insets]);
 }

@@ -59,6 +59,7 @@ export function useArrival(params: Routes['Editor']): void {
           findingId: findingId ?? null,
           // The finding's card takes room from the map once it is laid out.
           ...(findingId && {keepInView: {at: focus, centred: true}}),
+          ...(ref && !focus && {keepInView: {isArrival: true}}),
           prompt: null,
         });
       });

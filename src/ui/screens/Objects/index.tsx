@@ -58,7 +58,8 @@ export function ObjectsScreen({
     <Screen scroll={false}>
       <SectionList
         sections={sections}
-        initialNumToRender={24}
+        initialNumToRender={12}
+        windowSize={5}
         stickySectionHeadersEnabled={false}
         contentContainerStyle={column}
         renderSectionHeader={({section}) => <Section title={section.title} />}

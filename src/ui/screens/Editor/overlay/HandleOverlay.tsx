@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 
 import {findGap} from '../../../../core/editing/gap';
 import type {Handle} from '../../../../core/editing/handles';
@@ -23,7 +23,11 @@ const keyOf = (handle: Handle): string =>
     : handle.kind;
 
 /** The selected object's handles. In a drag, only the one in hand and the lengths. */
-export function HandleOverlay({object}: {object: MapObject}): ReactElement {
+export const HandleOverlay = memo(function HandleOverlay({
+  object,
+}: {
+  object: MapObject;
+}): ReactElement {
   const format = useFormatter();
   const view = useViewport();
   const drag = useEditorState(state => state.drag);
@@ -78,4 +82,4 @@ export function HandleOverlay({object}: {object: MapObject}): ReactElement {
       {refusal}
     </>
   );
-}
+});

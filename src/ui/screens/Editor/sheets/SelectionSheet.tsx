@@ -2,15 +2,20 @@ import {memo, useCallback, useMemo, useState, type ReactElement} from 'react';
 
 import {isArea, isZone, type MapObject} from '../../../../core/editing/objects';
 import {typeOf, type AreaType} from '../../../../core/editing/retype';
+import {useButForPopulation} from '../../../hooks/useButForPopulation';
 import {ObjectSheet} from '../../../sheets/ObjectSheet';
-import {useEditor, useEditorState} from '../state/EditorContext';
+import {
+  useEditor,
+  useEditorState,
+  useSelectedObject,
+} from '../state/EditorContext';
 import {select} from '../state/outcomes';
 import {retypeSelected} from '../state/retyping';
 import {ObjectActions} from './ObjectActions';
 import {ShapeFields} from './ShapeFields';
 import {TypeTiles} from './TypeTiles';
 
-type Props = {object: MapObject; onHeight: (pixels: number) => void};
+type Props = {onHeight: (pixels: number) => void};
 
 /**
  * A zone that has people leads with its figures, and any other area with its type.
@@ -24,34 +29,36 @@ function useAsksTypeFirst(object: MapObject): boolean {
   return now.asks;
 }
 
-export const SelectionSheet = memo(function SelectionSheet({
+function SelectedSheet({
   object,
   onHeight,
-}: Props): ReactElement | null {
+}: Props & {object: MapObject}): ReactElement | null {
   const editor = useEditor();
   const selection = useEditorState(state => state.selection);
   const preview = useEditorState(state => state.drag?.preview);
   const asksTypeFirst = useAsksTypeFirst(object);
+  const shape = useButForPopulation(object);
+  const close = useCallback(() => select(editor, null), [editor]);
   const retype = useCallback(
     (type: AreaType) => retypeSelected(editor, type),
     [editor],
   );
-  // The same elements on every frame of a drag, so React passes over them.
+  // The same elements on every frame of a drag and key of a population, so React passes over them.
   const slots = useMemo(() => {
-    const type = isArea(object) && (
-      <TypeTiles value={typeOf(object)} onChange={retype} />
+    const type = isArea(shape) && (
+      <TypeTiles value={typeOf(shape)} onChange={retype} />
     );
     return {
       firstField: asksTypeFirst && type,
       shapeFields: (
         <>
-          <ShapeFields object={object} />
+          <ShapeFields object={shape} />
           {!asksTypeFirst && type}
         </>
       ),
-      actions: <ObjectActions object={object} />,
+      actions: <ObjectActions object={shape} />,
     };
-  }, [object, asksTypeFirst, retype]);
+  }, [shape, asksTypeFirst, retype]);
   return (
     selection && (
       <ObjectSheet
@@ -59,8 +66,15 @@ export const SelectionSheet = memo(function SelectionSheet({
         preview={preview}
         {...slots}
         onHeight={onHeight}
-        onClose={() => select(editor, null)}
+        onClose={close}
       />
     )
   );
+}
+
+export const SelectionSheet = memo(function SelectionSheet(
+  props: Props,
+): ReactElement | undefined {
+  const object = useSelectedObject();
+  return object && <SelectedSheet {...props} object={object} />;
 });

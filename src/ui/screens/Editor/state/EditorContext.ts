@@ -20,10 +20,15 @@ export function useEditorState<Value>(
   return useStore(useEditor().store, selector);
 }
 
-/** As it is saved, not as it is in mid-drag. */
-export function useSelectedObject(): MapObject | undefined {
+function useSelected<Value>(read: (object?: MapObject) => Value): Value {
   const ref = useEditorState(state => state.selection);
   return useProject(({plan}) =>
-    ref ? findRecord(plan, ref.list, ref.id) : undefined,
+    read(ref ? findRecord(plan, ref.list, ref.id) : undefined),
   );
 }
+
+/** As it is saved, not as it is in mid-drag. */
+export const useSelectedObject = (): MapObject | undefined =>
+  useSelected(object => object);
+
+export const useHasSelection = (): boolean => useSelected(Boolean);

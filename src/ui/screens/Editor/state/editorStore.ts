@@ -64,7 +64,12 @@ export type EditorState = {
   selection: ObjectRef | null;
   corner: CornerRef | null;
   /** What to keep clear of the sheet: a place, or else the whole selection. */
-  keepInView: {at?: Position; centred?: boolean} | null;
+  keepInView: {
+    at?: Position;
+    centred?: boolean;
+    /** From another screen: there is no view to glide from, and the sheet needs the frames. */
+    isArrival?: boolean;
+  } | null;
   drag: Drag | null;
   prompt: Prompt | null;
   toast: Toast | null;
