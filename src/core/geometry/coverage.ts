@@ -56,6 +56,42 @@ export function insideConvex(ring: Point[], convex: Point[]): Point[] {
   return kept;
 }
 
+/** The part of the region inside a convex ring. */
+export function partIn(region: Region, convex: Point[]): Region {
+  const part: Region = [];
+  for (let i = 0; i < region.length; i++) {
+    const ring = insideConvex(region[i]!, convex);
+    if (ring.length > 2) part.push(ring);
+  }
+  return part;
+}
+
+/** Whether a box is wholly inside the region or wholly outside, or null if an edge may cross it. */
+function holds(region: Region, {minX, minY, maxX, maxY}: Box): boolean | null {
+  let isInside = false;
+  for (let r = 0; r < region.length; r++) {
+    const ring = region[r]!;
+    let {x: fromX, y: fromY} = ring[ring.length - 1]!;
+    for (let i = 0; i < ring.length; i++) {
+      const {x, y} = ring[i]!;
+      if ((y >= minY || fromY >= minY) && (y <= maxY || fromY <= maxY)) {
+        let isEast = x > maxX && fromX > maxX;
+        if (!isEast && (x >= minX || fromX >= minX)) {
+          const slope = (x - fromX) / (y - fromY);
+          const southX = x + slope * (minY - y);
+          const northX = x + slope * (maxY - y);
+          isEast = southX > maxX && northX > maxX;
+          if (!isEast && !(southX < minX && northX < minX)) return null;
+        }
+        if (isEast && y > minY !== fromY > minY) isInside = !isInside;
+      }
+      fromX = x;
+      fromY = y;
+    }
+  }
+  return isInside;
+}
+
 const cornerCount = (region: Region): number =>
   sumOf(region, ring => ring.length);
 
@@ -71,11 +107,16 @@ function addUp(
   for (let i = 0; i < pieces.length && budget.left >= 0; i++) {
     budget.left -= cost + earlier.length;
     const piece = pieces[i]!;
-    const part = region.map(ring => insideConvex(ring, piece.ring));
+    const {ring, box} = piece;
+    const isInside = holds(region, box);
+    if (isInside === false) continue;
+    const part = isInside ? [ring] : partIn(region, ring);
     const area = regionArea(part);
     if (area < NO_AREA_M2) continue;
     covered += area;
-    const overlapping = earlier.filter(({box}) => boxesMeet(box, piece.box));
+    const overlapping: Piece[] = [];
+    for (let j = 0; j < earlier.length; j++)
+      if (boxesMeet(earlier[j]!.box, box)) overlapping.push(earlier[j]!);
     if (overlapping.length > 0) covered -= addUp(part, overlapping, budget);
     earlier.push(piece);
   }

@@ -6,7 +6,10 @@ export type Boxed = {box: Box};
 
 /** Below this, looking at every item is quicker than building an index. */
 const INDEX_FROM = 48;
-const indexes = new WeakMap<readonly Boxed[], Flatbush>();
+/** Building one costs about as much as this many looks. */
+const LOOKS_BEFORE_INDEX = 10;
+/** For each long list: its index, or until then the number of looks at it. */
+const indexes = new WeakMap<readonly Boxed[], Flatbush | number>();
 
 export function boxesMeet(a: Box, b: Box): boolean {
   return (
@@ -27,10 +30,14 @@ export function boxRound(items: readonly Boxed[]): Box {
   return {minX, minY, maxX, maxY};
 }
 
-function indexOf(items: readonly Boxed[]): Flatbush {
-  let index = indexes.get(items);
-  if (index) return index;
-  index = new Flatbush(items.length, 8);
+function indexOf(items: readonly Boxed[]): Flatbush | null {
+  const known = indexes.get(items) ?? 0;
+  if (typeof known !== 'number') return known;
+  if (known < LOOKS_BEFORE_INDEX) {
+    indexes.set(items, known + 1);
+    return null;
+  }
+  const index = new Flatbush(items.length, 8);
   for (let i = 0; i < items.length; i++) {
     const {box} = items[i]!;
     index.add(box.minX, box.minY, box.maxX, box.maxY);
@@ -42,17 +49,22 @@ function indexOf(items: readonly Boxed[]): Flatbush {
 
 /**
  * The rising positions of the items whose boxes meet this one. A long list is
- * indexed on first use, so it must not change afterwards.
+ * indexed as it is used, so it must not change afterwards.
  */
 export function nearby(items: readonly Boxed[], box: Box): number[] {
-  if (items.length >= INDEX_FROM) {
-    return indexOf(items)
-      .search(box.minX, box.minY, box.maxX, box.maxY)
-      .sort((a, b) => a - b);
-  }
+  const {minX, minY, maxX, maxY} = box;
+  const index = items.length >= INDEX_FROM && indexOf(items);
+  if (index) return index.search(minX, minY, maxX, maxY).sort((a, b) => a - b);
   const found: number[] = [];
   for (let i = 0; i < items.length; i++) {
-    if (boxesMeet(items[i]!.box, box)) found.push(i);
+    const own = items[i]!.box;
+    if (
+      own.minX <= maxX &&
+      own.maxX >= minX &&
+      own.minY <= maxY &&
+      own.maxY >= minY
+    )
+      found.push(i);
   }
   return found;
 }

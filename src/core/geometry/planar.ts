@@ -28,9 +28,17 @@ export function turn(a: Point, b: Point, c: Point): number {
 
 /** Above 0 for an anticlockwise ring. */
 export function signedArea(ring: Point[]): number {
+  if (ring.length < 3) return 0;
+  const {x: x0, y: y0} = ring[0]!;
+  let fromX = ring[1]!.x - x0;
+  let fromY = ring[1]!.y - y0;
   let twice = 0;
   for (let i = 2; i < ring.length; i++) {
-    twice += turn(ring[0]!, ring[i - 1]!, ring[i]!);
+    const x = ring[i]!.x - x0;
+    const y = ring[i]!.y - y0;
+    twice += fromX * y - fromY * x;
+    fromX = x;
+    fromY = y;
   }
   return twice / 2;
 }

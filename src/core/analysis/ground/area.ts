@@ -4,7 +4,13 @@ import {boxesMeet, itemsNear, nearby} from '../../geometry/nearby';
 import {boxOf, type Box} from '../../geometry/planar';
 import {sameItems} from '../../memo';
 import {roundDecimal} from '../rounding';
-import {piecesNear, zonesOver, type Outline, type SiteShapes} from './shapes';
+import {
+  piecesNear,
+  zonesOver,
+  type Outline,
+  type SiteShapes,
+  type ZoneOutline,
+} from './shapes';
 
 export type Area = {rings: Region; box: Box};
 
@@ -51,7 +57,7 @@ export function withoutAreas(rings: Region, outlines: Area[]): Region {
   return own;
 }
 
-function measure(zone: Outline, neighbours: Neighbours): Ground {
+function measure(zone: ZoneOutline, neighbours: Neighbours): Ground {
   const {grossM2, areaScale} = zone;
   const taken = {} as Taken;
   const pieces: Piece[] = [];
@@ -73,7 +79,7 @@ function measure(zone: Outline, neighbours: Neighbours): Ground {
         awkward.push(shape);
       }
     }
-    region = withoutAreas(region, awkward);
+    if (awkward.length > 0) region = withoutAreas(region, awkward);
     const area = regionArea(region) - coveredArea(region, pieces);
     // Rounding what is left, not what is taken, keeps errors from adding up.
     const nowM2 = Math.max(0, roundDecimal(area * areaScale, 2));

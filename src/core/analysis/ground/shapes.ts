@@ -16,17 +16,15 @@ import {corridorPath} from '../../objects/corridorPath';
 import type {Barrier, Plan, Position, ZoneShape} from '../../plan/records';
 import {roundDecimal} from '../rounding';
 
-export type Outline = {
-  rings: Region;
-  box: Box;
-  isConvex: boolean;
+export type Outline = {rings: Region; box: Box; isConvex: boolean};
+
+export type ZoneOutline = Outline & {
+  isStage: boolean;
   /** On the ellipsoid, rounded to 0.01 m². */
   grossM2: number;
   /** Turns an area in the frame, near this shape, into one on the ellipsoid. */
   areaScale: number;
 };
-
-export type ZoneOutline = Outline & {isStage: boolean};
 
 export type Strip = {
   line: Point[];
@@ -80,12 +78,20 @@ function turnsLeftOnly(ring: Point[]): boolean {
 
 function outlineOf(shape: ZoneShape, frame: Frame): Outline {
   const rings = zoneRings(shape, frame);
-  const box = boxOf(rings[0]!);
+  const isConvex = rings.length === 1 && turnsLeftOnly(rings[0]!);
+  return {rings, box: boxOf(rings[0]!), isConvex};
+}
+
+function zoneOutlineOf(
+  shape: ZoneShape,
+  isStage: boolean,
+  frame: Frame,
+): ZoneOutline {
+  const {rings, box, isConvex} = outlineOf(shape, frame);
   const middle = {x: (box.minX + box.maxX) / 2, y: (box.minY + box.maxY) / 2};
   const areaScale = 1 / foreshortening(frame.origin, frame.toPosition(middle));
   const grossM2 = roundDecimal(regionArea(rings) * areaScale, 2);
-  const isConvex = rings.length === 1 && turnsLeftOnly(rings[0]!);
-  return {rings, box, isConvex, grossM2, areaScale};
+  return {rings, box, isConvex, isStage, grossM2, areaScale};
 }
 
 export function stripOf(line: Point[], widthM: number): Strip {
@@ -158,10 +164,9 @@ function shapesIn(frame: Frame): (plan: Plan) => SiteShapes {
       frame,
       zones: list(plan, 'zones', zone => {
         const isStage = zone.type === 'stage';
-        return keepZone(placeOf(zone), [radiusOf(zone), isStage], () => ({
-          ...outlineOf(zone, frame),
-          isStage,
-        }));
+        return keepZone(placeOf(zone), [radiusOf(zone), isStage], () =>
+          zoneOutlineOf(zone, isStage, frame),
+        );
       }),
       structures: list(plan, 'structures', structure =>
         keepStructure(placeOf(structure), [radiusOf(structure)], () =>

@@ -17,8 +17,8 @@ export type FlowLimits = {
   standingM: number[];
 };
 
-/** The people on this much ground pass a metre of width in 0.4 min, at 2 to a m². */
-export const GROUND_M2_PER_M = 16;
+/** The people on this much ground pass a metre of width in 0.8 min, at 2 to a m². */
+const GROUND_M2_PER_M = 32;
 /** Wider openings are not worth trying as the ways out of an enclosure. */
 const WIDEST_GAP_M = 16;
 

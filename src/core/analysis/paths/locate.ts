@@ -57,14 +57,17 @@ export function spotAt(
 
 /** The triangles joined to this one by edges that pass the test. */
 export function flood(start: Face, crosses: (edge: Edge) => boolean): Face[] {
-  const faces = [start];
-  const seen = new Set(faces);
-  for (let i = 0; i < faces.length; i++) {
-    for (let j = 0, edge = faces[i]!.edge; j < 3; j++, edge = edge.next) {
+  const faces: Face[] = [];
+  const seen = new Set([start]);
+  // Depth first, so that neighbours in the list are near each other.
+  for (const pending = [start]; pending.length > 0;) {
+    const face = pending.pop()!;
+    faces.push(face);
+    for (let i = 0, edge = face.edge; i < 3; i++, edge = edge.next) {
       const beyond = edge.twin?.face;
       if (beyond && !seen.has(beyond) && crosses(edge)) {
         seen.add(beyond);
-        faces.push(beyond);
+        pending.push(beyond);
       }
     }
   }

@@ -5,7 +5,7 @@ import {
   withoutThinParts,
   type Region,
 } from '../../geometry/clip';
-import {insideConvex} from '../../geometry/coverage';
+import {partIn} from '../../geometry/coverage';
 import type {Point} from '../../geometry/frame';
 import {itemsNear} from '../../geometry/nearby';
 import {boxOf, distance, ringsContain, turn} from '../../geometry/planar';
@@ -39,13 +39,11 @@ function cellsOf(faces: Face[], region: Region): Cell[] {
     const face = faces[i]!;
     const {from, next} = face.edge;
     const triangle = [from, next.from, next.next.from];
-    const near = rings.length > 1 ? itemsNear(rings, boxOf(triangle)) : rings;
-    const inside: Region = [];
-    for (let r = 0; r < near.length; r++) {
-      const ring = insideConvex(near[r]!.ring, triangle);
-      if (ring.length > 2) inside.push(ring);
-    }
-    const cell = cellOf(face, inside);
+    const near =
+      region.length > 1
+        ? itemsNear(rings, boxOf(triangle)).map(({ring}) => ring)
+        : region;
+    const cell = cellOf(face, partIn(near, triangle));
     if (cell) cells.push(cell);
   }
   return cells;

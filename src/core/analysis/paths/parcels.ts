@@ -5,7 +5,6 @@ import {createMemo} from '../../memo';
 import {finish, type Steps} from '../../steps';
 import {halves, type Cell} from './cells';
 import {crossingFinder, type CrossingFinder} from './crossings';
-import {GROUND_M2_PER_M} from './enclosures';
 import type {CrossSection, Layout} from './layout';
 import {spotAt, type Spot} from './locate';
 import {BLOCKABLE_M} from './shortestLines';
@@ -26,6 +25,8 @@ const FEWEST_ON_SITE = 150;
 const WIDEST_M = 25;
 /** A parcel is cut again when it is this many times longer than a square of its area. */
 const LONGEST = 1.8;
+/** At 2 people to a m², half this much ground passes a metre of width in 0.2 min. */
+const ASTRIDE_M2_PER_M = 16;
 
 /** The length of a walk from the centre of one of its cells to where a parcel starts. */
 export const walkWithin = ({at, lookout}: Parcel, {centre}: Cell): number =>
@@ -88,7 +89,7 @@ function isAstride(
   {minX, minY, maxX, maxY}: Box,
   areaM2: number,
 ): boolean {
-  const underM = areaM2 / GROUND_M2_PER_M;
+  const underM = areaM2 / ASTRIDE_M2_PER_M;
   if (underM <= BLOCKABLE_M) return false;
   const {lines, crossings} = wideLinesOf(sections, underM);
   const isNarrower = (line: number): boolean => lines[line]!.widthM < underM;
