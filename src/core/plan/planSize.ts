@@ -1,4 +1,5 @@
 import {sumOf} from '../lists';
+import {sameItems} from '../memo';
 import {LIMITS} from './fieldRules';
 import {checkAcross, checkCounts, reachOf} from './limits';
 import type {PlanProblem} from './problem';
@@ -33,6 +34,14 @@ function extentOf(record: RecordOf<ObjectList>): Extent {
   }
   return extent;
 }
+
+/** True only if no object has been added, removed, moved or reshaped. */
+export const sameExtents = (a: Plan, b: Plan): boolean =>
+  OBJECT_LISTS.every(
+    list =>
+      a[list] === b[list] ||
+      sameItems(a[list].map(extentOf), b[list].map(extentOf)),
+  );
 
 /** The size limits of a plan whose records are each valid. */
 export function checkLimits(plan: Plan): PlanProblem | null {

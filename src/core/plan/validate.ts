@@ -4,7 +4,7 @@ import * as v from 'valibot';
 import {byList, kindOf, type ObjectLists} from '../objects/registry';
 import {checkCounts} from './limits';
 import {checkLinks} from './links';
-import {checkLimits} from './planSize';
+import {checkLimits, sameExtents} from './planSize';
 import {PlanProblem, type Phrase} from './problem';
 import {
   OBJECT_LISTS,
@@ -179,6 +179,7 @@ export function checkEdit(before: Plan, after: Plan): PlanProblem | null {
       refuse(checkCounts({objects: after[name].length}));
       checkChanged(name, before[name], after[name]);
     }
-    refuse(checkLinks(after) ?? checkLimits(after));
+    refuse(checkLinks(after));
+    if (!sameExtents(before, after)) refuse(checkLimits(after));
   });
 }

@@ -1,5 +1,5 @@
+import {createMemo} from '../../../core/memo';
 import {byLook, type Drawn} from '../../../core/objects/drawing';
-import type {Cover} from '../../../core/objects/footprint';
 import type {Paint} from '../../../core/objects/look';
 import {kindOf} from '../../../core/objects/registry';
 import {findRecord} from '../../../core/plan/edits';
@@ -8,24 +8,17 @@ import {looks} from '../palette';
 import type {Failures, MapShape} from '../types';
 import type {Scene} from './scene';
 
-const known = new WeakMap<Cover, Map<string, MapShape[]>>();
+const known = createMemo<MapShape[]>();
 
 /** The same objects until the record's shape or look changes, so adapters can skip them. */
-function remember(
-  {record, cover}: Drawn,
+const remember = (
+  {record: {id}, cover}: Drawn,
   role: string,
   make: (keyOf: (part: number) => string) => MapShape[],
-): MapShape[] {
-  const key = `${role}:${record.id}`;
-  let roles = known.get(cover);
-  if (!roles) known.set(cover, (roles = new Map()));
-  let shapes = roles.get(key);
-  if (!shapes) {
-    shapes = make(part => (part === 0 ? key : `${part}.${key}`));
-    roles.set(key, shapes);
-  }
-  return shapes;
-}
+): MapShape[] =>
+  known.get([cover, role, id], () =>
+    make(part => `${part === 0 ? '' : `${part}.`}${role}:${id}`),
+  );
 
 const areas = (drawn: Drawn, role: string, paint: Paint): MapShape[] =>
   remember(drawn, role, keyOf =>
