@@ -45,6 +45,8 @@ const HAIR_M = 0.01;
 const BEND_M = 0.05;
 const SPACING_M = 2;
 const FIRST_REACH_M = 32;
+/** This many are all tried at once. */
+const FEW_TARGETS = 24;
 const WORTH_M = 0.1;
 
 const targetOf = (a: Point, b: Point = a): Target => ({
@@ -83,16 +85,20 @@ function nearestWay(
   underM: number,
   passes: (to: Point) => boolean,
 ): Waypoint | null {
-  for (let fromM = 0, toM = FIRST_REACH_M; ; fromM = toM, toM *= 4) {
-    const near = itemsNear(targets, boxOf([from], Math.min(toM, underM)));
+  const firstM = targets.length > FEW_TARGETS ? FIRST_REACH_M : Infinity;
+  for (let fromM = 0, toM = firstM; ; fromM = toM, toM *= 4) {
+    const near =
+      toM === Infinity
+        ? targets
+        : itemsNear(targets, boxOf([from], Math.min(toM, underM)));
     const isLast = toM >= underM || near.length === targets.length;
     const ways: (Waypoint & {lengthM: number})[] = [];
-    for (const {a, b, restM} of near) {
-      const at = nearestOnSegment(from, a, b);
+    for (let i = 0; i < near.length; i++) {
+      const {a, b, restM} = near[i]!;
+      const at = a === b ? a : nearestOnSegment(from, a, b);
       const lengthM = distance(from, at) + restM;
-      if (lengthM >= fromM && lengthM < (isLast ? underM : toM)) {
-        ways.push({at, restM, lengthM});
-      }
+      if (lengthM < fromM || lengthM >= (isLast ? underM : toM)) continue;
+      ways.push({at, restM, lengthM});
     }
     const way = ways
       .sort((a, b) => a.lengthM - b.lengthM)

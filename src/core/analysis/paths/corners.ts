@@ -30,6 +30,12 @@ const IN_LINE_M = 1e-5;
 
 export const reversed = ({x, y}: Point): Point => ({x: -x, y: -y});
 
+export function wallAfter({next}: Edge, walls: number): Edge {
+  let edge = next;
+  while ((edge.covers & walls) === 0) edge = edge.twin!.next;
+  return edge;
+}
+
 /** Adds the corner between this wall and the one before it, if there is one. */
 function addCorner({all, byEdge}: Corners, wall: Edge, walls: number): void {
   let back = wall.next.next;
@@ -57,7 +63,10 @@ export function* findCorners(
   kindsOfWall: number[],
   edges: Edge[] = mesh.edges,
 ): Steps<Corners> {
-  const corners: Corners = {all: [], byEdge: new Array(mesh.edges.length)};
+  // A few corners of a large mesh are kept sparsely.
+  const byEdge =
+    64 * edges.length < mesh.edges.length ? [] : new Array(mesh.edges.length);
+  const corners: Corners = {all: [], byEdge};
   for (const walls of kindsOfWall) {
     for (let i = 0; i < edges.length; i++) {
       if (i % 4096 === 0) yield;

@@ -7,6 +7,7 @@ import type {Point} from '../../geometry/frame';
 import {between, distance, nearestOnSegment, turn} from '../../geometry/planar';
 import {dot, heading} from '../../geometry/vectors';
 import type {Steps} from '../../steps';
+import {wallAfter} from './corners';
 import {MIN_GAP_M} from './gaps';
 import {GATE, OFF_GROUND, type Edge, type Mesh} from './mesh';
 import {endOn, PARALLEL, widthOf, type Line} from './shortestLines';
@@ -52,9 +53,7 @@ function runsOf({edges}: Mesh): {runs: Run[]; walls: (Wall | undefined)[]} {
   }
   for (let i = 0; i < all.length; i++) {
     const wall = all[i]!;
-    let after = wall.edge.next;
-    while ((after.covers & OFF_GROUND) === 0) after = after.twin!.next;
-    const next = walls[after.id]!;
+    const next = walls[wallAfter(wall.edge, OFF_GROUND).id]!;
     if (dot(wall.way, next.way) <= STREET) continue;
     wall.next = next;
     next.isFirst = false;

@@ -1,5 +1,5 @@
 import type {Point} from '../../geometry/frame';
-import {between, distance, turn, type Box} from '../../geometry/planar';
+import {distance, turn, type Box} from '../../geometry/planar';
 import {FREE, type Edge, type Face, type Mesh} from './mesh';
 
 /** A point, and the triangle that it is strictly inside. */
@@ -34,14 +34,12 @@ export function spotIn(face: Face, point: Point): Spot {
   const weightA = distance(b, c);
   const weightB = distance(c, a);
   const weightC = distance(a, b);
-  const centre = between(
-    between(a, b, weightB / (weightA + weightB)),
-    c,
-    weightC / (weightA + weightB + weightC),
-  );
-  const share = Math.min(1, NUDGE_M / distance(point, centre));
-  const {x, y} = between(point, centre, share);
-  return {x, y, face};
+  const weights = weightA + weightB + weightC;
+  const {x, y} = point;
+  const dx = (weightA * a.x + weightB * b.x + weightC * c.x) / weights - x;
+  const dy = (weightA * a.y + weightB * b.y + weightC * c.y) / weights - y;
+  const share = Math.min(1, NUDGE_M / Math.sqrt(dx * dx + dy * dy));
+  return {x: x + dx * share, y: y + dy * share, face};
 }
 
 /** Null unless one of these covers is there. */

@@ -131,7 +131,9 @@ export function* ownGround(
         .concat(piecesNear(obstacles.barriers, near).map(({ring}) => ring)),
     ),
   );
-  const kept = withoutSlivers(difference(drawn, inTheWay));
+  const free = difference(drawn, inTheWay);
+  yield;
+  const kept = withoutSlivers(free);
   yield;
   return {rings: kept, cells: cellsOf(faces, kept)};
 }

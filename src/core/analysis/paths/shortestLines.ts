@@ -2,7 +2,7 @@ import type {Point} from '../../geometry/frame';
 import {distance, nearestOnSegment} from '../../geometry/planar';
 import {dot, heading, leftOf, ORIGIN} from '../../geometry/vectors';
 import type {Steps} from '../../steps';
-import type {Corner, Corners} from './corners';
+import {wallAfter, type Corner, type Corners} from './corners';
 import type {FlowLimits} from './enclosures';
 import {FREE, GATE, split, type Edge, type Mesh, type Vertex} from './mesh';
 import {outlookFrom, widened, type Cone, type Window} from './sight';
@@ -280,7 +280,6 @@ export function vertexAtEnd(
     if (distance(wall.from, to) > offM) {
       return split(mesh, edge, nearestOnSegment(at, edge.from, to));
     }
-    edge = edge.next;
-    while ((edge.covers & walls) === 0) edge = edge.twin!.next;
+    edge = wallAfter(edge, walls);
   }
 }
