@@ -1,12 +1,15 @@
 import {footOn} from '../../geometry/stations';
 import {MITRE_LIMIT} from '../../geometry/strips';
+import {least} from '../../geometry/vectors';
 import {distinct} from '../../lists';
 import type {Steps} from '../../steps';
+import {routesToExits} from '../flows/nearbyExits';
 import {pricesToShut} from '../flows/router';
 import {createPicker} from '../flows/tally';
 import {exitsPpmOf, type Site} from './site';
 import type {Trap} from './traps';
 import {createWalker, type Walker, type ZoneWalks} from './zoneWalks';
+import {walksUnder} from './zoneWays';
 
 /** The site with some exits closed. */
 export type Loss = Trap & {
@@ -77,16 +80,44 @@ export function* lossOf(
   const exitsPpm = exitsPpmOf(site, capacities);
   let strandsSome = false;
   let walker: Walker | undefined;
+  const walkerNow = (): Walker =>
+    (walker ??= createWalker(
+      site.survey,
+      site.network,
+      pricesToShut(capacities),
+    ));
+  const shutsGaps = trap.exits.some(
+    exit => site.survey.places[exit]!.gaps.length > 0,
+  );
+  const routes = yield* routesToExits(site.network, site.sources);
+
+  /** The routes that are known to other exits may show that no walk is long enough to matter. */
+  function fromKnownRoutes(zone: number, walks: ZoneWalks): ZoneWalks | null {
+    const ways = site.zones[zone]!;
+    const first = site.groups.of.indexOf(zone);
+    const lengthM = walksUnder(site.network, ways, (_, i) => {
+      const open = routes[first + i]!.filter(
+        ({stretch}) => capacities[stretch]! > 0,
+      );
+      return least(open, ({walkMin}) => walkMin)?.walkMin ?? Infinity;
+    });
+    if (lengthM > enoughM) return null;
+    const travel = trap.exits.includes(walks.exit)
+      ? walkerNow().travelFrom(walks.from, ways.linked)
+      : walks;
+    return (
+      travel && {...walks, ...travel, farthest: {...walks.farthest, lengthM}}
+    );
+  }
+
   for (const zone of site.order) {
     const ways = site.zones[zone]!;
     let {walks} = ways;
     if (walks && moved.has(zone)) {
-      walker ??= createWalker(
-        site.survey,
-        site.network,
-        pricesToShut(capacities),
-      );
-      walks = yield* walker.walksOf(site.shapes.zones[zone]!, ways, enoughM);
+      walks =
+        (shutsGaps ? null : fromKnownRoutes(zone, walks)) ??
+        (yield* walkerNow().walksOf(site.shapes.zones[zone]!, ways, enoughM));
+      yield;
     }
     strandsSome ||= ways.walks !== null && !walks?.isWhole;
     if (walks) zones[zone] = {walks, exitsPpm: exitsPpm[zone]!};

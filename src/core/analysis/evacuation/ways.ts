@@ -1,17 +1,16 @@
 import {boxRound} from '../../geometry/nearby';
-import {greatestOf, groupBy, indexesOf} from '../../lists';
+import {groupBy, indexesOf} from '../../lists';
 import type {Steps} from '../../steps';
 import type {Network, Routing, Source} from '../flows/network';
 import type {Groups} from '../flows/ownTimes';
 import {createRouter} from '../flows/router';
 import {areaFor} from '../ground/obstacles';
 import type {SiteShapes} from '../ground/shapes';
-import {walkAcross} from '../paths/farthest';
 import type {Legs} from '../paths/search';
 import {createExitFilter} from './reached';
 import type {Survey} from './survey';
 import {zoneGround, type ZoneGround} from './zoneGround';
-import {zoneWays, type Start, type ZoneWays} from './zoneWays';
+import {walksUnder, zoneWays, type Start, type ZoneWays} from './zoneWays';
 
 /** Where people stand and how they can leave. It does not depend on how many they are. */
 export type Ways = {
@@ -25,7 +24,7 @@ export type Ways = {
   /** The zones in an order in which those with the same exits come together. */
   order: number[];
   /** One for each start, with the zones as their groups. */
-  sources: (Source & Start)[];
+  sources: (Source & Pick<Start, 'share' | 'nearest'>)[];
   groups: Groups;
   shortest: Routing;
 };
@@ -85,10 +84,6 @@ export function* waysOf(
   for (const [linked, members] of sets) {
     const within = boxRound(members.map(zone => areaFor(shapes.zones[zone]!)));
     router.searchFrom(linked, 1, false, within);
-    const toMiddleM = greatestOf(
-      linked.flatMap(exit => survey.exits[exit]!.doors),
-      ({offM}) => offM,
-    );
     const towards = onlyTowards(survey, linked);
     for (const zone of members) {
       const ground =
@@ -105,17 +100,16 @@ export function* waysOf(
           exit => survey.exits[exit]!.doors.length > 0,
         ),
       );
-      const toDoorM = greatestOf(
-        ways.starts,
-        ({parcel, nearest}) =>
-          walkAcross(parcel) + nearest[0]!.route.walkMin / minPerM,
+      const walksUnderM = walksUnder(
+        network,
+        ways,
+        ({nearest}) => nearest[0]!.route.walkMin,
       );
-      zones[zone] = {...ways, exits, walksUnderM: toDoorM + toMiddleM};
+      zones[zone] = {...ways, exits, walksUnderM};
     }
   }
   const sources = zones.flatMap(({starts, linked}) =>
     starts.map(({parcel, share, nearest}) => ({
-      parcel,
       share,
       nearest,
       legs: parcel.legs,

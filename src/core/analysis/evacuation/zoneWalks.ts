@@ -11,14 +11,16 @@ import type {Cell} from '../paths/cells';
 import {farthest, type Farthest, type Waypoint} from '../paths/farthest';
 import {faceAt, spotIn, type Spot} from '../paths/locate';
 import {isOnGround} from '../paths/ownGround';
+import type {Parcel} from '../paths/parcels';
 import {pointsOf, type Legs} from '../paths/search';
 import type {Survey} from './survey';
 import type {ZoneWays} from './zoneWays';
 
+/** The shortest walk from a zone's centre to the middle of an exit. */
+type Travel = {from: Spot; exit: number; travelM: number; path: Point[]};
+
 /** The shortest walks from a zone to the middles of its exits. */
-export type ZoneWalks = {
-  travelM: number;
-  path: Point[];
+export type ZoneWalks = Travel & {
   farthest: Farthest;
   /** Every start has a walk. */
   isWhole: boolean;
@@ -63,6 +65,8 @@ export type Walker = {
     ways: ZoneWays,
     enoughM?: number,
   ) => Steps<ZoneWalks | null>;
+  /** One walk alone, for which the search is far shorter. */
+  travelFrom: (from: Spot, exits: readonly number[]) => Travel | null;
 };
 
 /** Zones with the same exits share a search, so ask for them one after another. */
@@ -84,12 +88,30 @@ export function createWalker(
       : {node, at: graph.nodes[node]!.at, restM: search.lengthsM[node]!};
   }
 
+  function travelOn(from: Spot): Travel | null {
+    const way = wayBy(graph.legsFrom(from));
+    if (!way) return null;
+    const walk = search.walkFrom(way.node);
+    const exit = walk.end.owner;
+    return {
+      from,
+      exit,
+      travelM: distance(from, way.at) + way.restM,
+      path: [...pointsOf(graph, from, walk), places[exit]!.at],
+    };
+  }
+
   return {
+    travelFrom(from, exits) {
+      searched = undefined;
+      router.searchFrom(exits, 1, true, boxOf([from]));
+      return travelOn(from);
+    },
     *walksOf(zone, ways, enoughM) {
       if (ways.linked !== searched) {
         router.searchFrom((searched = ways.linked), 1, true, ways.within);
       }
-      const parcels = [];
+      const parcels: {parcel: Parcel; way: Waypoint}[] = [];
       for (let i = 0; i < ways.starts.length; i++) {
         if (i % 16 === 0) yield;
         const {parcel} = ways.starts[i]!;
@@ -104,16 +126,11 @@ export function createWalker(
         ways,
         parcels.flatMap(({parcel}) => parcel.cells),
       );
-      const own = start && wayBy(graph.legsFrom(start));
-      const nearest = least(parcels, ({parcel}) =>
-        distance(parcel.at, centre),
-      )!;
-      const [from, way] = own ? [start, own] : [nearest.parcel.at, nearest.way];
-      const walk = search.walkFrom(way.node);
+      const nearest = (): Spot =>
+        least(parcels, ({parcel}) => distance(parcel.at, centre))!.parcel.at;
       return {
+        ...((start && travelOn(start)) ?? travelOn(nearest())!),
         isWhole: parcels.length === ways.starts.length,
-        travelM: distance(from, way.at) + way.restM,
-        path: [...pointsOf(graph, from, walk), places[walk.end.owner]!.at],
         farthest: yield* farthest(
           ways.ground.rings,
           parcels,

@@ -2,11 +2,12 @@ import {grown, regionArea, union, type Region} from '../../geometry/clip';
 import type {Point} from '../../geometry/frame';
 import type {Box} from '../../geometry/planar';
 import {dot, heading, least, minus} from '../../geometry/vectors';
-import {groupBy, sumOf} from '../../lists';
+import {greatestOf, groupBy, sumOf} from '../../lists';
 import type {Steps} from '../../steps';
-import type {Route} from '../flows/network';
+import type {Network, Route} from '../flows/network';
 import type {Router} from '../flows/router';
 import {CUT_OFF_M2, withoutSlivers} from '../paths/ownGround';
+import {walkAcross} from '../paths/parcels';
 import type {Survey} from './survey';
 import type {ZoneGround} from './zoneGround';
 
@@ -15,6 +16,8 @@ export type Start = {
   parcel: ZoneGround['parcels'][number];
   /** Of its zone's people. */
   share: number;
+  /** No walk from its ground to where it starts is longer. */
+  acrossM: number;
   /** The shortest route first, and then one to each other exit that is nearest to some of it. */
   nearest: {route: Route; share: number}[];
 };
@@ -49,8 +52,8 @@ function nearestRoutes(
   if (first < 0) return [];
   const {others, lengthsM} = legs;
   const {costs, ends} = search;
-  const acrossM = Math.sqrt(areaM2);
-  const atMostM = costs[others[first]!]! + lengthsM[first]! + acrossM;
+  const sideM = Math.sqrt(areaM2);
+  const atMostM = costs[others[first]!]! + lengthsM[first]! + sideM;
   search.settle(atMostM);
 
   const nearestExit = ends[others[first]!]!.owner;
@@ -76,7 +79,7 @@ function nearestRoutes(
     const turned = minus(wayOf(leg), wayOf(first));
     const share =
       0.5 -
-      (walkM(leg) - walkM(first)) / (Math.sqrt(dot(turned, turned)) * acrossM);
+      (walkM(leg) - walkM(first)) / (Math.sqrt(dot(turned, turned)) * sideM);
     return share > 0 ? {leg, odds: share / (1 - share)} : [];
   });
   const all = sumOf(odds, each => each.odds);
@@ -84,6 +87,22 @@ function nearestRoutes(
     route: router.routeBy(legs, each.leg),
     share: each.odds / all,
   }));
+}
+
+/** No walk from a zone to the middle of its nearest exit is longer, if each start has a route of this many minutes. */
+export function walksUnder(
+  {exits, minPerM}: Network,
+  {starts, linked}: ZoneWays,
+  walkMinOf: (start: Start, index: number) => number,
+): number {
+  const toDoorM = greatestOf(
+    starts,
+    (start, i) => start.acrossM + walkMinOf(start, i) / minPerM,
+  );
+  return (
+    toDoorM +
+    greatestOf(linked, exit => greatestOf(exits[exit]!.doors, ({offM}) => offM))
+  );
 }
 
 /** Which of a zone's ground has a way out. The router must be searching from the linked exits. */
@@ -101,7 +120,12 @@ export function* zoneWays(
     const parcel = ground.parcels[i]!;
     const nearest = nearestRoutes(router, survey, parcel);
     if (nearest.length > 0)
-      starts.push({parcel, share: parcel.areaM2, nearest});
+      starts.push({
+        parcel,
+        share: parcel.areaM2,
+        acrossM: walkAcross(parcel),
+        nearest,
+      });
     else stranded.push(...parcel.cells.flatMap(({rings}) => rings));
   }
   const cutOff =

@@ -77,18 +77,6 @@ function tryWaypoint(patch: Patch, {at, restM}: Waypoint): void {
   else boundBy(patch, centre, restM + distance(centre, at));
 }
 
-/** No walk from a parcel's ground to where it starts is longer. */
-export function walkAcross(parcel: Parcel): number {
-  let mostM = 0;
-  for (let i = 0; i < parcel.cells.length; i++) {
-    const cell = parcel.cells[i]!;
-    const {minX, minY, maxX, maxY} = cell.box;
-    const ownM = walkWithin(parcel, cell) + maxX - minX + maxY - minY;
-    if (ownM > mostM) mostM = ownM;
-  }
-  return mostM;
-}
-
 /**
  * The longest walk from the parcels, by branch and bound. It is never short, and
  * at most 0.25 m + 1 % long, except that any length up to `enoughM` will do.

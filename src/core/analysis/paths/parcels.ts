@@ -32,6 +32,18 @@ const ASTRIDE_M2_PER_M = 16;
 export const walkWithin = ({at, lookout}: Parcel, {centre}: Cell): number =>
   distance(centre, lookout) + distance(lookout, at);
 
+/** No walk from a parcel's ground to where it starts is longer. */
+export function walkAcross(parcel: Parcel): number {
+  let mostM = 0;
+  for (let i = 0; i < parcel.cells.length; i++) {
+    const cell = parcel.cells[i]!;
+    const {minX, minY, maxX, maxY} = cell.box;
+    const ownM = walkWithin(parcel, cell) + maxX - minX + maxY - minY;
+    if (ownM > mostM) mostM = ownM;
+  }
+  return mostM;
+}
+
 /** Starts a parcel from its centre of mass, unless something is in the way. */
 function moveToCentre({mesh, blocks}: Layout, parcel: Parcel): void {
   const {lookout, areaM2, cells} = parcel;
