@@ -5,6 +5,7 @@ import {priceOf} from '../paths/pricing';
 import type {Loads} from './loads';
 import {boxRound, type Member} from './members';
 import type {Problem, Route} from './network';
+import {EXITS_EACH} from './nearbyExits';
 import {NO_TIME_MIN} from './tally';
 
 /** A route must save this share of the cost to count as cheaper. */
@@ -16,6 +17,7 @@ const MOST_KNOWN = 16;
 const TIE_BREAK = 0.05;
 /** A source whose routes cost less than this share of a typical one's seeks no others. */
 const NEGLIGIBLE = 1e-3;
+const WORTH_A_SEARCH = 0.02;
 const NODES_A_STEP = 256;
 
 export const paidBy = (members: Member[]): number =>
@@ -70,13 +72,27 @@ function typicalOf(members: Member[]): number {
 export function* seekNewRoutes(
   members: Member[],
   {prices, timeMin}: Loads,
-  {router, watch, network: {minPerM}}: Problem,
+  {router, watch, network}: Problem,
   walkPrice: number,
 ): Steps<void> {
   const {search} = router;
+  const {minPerM} = network;
   const {costs, prices: toPay, lengthsM: toWalk} = search;
   const negligible = NEGLIGIBLE * typicalOf(members);
-  const seeking = members.filter(({cost}) => cost > negligible);
+  const exitPrices = network.exits.map(({stretches}) =>
+    Math.min(...stretches.map(stretch => prices[stretch]!)),
+  );
+  // One that knows the way to each of its exits can only gain by going round a cross-section.
+  const seeking = members.filter(
+    ({cost, exits, known}) =>
+      cost > negligible &&
+      (exits.length > EXITS_EACH ||
+        known.some(
+          ({exit, walkMin}) =>
+            exitPrices[exit]! <
+            cost * (1 - WORTH_A_SEARCH) * (timeMin - walkMin),
+        )),
+  );
   router.setPrices(prices);
   for (const [exits, set] of groupBy(seeking, member => member.exits)) {
     // A route is cheaper than one of cost c when price + c × w < c × T.

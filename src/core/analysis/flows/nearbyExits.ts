@@ -5,7 +5,8 @@ import type {Steps} from '../../steps';
 import type {Network, Route, Source} from './network';
 import {createRouter} from './router';
 
-const EXITS_EACH = 5;
+/** A source with no more exits than this knows its shortest route to every one. */
+export const EXITS_EACH = 5;
 
 /** Deals the exits into a few hands, going round the site, so that neighbours are in different hands. */
 function dealt(network: Network, exits: readonly number[]): number[][] {
