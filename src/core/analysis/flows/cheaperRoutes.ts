@@ -16,9 +16,8 @@ const MOST_KNOWN = 16;
 /** The share of its known cost that a source adds to every route, to favour short ones. */
 const TIE_BREAK = 0.05;
 /** A source whose routes cost less than this share of a typical one's seeks no others. */
-const NEGLIGIBLE = 1e-3;
+const NEGLIGIBLE = 0.02;
 const WORTH_A_SEARCH = 0.02;
-const NODES_A_STEP = 256;
 
 export const paidBy = (members: Member[]): number =>
   sumOf(members, ({people, cost}) => people * cost);
@@ -99,23 +98,12 @@ export function* seekNewRoutes(
     const perM = typicalOf(set) * walkPrice * minPerM;
     router.searchFrom(exits, perM, false, boxRound(set));
     const found: {member: Member; leg: number; saving: number}[] = [];
-    let settled = 0;
     for (let m = 0; m < set.length; m++) {
       const member = set[m]!;
       const {legs, cost: known} = member;
       const {others, lengthsM} = legs;
 
-      // Search on until its cheapest walk, at the set's price of walking, must be among those found.
-      let needed = Infinity;
-      for (let c = 0; c < member.choices.length; c++) {
-        const {route, watched} = member.choices[c]!;
-        const own = priceOf(watched, prices) + (perM * route.walkMin) / minPerM;
-        if (own < needed) needed = own;
-      }
-      if (needed > settled) {
-        while (!search.settle(needed, NODES_A_STEP)) yield;
-        settled = search.settled();
-      }
+      if (search.cheapestLeg(legs) < 0) continue;
 
       // A small price on every route makes the shortest of those that are free the cheapest.
       const base = TIE_BREAK * known * timeMin;
@@ -139,7 +127,7 @@ export function* seekNewRoutes(
       }
       if (member.cost < known * (1 - LEAST_SAVING))
         found.push({member, leg: best, saving: known - member.cost});
-      if (m % 64 === 63) yield;
+      if (m % 16 === 0) yield;
     }
 
     // Those who save most will fill the room, so the rest need not be told of it.

@@ -106,7 +106,8 @@ export function* steadyFlows(
 
   for (let round = 0; round < MOST_ROUNDS.atLimit; round++) {
     // 1. Price each opening by how full it is, and move people from dear routes to cheap ones.
-    const turns = mayPass() ? TURNS.atLimit : TURNS.usual;
+    const isCloseCall = mayPass() && sought() < LITTLE;
+    const turns = isCloseCall ? TURNS.atLimit : TURNS.usual;
     for (let turn = 0; turn < turns && answer > enough; turn++) {
       if (turn > 0 || round === 0) {
         const takings = loads.price(steepness);
@@ -122,7 +123,7 @@ export function* steadyFlows(
       dropUnused(members);
       const before = answer;
       answer = yield* loads.estimate();
-      const worthwhile = mayPass()
+      const worthwhile = isCloseCall
         ? 0
         : GOOD_TURN * Math.min(0.1, Math.max(LITTLE, sought()));
       if (before - answer <= worthwhile * answer) break;

@@ -93,10 +93,8 @@ export type Search<Owner> = {
     perM: number,
     within?: Box,
   ) => void;
-  /** Finds every walk that costs no more than this. False if it stopped first, at about `most` nodes. */
-  settle: (cost: number, most?: number) => boolean;
-  /** Every walk that costs less than this has been found. */
-  settled: () => number;
+  /** Finds every walk that costs no more than this. */
+  settle: (cost: number) => void;
   /** The leg that starts the cheapest walk, or -1. */
   cheapestLeg: (legs: Legs) => number;
   priceOn: Pricing;
@@ -133,6 +131,7 @@ export function createSearch<Owner>({nodes}: Graph): Search<Owner> {
 
   const priceOn: Pricing = (legs, leg) => (pricing ? pricing(legs, leg) : 0);
 
+  /** Every walk that costs less than this has been found. */
   const settled = (): number => (ranks.peek() ?? Infinity) * perM * BUCKET_M;
 
   function reach(node: number, cost: number): void {
@@ -179,18 +178,16 @@ export function createSearch<Owner>({nodes}: Graph): Search<Owner> {
     }
   };
 
-  function settle(limit: number, most = Infinity): boolean {
+  function settle(limit: number): void {
     const known = costs;
     const each = perM;
-    for (let count = 0; ranks.length > 0 && settled() <= limit;) {
-      if (count >= most) return false;
+    while (ranks.length > 0 && settled() <= limit) {
       const rank = ranks.pop()!;
       const bucket = buckets.get(rank)!;
       for (let i = 0; i < bucket.length; i++) {
         const node = bucket[i]!;
         if (!isWaiting[node]) continue;
         isWaiting[node] = false;
-        count++;
         const cost = known[node]!;
         const legs = nodes[node]!;
         const {others, lengthsM: steps} = legs;
@@ -211,7 +208,6 @@ export function createSearch<Owner>({nodes}: Graph): Search<Owner> {
       }
       buckets.delete(rank);
     }
-    return true;
   }
 
   function cheapestLeg(legs: Legs): number {
@@ -263,7 +259,6 @@ export function createSearch<Owner>({nodes}: Graph): Search<Owner> {
   return {
     start,
     settle,
-    settled,
     cheapestLeg,
     priceOn,
     walkFrom,
