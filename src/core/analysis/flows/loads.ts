@@ -35,6 +35,10 @@ const JUST_FULL = 1e-4;
 const MOST_TRIES = 60;
 /** The logarithm of the most that remembering can cut a price by, so that it can soon rise again. */
 const MOST_DISCOUNT = 3;
+/** In people. So few are neither moved nor left behind, or they would tie their zone to a queue. */
+export const DUST = 1e-4;
+/** An empty opening that cannot pass this many in the time is as good as shut, though it would look free. */
+const NO_ROOM = 0.05;
 const SOURCES_A_STEP = 1024;
 
 export function createLoads(
@@ -170,7 +174,10 @@ export function createLoads(
     for (let i = 0; i < watched.length; i++) {
       const opening = watched[i]!;
       const capacity = capacities[opening]!;
-      if (capacity === 0) {
+      if (
+        capacity * loads.timeMin < NO_ROOM &&
+        !(flows[opening]! * loads.timeMin > DUST)
+      ) {
         prices[opening] = Infinity;
         continue;
       }
@@ -188,7 +195,7 @@ export function createLoads(
   }
 
   function remember(): void {
-    const open = watched.filter(opening => capacities[opening]! > 0);
+    const open = watched.filter(opening => prices[opening]! < Infinity);
     const dearest = greatestOf(open, opening => prices[opening]!);
     for (const opening of open) {
       discounts[opening] = Math.min(

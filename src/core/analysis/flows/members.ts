@@ -34,7 +34,8 @@ export function* membersOf(
   const shut = pricesToShut(capacities);
   shut?.forEach((price, opening) => price > 0 && watch.add(opening));
   const isOpen = (route: Route): boolean =>
-    shut === null || priceOf(watch.on(route), shut) === 0;
+    shut === null ||
+    (shut[route.stretch] === 0 && priceOf(watch.on(route), shut) === 0);
   const take = (member: Member, route: Route): void =>
     void member.choices.push({
       route,

@@ -1,6 +1,6 @@
 import FlatQueue from 'flatqueue';
 
-import {greatestOf, sumOf} from '../../lists';
+import {greatestOf, indexesOf, sumOf} from '../../lists';
 import type {Steps} from '../../steps';
 import {openRoutes} from './members';
 import {trafficOf, type Problem, type Routing, type Traffic} from './network';
@@ -12,8 +12,11 @@ export type Groups = {of: number[]; count: number};
 /** `times` is by group, and 0 for one with nobody on a route. */
 export type Schedule = {routing: Routing; times: number[]};
 
-/** Groups this near the longest time were routed well along with it. */
-const ROUTED_WELL = {few: 0.97, many: 0.8};
+/**
+ * A group within `near` of the longest time was routed well along with it. It keeps its routes
+ * if its people are over `held` of those who cannot avoid the long queues.
+ */
+const KEEPS_ROUTES = {few: {near: 0.97, held: 0.1}, many: {near: 0.8, held: 0}};
 const FEW_GROUPS = 10;
 /** An opening this full has a queue. */
 export const FULL = 0.9;
@@ -128,13 +131,11 @@ export function withRoutesKept(
   routing: Routing,
   timeOf: (source: number) => number,
 ): Problem {
-  const traffic = trafficOf(problem, routing);
   const isKept = ({source}: Traffic): boolean => timeOf(source) > 0;
-  const kept = flowsOf(problem, traffic.filter(isKept), timeOf);
-  const others = flowsOf(
+  const kept = flowsOf(
     problem,
-    traffic.filter(each => !isKept(each)),
-    () => 0,
+    trafficOf(problem, routing).filter(isKept),
+    timeOf,
   );
   return {
     ...problem,
@@ -143,32 +144,32 @@ export function withRoutesKept(
     ),
     capacities: problem.capacities.map((capacity, opening) => {
       const room = capacity - kept[opening]!;
-      if (!(room < NO_ROOM * capacity)) return room;
-      // A full opening is shut, unless somebody has to be moved off it first.
-      return others[opening]! > 0 ? Math.max(room, LEAST_ROOM * capacity) : 0;
+      // Somebody may have to be moved off a full opening, so it is not shut outright.
+      return room < NO_ROOM * capacity
+        ? Math.max(room, LEAST_ROOM * capacity)
+        : room;
     }),
   };
 }
 
-/** By group: whether some of it cannot keep away from the openings that are full at this time. */
+/** By group: the people who cannot keep away from the openings that are full at this time. */
 function* heldAt(
   problem: Problem,
   routing: Routing,
   groups: Groups,
   timeMin: number,
-): Steps<boolean[]> {
+): Steps<number[]> {
   const flows = flowsOf(problem, trafficOf(problem, routing), () => timeMin);
   const capacities = problem.capacities.slice();
   for (const opening of problem.watch.openings) {
     if (flows[opening]! > FULL * capacities[opening]!) capacities[opening] = 0;
   }
-  const isHeld = new Array<boolean>(groups.count).fill(false);
+  const held = new Array<number>(groups.count).fill(0);
   const avoiding = yield* openRoutes({...problem, capacities}, routing);
   avoiding.forEach((own, source) => {
-    if (problem.people[source]! > 0 && own.length === 0)
-      isHeld[groups.of[source]!] = true;
+    if (own.length === 0) held[groups.of[source]!]! += problem.people[source]!;
   });
-  return isHeld;
+  return held;
 }
 
 /**
@@ -183,30 +184,30 @@ export function* ownTimes(
   floors: number[],
 ): Steps<Schedule> {
   const times = new Array<number>(groups.count).fill(0);
+  const keeps = KEEPS_ROUTES[groups.count > FEW_GROUPS ? 'many' : 'few'];
   let problem = whole;
   let routing = start;
   for (;;) {
     const own = yield* timesOn(problem, routing, groups);
     const longest = greatestOf(own, timeMin => timeMin);
-    const isHeld = yield* heldAt(problem, routing, groups, longest);
-    const near =
-      longest * ROUTED_WELL[groups.count > FEW_GROUPS ? 'many' : 'few'];
-    // One that shares the longest queue, yet could keep out of it, is routed again too.
-    const isFinal = own.map(
-      (timeMin, group) =>
-        timeMin <= floors[group]! * NEAR_FLOOR ||
-        (timeMin >= near && (timeMin < longest || isHeld[group]!)),
-    );
-    const isStuck = !own.some(
-      (timeMin, group) => timeMin >= near && isFinal[group],
-    );
-    const next = greatestOf(own, (timeMin, group) =>
-      isFinal[group] || (isStuck && timeMin >= near) ? 0 : timeMin,
-    );
-    own.forEach((timeMin, group) => {
-      if (timeMin > next || (timeMin >= near && isFinal[group]))
-        times[group] = timeMin;
-    });
+    const held = yield* heldAt(problem, routing, groups, keeps.near * longest);
+    const fewestHeld = keeps.held * sumOf(held, people => people);
+    const isNear = (group: number): boolean =>
+      own[group]! >= keeps.near * longest;
+    const cannotGain = (group: number): boolean =>
+      own[group]! <= floors[group]! * NEAR_FLOOR ||
+      (isNear(group) && held[group]! > fewestHeld);
+
+    // Some group must keep its routes, or this would never end.
+    const timed = indexesOf(own).filter(group => own[group]! > 0);
+    const isFinal = timed.some(group => isNear(group) && cannotGain(group))
+      ? cannotGain
+      : (group: number): boolean => isNear(group) || cannotGain(group);
+    const next = greatestOf(timed, group => (isFinal(group) ? 0 : own[group]!));
+    for (const group of timed) {
+      if (isFinal(group) && (isNear(group) || own[group]! > next))
+        times[group] = own[group]!;
+    }
     if (next === 0) return {routing, times};
 
     problem = withRoutesKept(

@@ -1,6 +1,6 @@
 import type {Steps} from '../../steps';
 import {priceOf} from '../paths/pricing';
-import type {Loads} from './loads';
+import {DUST, type Loads} from './loads';
 import type {Choice, Member} from './members';
 import {NO_TIME_MIN} from './tally';
 
@@ -9,11 +9,24 @@ const SAME_COST = 1 + 1e-4;
 /** A source takes no turn in a sweep to save less than this. */
 const WORTH_MOVING = 1.005;
 /** Stepping past the balance makes up for the others, who will move back. */
-const OVERSHOOT = 1.5;
-/** So few people are neither moved nor left behind, or they would tie their zone to a queue. */
-const DUST = 1e-4;
+const OVERSHOOT = 1.2;
 const SOURCES_A_STEP = 64;
 const KEPT_UNUSED = 2;
+
+/** Lists each opening once, though a route may pass it twice. */
+function addChanges(
+  watched: number[],
+  each: number,
+  changes: number[],
+  listed: number[],
+): void {
+  for (let i = 0; i < watched.length; i++) {
+    const opening = watched[i]!;
+    if (changes[opening] === 0 && !listed.includes(opening))
+      listed.push(opening);
+    changes[opening]! += each;
+  }
+}
 
 /**
  * Moves people from one route to another until the two cost the same, by a
@@ -30,13 +43,9 @@ function shift(
   // How each flow changes for each person moved. On a shared opening little does.
   const loses = 1 / Math.max(NO_TIME_MIN, timeMin - from.route.walkMin);
   const gains = 1 / (timeMin - to.route.walkMin);
-  const openings = from.watched.slice();
-  for (let i = 0; i < openings.length; i++) changes[openings[i]!]! -= loses;
-  for (let i = 0; i < to.watched.length; i++) {
-    const opening = to.watched[i]!;
-    if (changes[opening] === 0) openings.push(opening);
-    changes[opening]! += gains;
-  }
+  const openings: number[] = [];
+  addChanges(to.watched, gains, changes, openings);
+  addChanges(from.watched, -loses, changes, openings);
 
   // What a person saves and spends by moving, and how fast each changes.
   let saves = 0;

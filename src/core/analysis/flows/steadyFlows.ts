@@ -48,7 +48,7 @@ const FAR = 0.2;
 const SAME_ANSWER = 1.0002;
 
 /** How sharply a price rises with fullness. At s, flows come within about 1 / s of their best. */
-const STEEPNESS = {cold: 8, warm: 16, most: 32};
+const STEEPNESS = {cold: 8, warm: 24, most: 32};
 /** The prices steepen once moving would save less than this multiple of what their flatness costs the bound. */
 const STEEPEN_UNDER = 4;
 /** Between two searches, people are offered their known routes so many times, and move in so many sweeps after each. */
@@ -92,9 +92,7 @@ export function* steadyFlows(
         : 1;
   }
 
-  let steepness = isWarm
-    ? Math.min(STEEPNESS.most, Math.max(STEEPNESS.warm, 1 / sought()))
-    : STEEPNESS.cold;
+  let steepness = isWarm ? STEEPNESS.warm : STEEPNESS.cold;
   /** Past the most, people would move in tiny steps, so it goes on by the method of multipliers (Bertsekas, 1982). */
   function steepen(): void {
     if (steepness < STEEPNESS.most)
