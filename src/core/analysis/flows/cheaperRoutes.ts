@@ -55,7 +55,7 @@ export function* offerKnownRoutes(
     }
     member.cost = cost;
     if (best) choices.push({route: best, people: 0, watched: watch.on(best)});
-    if (m % 512 === 511) yield;
+    if (m % 64 === 63) yield;
   }
 }
 

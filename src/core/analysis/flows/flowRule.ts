@@ -41,7 +41,7 @@ export function* flowRule<Reason>(
   function* linesOf(routing: Routing, spare: number) {
     const rows = new Map<number, Row<Reason>>();
     for (let source = 0; source < routing.length; source++) {
-      if (source % 1024 === 1023) yield;
+      if (source % 256 === 255) yield;
       const group = groups.of[source]!;
       const own = routing[source]!;
       for (let r = 0; r < own.length; r++) {

@@ -39,7 +39,7 @@ const MOST_DISCOUNT = 3;
 export const DUST = 1e-4;
 /** An empty opening that cannot pass this many in the time is as good as shut, though it would look free. */
 const NO_ROOM = 0.05;
-const SOURCES_A_STEP = 1024;
+const SOURCES_A_STEP = 128;
 
 export function createLoads(
   members: Member[],

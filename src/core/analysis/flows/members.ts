@@ -77,7 +77,7 @@ export function* membersOf(
       if (route) take(member, route);
       else lacking.push(member);
     }
-    if (index % 512 === 511) yield;
+    if (index % 64 === 63) yield;
   }
   if (lacking.length === 0) return members;
 

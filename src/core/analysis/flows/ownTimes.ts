@@ -29,7 +29,7 @@ const NO_ROOM = 0.01;
 const LEAST_ROOM = 1e-9;
 
 /** The T at which this traffic just fills the capacity. */
-function timeToPass(traffic: Traffic[], capacity: number): number {
+export function timeToPass(traffic: Traffic[], capacity: number): number {
   // Each route alone needs this long. Newton's method on 1 / flow rises from there to the root.
   let timeMin = greatestOf(
     traffic,
