@@ -43,14 +43,15 @@ function capacitiesWithout(
 
 /** By opening that a loss can shut: the zones with a shortest route through it. */
 export function zonesByOpening({zones, survey}: Site): Map<number, number[]> {
-  const canShut = survey.openings.map(({kind}) => kind === 'exit');
-  for (const gap of survey.places.flatMap(place => place?.gaps ?? []))
-    canShut[gap] = true;
-  const pick = createPicker(canShut);
+  const isGap = survey.openings.map(() => false);
+  const gaps = survey.places.flatMap(place => place?.gaps ?? []);
+  for (const gap of gaps) isGap[gap] = true;
+  // Finding what a route crosses is slow, and most exits stand in no gap.
+  const gapsOn = gaps.length > 0 ? createPicker(isGap) : () => [];
   const users = new Map<number, number[]>();
   zones.forEach(({starts}, zone) => {
     const openings = starts.flatMap(({nearest}) =>
-      nearest.flatMap(({route}) => pick(route)),
+      nearest.flatMap(({route}) => [route.stretch, ...gapsOn(route)]),
     );
     for (const opening of distinct(openings)) {
       if (!users.has(opening)) users.set(opening, []);

@@ -2,7 +2,7 @@ import {greatestOf, sumOf} from '../../lists';
 import {createLastMemo} from '../../memo';
 import type {Plan, Scenario} from '../../plan/records';
 import type {Steps} from '../../steps';
-import type {Network} from '../flows/network';
+import type {Door, Network} from '../flows/network';
 import {waysBeyond} from '../flows/router';
 import {obstaclesOf, type Obstacles} from '../ground/obstacles';
 import type {SiteShapes} from '../ground/shapes';
@@ -40,17 +40,19 @@ function* survey(
   const graph = yield* walkGraph(layout, [...spots], crossings);
 
   const wayOn = waysBeyond(graph, null);
-  const doors = places.map(
-    place =>
-      place?.doors.flatMap(({at, crossed, offM, ...door}) => {
-        const sides = door.sides.map(side => graph.doorNodes.get(side)!);
+  const doors: Door[][] = [];
+  for (const place of places) {
+    yield;
+    doors.push(
+      (place?.doors ?? []).flatMap(({at, crossed, offM, sides: spots}) => {
+        const sides = spots.map(side => graph.doorNodes.get(side)!);
         const beyond = wayOn(sides);
         return beyond
           ? {node: graph.doorNodes.get(at)!, sides, crossed, beyond, offM}
           : [];
-      }) ?? [],
-  );
-  yield;
+      }),
+    );
+  }
   const leadingOut = places.flatMap((place, i) =>
     doors[i]!.length > 0 ? place! : [],
   );

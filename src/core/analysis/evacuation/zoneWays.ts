@@ -116,7 +116,7 @@ export function* zoneWays(
   const starts: Start[] = [];
   const stranded: Region = [];
   for (let i = 0; i < ground.parcels.length; i++) {
-    if (i % 16 === 0) yield;
+    if (i % 4 === 0) yield;
     const parcel = ground.parcels[i]!;
     const nearest = nearestRoutes(router, survey, parcel);
     if (nearest.length > 0)

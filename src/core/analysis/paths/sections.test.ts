@@ -1,5 +1,9 @@
+import {scenarioOf} from '../../plan/edits';
+import {finish} from '../../steps';
 import {rectangle} from '../../testing/sites';
 import {analyse} from '../analyser';
+import {createSurveyor} from '../evacuation/survey';
+import {createSiteShapes} from '../ground/shapes';
 import {checkRoutes} from '../testing/checkRoutes';
 import {diceOf} from '../testing/dice';
 import {onSketches, SKIP} from '../testing/onSketches';
@@ -83,6 +87,30 @@ function randomRows(dice) {
     place: {turn: dice.between(0, 7)},
   };
 }
+
+describe('the lines of 10 m or more across a pen', () => {
+  const pen = rectangle(0, 0, 30, 30);
+  function linesWith(gapM) {
+    const gaps = [0, 30].map(y => ({at: [15, y], widthM: gapM}));
+    const plan = planFrom({
+      zones: [{id: 'crowd', rings: [pen], population: 100}],
+      structures: [],
+      barriers: [{id: 'pen', line: [...pen, pen[0]], thicknessM: 0.1, gaps}],
+      exits: [{id: 'far', at: [15, 90], widthM: 50, zoneIds: ['crowd']}],
+    });
+    const shapes = createSiteShapes()(plan);
+    const {layout} = finish(createSurveyor()(plan, shapes, scenarioOf(plan)));
+    return layout.sections.filter(({widthM}) => widthM >= 10);
+  }
+
+  test('are left out where its gaps could not fill them', () => {
+    expect(linesWith(2)).toEqual([]);
+  });
+
+  test('are held where they could', () => {
+    expect(linesWith(9).map(({widthM}) => widthM)).toContain(29.9);
+  });
+});
 
 test('among blocks and pens, no line that is left out is overfull', () => {
   onSketches(
