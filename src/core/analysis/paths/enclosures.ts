@@ -3,9 +3,11 @@
  * passes no more than the gaps do, twice over for those who cross it and come back.
  */
 import {createComponents} from '../../geometry/components';
+import type {Point} from '../../geometry/frame';
 import {distance, turn} from '../../geometry/planar';
 import type {Steps} from '../../steps';
-import {GATE, GATES_OPEN, type Edge, type Mesh} from './mesh';
+import {faceAt} from './locate';
+import {GATE, GATES_OPEN, SOLID, STAGE, type Edge, type Mesh} from './mesh';
 
 /** What a mesh tells of the flows on it with gates open, each as the width that such a flow fills. */
 export type FlowLimits = {
@@ -13,7 +15,7 @@ export type FlowLimits = {
   acrossM: number[];
   /** By edge: the most that can cross a line that stays in the same enclosure. */
   enclosedM: number[];
-  /** By face: what the people who stand on it add. */
+  /** By face: what the people add who start on it, or turn back there at an exit. */
   standingM: number[];
 };
 
@@ -23,7 +25,8 @@ const GROUND_M2_PER_M = 32;
 const WIDEST_GAP_M = 16;
 
 /** Joins the triangles across their edges, widest first. Each union is an enclosure. */
-export function* flowLimits({edges, faces}: Mesh): Steps<FlowLimits> {
+export function* flowLimits(mesh: Mesh, freeExits: Point[]): Steps<FlowLimits> {
+  const {edges, faces} = mesh;
   const acrossM = new Array<number>(edges.length).fill(0);
   const standingM = new Array<number>(faces.length).fill(0);
   /** By face, and then by union: the width of all the ways out. */
@@ -36,9 +39,12 @@ export function* flowLimits({edges, faces}: Mesh): Steps<FlowLimits> {
     const {face, twin, from, next} = edge;
     if (face.cover & GATES_OPEN) continue;
     if (edge === face.edge) {
-      standingM[face.id] =
+      standingM[face.id]! +=
         turn(from, next.from, next.next.from) / (2 * GROUND_M2_PER_M);
     }
+    // People may come to a gate and turn back, or step off a stage.
+    if (edge.covers & (GATE | STAGE) && !(edge.covers & SOLID))
+      standingM[face.id]! += 2 * distance(from, next.from);
     if (!twin) waysOutM[face.id] = Infinity;
     if (edge.covers & GATES_OPEN || twin!.id < i) continue;
     const lengthM = distance(from, next.from);
@@ -47,6 +53,7 @@ export function* flowLimits({edges, faces}: Mesh): Steps<FlowLimits> {
     waysOutM[twin!.face.id]! += lengthM;
     (lengthM < WIDEST_GAP_M ? narrow : wide).push(edge);
   }
+  for (const at of freeExits) standingM[faceAt(mesh, at).id] = Infinity;
   const open = wide.concat(
     narrow.sort((a, b) => acrossM[b.id]! - acrossM[a.id]!),
   );

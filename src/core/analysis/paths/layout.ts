@@ -180,7 +180,10 @@ export function* layOut(
   const mesh = yield* walledMesh(obstacles, gates);
   const corners = yield* findCorners(mesh, [GATES_OPEN]);
   const flares = yield* linesAcrossFlares(mesh, longestM);
-  const limits = yield* flowLimits(mesh);
+  const limits = yield* flowLimits(
+    mesh,
+    others.map(({at}) => at),
+  );
   const lines = (yield* shortestLines(corners, longestM, {limits})).concat(
     yield* linesOnStages(mesh, obstacles, longestM),
     yield* linesToGateCorners(mesh, corners, longestM),

@@ -1,6 +1,6 @@
 import {scenarioOf} from '../../plan/edits';
 import {finish} from '../../steps';
-import {rectangle} from '../../testing/sites';
+import {pairs, rectangle} from '../../testing/sites';
 import {analyse} from '../analyser';
 import {createSurveyor} from '../evacuation/survey';
 import {createSiteShapes} from '../ground/shapes';
@@ -8,6 +8,7 @@ import {checkRoutes} from '../testing/checkRoutes';
 import {diceOf} from '../testing/dice';
 import {onSketches, SKIP} from '../testing/onSketches';
 import {randomStreet} from '../testing/randomStreet';
+import {minutesOf} from '../testing/siteTimes';
 import {planFrom} from '../testing/sketch';
 
 // The model holds only some lines as cross-sections. The checker tries them all.
@@ -110,6 +111,23 @@ describe('the lines of 10 m or more across a pen', () => {
   test('are held where they could', () => {
     expect(linesWith(9).map(({widthM}) => widthM)).toContain(29.9);
   });
+});
+
+test('the mouth of a shallow bay holds those who go in to an exit and come out again', () => {
+  const bay = pairs('0,0 0,-5 40,-5 40,0 35,0 35,-3 5,-3 5,0');
+  const minutes = minutesOf({
+    zones: [
+      {id: 'crowd', rings: [rectangle(0, 20, 40, 80)], population: 12_000},
+    ],
+    structures: [
+      {id: 'bay', rings: [bay]},
+      {id: 'post', rings: [rectangle(11, 9, 0.4, 0.4)]},
+    ],
+    barriers: [],
+    exits: [{id: 'in', at: [27, -0.1], widthM: 28, zoneIds: ['crowd']}],
+  });
+  // The way on to open ground counts too, so each crosses its 30 m twice.
+  expect(minutes).toBeGreaterThan((2 * 12_000) / (30 * 82));
 });
 
 test('among blocks and pens, no line that is left out is overfull', () => {
