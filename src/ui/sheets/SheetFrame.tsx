@@ -1,13 +1,13 @@
-import {useDeferredValue, type ReactElement, type ReactNode} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 
 import type {ObjectRef, Plan} from '../../core/plan/records';
 import {objectName} from '../../core/text/objectName';
+import {AfterOpening} from '../components/AfterOpening';
 import {Panel} from '../components/Panel';
 import {SheetHeader} from '../components/SheetHeader';
 import {useProject} from '../contexts/ProjectContext';
-import {useIsWide} from '../hooks/useIsWide';
 import {space} from '../theme';
 
 export type FrameProps = {
@@ -37,11 +37,6 @@ type Props = {
   children?: ReactNode;
   restingHeight?: number;
 };
-
-/** On a phone it is off the screen at first, and is drawn after the rest. From then on it never lags. */
-function AfterOpening({children}: {children: ReactNode}): ReactNode {
-  return useDeferredValue(true, useIsWide()) && children;
-}
 
 export function SheetFrame({
   frame: {target, onClose, onHeight, firstField, shapeFields, actions},

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 
+import {AfterOpening} from '../../components/AfterOpening';
 import {Button} from '../../components/Button';
 import {FindingsButton} from '../../components/FindingsButton';
 import {Screen} from '../../components/Screen';
@@ -49,11 +50,13 @@ export function EvacuationScreen({
             )}
           </Section>
           <Bottlenecks bottlenecks={analysis.bottlenecks} status={status} />
-          <ZoneTimes zones={analysis.zones} status={status} />
         </>
       )}
-      <Exits analysis={status === 'current' ? analysis : null} />
-      <StandardFields />
+      <AfterOpening>
+        {analysis && <ZoneTimes zones={analysis.zones} status={status} />}
+        <Exits analysis={status === 'current' ? analysis : null} />
+        <StandardFields />
+      </AfterOpening>
     </Screen>
   );
 }
