@@ -15,6 +15,8 @@ async function openHeatMap(page, site, name) {
   const screen = page.getByTestId('screen.HeatMap');
   await expect(screen.getByTestId('map.shapes')).toBeVisible();
   await expect(screen.getByTestId('heatMap.status')).toBeHidden();
+  // The legend grows when the analysis arrives, and the site is fitted again.
+  await site.view();
   return screen;
 }
 
@@ -62,6 +64,7 @@ test('a fenced site drawn by touch gets its time, routes and verdict', async ({
     /2[45]\d people1\.\d min/,
   ]);
   // The ribbons run from one gate to the other, inside the fence.
+  await site.view();
   const ribbons = await screen
     .getByTestId('heatMap.ribbons')
     .locator('path')
@@ -94,9 +97,9 @@ test('the switch shows where people queue if nobody directs them', async ({
   await screen.getByRole('radio', {name: /^Nearest exit/}).tap();
   await expect(queues).toHaveText([/2,400 people(19|20)\.\d minToo slow/]);
   // Nobody walks to the far gates any more.
-  expect((await ribbons.boundingBox()).height).toBeLessThan(
-    directed.height / 2,
-  );
+  await expect
+    .poll(async () => (await ribbons.boundingBox())?.height ?? Infinity)
+    .toBeLessThan(directed.height / 2);
 });
 
 for (const [reason, name, change] of [

@@ -36,6 +36,6 @@ test('a scenario that fails', async ({page, site}) => {
   await openPlan(page, plan);
   await site.goTo('Findings');
   await expect(page.getByTestId('plan-verdict')).toContainText('Fail');
-  await expect(button(page, /^Admit/).first()).toBeVisible();
+  await expect(button(page, /^Admit/).first()).toBeEnabled();
   await take(page, 'findings');
 });

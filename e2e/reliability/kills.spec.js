@@ -31,6 +31,8 @@ const ACTIONS = {
       .getByTestId('screen.Objects')
       .getByText(festival.zones[0].name, {exact: true})
       .tap();
+    // The map saves its place as it comes to rest, and that is not the write to kill.
+    await site.view();
     await type(++state.population);
     await saved(page);
     const population = state.population + 1;

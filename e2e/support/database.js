@@ -27,7 +27,9 @@ async function accessFile(replacement) {
     }
     const reader = new FileReader();
     reader.readAsDataURL((await handle.getFile()).slice(HEADER));
-    await new Promise(resolve => (reader.onload = resolve));
+    // It fails if the app writes meanwhile, as it does whenever the map comes to rest.
+    await new Promise(resolve => (reader.onloadend = resolve));
+    if (reader.error) throw reader.error;
     return reader.result.split(',')[1];
   }
   throw new Error('The app has made no database yet');
@@ -77,7 +79,12 @@ async function plansIn(db) {
 }
 
 /** Every plan that storage holds. Ends on the project list. */
-const storedPlans = page => withDatabase(page, plansIn);
+async function storedPlans(page) {
+  const plans = await withDatabase(page, plansIn);
+  // A page that is closed while the app is starting takes five seconds to go.
+  await expect(page.getByTestId('screen.ProjectList')).toBeVisible();
+  return plans;
+}
 
 /** The same, from a copy of the file, with the app left running. */
 const peekAtPlans = async page => plansIn(openSqlite(await whenFree(page)));

@@ -3,9 +3,9 @@
  * holds: a slow machine cannot stretch the gap. Call `page.clock.install()` first.
  */
 async function doubleTap(page, touch, target, gapMs) {
+  if ('tap' in target) await target.tap({trial: true});
   // Longer than any sheet takes to settle, or any earlier tap is remembered.
   const now = await page.evaluate(() => Date.now());
-  if ('tap' in target) await target.tap({trial: true});
   await page.clock.pauseAt(now + 60_000);
   const box = 'tap' in target && (await target.boundingBox());
   const spot = box

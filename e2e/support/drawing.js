@@ -8,24 +8,35 @@ const {button} = require('./projects');
 const HYDE_PARK = [-0.1657, 51.5073];
 
 /**
- * Runs in the page. Waits for a camera that has been still for some frames.
+ * Runs in the page. Waits until the camera and any sheet have been still for some frames.
  * It is read from React's own tree, as the `camera` prop of `GestureLayer`.
  */
 async function restingCamera() {
   function read() {
-    const surface = document.querySelector('[data-testid="map.surface"]');
+    // The heat map lies over the editor, which stays in the page.
+    const surface = [
+      ...document.querySelectorAll('[data-testid="map.surface"]'),
+    ].at(-1);
     if (!surface) return null;
     const key = Object.keys(surface).find(name => /^__reactFiber/.test(name));
     let fiber = surface[key];
     while (!fiber.memoizedProps.camera) fiber = fiber.return;
     const {viewport, moving} = fiber.memoizedProps.camera.store.getState();
     const {x, y} = surface.getBoundingClientRect();
-    return moving ? null : JSON.stringify({...viewport, corner: {x, y}});
+    // One that is still sliding in could cover the place that is tapped next.
+    const sheets = [...document.querySelectorAll('[role="region"]')].map(
+      sheet => sheet.getBoundingClientRect().y,
+    );
+    return moving
+      ? null
+      : JSON.stringify({...viewport, corner: {x, y}, sheets});
   }
 
   let last;
   for (let still = 0; still < 5;) {
     await new Promise(requestAnimationFrame);
+    // A sheet moves the map only after several passes of layout, which frames can overtake.
+    await new Promise(resolve => requestIdleCallback(resolve, {timeout: 200}));
     const now = read();
     still = now && now === last ? still + 1 : 0;
     last = now;
@@ -46,10 +57,14 @@ function isOpenMap({x, y}) {
 }
 
 /** Runs in the page. Playwright scrolls to a control unasked; a thumb has to. */
-function watchForScroll() {
-  window.hasScrolled = false;
-  window.noteScroll ??= () => (window.hasScrolled = true);
-  window.addEventListener('scroll', window.noteScroll, true);
+function watchTap() {
+  const seen = (window.seenInTap = {});
+  for (const type of ['scroll', 'click']) {
+    window.addEventListener(type, () => (seen[type] = true), {
+      capture: true,
+      once: true,
+    });
+  }
 }
 
 /**
@@ -61,9 +76,12 @@ function siteOn(page, touch) {
 
   async function tapOn(control) {
     await touch.unshielded(control);
-    await page.evaluate(watchForScroll);
+    await page.evaluate(watchTap);
     await control.tap();
-    site.gestures += (await page.evaluate(() => window.hasScrolled)) ? 2 : 1;
+    // `tap` returns when the finger has lifted, which can be before the click.
+    await page.waitForFunction(() => window.seenInTap.click);
+    const hasScrolled = await page.evaluate(() => window.seenInTap.scroll);
+    site.gestures += hasScrolled ? 2 : 1;
   }
 
   const site = {

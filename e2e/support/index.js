@@ -31,6 +31,12 @@ const test = base.extend({
   page: async ({page, network}, provide) => {
     const errors = [];
     page.on('pageerror', error => errors.push(error.stack ?? error.message));
+    if (process.env.E2E_SLOWDOWN) {
+      const session = await page.context().newCDPSession(page);
+      await session.send('Emulation.setCPUThrottlingRate', {
+        rate: Number(process.env.E2E_SLOWDOWN),
+      });
+    }
     await page.goto('/');
     await expect(page.getByTestId('screen.ProjectList')).toBeVisible();
     await provide(page);
