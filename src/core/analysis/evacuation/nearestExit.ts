@@ -1,14 +1,12 @@
 import {greatestOf, groupBy} from '../../lists';
 import type {Steps} from '../../steps';
 import {trafficOf} from '../flows/network';
-import {timesOn, timeToPass} from '../flows/ownTimes';
+import {timesOn} from '../flows/ownTimes';
 import {steadyFlows} from '../flows/steadyFlows';
 import type {Redirection} from './figures';
 import {movingMin} from './formula';
 import {peopleOf, type Departure} from './leaving';
-import {overExits, problemOf, type Site} from './site';
-
-const CLOSE_ENOUGH = 1.005;
+import {problemOf, type Site} from './site';
 
 /** Everybody keeps to the exit that is nearest to them, by any route. Each exit's people are a group. */
 export function* nearestExit(site: Site): Steps<Departure & {minutes: number}> {
@@ -31,24 +29,11 @@ export function* nearestExit(site: Site): Steps<Departure & {minutes: number}> {
     known: parts.map(({route}) => [route]),
     people: parts.map(({source, share}) => whole.people[source]! * share),
   };
-  const start = parts.map(({route}) => [{route, share: 1}]);
-  // No routes are quicker than the shortest would be with only the exits to hold people up.
-  const atLeastMin = greatestOf(
-    [...groupBy(trafficOf(problem, start), ({route}) => route.exit)],
-    ([exit, traffic]) =>
-      timeToPass(
-        traffic,
-        overExits(site, [exit], opening => site.capacities[opening]!),
-      ),
+  const {routing} = yield* steadyFlows(
+    problem,
+    parts.map(({route}) => [{route, share: 1}]),
+    {limit: movingMin(site.plan.standard)},
   );
-  const limit = movingMin(site.plan.standard);
-  const {routing} = yield* steadyFlows(problem, start, {
-    enough: Math.min(
-      atLeastMin * CLOSE_ENOUGH,
-      atLeastMin <= limit ? limit : Infinity,
-    ),
-    limit,
-  });
   const groups = {of: parts.map(({route}) => route.exit), count: only.length};
   const times = yield* timesOn(problem, routing, groups);
   return {

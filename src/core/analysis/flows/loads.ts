@@ -30,6 +30,8 @@ export type Loads = {
 const WATCHED_FROM = 0.45;
 /** An opening whose price would be less than this is free. */
 const LEAST_WEIGHT = 1e-4;
+/** An estimate ends with a step of under this share of the time that the longest walk leaves. */
+const ROUGH_STEP = 0.4;
 /** A fullness this near 1 is just full. Any excess is added to T. */
 const JUST_FULL = 1e-4;
 const MOST_TRIES = 60;
@@ -100,7 +102,7 @@ export function createLoads(
   }
 
   /** Finds the T at which the fullest watched opening is just full, by Newton's method on 1 / flow. */
-  function* findTime(): Steps<void> {
+  function* findTime(lastStep: number): Steps<void> {
     for (let tries = 0; ; tries++) {
       const longestMin = addUpWatched();
       const spareMin = loads.timeMin - longestMin;
@@ -119,6 +121,16 @@ export function createLoads(
         laterMin = Math.max(laterMin, (over * flow) / slopes[watched[i]!]!);
       }
       loads.timeMin += laterMin;
+      if (Math.abs(laterMin) < lastStep * spareMin) {
+        // After so small a step, the slopes give the flows well enough.
+        for (const opening of watched) {
+          if (flows[opening]! > 0)
+            flows[opening]! /=
+              1 + (laterMin * slopes[opening]!) / flows[opening]!;
+        }
+        fullness = fullest();
+        return;
+      }
       yield;
     }
   }
@@ -128,13 +140,14 @@ export function createLoads(
     withinMin === undefined ? loads.timeMin * Math.max(1, greatest) : greatest;
 
   function* estimate(): Steps<number> {
-    if (withinMin === undefined) yield* findTime();
+    if (withinMin === undefined) yield* findTime(ROUGH_STEP);
     else addUpWatched();
     return answerAt(fullness);
   }
 
   function* read(): Steps<number> {
     for (;;) {
+      if (withinMin === undefined) yield* findTime(0);
       const tally = createTally();
       const taken: Route[] = [];
       const {timeMin} = loads;
@@ -161,8 +174,7 @@ export function createLoads(
         withinMin === undefined ? Math.max(1, fullness) : fullness;
       if (greatest <= allowed * (1 + JUST_FULL)) return answerAt(greatest);
       watch.addFullest(taken, all, WATCHED_FROM * fullness);
-      const estimated = yield* estimate();
-      if (withinMin !== undefined) return estimated;
+      if (withinMin !== undefined) return yield* estimate();
     }
   }
 

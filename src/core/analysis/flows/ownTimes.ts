@@ -5,7 +5,7 @@ import type {Steps} from '../../steps';
 import {openRoutes} from './members';
 import {trafficOf, type Problem, type Routing, type Traffic} from './network';
 import {steadyFlows} from './steadyFlows';
-import {flowsOf, trafficThrough} from './tally';
+import {flowsOf, timeToPass, trafficThrough} from './tally';
 
 /** Sources are timed in groups, such as zones. */
 export type Groups = {of: number[]; count: number};
@@ -27,27 +27,6 @@ const NEAR_FLOOR = 1.02;
 /** Shares of an opening: less than is worth sharing out, and the least that is not nothing. */
 const NO_ROOM = 0.01;
 const LEAST_ROOM = 1e-9;
-
-/** The T at which this traffic just fills the capacity. */
-export function timeToPass(traffic: Traffic[], capacity: number): number {
-  // Each route alone needs this long. Newton's method on 1 / flow rises from there to the root.
-  let timeMin = greatestOf(
-    traffic,
-    ({route, people}) => route.walkMin + people / capacity,
-  );
-  for (;;) {
-    let flow = 0;
-    let slope = 0;
-    for (let i = 0; i < traffic.length; i++) {
-      const left = Math.max(1e-12, timeMin - traffic[i]!.route.walkMin);
-      flow += traffic[i]!.people / left;
-      slope += traffic[i]!.people / left / left;
-    }
-    const laterMin = ((flow / capacity - 1) * flow) / slope;
-    if (!(flow > capacity * (1 + 1e-9))) return timeMin;
-    timeMin += Math.max(laterMin, 1e-11 * timeMin);
-  }
-}
 
 /**
  * Each group's time on its present routes. The opening with the longest queue

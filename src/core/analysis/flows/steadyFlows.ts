@@ -9,6 +9,7 @@
  */
 import type {Steps} from '../../steps';
 import {offerKnownRoutes, paidBy, seekNewRoutes} from './cheaperRoutes';
+import {exitBound} from './exitBound';
 import {createLoads, type Takings} from './loads';
 import {membersOf, routingOf} from './members';
 import type {Problem, Routing} from './network';
@@ -33,7 +34,7 @@ export type Solution = {
 };
 
 /** It stops once the prices show that no answer is this much lower, */
-const CLOSE = 0.006;
+const CLOSE = 0.01;
 /** or this much, if the last round gained little: their bound is loose. */
 const NEAR = 0.04;
 const LITTLE = 0.01;
@@ -136,6 +137,7 @@ export function* steadyFlows(
     if (answer <= enough) return {...best, isBest: false};
 
     // 3. Stop if it is close to the bound, or no longer gains.
+    if (round === 0) bound = exitBound(members, problem, withinMin);
     const mayFall = 1 - bound / best.answer;
     if (mayFall <= (mayPass() ? CLOSE_AT_LIMIT : gain < LITTLE ? NEAR : CLOSE))
       break;

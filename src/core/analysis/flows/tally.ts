@@ -2,6 +2,7 @@
  * Routes have most of their legs in common, and a leg can cross dozens of
  * cross-sections. So sums and searches over routes visit each leg's list once.
  */
+import {greatestOf} from '../../lists';
 import type {Crossing} from '../paths/search';
 import {crossingsOf, type Problem, type Route, type Traffic} from './network';
 
@@ -114,4 +115,28 @@ export function trafficThrough(
     }
   }
   return passing;
+}
+
+/** The T at which this traffic just fills the capacity. */
+export function timeToPass(
+  traffic: Omit<Traffic, 'source'>[],
+  capacity: number,
+): number {
+  // Each route alone needs this long. Newton's method on 1 / flow rises from there to the root.
+  let timeMin = greatestOf(
+    traffic,
+    ({route, people}) => route.walkMin + people / capacity,
+  );
+  for (;;) {
+    let flow = 0;
+    let slope = 0;
+    for (let i = 0; i < traffic.length; i++) {
+      const left = Math.max(1e-12, timeMin - traffic[i]!.route.walkMin);
+      flow += traffic[i]!.people / left;
+      slope += traffic[i]!.people / left / left;
+    }
+    const laterMin = ((flow / capacity - 1) * flow) / slope;
+    if (!(flow > capacity * (1 + 1e-9))) return timeMin;
+    timeMin += Math.max(laterMin, 1e-11 * timeMin);
+  }
 }
