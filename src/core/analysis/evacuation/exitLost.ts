@@ -32,8 +32,14 @@ export type Losses = {
 export const lostIn = ({trials}: Losses): Lost[] =>
   trials.flatMap(({lost}) => lost ?? []);
 
+/** From this many losses on, many are nearly as bad as the worst, and each is worked out less finely. */
+const MANY_LOSSES = 8;
+
+export const amountOf = ({length}: unknown[]): 'few' | 'many' =>
+  length < MANY_LOSSES ? 'few' : 'many';
+
 /** A loss need only be shown to be no more than this much worse than the worst so far. */
-const AS_BAD = 1.025;
+const AS_BAD = {few: 1.01, many: 1.025};
 /** Under the share of the target that permitted occupancy plans for. */
 const SAFELY_IN_TIME = 0.99;
 
@@ -121,7 +127,8 @@ export function* tryLosses(
 
     // The search may stop at any time that can be neither the worst nor the first to fail.
     const isInTimeYet = passes(Math.max(worstMin, floorMin));
-    const asBad = sought === 'worst' ? worstMin * AS_BAD : limit;
+    const asBad =
+      sought === 'worst' ? worstMin * AS_BAD[amountOf(losses.trials)] : limit;
     const enough = Math.min(
       Math.max(asBad, floorMin),
       isInTimeYet ? limit : Infinity,
@@ -219,7 +226,7 @@ export function* worstExitLost(
     zoneOf: groups.of,
   });
   // Its queue is given the loss's own time, and is left out where a walk sets that.
-  const setsIt = longest && longest.clearMin * AS_BAD ** 2 >= tClearMin;
+  const setsIt = longest && longest.clearMin * AS_BAD.many ** 2 >= tClearMin;
   return {
     ...figures,
     bottleneck: setsIt ? {...longest, clearMin: tClearMin, passes} : null,

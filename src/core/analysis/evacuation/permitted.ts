@@ -6,7 +6,7 @@ import {steadyFlows} from '../flows/steadyFlows';
 import {populationUsed} from '../occupancy';
 import {floorDecimal} from '../rounding';
 import type {SiteTime} from './directed';
-import type {Lost} from './exitLost';
+import {amountOf, type Lost} from './exitLost';
 import {capacitiesByWidth, WALKS_ASIDE_MIN} from './exitWidth';
 import type {Permitted, PermittedLimit, ZonePermitted} from './figures';
 import {isPastLimit, minutesToWalk, movingMin, oneExitLimit} from './formula';
@@ -21,9 +21,9 @@ type Limit = Row<PermittedLimit>;
 const TO_SPARE = 0.994;
 /** Routes that were made for this multiple of the time allowed are a poor start. */
 const FAR_OVER = 1.25;
-/** From this many losses on, many are nearly as bad as the worst, and the zones grow farther on one set of routes. */
-const MANY_LOSSES = 8;
+/** How far the zones may grow on one set of routes, by the number of losses. */
 const SUITS_UP_TO = {few: 1.06, many: 1.15};
+/** The room that the worst loss gives up, so that those nearly as bad are quickly met. */
 const MARGIN = {few: 0, many: 0.01};
 /** As shares of a zone's people, and of an empty zone's safe capacity. */
 const FINEST = {occupied: 1e-3, empty: 0.05};
@@ -150,7 +150,7 @@ function* sharesOf(
   const withinMin = Math.max(0, movingMin(plan.standard)) * TO_SPARE;
   const terms = {groups, withinMin};
   const losses = loseWorstExit ? lost : [];
-  const amount = losses.length < MANY_LOSSES ? 'few' : 'many';
+  const amount = amountOf(losses);
 
   const isFar = whole.minutes > FAR_OVER * withinMin;
   const start = isFar
