@@ -152,14 +152,19 @@ export function createLoads(
       const taken: Route[] = [];
       const {timeMin} = loads;
       for (let s = 0; s < members.length; s++) {
-        const own = members[s]!.choices;
+        const {choices: own, people: all} = members[s]!;
+        let carried = 0;
         for (let c = 0; c < own.length; c++) {
           const {route, people} = own[c]!;
           if (people === 0) continue;
           const left = timeMin - route.walkMin;
           tally.add(route, people / (left > 0 ? left : NO_TIME_MIN));
           taken.push(route);
+          carried += people;
         }
+        // An answer that left anybody out would be short.
+        if (!(Math.abs(carried - all) < DUST && timeMin >= 0))
+          throw new Error('The routes do not carry everybody');
         if (s % SOURCES_A_STEP === SOURCES_A_STEP - 1) yield;
       }
       const all = byOpening();
@@ -209,6 +214,7 @@ export function createLoads(
   function remember(): void {
     const open = watched.filter(opening => prices[opening]! < Infinity);
     const dearest = greatestOf(open, opening => prices[opening]!);
+    if (dearest === 0) return;
     for (const opening of open) {
       discounts[opening] = Math.min(
         MOST_DISCOUNT,

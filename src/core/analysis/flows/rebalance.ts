@@ -65,8 +65,9 @@ function shift(
       savesSlope += slope;
     }
   }
-  let moved = 0;
-  if (saves > spends) {
+  // An opening that is as good as shut has no slope to go by, and is simply left.
+  let moved = saves === Infinity && spends < Infinity ? from.people : 0;
+  if (saves > spends && saves < Infinity) {
     const falls = savesSlope / saves;
     moved = from.people;
     if (spends > 0) {
@@ -88,7 +89,7 @@ function shift(
       moved = Math.min(moved, Math.max(0, room) / (rises + falls));
     }
     if (from.people - moved < DUST) moved = from.people;
-    else if (moved < DUST) moved = 0;
+    else if (!(moved >= DUST)) moved = 0;
   }
 
   from.people -= moved;
@@ -98,9 +99,10 @@ function shift(
     if (moved > 0) {
       const capacity = capacities[opening]!;
       const flow = (flows[opening]! += moved * changes[opening]!);
-      prices[opening] = Math.exp(
-        (perFullness * flow) / capacity - offsets[opening]!,
-      );
+      if (prices[opening]! < Infinity)
+        prices[opening] = Math.exp(
+          (perFullness * flow) / capacity - offsets[opening]!,
+        );
     }
     changes[opening] = 0;
   }
