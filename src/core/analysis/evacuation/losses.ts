@@ -15,7 +15,7 @@ import {walksUnder} from './zoneWays';
 export type Loss = Trap & {
   /** By opening: the exit's are shut, and those that end on its gate now count. */
   capacities: number[];
-  /** By zone, for those that can still get out. Any farthest distance that cannot matter may be long. */
+  /** By zone, for those that can still get out. Any distance that cannot matter may be long. */
   zones: ({walks: ZoneWalks; exitsPpm: number} | null)[];
   /** Some ground has no way out. */
   strandsSome: boolean;
@@ -103,9 +103,14 @@ export function* lossOf(
       return least(open, ({walkMin}) => walkMin)?.walkMin ?? Infinity;
     });
     if (lengthM > enoughM) return null;
-    const travel = trap.exits.includes(walks.exit)
-      ? walkerNow().travelFrom(walks.from, ways.linked)
-      : walks;
+    // No travel distance is longer, so it need only be measured if T_clear could then matter.
+    const {population, safeCapacity} = site.capacity[zone]!;
+    const queueMin = Math.max(population, safeCapacity) / exitsPpm[zone]!;
+    const travel = !trap.exits.includes(walks.exit)
+      ? walks
+      : lengthM + queueMin / site.network.minPerM <= enoughM
+        ? {travelM: lengthM}
+        : walkerNow().travelFrom(walks.from, ways.linked);
     return (
       travel && {...walks, ...travel, farthest: {...walks.farthest, lengthM}}
     );
