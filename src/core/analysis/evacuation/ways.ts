@@ -54,7 +54,7 @@ function onlyTowards(
   return ground => ({
     ...ground,
     parcels: ground.parcels.map(parcel => {
-      const {at, areaM2, cells, lookout, legs: all} = parcel;
+      const {at, areaM2, cells, hub, legs: all} = parcel;
       const legs: Legs = {at, others: [], lengthsM: [], crossed: []};
       for (let leg = 0; leg < all.others.length; leg++) {
         const node = all.others[leg]!;
@@ -63,7 +63,7 @@ function onlyTowards(
         legs.lengthsM.push(all.lengthsM[leg]!);
       }
       legs.crossed = new Array(legs.others.length);
-      return {at, areaM2, cells, lookout, legs};
+      return {at, areaM2, cells, hub, legs};
     }),
   });
 }

@@ -65,9 +65,9 @@ export function zoneGround(
       const all = yield* parcelsOf(survey.layout, own.cells, count);
       for (let i = 0; i < all.length; i++) {
         if (i % 16 === 15) yield;
-        const {at, areaM2, cells, lookout} = all[i]!;
+        const {at, areaM2, cells, hub} = all[i]!;
         const legs = survey.graph.legsFrom(at);
-        parcels.push({at, areaM2, cells, lookout, legs});
+        parcels.push({at, areaM2, cells, hub, legs});
       }
       return {...own, parcels};
     },

@@ -8,7 +8,7 @@ import {cutAtGates, stretchesOpened, type Gate} from '../ground/gates';
 import type {Obstacles} from '../ground/obstacles';
 import {isClear, layLine} from './connect';
 import {findCorners, type Corners} from './corners';
-import {flowLimits} from './enclosures';
+import {flowLimits} from './flowLimits';
 import {linesAcrossFlares} from './flares';
 import {closeNarrowGaps, gapsAt, verticesOf} from './gaps';
 import {GATE, GATES_OPEN, OFF_GROUND, SOLID, type Mesh} from './mesh';

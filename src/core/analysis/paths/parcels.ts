@@ -16,7 +16,7 @@ export type Parcel = {
   areaM2: number;
   cells: Cell[];
   /** It sees `at`, and the centre of each cell. */
-  lookout: Spot;
+  hub: Spot;
 };
 
 const FEWEST_IN_ZONE = 6;
@@ -29,8 +29,8 @@ const LONGEST = 1.8;
 const ASTRIDE_M2_PER_M = 16;
 
 /** The length of a walk from the centre of one of its cells to where a parcel starts. */
-export const walkWithin = ({at, lookout}: Parcel, {centre}: Cell): number =>
-  distance(centre, lookout) + distance(lookout, at);
+export const walkWithin = ({at, hub}: Parcel, {centre}: Cell): number =>
+  distance(centre, hub) + distance(hub, at);
 
 /** No walk from a parcel's ground to where it starts is longer. */
 export function walkAcross(parcel: Parcel): number {
@@ -46,15 +46,15 @@ export function walkAcross(parcel: Parcel): number {
 
 /** Starts a parcel from its centre of mass, unless something is in the way. */
 function moveToCentre({mesh, blocks}: Layout, parcel: Parcel): void {
-  const {lookout, areaM2, cells} = parcel;
+  const {hub, areaM2, cells} = parcel;
   const centre = {x: 0, y: 0};
   for (let i = 0; i < cells.length; i++) {
     const share = cells[i]!.areaM2 / areaM2;
     centre.x += share * cells[i]!.centre.x;
     centre.y += share * cells[i]!.centre.y;
   }
-  const {face} = lookout;
-  const spot = sees(lookout, centre) && spotAt(mesh, centre, face.cover, face);
+  const {face} = hub;
+  const spot = sees(hub, centre) && spotAt(mesh, centre, face.cover, face);
   if (spot && blocks[spot.face.room] === blocks[face.room]) parcel.at = spot;
 }
 
@@ -66,9 +66,9 @@ function gather(layout: Layout, cells: Cell[], parcels: Parcel[]): void {
     const cell = cells[i]!;
     const {centre, areaM2} = cell;
     let own = first;
-    while (own < parcels.length && !sees(parcels[own]!.lookout, centre)) own++;
+    while (own < parcels.length && !sees(parcels[own]!.hub, centre)) own++;
     if (own === parcels.length) {
-      parcels.push({at: centre, areaM2, cells: [cell], lookout: centre});
+      parcels.push({at: centre, areaM2, cells: [cell], hub: centre});
     } else {
       parcels[own]!.cells.push(cell);
       parcels[own]!.areaM2 += areaM2;

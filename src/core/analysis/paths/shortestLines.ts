@@ -3,7 +3,7 @@ import {distance, nearestOnSegment} from '../../geometry/planar';
 import {dot, heading, leftOf, ORIGIN} from '../../geometry/vectors';
 import type {Steps} from '../../steps';
 import {wallAfter, type Corner, type Corners} from './corners';
-import type {FlowLimits} from './enclosures';
+import type {FlowLimits} from './flowLimits';
 import {FREE, GATE, split, type Edge, type Mesh, type Vertex} from './mesh';
 import {outlookFrom, widened, type Cone, type Window} from './sight';
 
@@ -37,7 +37,7 @@ const FAR_POSTS_M = 60;
  * A window, with limits to the flow across the lines through it, as far as its edge.
  * Who crosses such a line also crosses a chain of edges beside it, or starts between the two.
  */
-type Lookout = Omit<Window, 'rest'> & {
+type LimitedWindow = Omit<Window, 'rest'> & {
   /** What can cross the chains from the eye to each end of the edge. */
   rightM: number;
   leftM: number;
@@ -83,10 +83,10 @@ function isPost({wall, walls}: Corner): boolean {
   }
 }
 
-function lookoutOn(
+function withLimits(
   {edge, rightX, rightY, leftX, leftY}: Window,
   limits: FlowLimits | undefined,
-): Lookout {
+): LimitedWindow {
   const right = edge.next.next.id;
   const left = edge.next.id;
   return {
@@ -122,14 +122,14 @@ function lookAcross(
     const edge = beside[i]!;
     meet(corner, edge, null, limits?.enclosedM[edge.next.next.id] ?? Infinity);
   }
-  const pending: Lookout[] = [];
+  const pending: LimitedWindow[] = [];
   for (let first = windows; first; first = first.rest)
-    pending.push(lookoutOn(first, limits));
+    pending.push(withLimits(first, limits));
   while (pending.length > 0) {
-    const lookout = pending.pop()!;
-    const {rightX, rightY} = lookout;
-    let {edge, leftX, leftY, rightM, leftM, standingM, enclosedM} = lookout;
-    /** Squared, the distance to one end of the edge. */
+    const window = pending.pop()!;
+    const {rightX, rightY} = window;
+    let {edge, leftX, leftY, rightM, leftM, standingM, enclosedM} = window;
+    // `toEnd` is the squared distance to one end of the edge, which is cheap to know.
     for (let toEnd = Infinity; ;) {
       const {covers, from, next} = edge;
       if (covers & walls || (covers & GATE && edge.face.cover === FREE)) {
