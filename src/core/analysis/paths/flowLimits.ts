@@ -16,8 +16,11 @@ export type FlowLimits = {
   standingM: number[];
 };
 
-/** The people on this much ground pass a metre of width in 0.8 min, at 2 to a m². */
-const GROUND_M2_PER_M = 32;
+/**
+ * The people on this much ground pass a metre of width in 0.2 min, at 2 to a m².
+ * A line that is left out could add no more than that to a time, however long their walk.
+ */
+const GROUND_M2_PER_M = 8;
 /** Wider openings are not worth trying as the ways out of an enclosure. */
 const WIDEST_GAP_M = 16;
 

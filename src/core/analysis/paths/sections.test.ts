@@ -8,7 +8,7 @@ import {checkRoutes} from '../testing/checkRoutes';
 import {diceOf} from '../testing/dice';
 import {onSketches, SKIP} from '../testing/onSketches';
 import {randomStreet} from '../testing/randomStreet';
-import {minutesOf} from '../testing/siteTimes';
+import {expectSameTime, figuresOf, minutesOf} from '../testing/siteTimes';
 import {planFrom} from '../testing/sketch';
 
 // The model holds only some lines as cross-sections. The checker tries them all.
@@ -128,6 +128,20 @@ test('the mouth of a shallow bay holds those who go in to an exit and come out a
   });
   // The way on to open ground counts too, so each crosses its 30 m twice.
   expect(minutes).toBeGreaterThan((2 * 12_000) / (30 * 82));
+});
+
+test('the mouth of a bay holds its own crowd, when their walk takes most of the time', () => {
+  const bay = pairs('43.1,50 44.2,23 58.8,28.6 56.9,48.7');
+  const {site} = figuresOf({
+    zones: [{id: 'crowd', rings: [bay], population: 640}],
+    structures: [{id: 'stall', rings: [rectangle(70.5, 64.9, 0.7, 3.8)]}],
+    barriers: [{id: 'bay', line: bay, thicknessM: 0.1}],
+    exits: [{id: 'far', at: [25, 150], widthM: 100, zoneIds: ['crowd']}],
+    standard: {targetClearMin: 2},
+  });
+  // 640 through 13.8 m take 0.57 min, and their mean walk is about 115 m.
+  expectSameTime(site.tClearMin, 640 / (13.8 * 82) + 115 / 72);
+  expect(site.evacuation).toBe('fail');
 });
 
 test('among blocks and pens, no line that is left out is overfull', () => {

@@ -35,13 +35,14 @@ const FAR_POSTS_M = 60;
 
 /**
  * A window, with limits to the flow across the lines through it, as far as its edge.
- * Who crosses such a line also crosses a chain of edges beside it, or starts between the two.
+ * Such a line has a chain of edges on each side. Who crosses it also crosses either chain,
+ * or starts between that and the line. So it passes no more than the mean of the two sides.
  */
 type LimitedWindow = Omit<Window, 'rest'> & {
-  /** What can cross the chains from the eye to each end of the edge. */
+  /** What can cross each chain, from the eye to its end of the edge. */
   rightM: number;
   leftM: number;
-  /** What the people on the triangles so far add. */
+  /** What the people on the triangles so far add, on both sides together. */
   standingM: number;
   /** What can cross any line in the enclosure that holds those triangles. */
   enclosedM: number;
@@ -137,18 +138,18 @@ function lookAcross(
         if (foot !== from && foot !== next.from) {
           const x = foot.x - eyeX;
           const y = foot.y - eyeY;
-          const chainM = Math.min(rightM, leftM) + standingM;
+          const chainM = (rightM + leftM + standingM) / 2;
           if (rightX * y >= rightY * x && x * leftY >= y * leftX)
             meet(corner, edge, foot, Math.min(chainM, enclosedM));
         }
         if (covers & walls) break;
       }
 
-      // The two chains share the edge between them, so one takes no more than the mean.
+      // The two chains share the edge between them, for lines that go on past it.
       let reachM = longestM;
       if (limits) {
         const meanM =
-          (rightM + leftM + limits.acrossM[edge.id]!) / 2 + standingM;
+          (rightM + leftM + limits.acrossM[edge.id]! + standingM) / 2;
         if (meanM < reachM) reachM = meanM > BLOCKABLE_M ? meanM : BLOCKABLE_M;
       }
       if (
@@ -159,11 +160,11 @@ function lookAcross(
 
       const toApex = edge.twin!.next;
       const fromApex = toApex.next;
-      let apexM = Infinity;
+      let byRightM = rightM;
+      let byLeftM = leftM;
       if (limits) {
-        const byRightM = rightM + limits.acrossM[toApex.id]!;
-        const byLeftM = leftM + limits.acrossM[fromApex.id]!;
-        apexM = byRightM < byLeftM ? byRightM : byLeftM;
+        byRightM += limits.acrossM[toApex.id]!;
+        byLeftM += limits.acrossM[fromApex.id]!;
         standingM += limits.standingM[toApex.face.id]!;
         const outerM = limits.enclosedM[edge.id]!;
         if (outerM > enclosedM) enclosedM = outerM;
@@ -174,12 +175,12 @@ function lookAcross(
       const pastRight = rightX * y - rightY * x;
       if (pastRight < 0) {
         edge = fromApex;
-        rightM = apexM;
+        rightM = byRightM;
         continue;
       }
       const beforeLeft = x * leftY - y * leftX;
       if (beforeLeft >= 0) {
-        const chainM = apexM + standingM;
+        const chainM = (byRightM + byLeftM + standingM) / 2;
         meet(corner, fromApex, null, chainM < enclosedM ? chainM : enclosedM);
         if (beforeLeft > 0) {
           pending.push({
@@ -188,7 +189,7 @@ function lookAcross(
             rightY: y,
             leftX,
             leftY,
-            rightM: apexM,
+            rightM: byRightM,
             leftM,
             standingM,
             enclosedM,
@@ -199,7 +200,7 @@ function lookAcross(
         leftY = y;
       }
       edge = toApex;
-      leftM = apexM;
+      leftM = byLeftM;
     }
   }
 }
