@@ -75,10 +75,14 @@ function* survey(
 }
 
 /**
- * No cross-section can be overfull that passes twice what all the exits do, as
+ * No cross-section can be overfull that passes twice what all the open exits do, as
  * nobody crosses one more than there and back.
  */
-function longestSectionM({exits, standard}: Plan): number {
+function longestSectionM(
+  {exits: all, standard}: Plan,
+  placed: Placed[],
+): number {
+  const exits = all.filter((_, exit) => placed[exit]!.isOpen);
   const fastest = greatestOf(
     exits,
     exit => (exit.flowRatePpmPerM ?? 0) / standard.flowRatePpmPerM,
@@ -101,7 +105,7 @@ export function createSurveyor(): (
       0;
     const obstacles = isUsed ? obstaclesOf(shapes) : NOTHING;
     const placed = placedExits(plan, shapes.frame, scenario);
-    const longestM = longestSectionM(plan);
+    const longestM = longestSectionM(plan, placed);
     const keys = [
       longestM,
       ...obstacles.barriers,

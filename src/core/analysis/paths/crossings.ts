@@ -8,16 +8,30 @@ export type Segment = {a: Point; b: Point};
 /** Which of the segments a straight line crosses. */
 export type CrossingFinder = (from: Point, to: Point) => number[];
 
-/** A point on the segment counts as right of it, so a walk through it crosses once. */
-export function crosses({x, y}: Point, to: Point, {a, b}: Segment): boolean {
-  const dx = to.x - x;
-  const dy = to.y - y;
-  const isALeft = dx * (a.y - y) > dy * (a.x - x);
-  if (isALeft === dx * (b.y - y) > dy * (b.x - x)) return false;
-  const ex = b.x - a.x;
-  const ey = b.y - a.y;
-  const startsLeft = ex * (y - a.y) > ey * (x - a.x);
-  return startsLeft !== ex * (to.y - a.y) > ey * (to.x - a.x);
+/**
+ * Those of the listed segments that a line crosses. A point on a segment
+ * counts as right of it, so a walk through that point crosses once.
+ */
+export function crossedAmong(
+  segments: Segment[],
+  listed: number[],
+  {x, y}: Point,
+  {x: toX, y: toY}: Point,
+): number[] {
+  const dx = toX - x;
+  const dy = toY - y;
+  const crossed: number[] = [];
+  for (let i = 0; i < listed.length; i++) {
+    const {a, b} = segments[listed[i]!]!;
+    const isALeft = dx * (a.y - y) > dy * (a.x - x);
+    if (isALeft === dx * (b.y - y) > dy * (b.x - x)) continue;
+    const ex = b.x - a.x;
+    const ey = b.y - a.y;
+    const startsLeft = ex * (y - a.y) > ey * (x - a.x);
+    if (startsLeft !== ex * (toY - a.y) > ey * (toX - a.x))
+      crossed.push(listed[i]!);
+  }
+  return crossed;
 }
 
 const MOST_CELLS_EACH = 2;
@@ -78,7 +92,7 @@ export function* crossingFinder(segments: Segment[]): Steps<CrossingFinder> {
   let queries = 0;
   return (from, to) => {
     const query = ++queries;
-    const crossed: number[] = [];
+    const near: number[] = [];
     const count = findCells(from, to);
     for (let k = 0; k < count; k++) {
       const cell = cells[under[k]!];
@@ -87,9 +101,9 @@ export function* crossingFinder(segments: Segment[]): Steps<CrossingFinder> {
         const index = cell[i]!;
         if (triedIn[index] === query) continue;
         triedIn[index] = query;
-        if (crosses(from, to, segments[index]!)) crossed.push(index);
+        near.push(index);
       }
     }
-    return crossed;
+    return crossedAmong(segments, near, from, to);
   };
 }

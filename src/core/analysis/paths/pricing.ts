@@ -1,5 +1,5 @@
 import {boxOf, type Box} from '../../geometry/planar';
-import {crosses} from './crossings';
+import {crossedAmong} from './crossings';
 import type {Graph, Legs} from './search';
 
 /** What it costs to take a leg, its length aside. */
@@ -74,10 +74,13 @@ export function createPricer({
       const {near, tried, crossed} = own;
       if (tried[leg]! < near.length) {
         const to = nodes[legs.others[leg]!]!.at;
-        for (let i = tried[leg]!; i < near.length; i++) {
-          if (crosses(legs.at, to, sections[near[i]!]!))
-            (crossed[leg] ??= []).push(near[i]!);
-        }
+        const more = crossedAmong(
+          sections,
+          near.slice(tried[leg]),
+          legs.at,
+          to,
+        );
+        if (more.length > 0) crossed[leg] = more.concat(crossed[leg] ?? []);
         tried[leg] = near.length;
       }
       const through = crossed[leg];
