@@ -133,11 +133,12 @@ export function* fairShares<Reason>(
       const isBetter =
         next >= state.atLeast &&
         (rows.every(fits) || !state.rule.rows().every(fits));
+      // A try that gained nothing would gain nothing again.
+      state.hasTriedToFit = justFit && (isBest || !isBetter || next <= at);
       if (isBetter) {
         keep();
         state.atLeast = next;
       }
-      state.hasTriedToFit = justFit && isBest;
       if (!justFit || (isBest && isBetter && next * suitsUpTo >= aim))
         state.bestUpTo = Math.max(aim * suitsUpTo, aim + finest);
       goesOn = isBest;
