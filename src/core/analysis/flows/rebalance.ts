@@ -108,56 +108,56 @@ function shift(
   }
 }
 
-function balance(
+/** Fills in what each choice costs a person, and returns which is cheapest. */
+function cheapestOf(
   own: Choice[],
-  loads: Loads,
-  changes: number[],
+  {prices, timeMin}: Loads,
   costs: number[],
-): void {
-  const {prices, timeMin} = loads;
+): number {
   let cheapest = 0;
+  let least = Infinity;
   for (let c = 0; c < own.length; c++) {
     const {route, watched} = own[c]!;
     const left = timeMin - route.walkMin;
-    costs[c] = left > 0 ? priceOf(watched, prices) / left : Infinity;
-    if (costs[c]! < costs[cheapest]!) cheapest = c;
+    // Most routes pass one watched opening, their exit, and a call is dear on an interpreter.
+    const price =
+      watched.length === 1 ? prices[watched[0]!]! : priceOf(watched, prices);
+    const cost = (costs[c] = left > 0 ? price / left : Infinity);
+    if (cost >= least) continue;
+    least = cost;
+    cheapest = c;
   }
-  for (let c = 0; c < own.length; c++) {
-    if (own[c]!.people > 0 && costs[c]! > costs[cheapest]! * SAME_COST) {
-      shift(own[c]!, own[cheapest]!, loads, changes);
-    }
-  }
-}
-
-/** What moving would cost a source, as a share of what it would save: under 1 if it gains. */
-function costOfMoving(own: Choice[], {prices, timeMin}: Loads): number {
-  let cheapest = Infinity;
-  let dearest = 0;
-  for (let c = 0; c < own.length; c++) {
-    const {route, watched, people} = own[c]!;
-    const left = timeMin - route.walkMin;
-    const cost = left > 0 ? priceOf(watched, prices) / left : Infinity;
-    if (cost < cheapest) cheapest = cost;
-    if (people > 0 && cost > dearest) dearest = cost;
-  }
-  return cheapest / dearest;
+  return cheapest;
 }
 
 /** One sweep. Those who gain most move first, so that room goes to those who are near it. */
 export function* rebalance(members: Member[], loads: Loads): Steps<void> {
-  const changes = new Array<number>(loads.flows.length).fill(0);
   const costs: number[] = [];
-  const gaining: {own: Choice[]; cost: number}[] = [];
-  for (let s = 0; s < members.length; s++) {
-    const own = members[s]!.choices;
-    const cost = own.length > 1 ? costOfMoving(own, loads) : 1;
-    if (cost * WORTH_MOVING < 1) gaining.push({own, cost});
-    if (s % 512 === 511) yield;
+  const gaining: {own: Choice[]; share: number}[] = [];
+  for (let m = 0; m < members.length; m++) {
+    if (m % 512 === 511) yield;
+    const own = members[m]!.choices;
+    if (own.length === 1) continue;
+    const least = costs[cheapestOf(own, loads, costs)]!;
+    let dearest = 0;
+    for (let c = 0; c < own.length; c++) {
+      if (costs[c]! > dearest && own[c]!.people > 0) dearest = costs[c]!;
+    }
+    if (least * WORTH_MOVING < dearest)
+      gaining.push({own, share: least / dearest});
   }
-  gaining.sort((a, b) => a.cost - b.cost);
-  for (let s = 0; s < gaining.length; s++) {
-    balance(gaining[s]!.own, loads, changes, costs);
-    if (s % SOURCES_A_STEP === SOURCES_A_STEP - 1) yield;
+  gaining.sort((a, b) => a.share - b.share);
+
+  const changes = new Array<number>(loads.flows.length).fill(0);
+  for (let m = 0; m < gaining.length; m++) {
+    if (m % SOURCES_A_STEP === SOURCES_A_STEP - 1) yield;
+    const {own} = gaining[m]!;
+    const cheapest = cheapestOf(own, loads, costs);
+    const toBeat = costs[cheapest]! * SAME_COST;
+    for (let c = 0; c < own.length; c++) {
+      if (costs[c]! > toBeat && own[c]!.people > 0)
+        shift(own[c]!, own[cheapest]!, loads, changes);
+    }
   }
 }
 
