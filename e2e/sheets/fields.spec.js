@@ -22,6 +22,13 @@ async function typeKeys(site, label, keys) {
   await site.field(label).pressSequentially(keys);
 }
 
+async function openInFeet(page, site) {
+  await openPlan(page, 'capacity/rectangle');
+  await site.goTo('Settings');
+  await site.choose('Imperial');
+  await goBack(page);
+}
+
 test('a number typed key by key is one undo step', async ({page, site}) => {
   await openPlan(page, 'capacity/rectangle');
   await site.tap(FIELD);
@@ -50,10 +57,7 @@ test('a value typed in feet reads back as typed, and is stored in metres', async
   page,
   site,
 }) => {
-  await openPlan(page, 'capacity/rectangle');
-  await site.goTo('Settings');
-  await page.getByRole('radio', {name: 'Imperial'}).tap();
-  await goBack(page);
+  await openInFeet(page, site);
 
   await site.tap(FIELD);
   await expect(site.field('Width')).toHaveValue('65.62');
@@ -74,10 +78,7 @@ test('in feet, a density is the ground that each person has, typed and shown', a
   page,
   site,
 }) => {
-  await openPlan(page, 'capacity/rectangle');
-  await site.goTo('Settings');
-  await site.choose('Imperial');
-  await goBack(page);
+  await openInFeet(page, site);
   await site.tap(FIELD);
   await expect(page.getByTestId('zone-density')).toContainText(
     '7.2 ft²/person',
@@ -149,10 +150,7 @@ test('in feet, the minimum width that is shown passes', async ({
   page,
   site,
 }) => {
-  await openPlan(page, 'capacity/rectangle');
-  await site.goTo('Settings');
-  await site.choose('Imperial');
-  await goBack(page);
+  await openInFeet(page, site);
   await site.draw('Corridor', [-5, 5], [-5, 45]);
   await site.type('Width', `10'6"`);
   await expect(site.sheet).toContainText('is 10.5 ft wide. It needs 11.48 ft');
