@@ -83,7 +83,6 @@ export function createCameraControl(): CameraControl {
   }
 
   function animate(durationMs: number, at: (share: number) => Camera): void {
-    halt();
     const start = performance.now();
     const step = (): void => {
       const share = Math.min(1, (performance.now() - start) / durationMs);
@@ -121,6 +120,7 @@ export function createCameraControl(): CameraControl {
     coast(velocity) {
       const from = viewport;
       if (!from || reducedMotion) return;
+      halt();
       animate(4 / FRICTION, share => {
         const travel = (1 - Math.exp(-4 * share)) / FRICTION;
         const centre = from.toPosition({
@@ -141,7 +141,7 @@ export function createCameraControl(): CameraControl {
       const isFar =
         screens > LONGEST_GLIDE || Math.abs(levels) > 2 * LONGEST_GLIDE;
       if (isFar || reducedMotion) return jumpTo(camera);
-      animate(GLIDE_MS, share => {
+      const at = (share: number): Camera => {
         if (share === 1) return camera;
         const eased = 1 - (1 - share) ** 3;
         // Paced by the scale, so that the point zoomed about stays still.
@@ -153,8 +153,11 @@ export function createCameraControl(): CameraControl {
           centre: from.toPosition(between(start, end, along)),
           zoom: from.zoom + levels * eased,
         };
-      });
+      };
+      halt();
       target = camera;
+      // What asked for it, such as a sheet, is painted first, and takes none of its time.
+      frame = requestAnimationFrame(() => animate(GLIDE_MS, at));
     },
     setReducedMotion(isReduced) {
       reducedMotion = isReduced;
