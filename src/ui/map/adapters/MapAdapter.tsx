@@ -1,5 +1,5 @@
 import Constants from 'expo-constants';
-import {memo, useMemo, useRef, useState, type ReactElement} from 'react';
+import {useMemo, useRef, useState, type ReactElement} from 'react';
 import {Platform, StyleSheet, View} from 'react-native';
 import MapView, {type MapType} from 'react-native-maps';
 
@@ -72,10 +72,7 @@ function NativeMap({basemap, shapes}: AdapterProps): ReactElement {
   );
 }
 
-export const MapAdapter = memo(function MapAdapter({
-  basemap,
-  shapes,
-}: AdapterProps): ReactElement {
+export function MapAdapter({basemap, shapes}: AdapterProps): ReactElement {
   // Out of sight, Android's map loses count of its shapes and would show old ones.
   const isPutAway = !useIsInFront() && Platform.OS === 'android';
   if (!canShowMap() || isPutAway) return <GridAdapter shapes={shapes} />;
@@ -87,7 +84,7 @@ export const MapAdapter = memo(function MapAdapter({
       shapes={shapes}
     />
   );
-});
+}
 
 const styles = StyleSheet.create({
   map: {position: 'absolute', inset: 0, pointerEvents: 'none'},
