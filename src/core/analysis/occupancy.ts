@@ -28,7 +28,7 @@ export function policyFor(standard: Standard, type: ZoneType): Densities {
   return standard.policies.find(policy => policy.type === type) ?? standard;
 }
 
-function densitiesFor(standard: Standard, zone: Use): Densities {
+export function densitiesFor(standard: Standard, zone: Use): Densities {
   const {safeDensity, maxDensity} = policyFor(standard, zone.type);
   return {
     safeDensity: Math.min(zone.safeDensity ?? safeDensity, maxDensity),

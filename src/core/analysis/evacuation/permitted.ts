@@ -18,7 +18,7 @@ import {narrowlyServed, separateExitsOf} from './waysOut';
 type Limit = Row<PermittedLimit>;
 
 /** The flows are left this much to spare, since the same people will be routed afresh once typed in. */
-const TO_SPARE = 0.994;
+const TO_SPARE = {time: 0.994, width: 0.998};
 /** Routes that were made for this multiple of the time allowed are a poor start. */
 const FAR_OVER = 1.25;
 /** How far the zones may grow on one set of routes, by the number of losses. */
@@ -147,7 +147,7 @@ function* sharesOf(
     site,
     most.map(own => (own > 0 ? 1 : 0)),
   );
-  const withinMin = Math.max(0, movingMin(plan.standard)) * TO_SPARE;
+  const withinMin = Math.max(0, movingMin(plan.standard)) * TO_SPARE.time;
   const terms = {groups, withinMin};
   const losses = loseWorstExit ? lost : [];
   const amount = amountOf(losses);
@@ -171,7 +171,7 @@ function* sharesOf(
     rules.push(
       yield* flowRule(problem, start, {
         ...terms,
-        withinMin: WALKS_ASIDE_MIN,
+        withinMin: WALKS_ASIDE_MIN * TO_SPARE.width,
         reason: 'exit-width',
       }),
     );

@@ -6,7 +6,7 @@ import type {Obstacles} from '../ground/obstacles';
 import type {Strip} from '../ground/shapes';
 import {crossingFinder, type CrossingFinder} from '../paths/crossings';
 import {freeDoors, gateDoors} from '../paths/doors';
-import {layOut, type Layout} from '../paths/layout';
+import {layOut, type Fineness, type Layout} from '../paths/layout';
 import {barriersShutBy} from '../paths/shutGaps';
 import type {Place} from './exits';
 
@@ -49,11 +49,10 @@ export const placedExits = (
     isOpen: isOpenIn(exit, scenario) && exit.use !== 'vehicles',
   }));
 
-/** `longestM` is the length of the longest cross-section that is wanted. */
 export function* placingOf(
   drawn: Obstacles,
   placed: Placed[],
-  longestM: number,
+  fineness: Fineness,
 ): Steps<Placing> {
   const obstacles = yield* withGapsShut(drawn, placed);
   const exits = [];
@@ -69,7 +68,7 @@ export function* placingOf(
       gates: open.flatMap(({gate}) => gate ?? []),
       others: open.filter(({gate}) => !gate),
     },
-    longestM,
+    fineness,
   );
   const crossings = yield* crossingFinder(layout.sections);
   const places: (Place | null)[] = [];

@@ -52,7 +52,10 @@ export function createExitFilter(
 export function* exitsReached(plan: Plan): Steps<string[][]> {
   const shapes = createSiteShapes()(plan);
   const placed = placedExits(plan, shapes.frame, scenarioOf(plan));
-  const placing = yield* placingOf(obstaclesOf(shapes), placed, MIN_GAP_M);
+  const placing = yield* placingOf(obstaclesOf(shapes), placed, {
+    longestM: MIN_GAP_M,
+    groundM2PerM: Infinity,
+  });
   const usableFrom = createExitFilter(placing);
   const all = plan.exits.map((_, exit) => exit);
   const reached: string[][] = [];

@@ -6,9 +6,11 @@ import type {Door, Network} from '../flows/network';
 import {waysBeyond} from '../flows/router';
 import {obstaclesOf, type Obstacles} from '../ground/obstacles';
 import type {SiteShapes} from '../ground/shapes';
-import type {CrossSection} from '../paths/layout';
+import {densitiesFor} from '../occupancy';
+import type {CrossSection, Fineness} from '../paths/layout';
 import {walkGraph, type WalkGraph} from '../paths/walkGraph';
 import {separateExits, stretchesOf, type ExitStretch} from './exits';
+import {movingMin} from './formula';
 import {placedExits, placingOf, type Placed, type Placing} from './placing';
 
 export type NumberedOpening =
@@ -23,14 +25,17 @@ export type Survey = Placing &
     separateExits: number[][];
   };
 
+/** The most that a line which is left out could add to a time. */
+const LEFT_OUT = {mostMin: 0.2, shareOfTarget: 0.02};
+
 const NOTHING: Obstacles = {barriers: [], solids: [], stages: []};
 
 function* survey(
   drawn: Obstacles,
   placed: Placed[],
-  longestM: number,
+  fineness: Fineness,
 ): Steps<Survey> {
-  const placing = yield* placingOf(drawn, placed, longestM);
+  const placing = yield* placingOf(drawn, placed, fineness);
   const {layout, crossings, places} = placing;
   const spots = new Set(
     places.flatMap(
@@ -91,6 +96,21 @@ function longestSectionM(
   return Math.max(16, 2 * allM);
 }
 
+/**
+ * The ground whose people, at the greatest density that can pass, go through a metre in that time.
+ */
+function groundPerMetre({standard, zones}: Plan): number {
+  const density = Math.max(
+    standard.safeDensity,
+    greatestOf(zones, zone => densitiesFor(standard, zone).safeDensity),
+  );
+  const minutes = Math.min(
+    LEFT_OUT.mostMin,
+    LEFT_OUT.shareOfTarget * Math.max(0, movingMin(standard)),
+  );
+  return (minutes * standard.flowRatePpmPerM) / density;
+}
+
 /** Keeps the last survey until an edit changes what it was made from. */
 export function createSurveyor(): (
   plan: Plan,
@@ -105,15 +125,18 @@ export function createSurveyor(): (
       0;
     const obstacles = isUsed ? obstaclesOf(shapes) : NOTHING;
     const placed = placedExits(plan, shapes.frame, scenario);
-    const longestM = longestSectionM(plan, placed);
+    const fineness = {
+      longestM: longestSectionM(plan, placed),
+      groundM2PerM: groundPerMetre(plan),
+    };
     const keys = [
-      longestM,
+      ...Object.values(fineness),
       ...obstacles.barriers,
       ...obstacles.solids,
       null,
       ...obstacles.stages,
       ...placed.flatMap(({at, widthM, isOpen}) => [at.x, at.y, widthM, isOpen]),
     ];
-    return last(keys, () => survey(obstacles, placed, longestM));
+    return last(keys, () => survey(obstacles, placed, fineness));
   };
 }

@@ -89,7 +89,7 @@ function shift(
       moved = Math.min(moved, Math.max(0, room) / (rises + falls));
     }
     if (from.people - moved < DUST) moved = from.people;
-    else if (!(moved >= DUST)) moved = 0;
+    else if (!(to.people + moved >= DUST)) moved = 0;
   }
 
   from.people -= moved;

@@ -16,11 +16,6 @@ export type FlowLimits = {
   standingM: number[];
 };
 
-/**
- * The people on this much ground pass a metre of width in 0.2 min, at 2 to a m².
- * A line that is left out could add no more than that to a time, however long their walk.
- */
-const GROUND_M2_PER_M = 8;
 /** Wider openings are not worth trying as the ways out of an enclosure. */
 const WIDEST_GAP_M = 16;
 
@@ -59,7 +54,11 @@ function* leastWaysOut(
   return leastM;
 }
 
-export function* flowLimits(mesh: Mesh, freeExits: Point[]): Steps<FlowLimits> {
+export function* flowLimits(
+  mesh: Mesh,
+  freeExits: Point[],
+  groundM2PerM: number,
+): Steps<FlowLimits> {
   const {edges, faces} = mesh;
   const acrossM = new Array<number>(edges.length).fill(0);
   const standingM = new Array<number>(faces.length).fill(0);
@@ -74,7 +73,7 @@ export function* flowLimits(mesh: Mesh, freeExits: Point[]): Steps<FlowLimits> {
     if (face.cover & GATES_OPEN) continue;
     if (edge === face.edge) {
       standingM[face.id]! +=
-        turn(from, next.from, next.next.from) / (2 * GROUND_M2_PER_M);
+        turn(from, next.from, next.next.from) / (2 * groundM2PerM);
     }
     // People may come to a gate and turn back, or step off a stage.
     if (edge.covers & (GATE | STAGE) && !(edge.covers & SOLID))

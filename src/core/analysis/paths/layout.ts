@@ -41,6 +41,13 @@ export type Layout = {
   gapsOf: Map<FreeExit, number[]>;
 };
 
+/** Which cross-sections are wanted. */
+export type Fineness = {
+  longestM: number;
+  /** The people on this much ground, beside a line that is left out, count as filling a metre of it. */
+  groundM2PerM: number;
+};
+
 export type OpenExits = {gates: Gate[]; others: FreeExit[]};
 
 /** A way this narrow bounds a room even where another crosses it. */
@@ -175,7 +182,7 @@ function* layIn(
 export function* layOut(
   obstacles: Obstacles,
   {gates, others}: OpenExits,
-  longestM: number,
+  {longestM, groundM2PerM}: Fineness,
 ): Steps<Layout> {
   const mesh = yield* walledMesh(obstacles, gates);
   const corners = yield* findCorners(mesh, [GATES_OPEN]);
@@ -183,6 +190,7 @@ export function* layOut(
   const limits = yield* flowLimits(
     mesh,
     others.map(({at}) => at),
+    groundM2PerM,
   );
   const lines = (yield* shortestLines(corners, longestM, {limits})).concat(
     yield* linesOnStages(mesh, obstacles, longestM),
