@@ -1,7 +1,7 @@
 /* How long to go on looking for better routes. Nothing here can make an answer short. */
 
 /** It stops once the bound shows that no answer is this much lower, */
-const CLOSE = 0.01;
+export const CLOSE = 0.01;
 /** or this much, if the last round changed little: the bound is loose. */
 const NEAR = 0.04;
 export const LITTLE = 0.01;
@@ -31,6 +31,7 @@ export type Effort = {
   /** The share by which an answer is still to fall. */
   sought: (answer: number) => number;
   isNear: (answer: number) => boolean;
+  bound: () => number;
   /** After a turn that took the answer from one value to another. */
   takesAnotherTurn: (turn: number, from: number, to: number) => boolean;
   /** After a round has given this answer. */
@@ -59,6 +60,7 @@ export function createEffort({enough = 0, limit = 0, isWarm}: Aims): Effort {
 
   return {
     sought,
+    bound: () => bound,
     isNear: answer => bound > answer * (1 - NEAR),
     isStalled: () => gain < CLOSE_AT_LIMIT,
     takesAnotherTurn(turn, from, to) {

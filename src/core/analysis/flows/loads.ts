@@ -5,7 +5,7 @@ import type {Problem, Route} from './network';
 import {createTally, NO_TIME_MIN} from './tally';
 
 /** What the openings would earn if all were as full as the fullest, and what they do earn. */
-export type Takings = {worth: number; paid: number};
+export type Takings = {worth: number; paid: number; fullest: number};
 
 /** The flow through each watched opening, and its price. */
 export type Loads = {
@@ -208,7 +208,7 @@ export function createLoads(
       worth += weight * capacity * fullness;
       paid += weight * capacity * own;
     }
-    return {worth, paid};
+    return {worth, paid, fullest: fullness};
   }
 
   function remember(): void {

@@ -9,11 +9,11 @@
  */
 import type {Steps} from '../../steps';
 import {offerKnownRoutes, paidBy, seekNewRoutes} from './cheaperRoutes';
-import {createEffort, LITTLE, type Aims} from './effort';
+import {CLOSE, createEffort, LITTLE, type Aims} from './effort';
 import {exitBound} from './exitBound';
 import {createLoads, type Takings} from './loads';
 import {membersOf, routingOf} from './members';
-import type {Problem, Routing} from './network';
+import {trafficOf, type Problem, type Routing, type Traffic} from './network';
 import {dropUnused, rebalance} from './rebalance';
 
 export type Goal = Aims & {
@@ -35,6 +35,8 @@ const SAME_ANSWER = 1.0002;
 const STEEPNESS = {cold: 8, warm: 24, most: 32};
 /** The prices steepen once moving would save less than this multiple of what their flatness costs the bound. */
 const STEEPEN_UNDER = 4;
+/** As a share of T. */
+const FAR_WALK = 0.8;
 /** How often people move after each offer of routes. */
 const SWEEPS = 3;
 /** No one price of walking suits every source, so the rounds take these multiples in turn. */
@@ -106,9 +108,12 @@ export function* steadyFlows(
     yield* seekNewRoutes(members, loads, problem, walkPrice);
 
     // 5. If all would pay the openings' whole worth even on their cheapest routes, no T is lower.
+    // The search can miss some, so this bound is an estimate, and only says when to stop.
     const cheapest = paidBy(members);
+    // Where a walk sets T, nothing is quite full.
+    const filled = takings.fullest * (withinMin === undefined ? answer : 1);
     effort.noteBound(
-      (answer * cheapest) / takings.worth,
+      (filled * cheapest) / takings.worth,
       1 - cheapest / takings.paid,
     );
 
@@ -117,9 +122,51 @@ export function* steadyFlows(
     if (routesSuit(takings) || (foundNothing && effort.isStalled())) steepen();
     if (effort.isNear(answer)) steepness = STEEPNESS.most;
   }
-  if (best.answer <= firstAnswer * SAME_ANSWER) return best;
 
-  // The routes that it started with may have been the best.
-  const first = yield* steadyFlows(problem, start, {...goal, enough: Infinity});
-  return first.answer < best.answer ? {...first, isBest: true} : best;
+  if (best.answer > firstAnswer * SAME_ANSWER) {
+    const first = yield* asTheyAre(problem, start, withinMin);
+    if (first.answer < best.answer) best = {...first, isBest: true};
+  }
+  return withinMin === undefined && !effort.isNear(best.answer)
+    ? yield* underFarWalks(problem, best, Math.max(enough, effort.bound()))
+    : best;
+}
+
+/** The answer for these routes, with nobody moved. */
+const asTheyAre = (
+  problem: Problem,
+  routing: Routing,
+  withinMin?: number,
+): Steps<Solution> =>
+  steadyFlows(problem, routing, {withinMin, enough: Infinity});
+
+/**
+ * T cannot fall past the walk of a few who were sent far while it was longer. So it
+ * tries shorter times outright, without those routes, halving the way down to `lowMin`.
+ */
+function* underFarWalks(
+  problem: Problem,
+  found: Solution,
+  lowMin: number,
+): Steps<Solution> {
+  let best = found;
+  const walksFar = ({route}: Traffic): boolean =>
+    route.walkMin > FAR_WALK * best.answer;
+  if (!trafficOf(problem, best.routing).some(walksFar)) return best;
+  for (let low = lowMin; best.answer > low * (1 + CLOSE);) {
+    const withinMin = (low + best.answer) / 2;
+    const start = best.routing.map((own, source) =>
+      problem.people[source] === 0
+        ? own
+        : own.filter(({route}) => route.walkMin < withinMin),
+    );
+    const {routing, answer} = yield* steadyFlows(problem, start, {
+      withinMin,
+      enough: 1,
+      isWarm: true,
+    });
+    if (answer <= 1) best = {routing, answer: withinMin, isBest: true};
+    else low = withinMin;
+  }
+  return best;
 }
