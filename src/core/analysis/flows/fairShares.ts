@@ -3,6 +3,7 @@
  * in proportion to its weight, until a row that it is in is full. The rest go on.
  */
 import {least} from '../../geometry/vectors';
+import {greatestOf} from '../../lists';
 import type {Steps} from '../../steps';
 
 /** A group has `fewest` + `weight` × level people, up to `most`. */
@@ -46,6 +47,9 @@ export type Filling = {
 const NEAR_LEVEL = 1.5;
 /** A rule aims this far past another's level, so that the other is the one that stops people. */
 const JUST_PAST = 1.001;
+/** As a share of the largest part. Looking costs a search each time, so it is only done among a few groups. */
+const SMALL_PART = 0.25;
+export const FEW_GROUPS = 12;
 const ROUNDING = 1e-9;
 
 export function loadOf({groups, each}: Row<unknown>, people: number[]): number {
@@ -62,6 +66,7 @@ export function* fairShares<Reason>(
   {from, suitsUpTo, finest, onProgress}: Filling,
 ): Steps<Share<Reason>[]> {
   let level = from;
+  const isFew = claims.length <= FEW_GROUPS;
   const reasons = claims.map((): Reason | null => null);
   /** By group: the level at which it stops. */
   const stops = claims.map(({fewest, weight, most}) =>
@@ -108,8 +113,37 @@ export function* fairShares<Reason>(
     hasTriedToFit: false,
   }));
 
+  type State = (typeof states)[number];
+  const stoppedBy = claims.map((): State | null => null);
+
+  /** Asks a rule for rows that suit a level, and keeps them if they are no worse. */
+  function* ask(
+    state: State,
+    aim: number,
+    isHeld: boolean[],
+    justFit: boolean,
+  ): Steps<{isBest: boolean; isBetter: boolean}> {
+    const {rows, isBest, keep} = yield* state.rule.improve!(
+      allAt(aim),
+      isHeld,
+      justFit,
+    );
+    const people = allAt(level);
+    const fits = (row: Row<Reason>): boolean =>
+      loadOf(row, people) <= row.room * (1 + ROUNDING);
+    const next = tightest(rows).level;
+    const isBetter =
+      next >= state.atLeast &&
+      (rows.every(fits) || !state.rule.rows().every(fits));
+    if (isBetter) {
+      keep();
+      state.atLeast = next;
+    }
+    return {isBest, isBetter};
+  }
+
   /** Improves a rule until it fits the level at which another is sure to stop somebody, or is at its best. */
-  function* improve(state: (typeof states)[number]): Steps<void> {
+  function* improve(state: State): Steps<void> {
     for (let goesOn = true; goesOn;) {
       const at = Math.max(level, state.atLeast);
       const sure = least(states, ({atLeast, bestUpTo}) =>
@@ -121,28 +155,49 @@ export function* fairShares<Reason>(
       if (at >= sureAt || at <= state.bestUpTo || at === Infinity) return;
       const justFit = !state.hasTriedToFit && sureAt <= NEAR_LEVEL * at;
       const aim = Math.max(justFit ? sureAt : at, finest);
-      const {rows, isBest, keep} = yield* state.rule.improve!(
-        allAt(aim),
-        stops.map(stop => stop <= level),
-        justFit,
-      );
-      const people = allAt(level);
-      const fits = (row: Row<Reason>): boolean =>
-        loadOf(row, people) <= row.room * (1 + ROUNDING);
-      const next = tightest(rows).level;
-      const isBetter =
-        next >= state.atLeast &&
-        (rows.every(fits) || !state.rule.rows().every(fits));
-      // A try that gained nothing would gain nothing again.
-      state.hasTriedToFit = justFit && (isBest || !isBetter || next <= at);
-      if (isBetter) {
-        keep();
-        state.atLeast = next;
+      const hasStopped = stops.map(stop => stop <= level);
+      let {isBest, isBetter} = yield* ask(state, aim, hasStopped, justFit);
+
+      // Groups that something else stopped may be able to make room under this rule.
+      const isHeld = stoppedBy.map(by => by === state);
+      if (
+        isBest &&
+        isFew &&
+        hasStopped.some(
+          (has, group) => has && !isHeld[group] && peopleAt(level, group) > 0,
+        )
+      ) {
+        const freed = yield* ask(state, aim, isHeld, justFit);
+        if (freed.isBetter)
+          ({isBest} = yield* ask(state, aim, hasStopped, justFit));
+        isBetter ||= freed.isBetter;
       }
-      if (!justFit || (isBest && isBetter && next * suitsUpTo >= aim))
+
+      // A try that gained nothing would gain nothing again.
+      state.hasTriedToFit = justFit && (isBest || state.atLeast <= at);
+      if (!justFit || (isBest && isBetter && state.atLeast * suitsUpTo >= aim))
         state.bestUpTo = Math.max(aim * suitsUpTo, aim + finest);
       goesOn = isBest;
     }
+  }
+
+  /** Stops the groups in a full row. One with a small part in it may have other routes, and is first sent to look. */
+  function stopAt({groups, each, reason}: Row<Reason>, state: State): void {
+    const parts = groups.map((group, i) =>
+      stops[group]! > level ? each[i]! * peopleAt(level + finest, group) : 0,
+    );
+    const mayLook = state.rule.improve && isFew;
+    const small = mayLook ? SMALL_PART * greatestOf(parts, part => part) : 0;
+    groups.forEach((group, i) => {
+      if (stops[group]! <= level) return;
+      if (parts[i]! < small) {
+        state.bestUpTo = -Infinity;
+      } else {
+        stops[group] = level;
+        reasons[group] = reason;
+        stoppedBy[group] = state;
+      }
+    });
   }
 
   for (;;) {
@@ -160,11 +215,7 @@ export function* fairShares<Reason>(
       yield* improve(state);
     } else {
       level = Math.max(level, now.level);
-      for (const group of now.row!.groups) {
-        if (stops[group]! <= level) continue;
-        stops[group] = level;
-        reasons[group] = now.row!.reason;
-      }
+      stopAt(now.row!, state);
       onProgress(stops.filter(stop => stop <= level).length / stops.length);
     }
   }

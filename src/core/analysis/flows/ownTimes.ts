@@ -2,6 +2,7 @@ import FlatQueue from 'flatqueue';
 
 import {greatestOf, indexesOf, sumOf} from '../../lists';
 import type {Steps} from '../../steps';
+import {FEW_GROUPS} from './fairShares';
 import {openRoutes} from './members';
 import {trafficOf, type Problem, type Routing, type Traffic} from './network';
 import {steadyFlows} from './steadyFlows';
@@ -17,7 +18,6 @@ export type Schedule = {routing: Routing; times: number[]};
  * if its people are over `held` of those who cannot avoid the long queues.
  */
 const KEEPS_ROUTES = {few: {near: 0.97, held: 0.1}, many: {near: 0.8, held: 0}};
-const FEW_GROUPS = 10;
 /** An opening this full has a queue. */
 export const FULL = 0.9;
 /** Once some opening is overfull, all that are this full are taken in with it. */
@@ -25,7 +25,7 @@ const LIKELY_TO_FILL = 0.8;
 /** A group this near its floor has nothing to gain from other routes. */
 const NEAR_FLOOR = 1.02;
 /** Shares of an opening: less than is worth sharing out, and the least that is not nothing. */
-const NO_ROOM = 0.01;
+const LITTLE_ROOM = 0.01;
 const LEAST_ROOM = 1e-9;
 
 /**
@@ -124,7 +124,7 @@ export function withRoutesKept(
     capacities: problem.capacities.map((capacity, opening) => {
       const room = capacity - kept[opening]!;
       // Somebody may have to be moved off a full opening, so it is not shut outright.
-      return room < NO_ROOM * capacity
+      return room < LITTLE_ROOM * capacity
         ? Math.max(room, LEAST_ROOM * capacity)
         : room;
     }),
