@@ -110,6 +110,7 @@ export function createAnalyser(): Analyser {
     const {zones, nearestExitMin, ...evacuation} = yield* evacuationOf(
       site,
       time,
+      clearance,
     );
     const access = yield* corridorsOf(plan, site.shapes, site.scenario);
     const figures: Figures = {

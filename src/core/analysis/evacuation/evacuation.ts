@@ -35,6 +35,7 @@ export function* clearanceOf(
 export function* evacuationOf(
   site: Site,
   time: SiteTime,
+  {tClearMin}: Clearance,
 ): Steps<EvacuationFigures> {
   const whenDirected = yield* directed(site, time);
   const undirected = yield* nearestExit(site);
@@ -48,7 +49,6 @@ export function* evacuationOf(
   };
   yield;
   const waysOut = yield* waysOutOf(site, time.routing);
-  const {tClearMin} = yield* clearanceOf(site, time);
   const nearestMin = withDelay(site.plan.standard, undirected.minutes);
   return {
     zones,

@@ -1,6 +1,6 @@
 import type {Standard} from '../../plan/records';
 import {roundDecimal} from '../rounding';
-import type {ZoneWalks} from './zoneWalks';
+import type {Distances} from './zoneWalks';
 
 /** To a millionth of a minute, so that a time which equals the target passes. */
 const tidyTime = (minutes: number): number => roundDecimal(minutes, 6);
@@ -25,7 +25,7 @@ export const isInTime = (
 
 export const isPastLimit = (
   {maxTravelM}: Standard,
-  {farthest}: ZoneWalks,
+  {farthest}: Distances,
 ): boolean =>
   maxTravelM !== null && roundDecimal(farthest.lengthM, 2) > maxTravelM;
 
@@ -48,7 +48,7 @@ export type TimesAlone = {
 
 export function timesAlone(
   standard: Standard,
-  {travelM, farthest}: ZoneWalks,
+  {travelM, farthest}: Distances,
   exitsPpm: number,
   people: number,
 ): TimesAlone {

@@ -8,7 +8,12 @@ import {pricesToShut} from '../flows/router';
 import {createPicker} from '../flows/tally';
 import {exitsPpmOf, type Site} from './site';
 import type {Trap} from './traps';
-import {createWalker, type Walker, type ZoneWalks} from './zoneWalks';
+import {
+  createWalker,
+  type Walker,
+  type Distances,
+  type ZoneWalks,
+} from './zoneWalks';
 import {walksUnder} from './zoneWays';
 
 /** The site with some exits closed. */
@@ -16,7 +21,7 @@ export type Loss = Trap & {
   /** By opening: the exit's are shut, and those that end on its gate now count. */
   capacities: number[];
   /** By zone, for those that can still get out. Any distance that cannot matter may be long. */
-  zones: ({walks: ZoneWalks; exitsPpm: number} | null)[];
+  zones: ({walks: Distances; exitsPpm: number} | null)[];
   /** Some ground has no way out. */
   strandsSome: boolean;
 };
@@ -93,7 +98,7 @@ export function* lossOf(
   const routes = yield* routesToExits(site.network, site.sources);
 
   /** The routes that are known to other exits may show that no walk is long enough to matter. */
-  function fromKnownRoutes(zone: number, walks: ZoneWalks): ZoneWalks | null {
+  function fromKnownRoutes(zone: number, walks: ZoneWalks): Distances | null {
     const ways = site.zones[zone]!;
     const first = site.groups.of.indexOf(zone);
     const lengthM = walksUnder(site.network, ways, (_, i) => {
@@ -106,9 +111,10 @@ export function* lossOf(
     // No travel distance is longer, so it need only be measured if T_clear could then matter.
     const {population, safeCapacity} = site.capacity[zone]!;
     const queueMin = Math.max(population, safeCapacity) / exitsPpm[zone]!;
+    const {minPerM} = site.network;
     const travel = !trap.exits.includes(walks.exit)
       ? walks
-      : lengthM + queueMin / site.network.minPerM <= enoughM
+      : queueMin + lengthM * minPerM <= enoughM * minPerM
         ? {travelM: lengthM}
         : walkerNow().travelFrom(walks.from, ways.linked);
     return (
@@ -118,10 +124,10 @@ export function* lossOf(
 
   for (const zone of site.order) {
     const ways = site.zones[zone]!;
-    let {walks} = ways;
-    if (walks && moved.has(zone)) {
+    let walks: Distances | null = ways.walks;
+    if (ways.walks && moved.has(zone)) {
       walks =
-        (shutsGaps ? null : fromKnownRoutes(zone, walks)) ??
+        (shutsGaps ? null : fromKnownRoutes(zone, ways.walks)) ??
         (yield* walkerNow().walksOf(site.shapes.zones[zone]!, ways, enoughM));
       yield;
     }

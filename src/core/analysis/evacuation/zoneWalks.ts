@@ -58,6 +58,8 @@ function travelStart(
   return nearest;
 }
 
+export type Distances = Pick<ZoneWalks, 'travelM' | 'farthest' | 'isWhole'>;
+
 export type Walker = {
   /** Null if none of the zone can get out. Any farthest distance up to `enoughM` will do. */
   walksOf: (

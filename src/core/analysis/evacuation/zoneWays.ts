@@ -57,22 +57,22 @@ function nearestRoutes(
   search.settle(atMostM);
 
   const nearestExit = ends[others[first]!]!.owner;
-  const rivals: number[] = [];
+  const nearlyAsNear: number[] = [];
   for (let leg = 0; leg < others.length; leg++) {
     const node = others[leg]!;
     if (
       costs[node]! + lengthsM[leg]! < atMostM &&
       ends[node]!.owner !== nearestExit
     )
-      rivals.push(leg);
+      nearlyAsNear.push(leg);
   }
-  if (rivals.length === 0)
+  if (nearlyAsNear.length === 0)
     return [{route: router.routeBy(legs, first), share: 1}];
 
   const walkM = (leg: number): number => costs[others[leg]!]! + lengthsM[leg]!;
   const wayOf = (leg: number): Point =>
     heading(legs.at, graph.nodes[others[leg]!]!.at);
-  const byExit = groupBy(rivals, leg => ends[others[leg]!]!.owner);
+  const byExit = groupBy(nearlyAsNear, leg => ends[others[leg]!]!.owner);
   const best = [...byExit.values()].map(own => least(own, walkM)!);
   const odds = [first, ...best].flatMap(leg => {
     if (leg === first) return {leg, odds: 1};

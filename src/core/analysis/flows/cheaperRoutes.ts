@@ -6,7 +6,7 @@ import type {Loads} from './loads';
 import {boxRound, type Member} from './members';
 import type {Problem, Route} from './network';
 import {EXITS_EACH} from './nearbyExits';
-import {NO_TIME_MIN} from './tally';
+import {leftMin} from './tally';
 
 /** A route must save this share of the cost to count as cheaper. */
 const LEAST_SAVING = 1e-3;
@@ -34,8 +34,7 @@ export function* offerKnownRoutes(
     let cost = Infinity;
     for (let c = 0; c < choices.length; c++) {
       const {route, watched} = choices[c]!;
-      const left = timeMin - route.walkMin;
-      const own = priceOf(watched, prices) / (left > 0 ? left : NO_TIME_MIN);
+      const own = priceOf(watched, prices) / leftMin(timeMin, route);
       if (own < cost) cost = own;
     }
     const base = TIE_BREAK * cost * timeMin;

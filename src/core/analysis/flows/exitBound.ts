@@ -1,7 +1,7 @@
 import {distinct, greatestOf, groupBy, sumOf} from '../../lists';
 import type {Member} from './members';
 import type {Problem} from './network';
-import {NO_TIME_MIN, timeToPass} from './tally';
+import {leftMin, timeToPass} from './tally';
 
 /**
  * No answer is lower than it would be if everybody had only their shortest walk, and
@@ -39,8 +39,7 @@ export function exitBound(
       ? timeToPass(walkers, capacity)
       : sumOf(
           walkers,
-          ({people, route}) =>
-            people / Math.max(NO_TIME_MIN, withinMin - route.walkMin),
+          ({people, route}) => people / leftMin(withinMin, route),
         ) / capacity;
   });
 }

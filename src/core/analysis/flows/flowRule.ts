@@ -4,7 +4,7 @@ import {openRoutes} from './members';
 import {trafficOf, type Problem, type Routing} from './network';
 import {withRoutesKept, type Groups} from './ownTimes';
 import {steadyFlows} from './steadyFlows';
-import {flowsOf, NO_TIME_MIN} from './tally';
+import {flowsOf, leftMin} from './tally';
 
 /** A group that has stopped keeps its routes once it passes an opening that such groups fill this far. */
 const NEARLY_FULL = 0.9;
@@ -19,7 +19,10 @@ export type FlowTerms<Reason> = {
 };
 
 export type FlowRule<Reason> = Rule<Reason> & {
-  /** Only watched openings have rows. If these people overfill another, it gets one, and this is false. */
+  /**
+   * Only watched openings have rows. If these people overfill another, it gets one, and this is false.
+   * One with a row is overfull only by what a plan that passes has of the room to spare.
+   */
   bears: (people: number[]) => Steps<boolean>;
 };
 
@@ -46,9 +49,8 @@ export function* flowRule<Reason>(
       const own = routing[source]!;
       for (let r = 0; r < own.length; r++) {
         const {route, share} = own[r]!;
-        const left = withinMin - route.walkMin;
         const each =
-          (shares.people[source]! * share) / (left > 0 ? left : NO_TIME_MIN);
+          (shares.people[source]! * share) / leftMin(withinMin, route);
         const openings = watch.on(route);
         for (let i = 0; i < openings.length; i++) {
           const opening = openings[i]!;

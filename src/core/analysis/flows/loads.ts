@@ -2,7 +2,7 @@ import {greatestOf} from '../../lists';
 import type {Steps} from '../../steps';
 import type {Member} from './members';
 import type {Problem, Route} from './network';
-import {createTally, NO_TIME_MIN} from './tally';
+import {createTally, leftMin, NO_TIME_MIN} from './tally';
 
 /** What the openings would earn if all were as full as the fullest, and what they do earn. */
 export type Takings = {worth: number; paid: number; fullest: number};
@@ -41,7 +41,6 @@ const MOST_DISCOUNT = 3;
 export const DUST = 1e-4;
 /** An empty opening that cannot pass this many in the time is as good as shut, though it would look free. */
 const NO_ROOM = 0.05;
-const SOURCES_A_STEP = 128;
 
 export function createLoads(
   members: Member[],
@@ -157,15 +156,13 @@ export function createLoads(
         for (let c = 0; c < own.length; c++) {
           const {route, people} = own[c]!;
           if (people === 0) continue;
-          const left = timeMin - route.walkMin;
-          tally.add(route, people / (left > 0 ? left : NO_TIME_MIN));
+          tally.add(route, people / leftMin(timeMin, route));
           taken.push(route);
           carried += people;
         }
         // An answer that left anybody out would be short.
         if (!(Math.abs(carried - all) < DUST && timeMin >= 0))
           throw new Error('The routes do not carry everybody');
-        if (s % SOURCES_A_STEP === SOURCES_A_STEP - 1) yield;
       }
       const all = byOpening();
       tally.addTo(all);

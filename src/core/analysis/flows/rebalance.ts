@@ -2,7 +2,7 @@ import type {Steps} from '../../steps';
 import {priceOf} from '../paths/pricing';
 import {DUST, type Loads} from './loads';
 import type {Choice, Member} from './members';
-import {NO_TIME_MIN} from './tally';
+import {leftMin} from './tally';
 
 /** Costs this close are equal. */
 const SAME_COST = 1 + 1e-4;
@@ -41,8 +41,8 @@ function shift(
   const {flows, prices, capacities, perFullness, offsets, timeMin} = loads;
 
   // How each flow changes for each person moved. On a shared opening little does.
-  const loses = 1 / Math.max(NO_TIME_MIN, timeMin - from.route.walkMin);
-  const gains = 1 / (timeMin - to.route.walkMin);
+  const loses = 1 / leftMin(timeMin, from.route);
+  const gains = 1 / leftMin(timeMin, to.route);
   const openings: number[] = [];
   addChanges(to.watched, gains, changes, openings);
   addChanges(from.watched, -loses, changes, openings);

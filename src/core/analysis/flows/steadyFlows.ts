@@ -165,8 +165,8 @@ function* underFarWalks(
       enough: 1,
       isWarm: true,
     });
-    if (answer <= 1) best = {routing, answer: withinMin, isBest: true};
-    else low = withinMin;
+    if (answer > 1) low = withinMin;
+    else best = {...(yield* asTheyAre(problem, routing)), isBest: true};
   }
   return best;
 }

@@ -9,6 +9,10 @@ import {crossingsOf, type Problem, type Route, type Traffic} from './network';
 /** What is left for a route whose walk takes all the time, or more. */
 export const NO_TIME_MIN = 1e-9;
 
+/** T − w: the time in which a route's people must all set out. */
+export const leftMin = (timeMin: number, {walkMin}: Route): number =>
+  timeMin > walkMin ? timeMin - walkMin : NO_TIME_MIN;
+
 const NONE: number[] = [];
 let lastMark = 0;
 
@@ -18,10 +22,7 @@ export type Tally = {
   addTo: (sums: number[]) => void;
 };
 
-/**
- * The sums are its own, so that analyses can take turns on one graph. If another
- * tally has marked a crossing since, that crossing is just listed a second time.
- */
+/** It marks the crossings, so fill and empty it within one step: analyses take turns on one graph. */
 export function createTally(): Tally {
   let mark = ++lastMark;
   let crossings: Crossing[] = [];
@@ -90,10 +91,7 @@ export function flowsOf(
 ): number[] {
   const tally = createTally();
   for (const {source, route, people} of traffic) {
-    tally.add(
-      route,
-      people / Math.max(NO_TIME_MIN, timeOf(source) - route.walkMin),
-    );
+    tally.add(route, people / leftMin(timeOf(source), route));
   }
   const flows = new Array<number>(capacities.length).fill(0);
   tally.addTo(flows);

@@ -2,9 +2,10 @@ import {finish} from '../../steps';
 import {analyse, createAnalyser} from '../analyser';
 import {diceOf} from '../testing/dice';
 import {onSketches, SKIP} from '../testing/onSketches';
+import {randomPlots} from '../testing/randomPlots';
 import {randomSketch} from '../testing/randomSketch';
-import {minutesOf} from '../testing/siteTimes';
-import {planFrom} from '../testing/sketch';
+import {figuresOf, minutesOf} from '../testing/siteTimes';
+import {changed, planFrom} from '../testing/sketch';
 
 // A few people left on a full route, or a search that stalls, make a figure needlessly strict.
 
@@ -55,6 +56,22 @@ test('a small zone with an exit to itself does not wait for the large one', () =
   expect(large.tTogetherMin).toBeCloseTo(3.72, 1);
   expect(small.tTogetherMin).toBeLessThan(2);
 });
+
+test.each([
+  [490, ['gate6']],
+  [752, []],
+])(
+  'on grid %d, a few long walks do not hold the time above the farthest walk',
+  (seed, closed) => {
+    const {site, zones} = figuresOf(
+      changed(randomPlots(diceOf(seed)), 'exits', closed, {enabled: false}),
+    );
+    const floors = zones
+      .filter(({population}) => population > 0)
+      .flatMap(({farthestM, tClearMin}) => [farthestM / 72, tClearMin]);
+    expect(site.tClearMin).toBeLessThan(1.03 * Math.max(...floors));
+  },
+);
 
 test('a time that it reaches against one target, it reaches against a target just over that time', () => {
   onSketches(20, sketch => {

@@ -2,6 +2,8 @@ import {rectangle} from '../../testing/sites';
 import {analyse} from '../analyser';
 import {checkRoutes} from '../testing/checkRoutes';
 import {onSketches, SKIP} from '../testing/onSketches';
+import {randomPlots} from '../testing/randomPlots';
+import {randomSketch} from '../testing/randomSketch';
 import {randomStreet} from '../testing/randomStreet';
 import {NOISE} from '../testing/siteTimes';
 import {changed, planFrom} from '../testing/sketch';
@@ -9,30 +11,40 @@ import {changed, planFrom} from '../testing/sketch';
 const ownTimes = analysis => zoneId =>
   analysis.zones.find(({id}) => id === zoneId).tTogetherMin;
 
-test('the routes are a schedule that clears each zone in its time', () => {
-  onSketches(10, sketch => {
-    const analysis = analyse(planFrom(sketch));
-    const {site, zones, routes} = analysis;
-    if (site.tClearMin === null) return SKIP;
-    const minutesOf = ownTimes(analysis);
-    expect(checkRoutes(sketch, analysis, minutesOf)).toEqual([]);
+test.each([
+  ['random sites', 10, randomSketch],
+  ['grids of zones with their own gates', 6, randomPlots],
+])(
+  'on %s, the routes are a schedule that clears each zone in its time',
+  (_, count, draw) => {
+    onSketches(
+      count,
+      sketch => {
+        const analysis = analyse(planFrom(sketch));
+        const {site, zones, routes} = analysis;
+        if (site.tClearMin === null) return SKIP;
+        const minutesOf = ownTimes(analysis);
+        expect(checkRoutes(sketch, analysis, minutesOf)).toEqual([]);
 
-    const {startDelayMin} = sketch.standard;
-    for (const {zoneId, people, walkMin, flowPpm} of routes) {
-      expect(
-        (startDelayMin + walkMin + people / flowPpm) / minutesOf(zoneId),
-      ).toBeCloseTo(1, 2);
-    }
-    for (const zone of zones.filter(({population}) => population > 0)) {
-      const floorMin = Math.max(
-        zone.tClearMin,
-        startDelayMin + zone.farthestM / 72,
-      );
-      expect(zone.tTogetherMin).toBeGreaterThan(floorMin - 0.001);
-      expect(zone.tTogetherMin).toBeLessThanOrEqual(site.tClearMin);
-    }
-  });
-});
+        const {startDelayMin} = sketch.standard;
+        for (const {zoneId, people, walkMin, flowPpm} of routes) {
+          expect(
+            (startDelayMin + walkMin + people / flowPpm) / minutesOf(zoneId),
+          ).toBeCloseTo(1, 2);
+        }
+        for (const zone of zones.filter(({population}) => population > 0)) {
+          const floorMin = Math.max(
+            zone.tClearMin,
+            startDelayMin + zone.farthestM / 72,
+          );
+          expect(zone.tTogetherMin).toBeGreaterThan(floorMin - 0.001);
+          expect(zone.tTogetherMin).toBeLessThanOrEqual(site.tClearMin);
+        }
+      },
+      draw,
+    );
+  },
+);
 
 test('the routes to the nearest exits are a schedule too, and never the quicker', () => {
   onSketches(8, sketch => {
