@@ -143,9 +143,11 @@ export function* congestionFigures(
   return figures;
 }
 
+const shapesOf = createSiteShapes();
+
 /** The width of the gap at this place. It looks no farther than it must, to answer a tap. */
 export function gapWidthAt(plan: Plan, position: Position): number | null {
-  const shapes = createSiteShapes()(plan);
+  const shapes = shapesOf(plan);
   const point = shapes.frame.toPoint(position);
   return gapsAmong(obstaclesOf(shapes), point, MAX_GAP_M)[0]?.widthM ?? null;
 }
