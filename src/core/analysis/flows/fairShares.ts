@@ -50,6 +50,7 @@ const JUST_PAST = 1.001;
 /** As a share of the largest part. Looking costs a search each time, so it is only done among a few groups. */
 const SMALL_PART = 0.25;
 export const FEW_GROUPS = 12;
+const WORTH_GAINING = 1.025;
 const ROUNDING = 1e-9;
 
 export function loadOf({groups, each}: Row<unknown>, people: number[]): number {
@@ -181,6 +182,21 @@ export function* fairShares<Reason>(
     }
   }
 
+  /** By group: the level at which a fixed row of its own stops it. */
+  const ceilings = claims.map(() => Infinity);
+  for (const row of rules.flatMap(rule => (rule.improve ? [] : rule.rows()))) {
+    const [group] = row.groups;
+    if (row.groups.length === 1)
+      ceilings[group!] = Math.min(ceilings[group!]!, levelOf(row));
+  }
+
+  /** Whether better routes are worth finding for those in a row that fills at this level. */
+  const couldGain = ({groups}: Row<Reason>, at: number): boolean =>
+    isFew ||
+    groups.some(
+      group => stops[group]! > level && ceilings[group]! > at * WORTH_GAINING,
+    );
+
   /** Stops the groups in a full row. One with a small part in it may have other routes, and is first sent to look. */
   function stopAt({groups, each, reason}: Row<Reason>, state: State): void {
     const parts = groups.map((group, i) =>
@@ -211,7 +227,10 @@ export function* fairShares<Reason>(
     const now = tightest(state.rule.rows());
     if (now.level > state.atLeast) {
       state.atLeast = now.level;
-    } else if (Math.max(level, now.level) > state.bestUpTo) {
+    } else if (
+      Math.max(level, now.level) > state.bestUpTo &&
+      couldGain(now.row!, now.level)
+    ) {
       yield* improve(state);
     } else {
       level = Math.max(level, now.level);
