@@ -44,12 +44,13 @@ export type Filling = {
 };
 
 /** A rule is only asked to fit a level this near to its own. */
-const NEAR_LEVEL = 1.5;
+const NEAR_LEVEL = 3;
 /** A rule aims this far past another's level, so that the other is the one that stops people. */
 const JUST_PAST = 1.001;
 /** As a share of the largest part. Looking costs a search each time, so it is only done among a few groups. */
 const SMALL_PART = 0.25;
 export const FEW_GROUPS = 12;
+/** Among many groups, better routes are not sought for those who could grow by less than this. */
 const WORTH_GAINING = 1.025;
 const ROUNDING = 1e-9;
 
