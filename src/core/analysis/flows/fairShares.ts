@@ -131,12 +131,13 @@ export function* fairShares<Reason>(
       justFit,
     );
     const people = allAt(level);
-    const fits = (row: Row<Reason>): boolean =>
-      loadOf(row, people) <= row.room * (1 + ROUNDING);
+    const fullestOf = (some: Row<Reason>[]): number =>
+      greatestOf(some, row => loadOf(row, people) / row.room);
     const next = tightest(rows).level;
     const isBetter =
       next >= state.atLeast &&
-      (rows.every(fits) || !state.rule.rows().every(fits));
+      fullestOf(rows) <=
+        Math.max(1, fullestOf(state.rule.rows())) * (1 + ROUNDING);
     if (isBetter) {
       keep();
       state.atLeast = next;

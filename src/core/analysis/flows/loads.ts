@@ -4,7 +4,7 @@ import type {Member} from './members';
 import type {Problem, Route} from './network';
 import {createTally, leftMin, NO_TIME_MIN} from './tally';
 
-/** What the openings would earn if all were as full as the fullest, and what they do earn. */
+/** What the openings would earn if all were as full as the fullest, what they do earn, and how full that is. */
 export type Takings = {worth: number; paid: number; fullest: number};
 
 /** The flow through each watched opening, and its price. */
