@@ -3,8 +3,8 @@ import {groupBy, sumOf} from '../../lists';
 import type {Steps} from '../../steps';
 import {priceOf} from '../paths/pricing';
 import type {Loads} from './loads';
-import {boxRound, type Member} from './members';
-import type {Problem, Route} from './network';
+import type {Member} from './members';
+import {boxOfSources, type Problem, type Route} from './network';
 import {EXITS_EACH} from './nearbyExits';
 import {leftMin} from './tally';
 
@@ -95,7 +95,7 @@ export function* seekNewRoutes(
   for (const [exits, set] of groupBy(seeking, member => member.exits)) {
     // A route is cheaper than one of cost c when price + c × w < c × T.
     const perM = typicalOf(set) * walkPrice * minPerM;
-    router.searchFrom(exits, perM, false, boxRound(set));
+    router.searchFrom(exits, perM, false, boxOfSources(set));
     const found: {member: Member; leg: number; saving: number}[] = [];
     for (let m = 0; m < set.length; m++) {
       const member = set[m]!;

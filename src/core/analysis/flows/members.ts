@@ -1,8 +1,13 @@
-import {boxOf, type Box} from '../../geometry/planar';
 import {groupBy} from '../../lists';
 import type {Steps} from '../../steps';
 import {priceOf} from '../paths/pricing';
-import type {Problem, Route, Routing, Source} from './network';
+import {
+  boxOfSources,
+  type Problem,
+  type Route,
+  type Routing,
+  type Source,
+} from './network';
 import {pricesToShut} from './router';
 
 /** A route that a source may take, and its people on it. */
@@ -22,9 +27,6 @@ export type Member = Source & {
   /** What a person pays on its cheapest choice, at the last prices. */
   cost: number;
 };
-
-export const boxRound = (members: Member[]): Box =>
-  boxOf(members.map(({legs}) => legs.at));
 
 /** Keeps each source's open routes, and gives one with none its shortest. */
 export function* membersOf(
@@ -83,7 +85,7 @@ export function* membersOf(
 
   router.setPrices(shut);
   for (const [exits, set] of groupBy(lacking, member => member.exits)) {
-    router.searchFrom(exits, 1, false, boxRound(set));
+    router.searchFrom(exits, 1, false, boxOfSources(set));
     for (const member of set) {
       const leg = router.search.cheapestLeg(member.legs);
       if (leg >= 0) take(member, router.routeBy(member.legs, leg));

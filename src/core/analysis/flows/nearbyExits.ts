@@ -2,7 +2,7 @@ import {boxOf} from '../../geometry/planar';
 import {groupBy, indexesOf} from '../../lists';
 import {createMemo} from '../../memo';
 import type {Steps} from '../../steps';
-import type {Network, Route, Source} from './network';
+import {boxOfSources, type Network, type Route, type Source} from './network';
 import {createRouter} from './router';
 
 /** A source with no more exits than this knows its shortest route to every one. */
@@ -34,7 +34,7 @@ function* searchEachHand(
     indexesOf(sources),
     i => sources[i]!.exits,
   )) {
-    const box = boxOf(set.map(source => sources[source]!.legs.at));
+    const box = boxOfSources(set.map(source => sources[source]!));
     for (const hand of dealt(network, exits)) {
       router.searchFrom(hand, 1, false, box);
       for (let i = 0; i < set.length; i++) {

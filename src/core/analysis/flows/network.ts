@@ -1,3 +1,4 @@
+import {boxOf, type Box} from '../../geometry/planar';
 import {
   crossingsOn,
   type Crossing,
@@ -32,6 +33,9 @@ export type Network = {
 
 /** A parcel of people. Sources that share one `exits` array share a search. */
 export type Source = {legs: Legs; exits: readonly number[]};
+
+export const boxOfSources = (sources: Source[]): Box =>
+  boxOf(sources.map(({legs}) => legs.at));
 
 export type Route = {
   exit: number;

@@ -1,10 +1,9 @@
 import {scenarioOf} from '../../plan/edits';
 import {finish} from '../../steps';
 import {pairs, rectangle} from '../../testing/sites';
-import {analyse} from '../analyser';
 import {createSurveyor} from '../evacuation/survey';
 import {createSiteShapes} from '../ground/shapes';
-import {checkRoutes} from '../testing/checkRoutes';
+import {faultsOf} from '../testing/faultsOf';
 import {diceOf} from '../testing/dice';
 import {onSketches, SKIP} from '../testing/onSketches';
 import {randomStreet} from '../testing/randomStreet';
@@ -12,18 +11,6 @@ import {expectSameTime, figuresOf, minutesOf} from '../testing/siteTimes';
 import {planFrom} from '../testing/sketch';
 
 // The model holds only some lines as cross-sections. The checker tries them all.
-
-/** What is wrong with the routes, given this many times the site's time. Null without a time. */
-function faultsOf(sketch, more) {
-  const {site, origin, routes} = analyse(planFrom(sketch));
-  if (site.tClearMin === null) return null;
-  const minutes = site.tClearMin * more;
-  const slower = routes.map(route => ({
-    ...route,
-    flowPpm: route.people / (minutes - route.walkMin),
-  }));
-  return checkRoutes(sketch, {origin, routes: slower}, () => minutes);
-}
 
 test.each([44, 66, 105, 172])(
   'street %i, which widens, is not overfull just before a side gate',

@@ -1,6 +1,7 @@
 import {rectangle} from '../../testing/sites';
 import {analyse} from '../analyser';
 import {checkRoutes} from '../testing/checkRoutes';
+import {faultsOf} from '../testing/faultsOf';
 import {onSketches, SKIP} from '../testing/onSketches';
 import {randomPlots} from '../testing/randomPlots';
 import {randomSketch} from '../testing/randomSketch';
@@ -62,16 +63,9 @@ test('in a street, the routes overfill no line when given 4 % more time', () => 
   onSketches(
     8,
     sketch => {
-      const {site, origin, routes} = analyse(planFrom(sketch));
-      if (site.tClearMin === null) return SKIP;
-      const minutes = site.tClearMin * NOISE;
-      const slower = routes.map(route => ({
-        ...route,
-        flowPpm: route.people / (minutes - route.walkMin),
-      }));
-      expect(
-        checkRoutes(sketch, {origin, routes: slower}, () => minutes),
-      ).toEqual([]);
+      const faults = faultsOf(sketch, NOISE);
+      if (!faults) return SKIP;
+      expect(faults).toEqual([]);
     },
     randomStreet,
   );
