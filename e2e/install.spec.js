@@ -13,15 +13,17 @@ let folder, command;
 
 // A test must not set the checkout's git hooks.
 const env = {...process.env, HUSKY: '0'};
+// Playwright cannot stop a call that blocks, so npm is given the limit too.
+const timeout = 20 * 60_000;
 const npm = (cwd, ...args) =>
-  execFileSync('npm', args, {cwd, env, encoding: 'utf8', stdio: 'pipe'}).trim();
+  String(execFileSync('npm', args, {cwd, env, timeout, stdio: 'pipe'})).trim();
 const run = (...args) =>
   spawnSync(command, args, {cwd: folder, encoding: 'utf8'});
 
 test.describe.configure({mode: 'default'});
 
 test.beforeAll(() => {
-  test.setTimeout(20 * 60_000);
+  test.setTimeout(timeout);
   folder = fs.mkdtempSync(path.join(os.tmpdir(), 'installed-'));
   const source =
     process.env.INSTALL_FROM === 'git'

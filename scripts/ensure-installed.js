@@ -20,7 +20,7 @@ if (
 ) {
   console.error('Installing packages…');
   run(
-    'npm install --no-global --no-save --include=dev --ignore-scripts --no-audit --no-fund',
+    'npm install --no-global --no-save --include=dev --ignore-scripts --no-audit --no-fund --prefer-offline',
   );
   run('npm exec --no-global --no -- patch-package --error-on-fail');
 }
