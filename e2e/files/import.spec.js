@@ -58,7 +58,7 @@ test('points become exits when the user says so', async ({page, site}) => {
   await start(page, 'Park.geojson', SHAPES);
   await group(page, 'Points').tap();
   await site.choose('Exit');
-  await expect(text(page, '1 exit has no width in the file')).toBeVisible();
+  await expect(text(page, 'Gate has no width in the file')).toBeVisible();
   await expect(page.getByTestId('import.exits')).toHaveText('Exits1');
   await site.press('Import');
   await editorIsOpen(page);

@@ -7,6 +7,7 @@ import type {Finding} from '../core/analysis/results';
 import {findFixes} from '../core/checks/fixes/findFixes';
 import {projectFromShapes} from '../core/formats/importing/projectFromShapes';
 import {readFile} from '../core/formats/importing/readFile';
+import {importWarnings} from '../core/formats/importing/warnings';
 import {LIMITS} from '../core/plan/fieldRules';
 import {describeProblem} from '../core/plan/problem';
 import type {ObjectList, Plan} from '../core/plan/records';
@@ -76,16 +77,19 @@ async function resultOf(
     createReadStream(path, {end: LIMITS.fileBytes, highWaterMark: 2 ** 20}),
   );
   const file = await readFile(bytes);
-  if (file.kind === 'project') return forScripts(file.plan, runsFixes);
+  if (file.kind === 'project')
+    return {...forScripts(file.plan, runsFixes), warnings: []};
 
-  const {plan, skipped, barePoints} = projectFromShapes(file, {
+  const result = projectFromShapes(file, {
     intl,
     pointsAsExits,
     fileName: basename(path),
     standard: DEFAULT_STANDARD,
   });
+  const {plan, skipped, barePoints} = result;
   return {
     ...forScripts(plan, runsFixes),
+    warnings: importWarnings(format, result),
     skipped: skipped.map(({name, problem}) => ({
       name,
       reason: problem.message,

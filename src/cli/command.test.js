@@ -49,7 +49,10 @@ test('prints a line for each file in order, and exits with 1 on a refusal', () =
     fixturePath('cases/capacity/no-exit.json'),
   );
   expect(run.lines()).toMatchObject([
-    {site: {evacuation: 'pass', verdict: 'fail', population: 4034}},
+    {
+      site: {evacuation: 'pass', verdict: 'fail', population: 4034},
+      warnings: [],
+    },
     {error: expect.stringContaining('missing.json')},
     {site: {verdict: 'fail'}, findings: Array(3).fill({kind: 'no-exit'})},
   ]);
@@ -68,7 +71,10 @@ test('takes points as exits only when told to', () => {
   ]);
   expect(plain.status).toBe(0);
   expect(analyse('--points-as-exits', file).lines()).toMatchObject([
-    {site: {verdict: 'pass'}},
+    {
+      site: {verdict: 'pass'},
+      warnings: [expect.stringContaining('Exit 1 has no width in the file')],
+    },
   ]);
 });
 

@@ -11,7 +11,9 @@ import {
   OBJECT_LISTS,
   type Exit,
   type ObjectList,
+  type ObjectRef,
   type Plan,
+  type Scenario,
 } from '../../plan/records';
 import type {TextIntl} from '../../text/formatter';
 import {linkedByReach} from './reachedExits';
@@ -48,10 +50,16 @@ export type ShapeImport = {
   skipped: Skipped[];
   /** How many points `pointsAsExits` decides about. */
   barePoints: number;
-  /** The new exits whose width the file does not give. */
-  unmeasured: Exit[];
+  /** The new objects whose width the file does not give, with the one assumed. */
+  unmeasured: (ObjectRef & {widthM: number})[];
+  /** The new objects that came in without some of the file's values. */
+  unread: (ObjectRef & {fields: string[]})[];
   /** The new exits for the public that serve no zone. */
   unlinked: Exit[];
+  /** For a new project: the app exported the file, and a GIS dropped its settings. */
+  lostSettings?: boolean;
+  /** For a new project: the file's scenarios that closed an exit which did not come in. */
+  reopened?: Scenario[];
 };
 
 const listsOf = (records: (list: ObjectList) => unknown[]): Lists =>
@@ -101,16 +109,6 @@ function withZoneNames(added: Lists, plan: Plan, intl: TextIntl): Lists {
   return {...added, zones};
 }
 
-const exitIdsWhere = (
-  objects: FoundObject[],
-  test: (object: FoundObject, exit: Exit) => boolean,
-): Set<string> =>
-  new Set(
-    objects
-      .filter(one => one.list === 'exits' && test(one, one.record as Exit))
-      .map(({record}) => record.id),
-  );
-
 /**
  * The plan with the file's valid shapes added; nothing in it changes.
  * @throws PlanProblem when they would take it past a limit.
@@ -140,21 +138,28 @@ export function addShapes(
   if (problem) throw problem;
 
   // An exit whose links all name nothing is not opened to everybody instead.
+  const withoutLinks = found.filter(
+    ({record, isExport}) =>
+      !isExport && 'zoneIds' in record && !record.zoneIds.length,
+  );
   const exits = linkedByReach(
     site,
-    exitIdsWhere(
-      found,
-      ({isExport}, exit) => !isExport && !exit.zoneIds.length,
-    ),
+    new Set(withoutLinks.map(({record}) => record.id)),
   );
   const added = {...lists, exits: exits.slice(plan.exits.length)};
-  const lackWidths = exitIdsWhere(found, ({lacksWidth}) => lacksWidth);
   return {
     plan: {...site, exits},
     added,
     skipped: [...read.skipped, ...fresh.skipped],
     barePoints: sumOf(file.groups.filter(isBarePoints), ({count}) => count),
-    unmeasured: added.exits.filter(({id}) => lackWidths.has(id)),
+    unmeasured: found.flatMap(({list, record, lacksWidth}) =>
+      lacksWidth && 'widthM' in record
+        ? {list, id: record.id, widthM: record.widthM}
+        : [],
+    ),
+    unread: found.flatMap(({list, record, unread}) =>
+      unread.length > 0 ? {list, id: record.id, fields: unread} : [],
+    ),
     unlinked: added.exits.filter(
       exit => exit.enabled && !isVehicleGate(exit) && !exit.zoneIds.length,
     ),

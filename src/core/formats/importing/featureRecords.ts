@@ -4,31 +4,16 @@ import {LIMITS} from '../../plan/fieldRules';
 import type {ObjectList, Plan, RecordOf} from '../../plan/records';
 import {parseRecord} from '../../plan/validate';
 import {clipText} from '../../text/clipText';
-import {columnsOf, drawnShape, fromAttribute} from '../gis/attributes';
+import {drawnShape} from '../gis/attributes';
 import {isExportOf} from '../gis/gisGeometry';
 import {parseJson} from '../json';
 import type {FittedShape} from './fitShape';
+import {givenFields} from './givenFields';
 import type {SourceFeature} from './sourceFeatures';
 import {barrierValues, exitValues, taggedWidthM} from './taggedValues';
-import type {Attributes} from './tags';
 import type {Target} from './uses';
 
-/** A layer that has been a shapefile comes back with its names cut to this. */
-const SHAPEFILE_KEY_LENGTH = 10;
-
 type Values = Record<string, unknown>;
-
-/** The values that a marked feature gives for its list's fields. */
-export function givenFields(list: ObjectList, attributes: Attributes): Values {
-  const given: Values = {};
-  for (const [field, type] of columnsOf(list)) {
-    const key = field.toLowerCase();
-    const value =
-      attributes.get(key) ?? attributes.get(key.slice(0, SHAPEFILE_KEY_LENGTH));
-    if (value !== undefined) given[field] = fromAttribute(value, type);
-  }
-  return given;
-}
 
 /** One shape of a feature as a record, not yet checked. @throws PlanProblem */
 export function draftRecord(
@@ -49,12 +34,13 @@ export function draftRecord(
   if (draft.shape === 'polygon' && attributes.get('shape') === 'freehand') {
     draft.shape = 'freehand';
   }
-  if (list !== 'exits') return {draft, lacksWidth: false};
+  // Hiding an exit in Google Earth is the nearest thing there to closing it.
+  if (list === 'exits' && isHidden && attributes.has('object'))
+    draft.enabled = false;
+  if (!('widthM' in draft)) return {draft, lacksWidth: false};
 
   const widthM = values.widthM ?? taggedWidthM(attributes, spanM);
   if (widthM !== undefined) draft.widthM = widthM;
-  // Hiding an exit in Google Earth is the nearest thing there to closing it.
-  if (isHidden && attributes.has('object')) draft.enabled = false;
   return {draft, lacksWidth: widthM === undefined};
 }
 

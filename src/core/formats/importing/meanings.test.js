@@ -61,6 +61,11 @@ test.each(
   expect(kindsIn((await importAsProject(one)).plan)).toEqual(kinds);
 });
 
+test('an area whose `object` is a stage is no standing room', async () => {
+  const {plan} = await importAsProject(area({object: 'Stage'}));
+  expect(plan.zones).toMatchObject([{type: 'stage'}]);
+});
+
 test('a path is listed as skipped', async () => {
   const result = await importAsProject(line({highway: 'path', name: 'Walk'}));
   expect(reasons(result)).toEqual([

@@ -13,6 +13,7 @@ import {siteExtent} from '../gis/siteExtent';
 import {isObject} from '../json';
 import {addShapes, type ShapeImport, type ShapeOptions} from './addShapes';
 import type {ShapeFile} from './readFile';
+import {isExported} from './tags';
 
 const m = defineMessages({
   untitled: {id: 'import.untitled', defaultMessage: 'Imported site'},
@@ -60,7 +61,13 @@ function restored(file: ShapeFile, options: ShapeOptions): ShapeImport {
   });
   const result = addShapes(file, bare, options);
   const exitIds = new Set(result.plan.exits.map(({id}) => id));
-  return {...result, plan: {...result.plan, scenarios: closingOnly(exitIds)}};
+  return {
+    ...result,
+    plan: {...result.plan, scenarios: closingOnly(exitIds)},
+    reopened: scenarios.filter(({disabledExitIds}) =>
+      disabledExitIds.some(id => !exitIds.has(id)),
+    ),
+  };
 }
 
 /** A new project from a GeoJSON, KML or KMZ file. @throws PlanProblem */
@@ -76,5 +83,9 @@ export function projectFromShapes(
     clipText(stem, LIMITS.projectNameLength) || intl.formatMessage(m.untitled);
   const plan = newPlan(name, standard, BASELINE_NAME);
   const result = addShapes(file, plan, options);
-  return {...result, plan: fitted(result.plan)};
+  return {
+    ...result,
+    plan: fitted(result.plan),
+    lostSettings: file.features.some(({attributes}) => isExported(attributes)),
+  };
 }

@@ -8,10 +8,12 @@ import {parseRecord} from '../../plan/validate';
 import {clipText} from '../../text/clipText';
 import type {TextIntl} from '../../text/formatter';
 import {textOf} from '../gis/attributes';
-import {draftRecord, givenFields, recordAsDrawn} from './featureRecords';
+import {draftRecord, recordAsDrawn} from './featureRecords';
 import {fitShape} from './fitShape';
+import {fieldsIn, givenFields} from './givenFields';
 import type {GroupedFeature, ShapeGroup} from './shapeGroups';
 import {sharedByArea} from './shareOut';
+import {isExported} from './tags';
 import {entryFor, type Target, type Use} from './uses';
 
 const m = defineMessages({
@@ -38,26 +40,31 @@ export type FoundObject = {
   label: string;
   /** The app exported it, so it has no links only if it had none. */
   isExport: boolean;
-  /** An exit whose width the file does not give. */
+  /** It has a width, which the file does not give. */
   lacksWidth: boolean;
+  /** Fields that the file gives, but that only a marked feature is trusted with. */
+  unread: string[];
 };
 
-type Made = Pick<FoundObject, 'list' | 'record' | 'lacksWidth'>;
+type Made = Pick<FoundObject, 'list' | 'record' | 'lacksWidth' | 'unread'>;
 type Choose = (group: ShapeGroup) => Use;
 
-/** Only a marked feature gives its values: elsewhere "type" may mean anything. */
+/** The app's own words, wherever they stand. */
+const ALWAYS_READ = ['widthM', 'zoneIds'];
+/** Most layers have a type or a kind of their own, and a number changes no figure. */
+const NEED_NO_WARNING = [...ALWAYS_READ, 'type', 'kind', 'autoNumber'];
+
+/** Only a marked feature gives all its values: elsewhere "population" may be a town's. */
 function targetsOf(
   {attributes}: GroupedFeature,
   group: ShapeGroup,
   use: Use,
 ): Target[] {
-  return entryFor(group, use).targets.map(({list, values}) => {
-    if (use === 'marked') return {list, values: givenFields(list, attributes)};
-    if (list !== 'exits') return {list, values};
-    // These two are the app's own words, wherever they stand.
-    const {widthM, zoneIds = []} = givenFields(list, attributes);
-    return {list, values: {zoneIds, ...(widthM !== undefined && {widthM})}};
-  });
+  const only = use === 'marked' ? undefined : ALWAYS_READ;
+  return entryFor(group, use).targets.map(({list, values}) => ({
+    list,
+    values: {...values, ...givenFields(list, attributes, only)},
+  }));
 }
 
 /** What one feature says once must not be counted for each of its parts. */
@@ -85,13 +92,19 @@ function recordsFrom(
   const name = feature.name === attributes.get('autoname') ? '' : feature.name;
   const list = groups[0] && choose(groups[0]) === 'marked' && groups[0].marked;
   const record = list && recordAsDrawn(plan, list, feature, name);
-  if (record) return [{list, record, lacksWidth: false}];
+  if (record) return [{list, record, lacksWidth: false, unread: []}];
 
   let place = 0;
   const made = parts.flatMap((part, i) => {
     const use = choose(groups[i]!);
     if (use === 'nothing') return [];
     const partName = name && place++ > 0 ? `${name} (${place})` : name;
+    const unreadFor = (list: ObjectList): string[] =>
+      use === 'marked'
+        ? []
+        : fieldsIn(list, attributes).filter(
+            one => !NEED_NO_WARNING.includes(one),
+          );
     const make = (target: Target): Made[] =>
       fitShape(part, attributes, kindOf(target.list).gis.shapeType).map(
         shape => {
@@ -106,6 +119,7 @@ function recordsFrom(
             list: target.list,
             record: parseRecord(target.list, draft),
             lacksWidth,
+            unread: unreadFor(target.list),
           };
         },
       );
@@ -158,7 +172,7 @@ export function readObjects(
       ...made,
       label,
       fileId: textOf(attributes.get('id')),
-      isExport: attributes.has('object') && attributes.has('state'),
+      isExport: isExported(attributes),
     }));
   });
   return {objects, skipped};

@@ -50,6 +50,8 @@ type Reading = Omit<ShapeGroup, 'key' | 'count' | 'names'>;
 const NAME_KEYS = ['name', 'title', 'label'];
 const CATEGORY_KEY = /(^object|type|category|class|kind)$/;
 const TITLE_LENGTH = 80;
+/** What `object` may also say of an area. */
+const NAMED_AREAS: Use[] = [...STRUCTURE_KINDS, 'stage'];
 const USUAL: Record<Form, Use> = {
   area: 'zone',
   line: 'barrier',
@@ -114,10 +116,10 @@ function reading(
   if (marked) return {title, form, marked, usual: 'marked'};
   if (isHidden) return leftOut(m.hidden);
   if (isPath) return leftOut(m.path);
-  const structure = STRUCTURE_KINDS.find(
+  const named = NAMED_AREAS.find(
     one => form === 'area' && one === wordOf(attributes, 'object'),
   );
-  return {title, form, usual: structure ?? use ?? USUAL[form]};
+  return {title, form, usual: named ?? use ?? USUAL[form]};
 }
 
 /** Sorts a file's shapes into groups: first those that come in, then by size. */

@@ -17,7 +17,7 @@ const m = defineMessages({
   projected: {
     id: 'geoJson.projected',
     defaultMessage:
-      'The coordinates are not longitude and latitude. Save the file as WGS84 (EPSG:4326) and try again',
+      'The coordinates are in another system. Save the file as WGS84 (EPSG:4326), in longitude and latitude, and try again',
   },
 });
 

@@ -2,11 +2,8 @@ import {defineMessages} from '@formatjs/intl';
 
 import {PlanProblem} from '../../plan/problem';
 import {clipText} from '../../text/clipText';
-import {english} from '../../text/english';
-import {createFormatter} from '../../text/formatter';
-import {readNumber} from '../../text/readNumber';
 import {textOf} from '../gis/attributes';
-import {numberIfNumeric} from '../json';
+import {numberIn} from './givenFields';
 import {isGate, isLocked, type Attributes} from './tags';
 
 const m = defineMessages({
@@ -21,28 +18,19 @@ export const UNMEASURED_GATE_M = 0.8;
 /** A longer line is more likely a fence with a gate in it than one gate. */
 const WIDEST_GATE_M = 10;
 
-/** Tags are in metres unless they name a unit, whatever the user's settings. */
-const TAG_FORMAT = createFormatter(english, 'metric');
-
-function metresOf(value: unknown): number | undefined {
-  const plain = numberIfNumeric(value);
-  if (typeof plain === 'number') return plain;
-  const reading = readNumber(TAG_FORMAT, textOf(value).slice(0, 40), 'length');
-  return 'value' in reading ? reading.value : undefined;
-}
-
 /** In metres; undefined without the attribute. @throws PlanProblem */
 export function lengthIn(
   attributes: Attributes,
   key: string,
 ): number | undefined {
   const value = attributes.get(key);
-  const metres = value === undefined ? undefined : metresOf(value);
-  if (value === undefined || metres !== undefined) return metres;
+  if (value === undefined) return undefined;
+  const metres = numberIn(value, 'length');
+  if (metres !== undefined) return metres;
   throw new PlanProblem(m.notALength, {key, text: clipText(textOf(value), 40)});
 }
 
-/** An exit's width as the file gives it: by its tag, or by the line drawn for it. */
+/** A width as the file gives it: by its tag, or by the line drawn across an opening. */
 export function taggedWidthM(
   attributes: Attributes,
   spanM: number = Infinity,
@@ -65,7 +53,7 @@ export function exitValues(attributes: Attributes): Record<string, unknown> {
 export function barrierValues(attributes: Attributes): Record<string, unknown> {
   if (!attributes.has('barrier')) return {};
   const [heightM = 0, thicknessM = 0] = ['height', 'width'].map(key =>
-    attributes.has(key) ? metresOf(attributes.get(key)) : undefined,
+    attributes.has(key) ? numberIn(attributes.get(key), 'length') : undefined,
   );
   return {
     ...(heightM > 0 && {heightM}),

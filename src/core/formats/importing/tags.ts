@@ -31,6 +31,11 @@ export const isGate = (attributes: Attributes): boolean =>
 export const isLocked = (attributes: Attributes): boolean =>
   wordOf(attributes, 'locked') === 'yes' || attributes.get('access') === 'no';
 
+/** Whether the app exported this exit or zone, as one of its results shows. */
+export const isExported = (attributes: Attributes): boolean =>
+  attributes.has('object') &&
+  (attributes.has('state') || attributes.has('evacuation'));
+
 /** Reads OpenStreetMap's tags. A barrier of an unknown kind is taken to stop people. */
 export function readTags(
   attributes: Attributes,

@@ -5,6 +5,7 @@ import {defineMessages, useIntl} from 'react-intl';
 import {siteExtent} from '../../../core/formats/gis/siteExtent';
 import type {ShapeImport} from '../../../core/formats/importing/addShapes';
 import type {ShapeFile} from '../../../core/formats/importing/readFile';
+import {importWarnings} from '../../../core/formats/importing/warnings';
 import {describeProblem} from '../../../core/plan/problem';
 import {OBJECT_LISTS} from '../../../core/plan/records';
 import {Choice} from '../../components/Choice';
@@ -16,7 +17,6 @@ import {useServices} from '../../contexts/ServicesContext';
 import {useFormatter} from '../../hooks/useFormatter';
 import {GroupList} from './GroupList';
 import {ImportButton} from './ImportButton';
-import {ImportWarnings} from './ImportWarnings';
 import {ObjectCounts} from './ObjectCounts';
 import {SkippedList} from './SkippedList';
 import {useSaveProject} from './useSaveProject';
@@ -99,7 +99,10 @@ export function ShapesSummary({
         {result && !hasObjects && (
           <Notice tone="warning" message={intl.formatMessage(m.nothing)} />
         )}
-        {result && <ImportWarnings result={result} />}
+        {result &&
+          importWarnings(format, result).map(message => (
+            <Notice key={message} tone="warning" message={message} />
+          ))}
       </Section>
       {result && hasObjects && <ObjectCounts lists={result.added} />}
       {file.groups.length > 0 && (
