@@ -8,7 +8,7 @@ import type {Report, ReportSource, Section} from './model';
 import {assumptionsSection} from './sections/assumptions';
 import {exitsSection} from './sections/exits';
 import {leftOutSection, limitsSection} from './sections/method';
-import {permittedSection} from './sections/permitted';
+import {morePeopleNote, permittedSection} from './sections/permitted';
 import {stewardsSection} from './sections/queues';
 import {rulesSection} from './sections/rules';
 import {openingSections, verdictBlock} from './sections/verdict';
@@ -55,14 +55,12 @@ function signaturesSection(source: ReportSource): Section {
     people: format.people(permitted),
     scenario: scenarioName(format.intl, plan.scenarios, scenario),
   });
+  const scope = verdict === 'pass' ? [covers, morePeopleNote(source)] : [];
   return {
     title: t(m.signatures),
     blocks: [
       verdictBlock(source),
-      {
-        kind: 'text',
-        text: verdict === 'pass' ? `${t(m.unsigned)} ${covers}` : t(m.unsigned),
-      },
+      {kind: 'text', text: [t(m.unsigned), ...scope].filter(Boolean).join(' ')},
       {
         kind: 'signatures',
         parties: [t(m.preparer), t(m.authority)],

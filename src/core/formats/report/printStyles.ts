@@ -64,7 +64,8 @@ tbody tr:last-child { break-before: avoid; break-after: auto }
 tbody th { min-width: 78pt; font-weight: normal; overflow-wrap: anywhere }
 .total > * { font-weight: bold; border-top: 1pt solid ${PAPER.darkBlue} }
 .long { overflow-wrap: anywhere }
-.key { display: inline-block; min-width: 20pt }
+.key { display: inline-block; min-width: 20pt; text-indent: 0 }
+th:has(.key) { padding-left: 26.5pt; text-indent: -22.5pt }
 .number { text-align: right }
 td.number { white-space: nowrap }
 .number + :not(.number) { padding-left: 10pt }

@@ -278,6 +278,28 @@ describe('the certificate', () => {
     );
   });
 
+  test('says where it is signed that its conditions are for fewer people than it permits', () => {
+    const signed = plan =>
+      blocksOf(certificate(reportSource(plan)), 'Signatures')[1].text;
+    const quieter = updateRecord(crewed, 'zones', crewed.zones[0].id, {
+      population: 400,
+    });
+    expect(signed(quieter)).toMatch(
+      /permitted occupancy of 2,012.* are for a population of 412\./,
+    );
+    expect(signed(crewed)).not.toContain('population of');
+  });
+
+  test('does not say that a zone past the travel limit has no way out', () => {
+    const report = certificate(
+      reportSource(fixturePlan('evacuation/travel-limit')),
+    );
+    expect(rowsOf(report, 'Permitted occupancy')[0]).toMatchObject({
+      'Permitted occupancy': '0',
+      'Limited by': 'No exit in reach',
+    });
+  });
+
   test('opens with its conditions, names them again where it is signed, and lists every move', () => {
     const source = reportSource(fixturePlan('exit-rules/needs-stewards'));
     const {conditions, redirections} = source.analysis;

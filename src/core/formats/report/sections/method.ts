@@ -11,7 +11,7 @@ const m = defineMessages({
   leftOutIntro: {
     id: 'report.leftOut.intro',
     defaultMessage:
-      'Each of these makes a real evacuation slower than the times given here.',
+      'Each of these makes a real evacuation slower than the model’s times.',
   },
 });
 

@@ -22,7 +22,7 @@ const m = defineMessages({
     description:
       'A condition is something that the organiser must do or accept',
     defaultMessage:
-      'The times and conditions in this document are for the population shown. More people take longer to leave, and may need stewards or bring other conditions.',
+      'The times and conditions in this document are for a population of {people}. More people take longer to leave, and may need stewards or bring other conditions.',
   },
   crew: {
     id: 'report.permitted.crew',
@@ -36,6 +36,18 @@ const m = defineMessages({
       'All figures are people on the site, after the scenario’s multiplier of {factor}.',
   },
 });
+
+/** The conditions were found for the people typed in, who may be fewer than are permitted. */
+export function morePeopleNote({
+  analysis,
+  format,
+}: ReportSource): string | false {
+  const people = format.people(analysis.site.population);
+  return (
+    analysis.zones.some(zone => zone.permitted > zone.population) &&
+    format.intl.formatMessage(m.more, {people})
+  );
+}
 
 /** One figure for each zone, what limits it, and their sum. */
 export function permittedSection(source: ReportSource): Section {
@@ -71,7 +83,7 @@ export function permittedSection(source: ReportSource): Section {
         c.limitedBy,
       ]),
       ...notesOf(
-        zones.some(zone => zone.permitted > zone.population) && t(m.more),
+        morePeopleNote(source),
         hasCrew && t(m.crew),
         popMultiplier !== 1 &&
           t(m.multiplier, {factor: format.limit('factor', popMultiplier)}),

@@ -27,7 +27,7 @@ const limits = defineMessages({
   'no-way-out': {
     id: 'report.limit.noWayOut',
     description: 'No exit, cut off from its exits, or too far from them',
-    defaultMessage: 'No way out',
+    defaultMessage: 'No exit in reach',
   },
   exits: {
     id: 'report.limit.time',
