@@ -101,3 +101,24 @@ test('a lane that fails leaves its dead ends unchecked, not met', () => {
     'dead-end': 'not-checked',
   });
 });
+
+const arena = {
+  zones: [{rings: [rectangle(0, 0, 80, 60)]}],
+  barriers: [{line: pairs('0,0 80,0 80,60 0,60 0,0')}],
+  corridors: [{line: pairs('-1,30 15,30')}],
+};
+
+test('a fence across a lane is one finding, though it also bars the way in', () => {
+  expect(checked(planOf(arena)).findings).toEqual(['corridor-crossed']);
+});
+
+test('a lane shares the public gate that it overlaps, and not one that it runs beside', () => {
+  const conditions = vehiclesM => {
+    const exits = [
+      {at: [0, 28 + vehiclesM / 2], widthM: vehiclesM, use: 'vehicles'},
+      {at: [0, 29 + vehiclesM], widthM: 2},
+    ];
+    return checked(planOf({...arena, exits})).conditions;
+  };
+  expect([3.2, 4].map(conditions)).toEqual([['shared-gate'], []]);
+});

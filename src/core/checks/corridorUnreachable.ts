@@ -68,6 +68,10 @@ export const corridorUnreachable: Check<BrokenWay & {corridors: Corridor[]}> = {
           }
         : [],
     ),
+  isCoveredBy: ({detail: {corridors, blocker}}, {kind, subjects}) =>
+    kind === 'corridor-crossed' &&
+    corridors.some(({id}) => id === subjects[0]!.id) &&
+    blocker?.id === subjects[1]!.id,
 
   describe({corridors, cause, blocker}, wording) {
     const {format, plan} = wording;

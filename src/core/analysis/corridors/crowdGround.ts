@@ -1,21 +1,22 @@
-import {difference, withoutThinParts, type Region} from '../../geometry/clip';
+import {difference, intersection, type Region} from '../../geometry/clip';
 import type {Piece} from '../../geometry/coverage';
 import type {Point} from '../../geometry/frame';
 import {itemsNear} from '../../geometry/nearby';
-import {boxOf} from '../../geometry/planar';
+import {boxOf, ringsContain} from '../../geometry/planar';
 import {footOn} from '../../geometry/stations';
+import {heading, leftOf, step} from '../../geometry/vectors';
 import {createMemo} from '../../memo';
 import type {Steps} from '../../steps';
+import type {Area} from '../ground/area';
 import {areaFor} from '../ground/obstacles';
 import {piecesNear, type SiteShapes, type Strip} from '../ground/shapes';
+import {withoutSlivers} from '../paths/ownGround';
 import {ringsOf, type Surroundings} from './solids';
 
 /** A corridor that ends this near another's centre line joins it. */
 export const JOINS_M = 0.1;
 const JOINT_SIDES = 32;
-
-/** Shapes that are drawn edge to edge leave less than twice this between them. */
-const HAIRLINE_M = 0.01;
+const HAIR_M = 0.01;
 
 const joints = createMemo<Piece>();
 
@@ -42,7 +43,41 @@ const jointsOf = (lanes: Strip[]): Piece[] =>
     ),
   );
 
-const known = createMemo<Region>();
+/**
+ * A flat end that meets a crowd's edge at a slant leaves a wedge of it ahead of one
+ * corner, with no public ahead of the other half. Such an end is taken as round too.
+ */
+const slantEndsOf = (lanes: Strip[], crowds: Area[]): Piece[] =>
+  lanes.flatMap(({line, widthM}) =>
+    [line.slice(-2), [line[1], line[0]]].flatMap(([before, end]) => {
+      const way = heading(before!, end!);
+      const at = (aheadM: number, leftM: number): Point =>
+        step(step(end!, way, aheadM), leftOf(way), leftM);
+      const near = itemsNear(crowds, boxOf([end!], widthM));
+      const halfM = widthM / 2 - HAIR_M;
+      const isSlant = [halfM, -halfM].some(sideM => {
+        const other = [end!, at(0, -sideM), at(halfM, -sideM), at(halfM, 0)];
+        return (
+          near.some(({rings}) => ringsContain(rings, at(HAIR_M, sideM))) &&
+          near.every(
+            ({rings}) =>
+              withoutSlivers(intersection([other], rings)).length === 0,
+          )
+        );
+      });
+      return isSlant ? jointAt(end!, widthM) : [];
+    }),
+  );
+
+const known = createMemo<Area>();
+
+const without = (area: Area, keys: object[], taken: Region): Area =>
+  taken.length === 0
+    ? area
+    : known.get([area, ...keys], () => ({
+        rings: withoutSlivers(difference(area.rings, taken)),
+        box: area.box,
+      }));
 
 /**
  * For each zone but the stages, the ground where the public may stand. A zone
@@ -55,30 +90,31 @@ export function* crowdGround(
   const lanes = corridors.filter(({isEms}) => isEms);
   const allJoints = jointsOf(lanes);
   const gated = solids.filter(({opened}) => opened.length > 0);
-  const regions: Region[] = [];
+  const crowds: Area[] = [];
   for (const zone of zones) {
     if (zone.isStage) continue;
-    const {rings, box} = areaFor(zone);
+    const {box} = zone;
     const pieces = [...piecesNear(lanes, box), ...itemsNear(allJoints, box)];
     const closed = itemsNear(closedGround, box);
-    if (pieces.length + closed.length === 0) {
-      regions.push(rings);
-      continue;
-    }
-    const gates = itemsNear(gated, box);
-    regions.push(
-      known.get([zone, ...pieces, ...closed, ...gates], () =>
-        withoutThinParts(
-          difference(rings, [
-            ...ringsOf(pieces),
-            ...closed.flatMap(area => area.rings),
-            ...gates.flatMap(({opened}) => opened),
-          ]),
-          HAIRLINE_M,
-        ),
+    const gates =
+      pieces.length + closed.length > 0 ? itemsNear(gated, box) : [];
+    crowds.push(
+      without(
+        areaFor(zone),
+        [...pieces, ...closed, ...gates],
+        [
+          ...ringsOf(pieces),
+          ...closed.flatMap(area => area.rings),
+          ...gates.flatMap(({opened}) => opened),
+        ],
       ),
     );
     yield;
   }
-  return regions;
+  const allEnds = slantEndsOf(lanes, crowds);
+  yield;
+  return crowds.map(crowd => {
+    const ends = itemsNear(allEnds, crowd.box);
+    return without(crowd, ends, ringsOf(ends)).rings;
+  });
 }

@@ -13,6 +13,7 @@ test.each([
   ['a spur from the road', ['-30,50 15,50'], [], [15]],
   ['the same, drawn from its far end', ['15,50 -30,50'], [], [15]],
   ['a spur that starts at the gate', ['0,50 40,50'], [], [40]],
+  ['a spur that leaves the gate at a slant', ['0,50 12,59'], [], [15]],
   ['a lane from gate to gate', ['0,50 120,50'], [], []],
   [
     'a spur in three pieces',

@@ -2,6 +2,7 @@ import type {Point} from '../../geometry/frame';
 import {heading, step} from '../../geometry/vectors';
 import type {Steps} from '../../steps';
 import type {Spot} from '../paths/locate';
+import {sees} from '../paths/sight';
 import {ceilDecimal} from '../rounding';
 import {
   leadSameWay,
@@ -59,9 +60,13 @@ export function* deadEndsOf(
         ? armOf(arm.lane, stations.at(-1)!, -1)
         : armOf(arm.lane, 0, 1);
     // It starts a step short, as the very end may lie in a wall.
+    let last: Spot | null = null;
     for (let goneM = -STEP_M; ; goneM += STEP_M) {
-      const spot = fit(step(end!, ahead, goneM), goneM > 0 ? widthM : 0);
+      const at = step(end!, ahead, goneM);
+      // Gaps that it cannot pass are walled up, and through any other it steers.
+      const spot: Spot | null = last && !sees(last, at) ? null : fit(at, 0);
       if (!spot && goneM >= 0) return null;
+      last = spot;
       if (!spot) continue;
       const offM = turnAt(spot, ahead);
       if (offM !== null) return {goneM: goneM + offM, onward: 'turn'};

@@ -12,16 +12,17 @@ import type {OpenExit} from './solids';
 
 /** A corridor that stops this short of an exit is still driven through it. */
 const SHORT_OF_M = 1;
+/** One that overlaps an exit by less only runs beside it. */
+const BESIDE_M = 0.1;
 
-const comesNear = (line: Point[], span: Point[]): boolean =>
+const comesNear = (line: Point[], span: Point[], withinM: number): boolean =>
   span
     .slice(1)
     .some((to, i) =>
       line
         .slice(1)
         .some(
-          (b, j) =>
-            linkSegments(span[i]!, to, line[j]!, b).length <= SHORT_OF_M,
+          (b, j) => linkSegments(span[i]!, to, line[j]!, b).length <= withinM,
         ),
     );
 
@@ -32,17 +33,19 @@ export function passesThrough(
   obstacles: Obstacles,
 ): boolean {
   const widestM = shutsUpToM({at, widthM: exit.widthM});
-  const reachM = Math.max(widestM + IN_GAP_M + SHORT_OF_M, widthM / 2);
+  const withinM = Math.max(SHORT_OF_M, widthM / 2 - BESIDE_M);
+  const reachM = widestM + IN_GAP_M + withinM;
   if (!boxesMeet(box, boxOf([at], reachM))) return false;
   const {offM} = footOn(line, at);
   if (offM > reachM) return false;
-  if (gate) return comesNear(line, gate.mouth);
+  if (gate) return comesNear(line, gate.mouth, withinM);
   const gaps = gapsAmong(obstacles, at, widestM);
   return gaps.length > 0
     ? gaps.some(({ends}) =>
         comesNear(
           line,
           ends.map(end => end.at),
+          withinM,
         ),
       )
     : offM < (widthM + exit.widthM) / 2;

@@ -21,14 +21,42 @@ const fenced = {zones, barriers, exits: [gate(5)]};
 
 test.each([
   [
-    'starts 0.3 m inside a crowd',
-    {zones, corridors: lanes('0.3,30 15,30')},
+    'starts 0.6 m inside a crowd',
+    {zones, corridors: lanes('0.6,30 15,30')},
     'crowd',
   ],
   [
     'starts at the edge of a crowd',
     {zones, corridors: lanes('0,30 15,30')},
     null,
+  ],
+  [
+    'leaves a sliver that nobody can stand on',
+    {...fenced, corridors: lanes('0.4,30 15,30')},
+    null,
+  ],
+  [
+    'meets the edge of a crowd at a slant',
+    {zones, corridors: lanes('0,30 15,45')},
+    null,
+  ],
+  [
+    'leaves its gate at a slant',
+    {...fenced, corridors: lanes('0,30 15,36')},
+    null,
+  ],
+  [
+    'starts 1.5 m inside a crowd, at a slant',
+    {zones, corridors: lanes('1.5,30 15,36')},
+    'crowd',
+  ],
+  [
+    'starts 1 m inside two crowds, where they meet',
+    {
+      zones: [0, 30].map(y => ({rings: [rectangle(0, y, 80, 30)]})),
+      corridors: lanes('1,30 15,30'),
+    },
+    'crowd',
   ],
   ['starts at its gate', {...fenced, corridors: lanes('0,30 15,30')}, null],
   [
