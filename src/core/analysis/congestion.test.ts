@@ -69,3 +69,22 @@ test('the evacuation sends everybody through the only gap and the only gate, and
   ]);
   expect(congestionPoints[1].evacuationPpm).toBeGreaterThan(200);
 });
+
+const fence = thicknessM => [{line: pairs('-20,0 20,0'), thicknessM}];
+const withGap = ['-20,0 -1,0', '1,0 20,0'].map(line => ({line: pairs(line)}));
+const exit = (x, more) => ({at: [x, 0], widthM: 2, ...more});
+const closed = [exit(0, {enabled: false})];
+
+test.each([
+  ['two gates on one spot', fence(0.5), [exit(0), exit(0)], 0, 2],
+  ['three gates in a row', fence(0.5), [-2, 0, 2].map(x => exit(x)), 0, 6],
+  ['a gate that is no way out', fence(0.5), closed, 0, 2],
+  ['a gate in a thick wall', fence(2), [exit(0)], 1.3, 2],
+  ['a gap that a closed exit shuts', withGap, closed, 0.7, 2],
+])('a point is no wider than %s', (_, barriers, exits, offM, widthM) => {
+  const points = [offM, -offM].map(y => ({at: [0, y], widthM: 8}));
+  expect(pointsOn({barriers, exits}, points).congestionPoints).toMatchObject([
+    {widthM},
+    {widthM},
+  ]);
+});

@@ -2,21 +2,23 @@ import type {Point} from '../geometry/frame';
 import {itemsNear} from '../geometry/nearby';
 import {boxOf, turn} from '../geometry/planar';
 import {footOn} from '../geometry/stations';
-import {step} from '../geometry/vectors';
-import {sumOf} from '../lists';
+import {least, stationsOf, step} from '../geometry/vectors';
+import {indexesOf, sumOf} from '../lists';
 import {createMemo} from '../memo';
 import {LANE_RATES_PPM} from '../objects/congestionPoint';
 import type {CongestionPoint, Plan, Position, Standard} from '../plan/records';
 import type {Steps} from '../steps';
 import type {CongestionFigures, ServiceLevel} from './congestionFigures';
+import {adjoiningGates, stretchesOf} from './evacuation/exits';
 import type {Route} from './evacuation/figures';
 import type {Site} from './evacuation/site';
 import type {Survey} from './evacuation/survey';
-import {obstaclesOf} from './ground/obstacles';
+import {obstaclesOf, type Obstacles} from './ground/obstacles';
+import {offWalls} from './ground/offWalls';
 import {createSiteShapes} from './ground/shapes';
 import {policyFor} from './occupancy';
 import {gapsAt, IN_GAP_M} from './paths/gaps';
-import {BLOCKABLE_M} from './paths/shortestLines';
+import {BLOCKABLE_M, widthOf} from './paths/shortestLines';
 import {gapsAmong} from './paths/shutGaps';
 import {ceilDecimal, decimal} from './rounding';
 
@@ -77,24 +79,46 @@ function flowFigures(
   };
 }
 
+/** The width of the nearest gate that a point stands in, open or not, with any that adjoin it. */
+function gateWidthAt({places, gates}: Survey, at: Point): number {
+  const exit = least(indexesOf(gates), i => {
+    const gate = gates[i];
+    const offM = gate ? footOn(gate.mouth, at).offM - gate.thicknessM / 2 : NaN;
+    return offM <= IN_GAP_M ? offM : Infinity;
+  });
+  if (exit === undefined) return Infinity;
+  const place = places[exit];
+  if (!place) return widthOf(stationsOf(gates[exit]!.mouth).at(-1)!);
+  const opening = adjoiningGates(places.flatMap(other => other ?? [])).find(
+    own => own.includes(place),
+  )!;
+  return sumOf(stretchesOf(opening), ({widthM}) => widthM);
+}
+
 function settingOf(
-  {layout, places}: Survey,
-  at: Point,
+  survey: Survey,
+  drawn: Obstacles,
+  point: Point,
   typedM: number,
 ): Setting {
-  const [gap] = gapsAt(layout.mesh, at, Math.max(typedM, BLOCKABLE_M));
-  const exits = places.flatMap(place =>
-    place &&
-    footOn(place.gate?.mouth ?? [place.at, place.at], at).offM <= IN_GAP_M
-      ? place
-      : [],
-  );
-  const gatesM = sumOf(exits, ({gate, widthM}) => (gate ? widthM : 0));
+  const {layout, places} = survey;
+  const at = offWalls(drawn, point);
+  const widestM = Math.max(typedM, BLOCKABLE_M);
+  // A gap is no wider for being shut by a closed exit.
+  const [gap] =
+    layout.obstacles.barriers.length > drawn.barriers.length
+      ? gapsAmong(drawn, at, widestM)
+      : gapsAt(layout.mesh, at, widestM);
   const ends = gap?.ends.map(end => step(end.at, end.inward, HAIR_M));
   return {
-    widthM: Math.min(typedM, gap?.widthM ?? Infinity, gatesM || Infinity),
+    widthM: Math.min(typedM, gap?.widthM ?? Infinity, gateWidthAt(survey, at)),
     gap: ends ? [ends[0]!, ends[1]!] : null,
-    exits: exits.map(({index}) => index),
+    exits: places.flatMap(place =>
+      place &&
+      footOn(place.gate?.mouth ?? [place.at, place.at], at).offM <= IN_GAP_M
+        ? place.index
+        : [],
+    ),
   };
 }
 
@@ -120,7 +144,7 @@ export function* congestionFigures(
     const {id, point, widthM: typedM} = record;
     const at = shapes.frame.toPoint(point.coordinates);
     const {widthM, gap, exits} = known.get([survey, point, typedM], () =>
-      settingOf(survey, at, typedM),
+      settingOf(survey, obstaclesOf(shapes), at, typedM),
     );
     const exitIds = exits.map(exit => plan.exits[exit]!.id);
     const goesThrough = ({path}: Route): boolean =>
@@ -148,6 +172,7 @@ const shapesOf = createSiteShapes();
 /** The width of the gap at this place. It looks no farther than it must, to answer a tap. */
 export function gapWidthAt(plan: Plan, position: Position): number | null {
   const shapes = shapesOf(plan);
-  const point = shapes.frame.toPoint(position);
-  return gapsAmong(obstaclesOf(shapes), point, MAX_GAP_M)[0]?.widthM ?? null;
+  const obstacles = obstaclesOf(shapes);
+  const at = offWalls(obstacles, shapes.frame.toPoint(position));
+  return gapsAmong(obstacles, at, MAX_GAP_M)[0]?.widthM ?? null;
 }

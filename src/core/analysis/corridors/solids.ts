@@ -15,12 +15,11 @@ import {createMemo} from '../../memo';
 import {structureTraits} from '../../objects/structure';
 import type {Corridor, Exit, Plan, Scenario} from '../../plan/records';
 import type {Steps} from '../../steps';
-import {isOpenIn} from '../evacuation/placing';
+import {closedAs, isOpenIn} from '../evacuation/placing';
 import {cutAtGates, gateAt, stretchesOpened, type Gate} from '../ground/gates';
 import type {Area} from '../ground/area';
 import {barrierFor, obstaclesOf} from '../ground/obstacles';
 import type {SiteShapes, Strip} from '../ground/shapes';
-import {barriersShutBy} from '../paths/shutGaps';
 import type {Blocker} from './figures';
 
 /** Something in a corridor's way. One that an edit left alone is the same object. */
@@ -146,9 +145,7 @@ export function* surroundingsOf(
       continue;
     }
     const shut = shutGaps.get([obstacles, point, widthM], () =>
-      gateAt(obstacles.barriers, at, widthM)
-        ? []
-        : barriersShutBy(obstacles, {at, widthM}),
+      closedAs(obstacles, {at, widthM}),
     );
     for (const strip of shut) owners.set(strip, {list: 'exits', id});
     yield;

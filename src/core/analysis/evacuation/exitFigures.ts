@@ -19,8 +19,9 @@ const ON_OUTLINE_M = 1;
 function spanOf({plan, survey, shapes}: Site, index: number): Point[] {
   const {point, widthM} = plan.exits[index]!;
   const place = survey.places[index];
-  const span = survey.spans[index];
-  if (span && (!place || place.gate || place.narrowedBy)) return span;
+  const gate = survey.gates[index];
+  if (gate) return gate.mouth;
+  if (place?.narrowedBy) return place.span;
   const at = shapes.frame.toPoint(point.coordinates);
   const edge = least(
     itemsNear(shapes.zones, boxOf([at], ON_OUTLINE_M)).map(({rings}) => {
@@ -30,7 +31,7 @@ function spanOf({plan, survey, shapes}: Site, index: number): Point[] {
     }),
     ({offM}) => (offM <= ON_OUTLINE_M ? offM : Infinity),
   );
-  if (span && !edge) return span;
+  if (place && !edge) return place.span;
   return [-0.5, 0.5].map(side => step(at, edge?.way ?? EAST, side * widthM));
 }
 

@@ -6,7 +6,7 @@ import {boxOf, distance} from '../../geometry/planar';
 import {atStation} from '../../geometry/stations';
 import {least, stationsOf} from '../../geometry/vectors';
 import {distinct, groupBy, indexesOf} from '../../lists';
-import type {Gate} from '../ground/gates';
+import {SHORTEST_POST_M, type Gate} from '../ground/gates';
 import type {Doors} from '../paths/doors';
 import {widthOf} from '../paths/shortestLines';
 import {sees} from '../paths/sight';
@@ -68,6 +68,13 @@ function setsOf(
 export const separateExits = (places: Place[]): number[][] =>
   setsOf(places, (a, b) => widthOf(apartM(a, b)) < SEPARATE_M).map(set =>
     set.map(({index}) => index),
+  );
+
+/** Each list is one opening, with no barrier left standing between its gates. */
+export const adjoiningGates = (places: Place[]): Place[][] =>
+  setsOf(
+    places.filter(({gate}) => gate),
+    (a, b) => apartM(a, b) <= SHORTEST_POST_M,
   );
 
 function overlap(a: Place, b: Place): boolean {

@@ -1,12 +1,20 @@
 import type {Frame, Point} from '../../geometry/frame';
+import {itemsNear} from '../../geometry/nearby';
+import {boxOf, ringsContain} from '../../geometry/planar';
 import type {Exit, Plan, Scenario} from '../../plan/records';
 import type {Steps} from '../../steps';
-import {gateAt} from '../ground/gates';
+import {gateAt, type Gate} from '../ground/gates';
 import type {Obstacles} from '../ground/obstacles';
+import {offWalls} from '../ground/offWalls';
 import type {Strip} from '../ground/shapes';
 import {crossingFinder, type CrossingFinder} from '../paths/crossings';
 import {freeDoors, gateDoors} from '../paths/doors';
-import {layOut, type Fineness, type Layout} from '../paths/layout';
+import {
+  layOut,
+  type Fineness,
+  type FreeExit,
+  type Layout,
+} from '../paths/layout';
 import {barriersShutBy} from '../paths/shutGaps';
 import type {Place} from './exits';
 
@@ -16,8 +24,8 @@ export type Placing = {
   crossings: CrossingFinder;
   /** By exit; null for one that is closed or not for the public. */
   places: (Place | null)[];
-  /** By exit: the line that it spans, if it is open or a gate. */
-  spans: (Point[] | undefined)[];
+  /** By exit, open or not. */
+  gates: (Gate | null)[];
 };
 
 export type Placed = {at: Point; widthM: number; isOpen: boolean};
@@ -25,12 +33,23 @@ export type Placed = {at: Point; widthM: number; isOpen: boolean};
 export const isOpenIn = ({id, enabled}: Exit, scenario: Scenario): boolean =>
   enabled && !scenario.disabledExitIds.includes(id);
 
+/** The barriers that closing an exit adds. A closed gate leaves its own barrier whole. */
+export function closedAs(drawn: Obstacles, {at, widthM}: FreeExit): Strip[] {
+  if (gateAt(drawn.barriers, at, widthM)) return [];
+  const exit = {at: offWalls(drawn, at), widthM};
+  // A stage is no obstacle to those who stand on it.
+  const isOnStage = itemsNear(drawn.stages, boxOf([exit.at])).some(({rings}) =>
+    ringsContain(rings, exit.at),
+  );
+  return barriersShutBy(isOnStage ? {...drawn, stages: []} : drawn, exit);
+}
+
 /** The obstacles, with the gaps shut that closed exits stand in. */
 function* withGapsShut(drawn: Obstacles, placed: Placed[]): Steps<Obstacles> {
   const shut: Strip[] = [];
   for (const exit of placed) {
-    if (exit.isOpen || gateAt(drawn.barriers, exit.at, exit.widthM)) continue;
-    shut.push(...barriersShutBy(drawn, exit));
+    if (exit.isOpen) continue;
+    shut.push(...closedAs(drawn, exit));
     yield;
   }
   return shut.length > 0
@@ -58,7 +77,12 @@ export function* placingOf(
   const exits = [];
   for (const exit of placed) {
     const {barriers} = exit.isOpen ? obstacles : drawn;
-    exits.push({...exit, gate: gateAt(barriers, exit.at, exit.widthM)});
+    const gate = gateAt(barriers, exit.at, exit.widthM);
+    exits.push({
+      ...exit,
+      gate,
+      at: gate?.centre ?? offWalls(obstacles, exit.at),
+    });
     yield;
   }
   const open = exits.filter(({isOpen}) => isOpen);
@@ -81,7 +105,7 @@ export function* placingOf(
               ? gateDoors(layout, crossings, gate, widthM)
               : freeDoors(layout, exit)),
             index,
-            at: gate?.centre ?? at,
+            at,
             gate,
             gaps: layout.gapsOf.get(exit) ?? [],
           }
@@ -89,6 +113,5 @@ export function* placingOf(
     );
     yield;
   }
-  const spans = exits.map(({gate}, i) => gate?.mouth ?? places[i]?.span);
-  return {layout, crossings, places, spans};
+  return {layout, crossings, places, gates: exits.map(({gate}) => gate)};
 }

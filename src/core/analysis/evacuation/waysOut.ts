@@ -19,8 +19,12 @@ const SAME_TRAP = 0.8;
 /** Lines that cross leave slivers, so a trap is inside another that holds all but this share of its people. */
 const STRAYS = 0.01;
 
+/** A sliver of another zone, as in a pen's doorway, adds nobody. */
+const wholePeopleIn = (site: Site, stands: Stand[]): number =>
+  roundDecimal(peopleIn(site, stands));
+
 export const isOverOneExit = (site: Site, stands: Stand[]): boolean =>
-  roundDecimal(peopleIn(site, stands), 6) > oneExitLimit(site.plan.standard);
+  wholePeopleIn(site, stands) > oneExitLimit(site.plan.standard);
 
 const zonesOf = ({capacity}: Site, stands: Stand[]): number[] =>
   distinct(stands.map(({zone}) => zone))
@@ -36,7 +40,7 @@ const crowdingBehind = (
     site,
     openings,
     zonesOf(site, stands),
-    Math.ceil(roundDecimal(peopleIn(site, stands), 6)),
+    wholePeopleIn(site, stands),
   );
 
 const openingAt = (site: Site, {widthM, exit, section}: Narrowest): Opening =>

@@ -22,6 +22,8 @@ export const GATE_M = 0.5;
 const THICKEST_M = 2;
 /** Barriers this close lie on one line, or meet end to end. */
 const SAME_LINE_M = 0.1;
+/** No less of a barrier is left standing between two gates. */
+export const SHORTEST_POST_M = 0.2;
 const ROUNDING_M = 1e-3;
 /** The cosine within which two lines run the same way. */
 export const ALONGSIDE = 0.99;
@@ -190,7 +192,7 @@ export function stretchesOpened(gates: Gate[]): Map<Strip, Stretch[]> {
     const own = opened.get(barrier) ?? [];
     opened.set(barrier, own);
     const last = own.at(-1);
-    if (last && stretch[0] <= last[1] + 2 * SAME_LINE_M) {
+    if (last && stretch[0] <= last[1] + SHORTEST_POST_M) {
       last[1] = Math.max(last[1], stretch[1]);
     } else {
       own.push([...stretch]);

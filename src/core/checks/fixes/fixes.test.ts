@@ -80,7 +80,7 @@ describe('admitting fewer', () => {
     const plan = workedPlan('exit-rules/pen-with-one-way-out');
     const fewer = fixOf(plan, 'one-way-out', 'admit-fewer').apply(plan);
     const changed = fewer.zones.filter(zone => !plan.zones.includes(zone));
-    expect(changed).toMatchObject([{name: 'Pen', population: 59}]);
+    expect(changed).toMatchObject([{name: 'Pen', population: 60}]);
   });
 
   test('counts people after the multiplier, and lowers what was typed', () => {

@@ -1,0 +1,41 @@
+import {holds, placements} from '../testing/arbitraries';
+import {pairs, planOf, rectangle} from '../testing/sites';
+import {checked, door} from './testing/plans';
+
+const both = {zoneIds: ['zones0', 'zones1']};
+const crowd = {rings: [rectangle(0, 0, 100, 60)], population: 1000};
+const exits = pairs('0,30 100,30 50,0').map(at => door(...at, 4, both));
+const pen = (population, type = 'ga') => ({
+  zones: [crowd, {rings: [rectangle(30, 20, 20, 20)], population, type}],
+  barriers: [{line: pairs('42,20 50,20 50,40 30,40 30,20 38,20')}],
+  exits,
+});
+const beside = {rings: [rectangle(-10, 25, 10, 10)]};
+const spare = {rings: [rectangle(0, 70, 5, 5)]};
+
+test.each([
+  [
+    'an exit on a building’s wall counts',
+    {zones: [crowd, spare], structures: [beside], exits},
+    [],
+  ],
+  [
+    'an exit on a stage’s edge counts',
+    {zones: [crowd, {...beside, type: 'stage'}], exits},
+    [],
+  ],
+  ['a pen with one gap may hold the one-exit limit', pen(60), []],
+  ['it may not hold one more', pen(61), ['one-way-out']],
+  [
+    'a closed exit on a stage shuts the gap that it stands in',
+    {
+      ...pen(20, 'stage'),
+      exits: [...exits, door(40, 20.1, 4, {enabled: false})],
+    },
+    ['cut-off'],
+  ],
+])('%s, wherever the site is', (_, drawn, findings) => {
+  holds(5, placements, placement => {
+    expect(checked(planOf(drawn, placement)).findings).toEqual(findings);
+  });
+});
