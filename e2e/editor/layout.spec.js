@@ -29,7 +29,6 @@ async function layOutSite(site) {
     [-41, 15],
   ]) {
     await site.draw('Exit', place);
-    await site.press('Link all zones');
   }
 
   await site.draw('Corridor', [26, -29], [26, 29]);

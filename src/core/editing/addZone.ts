@@ -1,6 +1,6 @@
 import {defineMessages} from '@formatjs/intl';
 
-import {intersection, regionArea} from '../geometry/clip';
+import {regionArea} from '../geometry/clip';
 import {frameAt} from '../geometry/frame';
 import {boxOf} from '../geometry/planar';
 import {checkZoneShape} from '../geometry/validity';
@@ -15,13 +15,11 @@ import {outlinesNear, sizeOf} from './nearby';
 import {centreOf} from './objects';
 import {added, type Change} from './outcome';
 import {nearestZone} from './placeExit';
+import {isInside} from './zoneInside';
 
 const m = defineMessages({
   name: {id: 'editing.zoneName', defaultMessage: 'Zone {number}'},
 });
-
-/** Not all of it, since a pen drawn by thumb often pokes out of its field. */
-const INSIDE_SHARE = 0.5;
 
 function freeName(plan: Plan, intl: TextIntl): string {
   const taken = new Set(plan.zones.map(zone => zone.name));
@@ -49,9 +47,7 @@ function exitsAround(plan: Plan, zone: Zone): string[] {
     .sort((a, b) => sizeOf(a) - sizeOf(b));
   for (const {object} of larger) {
     const exits = plan.exits.filter(exit => exit.zoneIds.includes(object.id));
-    if (exits.length === 0) continue;
-    const shared = intersection(rings, zoneRings(object as Zone, frame));
-    if (regionArea(shared) > INSIDE_SHARE * ownM2)
+    if (exits.length > 0 && isInside(object as Zone)(zone))
       return exits.map(({id}) => id);
   }
   return [];

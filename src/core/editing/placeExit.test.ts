@@ -15,11 +15,29 @@ function fieldWithPen() {
 }
 
 test('a new exit is linked to the nearest zone that is not a stage', () => {
-  const {s, field} = fieldWithPen();
+  const s = site();
+  const field = s.draw(rectangle, [0, 0], [80, 60]);
   const stage = s.draw(rectangle, [85, 0], [95, 10]);
   s.plan = updateRecord(s.plan, 'zones', stage.id, {type: 'stage'});
   expect(s.draw(exit, [80, 30]).zoneIds).toEqual([field.id]);
   expect(s.draw(exit, [97, 5]).zoneIds).toEqual([field.id]);
+});
+
+test('zones drawn before the exits of the field round them leave by those too', () => {
+  const {s, field, pen} = fieldWithPen();
+  const stage = s.draw(rectangle, [40, 52], [60, 62]);
+  s.plan = updateRecord(s.plan, 'zones', stage.id, {type: 'stage'});
+  s.draw(rectangle, [-30, 0], [0, 20]);
+  for (const y of [10, 30]) {
+    expect(s.draw(exit, [80, y]).zoneIds).toEqual([field.id, pen.id, stage.id]);
+  }
+});
+
+test('a pen that has been given other exits than its field gains none', () => {
+  const {s, field} = fieldWithPen();
+  const {id} = s.draw(exit, [80, 10]);
+  s.plan = updateRecord(s.plan, 'exits', id, {zoneIds: [field.id]});
+  expect(s.draw(exit, [80, 30]).zoneIds).toEqual([field.id]);
 });
 
 test('an exit on an empty site has no zones', () => {
@@ -48,7 +66,8 @@ test('a zone takes the exits that were placed before it, if it is their nearest'
 
 test('an opening between two zones is a gap, and the pen gains the real exits', () => {
   const {s, field, pen} = fieldWithPen();
-  s.draw(exit, [80, 30]);
+  const {id} = s.draw(exit, [80, 30]);
+  s.plan = updateRecord(s.plan, 'exits', id, {zoneIds: [field.id]});
   const [opening] = s.use(exit, [30, 20]).answers;
   s.apply(opening.choose().answer(2));
   expect(s.plan.exits.map(e => e.zoneIds)).toEqual([[field.id, pen.id]]);

@@ -8,6 +8,7 @@ import {distinct} from '../lists';
 import {sameItems} from '../memo';
 import {isVehicleGate} from '../objects/exit';
 import {newExit} from '../plan/create';
+import {linkedExits} from '../plan/exitLinks';
 import type {Barrier, Exit, Plan, Position, Zone} from '../plan/records';
 import {lineOf} from './fence';
 import {askGapWidth} from './gapCut';
@@ -16,6 +17,7 @@ import {covers, nearestPlace, outlinesNear, sizeOf} from './nearby';
 import {added, type Outcome} from './outcome';
 import {gapNear} from './resizeGap';
 import {lendExits, sidesOf, type Sides} from './sides';
+import {isInside} from './zoneInside';
 
 const m = defineMessages({
   title: {id: 'editing.exit.question', defaultMessage: 'Way out or opening?'},
@@ -96,10 +98,19 @@ function dividerAt(
   return sides && {sides};
 }
 
+/** The zone, and those inside it that have left by the same exits so far. */
+function leavingWith(plan: Plan, zone: Zone): string[] {
+  const exits = linkedExits(plan, zone.id);
+  const inside = plan.zones
+    .filter(one => one !== zone && sameItems(linkedExits(plan, one.id), exits))
+    .filter(isInside(zone));
+  return [zone, ...inside].map(({id}) => id);
+}
+
 /** As wide as the last one placed, and for the nearest zone. */
 function exitAt(plan: Plan, at: Position): Exit {
   const zone = nearestZone(plan, at);
-  const exit = newExit(plan, at, zone ? [zone.id] : []);
+  const exit = newExit(plan, at, zone ? leavingWith(plan, zone) : []);
   const last = plan.exits.filter(other => !isVehicleGate(other)).at(-1);
   return last ? {...exit, widthM: last.widthM} : exit;
 }

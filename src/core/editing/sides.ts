@@ -1,8 +1,7 @@
 import {frameAt, type Frame, type Point} from '../geometry/frame';
 import {placeOn, type Track} from '../geometry/track';
 import {heading, leftOf, ORIGIN, step} from '../geometry/vectors';
-import {isVehicleGate} from '../objects/exit';
-import {setLinks} from '../plan/exitLinks';
+import {linkedExits, setLinks} from '../plan/exitLinks';
 import type {Plan, Position, Zone} from '../plan/records';
 import {covers, outlinesNear, zoneOver} from './nearby';
 
@@ -44,10 +43,7 @@ export function sidesOf(
 
 /** Through a gap, a pen leaves by the exits of the zone round it, and a zone with none by its neighbour's. */
 export function lendExits(plan: Plan, {zones: [a, b], isPen}: Sides): Plan {
-  const exitsOf = (zone: Zone): string[] =>
-    plan.exits
-      .filter(exit => !isVehicleGate(exit) && exit.zoneIds.includes(zone.id))
-      .map(({id}) => id);
+  const exitsOf = (zone: Zone): string[] => linkedExits(plan, zone.id);
   if (exitsOf(b).length === 0) return setLinks(plan, exitsOf(a), [b.id], true);
   return isPen || exitsOf(a).length === 0
     ? setLinks(plan, exitsOf(b), [a.id], true)

@@ -1,5 +1,12 @@
 import {distinct} from '../lists';
+import {isVehicleGate} from '../objects/exit';
 import type {Plan} from './records';
+
+/** The ids of the public exits that are linked to a zone. */
+export const linkedExits = (plan: Plan, zoneId: string): string[] =>
+  plan.exits
+    .filter(exit => !isVehicleGate(exit) && exit.zoneIds.includes(zoneId))
+    .map(({id}) => id);
 
 /** Links, or unlinks, each of these exits and each of these zones. */
 export function setLinks(
