@@ -1,5 +1,5 @@
 import {dragHandle} from './dragHandle';
-import {handleAt, handlesOf} from './handles';
+import {handleAt, handleGrabbed, handlesOf} from './handles';
 import {cornersOf} from './objects';
 import {rectangleSize} from './rectangle';
 import {site} from './testing/site';
@@ -33,6 +33,48 @@ test('the nearest handle within reach is the one grabbed', () => {
   expect(handleAt(handles, s.at(2, 0), 2.4).corner.index).toBe(1);
   expect(handleAt(handles, s.at(9, 0), 2.4)).toBeUndefined();
 });
+
+test.each([
+  [
+    'rectangle',
+    rectangle,
+    [
+      [0, 0],
+      [3, 3],
+    ],
+    'corner',
+  ],
+  [
+    'polygon',
+    polygon,
+    [
+      [0, 0],
+      [3, 0],
+      [3, 3],
+    ],
+    'corner',
+  ],
+  [
+    'circle',
+    circle,
+    [
+      [1.5, 1.5],
+      [3, 1.5],
+    ],
+    'radius',
+  ],
+])(
+  'a drag moves a %s that a thumb covers, and reshapes it from closer in',
+  (_, tool, points, kind) => {
+    const s = site();
+    const shape = s.draw(tool, ...points);
+    const grabbed = (scale, ...from) =>
+      handleGrabbed(handlesOf(shape, scale), s.at(...from), 24 * scale)?.kind;
+    expect(grabbed(0.2, 3, 2.5)).toBe('move');
+    expect(grabbed(0.2, -6, 2.5)).toBeUndefined();
+    expect(grabbed(0.05, 3, 2.5)).toBe(kind);
+  },
+);
 
 test('a dragged midpoint becomes a corner', () => {
   const s = site();

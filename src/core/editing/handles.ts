@@ -4,21 +4,24 @@ import {kindOf} from '../objects/registry';
 import type {ObjectRef, Position} from '../plan/records';
 import {isFreeForm, type CornerRef} from './corners';
 import {centreOf, isCircle, isArea, pathsOf, type MapObject} from './objects';
-import {edgesOf} from './paths';
+import {edgesOf, metresBetween} from './paths';
 import {heading, least, leftOf, ORIGIN, step} from '../geometry/vectors';
 
-export type Handle = {at: Position} & (
-  | {kind: 'move' | 'turn' | 'radius'}
-  | {kind: 'corner' | 'midpoint'; corner: CornerRef}
-  /** An edge's length, or a circle's radius, which a tap lets the user type. */
-  | {
-      kind: 'length';
-      corner: CornerRef;
-      metres: number;
-      /** Where else it may stand if `at` is taken, best first. */
-      elsewhere: Position[];
-    }
-);
+export type Handle = {at: Position} &
+  /** `body` is the middle of a shape so small that a drag on it means this knob. */
+  (
+    | {kind: 'move'; body?: Position}
+    | {kind: 'turn' | 'radius'}
+    | {kind: 'corner' | 'midpoint'; corner: CornerRef}
+    /** An edge's length, or a circle's radius, which a tap lets the user type. */
+    | {
+        kind: 'length';
+        corner: CornerRef;
+        metres: number;
+        /** Where else it may stand if `at` is taken, best first. */
+        elsewhere: Position[];
+      }
+  );
 
 // In pixels. A handle only shows where a thumb can tell it from its neighbours.
 const CORNER_SPACING = 22;
@@ -29,6 +32,8 @@ const LENGTH_OFFSET = {x: 44, y: 26};
 const LENGTH_SHARES = [0.5, 0.7, 0.3, 0.85, 0.15];
 const KNOB_OFFSET = 64;
 const ROOMY = 130;
+/** A thumb covers the whole of a shape this small, so it cannot mean one corner. */
+const THUMB = 44;
 
 /** What can be grabbed on a selected object, at this scale. */
 export function handlesOf(object: MapObject, metresPerPixel: number): Handle[] {
@@ -50,12 +55,17 @@ export function handlesOf(object: MapObject, metresPerPixel: number): Handle[] {
   const roomy =
     isArea(object) && Math.min(box.maxX - box.minX, -2 * box.minY) > ROOMY;
   const moveY = roomy ? -42 : box.minY - KNOB_OFFSET;
-  const handles: Handle[] = [{kind: 'move', at: at({x: 0, y: moveY})}];
+  const isSmall =
+    isArea(object) &&
+    Math.max(box.maxX - box.minX, box.maxY - box.minY) < THUMB;
+  const handles: Handle[] = [
+    {kind: 'move', at: at({x: 0, y: moveY}), ...(isSmall && {body: centre})},
+  ];
 
   if (isCircle(object)) {
+    if (!isSmall) handles.push({kind: 'radius', at: at({x: box.maxX, y: 0})});
     return [
       ...handles,
-      {kind: 'radius', at: at({x: box.maxX, y: 0})},
       {
         kind: 'length',
         at: at({x: box.maxX + LENGTH_OFFSET.x + 8, y: 0}),
@@ -70,6 +80,7 @@ export function handlesOf(object: MapObject, metresPerPixel: number): Handle[] {
   }
 
   handles.push({kind: 'turn', at: at({x: 0, y: box.maxY + KNOB_OFFSET})});
+  if (isSmall) return handles;
   const freeForm = isFreeForm(object);
   paths.forEach((pixels, path) => {
     let shown: Point | undefined;
@@ -121,4 +132,21 @@ export function handleAt(
   const awayM = ({at}: Handle): number => distance(ORIGIN, toPoint(at));
   const nearest = least(handles, awayM);
   return nearest && awayM(nearest) <= reachM ? nearest : undefined;
+}
+
+/** The handle that a drag from this place takes hold of. */
+export function handleGrabbed(
+  handles: Handle[],
+  position: Position,
+  reachM: number,
+): Handle | undefined {
+  return (
+    handleAt(handles, position, reachM) ??
+    handles.find(
+      handle =>
+        handle.kind === 'move' &&
+        handle.body &&
+        metresBetween(handle.body, position) <= reachM,
+    )
+  );
 }

@@ -2,7 +2,7 @@ import {carryAlong} from '../../../../core/editing/carryAlong';
 import {dragGap, handlesOfGap} from '../../../../core/editing/dragGap';
 import {dragHandle} from '../../../../core/editing/dragHandle';
 import {findGap} from '../../../../core/editing/gap';
-import {handleAt, type Handle} from '../../../../core/editing/handles';
+import {handleGrabbed, type Handle} from '../../../../core/editing/handles';
 import {unsnapped} from '../../../../core/editing/snapping';
 import {putRecord} from '../../../../core/plan/edits';
 import {PlanProblem} from '../../../../core/plan/problem';
@@ -85,7 +85,7 @@ export function dragToReshape(editor: Editor, down: MapTouch): MapDrag | null {
   const {handles, tryAt, drop} =
     gapInHand(editor, plan, down) ?? objectInHand(editor, plan, down);
   const reachM = HANDLE_PIXELS[down.pointer] * metresPerPixel;
-  const handle = handleAt(handles, down.position, reachM);
+  const handle = handleGrabbed(handles, down.position, reachM);
   if (!handle) return null;
 
   // The handle keeps its offset from the finger, so that it never jumps.

@@ -1,4 +1,5 @@
 import {frameAt} from '../../../../core/geometry/frame';
+import {distance} from '../../../../core/geometry/planar';
 import {LONDON, pairs, planOf, rectangle} from '../../../../core/testing/sites';
 import {PHONE} from '../../../map/testing/scenes';
 import {createViewport} from '../../../map/viewport';
@@ -34,4 +35,19 @@ test('the lengths of a shape as wide as the screen stay on it', () => {
   expect(xs).toHaveLength(4);
   expect(Math.min(...xs)).toBeGreaterThanOrEqual(TAG.width / 2);
   expect(Math.max(...xs)).toBeLessThanOrEqual(PHONE.width - TAG.width / 2);
+});
+
+test('no knob lies on a small shape, wherever it is on the screen', () => {
+  const [booth] = planOf({
+    zones: [{rings: [rectangle(-1.5, -1.5, 3, 3)]}],
+  }).zones;
+  for (let y = -75; y <= 75; y += 5) {
+    const centre = frameAt(LONDON).toPosition({x: 0, y});
+    const view = createViewport({centre, zoom: 19}, PHONE);
+    const away = visibleHandles(booth, view).map(({at}) =>
+      distance(view.toScreen(at), view.toScreen(LONDON)),
+    );
+    expect(away).toHaveLength(2);
+    expect(Math.min(...away)).toBeGreaterThan(30);
+  }
 });

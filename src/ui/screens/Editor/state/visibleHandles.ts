@@ -99,8 +99,12 @@ export function visibleHandles(object: MapObject, view: Viewport): Handle[] {
       boxWithin(boxOf([view.toScreen(handle.at)]), viewBox(view, 0)),
   );
   const lengths = all.filter(handle => handle.kind === 'length');
+  const body = all.flatMap(one =>
+    one.kind === 'move' && one.body ? [one.body] : [],
+  );
   for (const knob of all.filter(isKnob)) {
-    const taken = [...shown, ...lengths].map(({at}) => view.toScreen(at));
+    const places = [...shown, ...lengths].map(({at}) => at);
+    const taken = [...places, ...body].map(view.toScreen);
     const spot = freeSpot(view.toScreen(knob.at), open, taken);
     shown.push({...knob, at: view.toPosition(spot)});
   }
