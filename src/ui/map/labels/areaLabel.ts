@@ -9,6 +9,8 @@ import {TAG} from './placeLabels';
 
 /** Heights at which a label is tried, as shares of the area's own. */
 const ROWS = [0.5, 0.36, 0.64, 0.22, 0.78, 0.1, 0.9];
+/** Places along a row, as shares of the room that the label leaves there. */
+const COLUMNS = [0.5, 0.2, 0.8];
 /** An area that shows smaller than this gets no label, in pixels. */
 const SMALLEST = 14;
 const URGENT_OVERHANG = 24;
@@ -78,30 +80,29 @@ function* placementsIn(
 ): Iterable<Placement> {
   const [across, down] = [box.maxX - box.minX, box.maxY - box.minY];
   let spans: Span[] | undefined;
+  const under = (x: number, y: number): string =>
+    groundAt(view.toPosition({x, y}));
 
   function* inside(tag: Tag, overhang: number): Iterable<Placement> {
     const {width, height} = sizeOf(tag);
     if (width > across + overhang || height > down + overhang) return;
     const margin = Math.min(height, down) / 2 - 0.5;
     const lastResorts: Placement[] = [];
-    for (const {y, from, to} of (spans ??= spansIn(
-      screenPaths(shape, view),
-      box,
-    ))) {
-      if (width > to - from + overhang) continue;
-      if (y < box.minY + margin || y > box.maxY - margin) continue;
-      const centre = {x: (from + to) / 2, y};
-      const under = (dx: number, dy: number): string =>
-        groundAt(
-          view.toPosition({
-            x: centre.x + (dx * width) / 2,
-            y: y + (dy * height) / 2,
-          }),
+    spans ??= spansIn(screenPaths(shape, view), box);
+    for (const share of COLUMNS) {
+      for (const {y, from, to} of spans) {
+        const spare = to - from - width;
+        if (spare < (share === 0.5 ? -overhang : SMALLEST)) continue;
+        if (y < box.minY + margin || y > box.maxY - margin) continue;
+        const x = from + width / 2 + share * spare;
+        if (under(x, y) === 'taken') continue;
+        const isClear = PROBES.every(
+          ([dx, dy]) =>
+            under(x + (dx * width) / 2, y + (dy * height) / 2) === 'own',
         );
-      if (under(0, 0) === 'taken') continue;
-      if (PROBES.some(([dx, dy]) => under(dx, dy) === 'built on'))
-        lastResorts.push({tag, centre});
-      else yield {tag, centre};
+        if (isClear) yield {tag, centre: {x, y}};
+        else lastResorts.push({tag, centre: {x, y}});
+      }
     }
     yield* lastResorts;
   }
@@ -119,11 +120,17 @@ function* placementsIn(
       : middle;
     const clear = height / 2 + 3;
     if (down > 4 * clear) yield* inside(fullest, Infinity);
-    for (const y of [box.maxY + clear, box.minY - clear]) {
+    for (const side of [1, -1]) {
+      const edge = side > 0 ? box.maxY : box.minY;
+      const y = edge + side * clear;
+      // Against a stage that stands on that edge, it would read as the stage's.
+      if (
+        under(x, y) !== 'own' ||
+        under(x, edge - side * TAG.padding) === 'taken'
+      )
+        continue;
       const isSeen = y > open.minY && y < open.maxY;
-      const centre = {x, y};
-      if (groundAt(view.toPosition(centre)) === 'taken') continue;
-      if (isSeen || !boxesMeet(box, open)) yield {tag: fullest, centre};
+      if (isSeen || !boxesMeet(box, open)) yield {tag: fullest, centre: {x, y}};
     }
   }
   for (const tag of shorter)

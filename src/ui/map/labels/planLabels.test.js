@@ -2,12 +2,12 @@ import MaterialIcons from '@expo/vector-icons/MaterialIcons';
 
 import {boxWithin} from '../../../core/geometry/boxWithin';
 import {boxesMeet} from '../../../core/geometry/nearby';
-import {ringsContain} from '../../../core/geometry/planar';
+import {boxOf, ringsContain} from '../../../core/geometry/planar';
 import {footOn} from '../../../core/geometry/stations';
 import {zonePositions} from '../../../core/geometry/zoneRings';
 import {kindOf} from '../../../core/objects/registry';
 import {market, place, structureAt} from '../../../core/objects/testing/market';
-import {newZone} from '../../../core/plan/create';
+import {newCongestionPoint, newZone} from '../../../core/plan/create';
 import {fixturePlan} from '../../../core/testing/fixturePlan';
 import {pairs, planOf, rectangle} from '../../../core/testing/sites';
 import {english as intl} from '../../../core/text/english';
@@ -131,6 +131,60 @@ test("a zone's label keeps off a building in its middle", () => {
   const label = labelsOf(plan, view).find(({key}) => key === 'zone.zones0');
   expect(isOn(plan.zones[0], label, view)).toBe(true);
   expect(isOn(hall, label, view)).toBe(false);
+});
+
+describe('an arena with a stage on its edge, and a pit', () => {
+  const site = planOf({
+    zones: [
+      {rings: [rectangle(0, 0, 90, 70)], population: 8000},
+      {rings: [rectangle(35, 60, 20, 10)], population: 12, type: 'stage'},
+    ],
+  });
+  const pit = structureAt(site, 'no-public', 35, 50, 20, 10);
+  const plan = {...site, structures: [pit]};
+  const [arena, stage] = plan.zones;
+  const view = viewOf(plan);
+
+  /** With other marks all over a part of the site. */
+  function labelOf({id}, ...corners) {
+    const taken = boxOf(corners.map(([x, y]) => view.toScreen(place(x, y))));
+    const labels = planLabels(sceneOf(plan), createFormatter(intl, 'metric'));
+    return placeLabels(labels, view, 1, viewBox(view, 0), [taken]).find(
+      ({key}) => key === `zone.${id}`,
+    );
+  }
+
+  const MIDDLE = [
+    [42, -20],
+    [48, 45],
+  ];
+
+  test('is labelled to one side when its middle is taken', () => {
+    const {box} = labelOf(arena, ...MIDDLE);
+    expect(
+      boxWithin(box, boxOf(zonePositions(arena)[0].map(view.toScreen))),
+    ).toBe(true);
+  });
+
+  test("does not have the stage's label on the pit", () => {
+    expect(isOn(pit, labelOf(stage, ...MIDDLE), view)).toBe(false);
+  });
+
+  test('never has its own label against the stage', () => {
+    const label = labelOf(arena, [-10, -20], [100, 58]);
+    expect(isOn(arena, label, view)).toBe(true);
+    expect(isOn(stage, label, view)).toBe(false);
+  });
+});
+
+test('a congestion point in a gate is marked beside it', () => {
+  const site = market();
+  const [{id, point}] = site.exits;
+  const search = newCongestionPoint(site, point.coordinates);
+  const plan = {...site, congestionPoints: [search]};
+  expect(labelsOf(plan, viewOf(plan)).map(({key}) => key)).toEqual(
+    expect.arrayContaining([`exit.${id}`, `congestionPoint.${search.id}`]),
+  );
 });
 
 test.each([

@@ -83,6 +83,7 @@ export function planLabels(
   const areas = drawing.filter(({footprint}) => footprint.form === 'area');
   const topmostAt = topmostAmong(areas);
   const isGround = ({list}: Drawn): boolean => kindOf(list).layer === 'ground';
+  const isExit = ({list}: Drawn): boolean => kindOf(list).layer === 'exits';
   const isFailing = ({record}: Drawn): boolean => !!failures?.get(record.id);
   const zones = areas.filter(isGround).reverse();
   const middleLat =
@@ -119,7 +120,8 @@ export function planLabels(
         key: keyOf(drawn),
         at: footprint.at,
         tag: markerTag(look),
-        where: 'on',
+        // A checkpoint in a gate would lie under the gate's marker.
+        where: isExit(drawn) ? 'on' : 'either',
         coarsest,
       }),
     ];
@@ -149,7 +151,6 @@ export function planLabels(
     return line ? [lineLabel({...words, key: keyOf(drawn), line})] : [];
   }
 
-  const isExit = ({list}: Drawn): boolean => kindOf(list).layer === 'exits';
   const isCritical = ({shown: {figures}}: Drawn): boolean =>
     'risk' in figures && figures.risk === 'critical';
   const topmostFirst = [...drawing].reverse();
