@@ -1,3 +1,4 @@
+import {updateRecord} from '../plan/edits';
 import {addPoint, aim, setLastLeg} from './draft';
 import {site} from './testing/site';
 import {barrier} from './tools/barrier';
@@ -89,6 +90,18 @@ test('exits and congestion points go to the middle of a gap', () => {
   }
   expect(aimed(s, congestionPoint, [], [4, 1])).toEqual([null, 4, 1]);
 });
+
+test.each([1.2, 5])(
+  'a congestion point holds to a gate of %d m, and takes its width',
+  widthM => {
+    const s = site();
+    s.fence(s.draw(rectangle, [0, 0], [40, 20]));
+    const {id} = s.draw(exit, [10, 0]);
+    s.plan = updateRecord(s.plan, 'exits', id, {widthM});
+    expect(aimed(s, congestionPoint, [], [9.2, 1.5])).toEqual(['gate', 10, 0]);
+    expect(s.draw(congestionPoint, [10, 0]).widthM).toBe(widthM);
+  },
+);
 
 test('a doubled tap adds one point, and the last leg can be typed', () => {
   const s = site();

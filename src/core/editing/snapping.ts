@@ -21,7 +21,7 @@ export type Snap = {
   guides: [Position, Position][];
 };
 
-/** An outline holds to everything, a lane to openings and lanes first, a gate to edges, a pinch to gaps alone. */
+/** An outline holds to everything, a lane to openings and lanes first, a gate to edges, a pinch to openings alone. */
 export type SnapTarget = 'outline' | 'lane' | 'gate' | 'pinch';
 
 export type SnapOptions = {
@@ -112,10 +112,12 @@ export function snap(
   const inGap = (): Snap | null =>
     nearest('gap', gapMiddles(plan, frame, reachM));
 
+  const inGate = (): Snap | null => nearest('gate', gates(plan, frame, reachM));
+
   const holds: Record<SnapTarget, () => Snap | null> = {
     outline: asOutline,
     lane: () =>
-      nearest('gate', gates(plan, frame, reachM)) ??
+      inGate() ??
       inGap() ??
       nearest('corridor', corners(only('corridors'))) ??
       nearest('corridor', edges(only('corridors'))) ??
@@ -125,7 +127,7 @@ export function snap(
       inGap() ??
       nearest('edge', edges(only('barriers'))) ??
       nearest('edge', edges(only('zones'))),
-    pinch: inGap,
+    pinch: () => inGap() ?? inGate(),
   };
   return holds[target]() ?? unsnapped(position);
 }
