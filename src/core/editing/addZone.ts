@@ -1,5 +1,3 @@
-import {defineMessages} from '@formatjs/intl';
-
 import {regionArea} from '../geometry/clip';
 import {frameAt} from '../geometry/frame';
 import {boxOf} from '../geometry/planar';
@@ -8,7 +6,6 @@ import {zoneRings} from '../geometry/zoneRings';
 import {isVehicleGate} from '../objects/exit';
 import {newZone} from '../plan/create';
 import {setLinks} from '../plan/exitLinks';
-import {nextNumber} from '../plan/numbering';
 import type {Plan, Zone, ZoneShape} from '../plan/records';
 import type {TextIntl} from '../text/formatter';
 import {outlinesNear, sizeOf} from './nearby';
@@ -16,24 +13,7 @@ import {centreOf} from './objects';
 import {added, type Change} from './outcome';
 import {nearestZone} from './placeExit';
 import {isInside} from './zoneInside';
-
-const m = defineMessages({
-  name: {id: 'editing.zoneName', defaultMessage: 'Zone {number}'},
-});
-
-function freeName(plan: Plan, intl: TextIntl): string {
-  const taken = new Set(plan.zones.map(zone => zone.name));
-  for (let number = nextNumber(plan.zones); ; number++) {
-    const name = intl.formatMessage(m.name, {number});
-    if (!taken.has(name)) return name;
-  }
-}
-
-/** Whether the zone is still called "Zone 3" or the like. */
-export function hasDefaultName({name}: Zone, intl: TextIntl): boolean {
-  const number = /\d+/.exec(name)?.[0];
-  return !!number && name === intl.formatMessage(m.name, {number});
-}
+import {freeName} from './zoneNames';
 
 /** The exits of the smallest zone that lies round this one and has any. */
 function exitsAround(plan: Plan, zone: Zone): string[] {

@@ -44,9 +44,35 @@ test("a structure becomes a zone with its field's exits, if it is large enough",
 
   const plan = retyped(s.draw(structure, [10, 10], [20, 20]));
   expect(plan.structures).toEqual([]);
-  expect(plan.zones[1]).toMatchObject({name: 'Zone 2', type: 'vip'});
+  expect(plan.zones[1]).toMatchObject({name: 'VIP 2', type: 'vip'});
   expect(plan.exits[0].zoneIds).toEqual(plan.zones.map(({id}) => id));
   expect(() => retyped(s.draw(structure, [0, 0], [0.5, 0.5]))).toThrow('1 m²');
+});
+
+test('a name that the app gave follows the type, and one that was typed stays', () => {
+  const s = site();
+  const [, , named] = [0, 20, 40].map(x =>
+    s.draw(rectangle, [x, 0], [x + 10, 10]),
+  );
+  s.plan = putRecord(s.plan, 'zones', {...named, name: 'Lawn 3'});
+  function namesAs(type) {
+    s.plan = retype(s.plan, allOf(s.plan), type, intl).plan;
+    return [...s.plan.zones, ...s.plan.structures].map(({name}) => name);
+  }
+  expect(namesAs('stage')).toEqual(['Stage 1', 'Stage 2', 'Lawn 3']);
+  expect(namesAs('ga')).toEqual(['Zone 1', 'Zone 2', 'Lawn 3']);
+  expect(namesAs('vip')).toEqual(['VIP 1', 'VIP 2', 'Lawn 3']);
+  expect(namesAs('stall')).toEqual([undefined, undefined, 'Lawn 3']);
+});
+
+test('a zone keeps its name if another has the one for its new type', () => {
+  const s = site();
+  const [first, second] = [0, 20].map(x =>
+    s.draw(rectangle, [x, 0], [x + 10, 10]),
+  );
+  s.plan = putRecord(s.plan, 'zones', {...second, name: 'Stage 1'});
+  const {plan} = retype(s.plan, [{list: 'zones', id: first.id}], 'stage', intl);
+  expect(plan.zones.map(({name}) => name)).toEqual(['Zone 1', 'Stage 1']);
 });
 
 test("a zone's own density may reach its type's maximum, and no more", () => {

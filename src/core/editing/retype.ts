@@ -15,11 +15,12 @@ import type {
   ZoneType,
 } from '../plan/records';
 import type {TextIntl} from '../text/formatter';
-import {addZone, hasDefaultName} from './addZone';
+import {addZone} from './addZone';
 import {followedZone} from './fence';
 import {isArea, isZone, pathsOf, type AreaObject} from './objects';
 import {added, type Change} from './outcome';
 import {polygonOf} from './tools/areaTool';
+import {defaultNumber, nameAsType} from './zoneNames';
 
 const m = defineMessages({
   tooDense: {
@@ -66,18 +67,21 @@ function retypeOne(
   if (isStructureKind(type)) {
     if (!isZone(area)) return added(plan, 'structures', {...area, kind: type});
     const structure = newStructure(plan, shapeOf(area), type);
-    if (area.name && !hasDefaultName(area, intl)) structure.name = area.name;
+    if (area.name && !defaultNumber(area, intl)) structure.name = area.name;
     return added(removeRecord(plan, 'zones', area.id), 'structures', structure);
   }
   if (isZone(area)) {
     const problem = checkOwnDensity(plan.standard, {...area, type});
     if (problem) throw problem;
-    return added(plan, 'zones', {...area, type});
+    const name = nameAsType(plan, area, type, intl);
+    return added(plan, 'zones', {...area, type, name});
   }
   const without = removeRecord(plan, 'structures', area.id);
   const change = addZone(without, shapeOf(area), intl);
   const zone = findRecord(change.plan, 'zones', change.select!.id)!;
-  const name = area.name?.trim() ? area.name : zone.name;
+  const name = area.name?.trim()
+    ? area.name
+    : nameAsType(plan, zone, type, intl);
   return {
     ...change,
     plan: putRecord(change.plan, 'zones', {...zone, type, name}),
