@@ -5,6 +5,7 @@ import {createStore, useStore} from 'zustand';
 import {createPreferencesStore} from '../../device/preferences/preferencesStore';
 import {PreferencesContext} from '../contexts/PreferencesContext';
 import {RiskThresholdFields} from '../screens/Settings/RiskThresholdFields';
+import {useNotices} from './notices';
 import {NumberField} from './NumberField';
 
 beforeEach(() => jest.useFakeTimers());
@@ -79,6 +80,26 @@ test.each(['1,5', '1.500', '12x', '20000000', ''])(
     expect(field.saved()).toBe(40);
     expect(field.text()).toBe(text);
     expect(screen.getByRole('alert')).toBeTruthy();
+  },
+);
+
+test.each([
+  [
+    '1.500',
+    {},
+    ['“Field” was not changed. Enter a whole number, such as 1500'],
+  ],
+  ['1500', {}, []],
+  ['1.500', {onValidity() {}}, []],
+])(
+  'closing on "%s" says so only if an edit is lost',
+  async (text, props, said) => {
+    useNotices.setState({notices: []});
+    await start(40, {...population, ...props}).type(text);
+    screen.unmount();
+    expect(useNotices.getState().notices.map(({message}) => message)).toEqual(
+      said,
+    );
   },
 );
 

@@ -29,7 +29,7 @@ export function NumberField(props: Props): ReactElement {
   const format = useFormatter();
   const [wantsLetters, setWantsLetters] = useState(false);
   const input = useLiveField(
-    props as LiveFieldProps<number | null>,
+    {...(props as LiveFieldProps<number | null>), label},
     value =>
       value === null
         ? ''

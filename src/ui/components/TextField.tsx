@@ -26,7 +26,7 @@ export function TextField({
 }: Props): ReactElement {
   const intl = useIntl();
   const input = useLiveField<string>(
-    {value, onChange, onValidity},
+    {label: props.label, value, onChange, onValidity},
     String,
     typed => {
       const text = typed.trim();

@@ -1,11 +1,22 @@
 import {useEffect, useEffectEvent, useRef} from 'react';
 import {useController, useForm} from 'react-hook-form';
+import {defineMessages} from 'react-intl';
 
 import {newId} from '../../core/plan/create';
 import {describeProblem, type PlanProblem} from '../../core/plan/problem';
+import {hideNotice, showNotice} from '../components/notices';
 import type {EditStep} from '../state/projectStore';
 import {noteFormChange, useFormChanges} from './formChanges';
 import {useFormatter} from './useFormatter';
+
+const m = defineMessages({
+  dropped: {
+    id: 'field.dropped',
+    description:
+      'A sheet or a screen was left while one of its fields held refused text',
+    defaultMessage: '“{label}” was not changed. {reason}',
+  },
+});
 
 export type Reading<Value> = {value: Value} | {error: string};
 
@@ -36,12 +47,13 @@ const MESSAGE_DELAY_MS = 600;
  * Text that only clashes with other fields is offered again as they change.
  */
 export function useLiveField<Value>(
-  {value, onChange, onValidity}: LiveFieldProps<Value>,
+  {label, value, onChange, onValidity}: LiveFieldProps<Value> & {label: string},
   show: (value: Value) => string,
   read: (text: string) => Reading<Value>,
 ): InputProps {
   const format = useFormatter();
   const shown = show(value);
+  const topic = `field.dropped.${label}`;
   const lastShown = useRef(shown);
   const isFocused = useRef(false);
   const hasJustSaved = useRef(false);
@@ -90,6 +102,7 @@ export function useLiveField<Value>(
 
   function onChangeText(text: string): void {
     isFocused.current = true;
+    hideNotice(topic);
     typing.current ??= {before: value, saved: value, mergeKey: newId()};
     offer(text);
     if (refusal.current) save(typing.current.before, true);
@@ -107,6 +120,15 @@ export function useLiveField<Value>(
   // A field that is in order is not drawn again for another's keystroke.
   const formChanges = useFormChanges(count => refusal.current && count);
   useEffect(() => offerAgain(), [formChanges]);
+
+  // Closing a sheet looks like saving it. A field that feeds a button saves nothing by itself.
+  const sayIfDropped = useEffectEvent(() => {
+    const reason = refusal.current;
+    if (!reason || onValidity) return;
+    const message = format.intl.formatMessage(m.dropped, {label, reason});
+    showNotice({topic, message, tone: 'warning'});
+  });
+  useEffect(() => () => sayIfDropped(), []);
 
   function onBlur(): void {
     isFocused.current = false;
