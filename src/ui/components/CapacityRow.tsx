@@ -32,6 +32,8 @@ type Props = {
   /** Missing until the analysis has it. */
   figures: (Permitted & {permittedTyped?: number}) | undefined;
   status: AnalysisStatus;
+  /** A last line under the permitted occupancy. */
+  aside?: string;
   /** Before "-permitted" or "-safe-capacity". */
   testID: string;
 };
@@ -42,6 +44,7 @@ export function CapacityRow({
   hasExit,
   figures,
   status,
+  aside,
   testID,
 }: Props): ReactElement {
   const format = useFormatter();
@@ -59,9 +62,8 @@ export function CapacityRow({
       permitted < safeCapacity && permittedLimit !== 'ground'
         ? formatMessage(m.limited, {limit, ground: safeCapacity})
         : limit;
-    return typed === permitted
-      ? reason
-      : `${reason}\n${formatMessage(m.toType, {typed})}`;
+    const toType = typed !== permitted && formatMessage(m.toType, {typed});
+    return [reason, toType, permitted > 0 && aside].filter(Boolean).join('\n');
   }
 
   return hasExit ? (

@@ -6,6 +6,7 @@ import type {SiteFigures} from '../../core/analysis/results';
 import {describeExitLost} from '../../core/text/describeExitLost';
 import {terms} from '../../core/text/words';
 import {useProject} from '../contexts/ProjectContext';
+import {useCrewNote} from '../hooks/useCrewNote';
 import {useFormatter} from '../hooks/useFormatter';
 import {colours, space} from '../theme';
 import type {AnalysisStatus} from './Badge';
@@ -48,6 +49,7 @@ export function SiteFigureRows({site, status}: Props): ReactElement {
   const format = useFormatter();
   const {formatMessage} = format.intl;
   const plan = useProject(state => state.plan);
+  const crewNote = useCrewNote();
   const {targetClearMin, loseWorstExit} = plan.standard;
   const {nearestExitMin, worstExitLost: lost} = site;
   const isLateUnled = (nearestExitMin ?? 0) > targetClearMin;
@@ -93,6 +95,7 @@ export function SiteFigureRows({site, status}: Props): ReactElement {
         ground={site}
         hasExit={plan.exits.length > 0}
         figures={site}
+        aside={crewNote}
         status={status}
       />
     </>

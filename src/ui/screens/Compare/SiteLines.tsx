@@ -11,6 +11,7 @@ import {Badge} from '../../components/Badge';
 import {Section} from '../../components/Section';
 import {Text} from '../../components/Text';
 import {useProject} from '../../contexts/ProjectContext';
+import {useCrewNote} from '../../hooks/useCrewNote';
 import {useFormatter} from '../../hooks/useFormatter';
 import {useVerdict} from '../../hooks/useVerdict';
 import {colours} from '../../theme';
@@ -36,6 +37,7 @@ export function SiteLines({columns}: {columns: Column[]}): ReactElement {
   const format = useFormatter();
   const {formatMessage} = format.intl;
   const {standard, zones} = useProject(state => state.plan);
+  const crewNote = useCrewNote();
   const {targetClearMin} = standard;
   const target = formatMessage(m.target, {
     target: format.target(targetClearMin),
@@ -88,18 +90,22 @@ export function SiteLines({columns}: {columns: Column[]}): ReactElement {
       {line('population', ({capacity}) =>
         format.people(capacity.site.population),
       )}
-      {line('permitted', ({analysis}) => (
-        <>
-          <Text variant="strong">
-            {format.people(analysis?.site.permitted)}
-          </Text>
-          {analysis && (
-            <Text variant="note">
-              {formatMessage(limitWords[analysis.site.permittedLimit])}
+      {line(
+        'permitted',
+        ({analysis}) => (
+          <>
+            <Text variant="strong">
+              {format.people(analysis?.site.permitted)}
             </Text>
-          )}
-        </>
-      ))}
+            {analysis && (
+              <Text variant="note">
+                {formatMessage(limitWords[analysis.site.permittedLimit])}
+              </Text>
+            )}
+          </>
+        ),
+        crewNote,
+      )}
       {line('together', ({analysis}) => time(analysis?.site), target)}
       {line(
         'nearestExit',

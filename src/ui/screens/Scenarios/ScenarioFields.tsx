@@ -20,6 +20,7 @@ import {SwitchRow} from '../../components/SwitchRow';
 import {TextField} from '../../components/TextField';
 import {useProject} from '../../contexts/ProjectContext';
 import {useScenarioAnalysis} from '../../hooks/useAnalysis';
+import {useCrewNote} from '../../hooks/useCrewNote';
 import {useFormatter} from '../../hooks/useFormatter';
 import {useRecordEdit} from '../../hooks/useRecordEdit';
 import {colours, radius, space} from '../../theme';
@@ -39,6 +40,7 @@ const m = defineMessages({
 export function ScenarioFields({scenario}: {scenario: Scenario}): ReactElement {
   const format = useFormatter();
   const {formatMessage} = format.intl;
+  const crewNote = useCrewNote();
   const plan = useProject(state => state.plan);
   const edit = useProject(state => state.edit);
   const bind = useRecordEdit('scenarios', scenario);
@@ -93,6 +95,7 @@ export function ScenarioFields({scenario}: {scenario: Scenario}): ReactElement {
             ground={capacity.site}
             hasExit={plan.exits.length > 0}
             figures={analysis?.site}
+            aside={crewNote}
             status={status}
           />
           <FigureRow label={formatMessage(terms.verdict)}>
