@@ -63,7 +63,7 @@ export function ExitSheet({record, frame}: SheetProps<Exit>): ReactElement {
         />
         <OptionalName {...bind('name')} target={frame.target} />
       </Row>
-      {figures && (
+      {figures && figures.state !== 'fenced-in' && (
         <ExitUse
           typedM={record.widthM}
           figures={figures}

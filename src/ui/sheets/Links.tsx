@@ -1,6 +1,7 @@
 import {memo, useState, type ReactElement} from 'react';
 import {defineMessages, useIntl} from 'react-intl';
 
+import {isVehicleGate} from '../../core/objects/exit';
 import {setLinks} from '../../core/plan/exitLinks';
 import type {Exit, ObjectRef} from '../../core/plan/records';
 import {objectName} from '../../core/text/objectName';
@@ -61,7 +62,9 @@ export const Links = memo(function Links(props: Props): ReactElement {
   const linked = linkedIds(exits, props);
   // Those linked on opening come first; a row does not jump when it is ticked.
   const [first] = useState(linked);
-  const ids = listed.map(({id}) => id);
+  const ids = (
+    list === 'exits' ? exits.filter(exit => !isVehicleGate(exit)) : listed
+  ).map(({id}) => id);
 
   function link(others: string[], isLinked: boolean): void {
     edit(current =>
@@ -82,7 +85,7 @@ export const Links = memo(function Links(props: Props): ReactElement {
             variant="text"
             icon="done-all"
             label={intl.formatMessage(linkAll[list])}
-            disabled={linked.size === ids.length}
+            disabled={ids.every(id => linked.has(id))}
             onPress={() => link(ids, true)}
           />
         )

@@ -82,7 +82,12 @@ export function ZoneKeyFigures({zone, figures, status}: Props): ReactElement {
         onPress={() => setShowsWorking(!showsWorking)}
         style={({pressed}) => [styles.fullness, pressed && styles.pressed]}>
         <Meter
-          parts={[{value: zone.population, colour: colours.risk[zone.risk]}]}
+          parts={[
+            {
+              value: zone.population,
+              colour: isOver ? colours.danger : colours.risk[zone.risk],
+            },
+          ]}
           limit={zone.safeCapacity}
           scale={Math.max(zone.safeCapacity * 1.25, zone.population)}
         />

@@ -5,7 +5,7 @@ import {originOf, ownValuesLost} from '../../../core/checks/ownValues';
 import {withStandard} from '../../../core/plan/copies';
 import type {Standard} from '../../../core/plan/records';
 import {describeStandard} from '../../../core/text/describeStandard';
-import {standardName} from '../../../core/text/standardName';
+import {plainStandardName, standardName} from '../../../core/text/standardName';
 import {terms} from '../../../core/text/words';
 import {ListRow} from '../../components/ListRow';
 import {Sheet} from '../../components/Sheet';
@@ -60,7 +60,7 @@ export function StandardPicker({onClose}: {onClose: () => void}): ReactElement {
           title={
             standard.projectId
               ? formatMessage(m.own, {
-                  name: standardName(format.intl, standard),
+                  name: plainStandardName(format.intl, standard),
                 })
               : standardName(format.intl, standard)
           }
