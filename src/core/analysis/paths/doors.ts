@@ -52,6 +52,8 @@ const SHORTEST_STRETCH_M = 0.2;
 const DOOR_SPACING_M = 1;
 const MOST_DOORS_IN_STRETCH = 9;
 const DIRECTIONS = 180;
+/** A wall whose line passes this near a point is seen edge on, and rounding would place a hit on it anywhere. */
+const EDGE_ON_M = 1e-7;
 
 /** Whether anything but a gate's own sides meets at the vertex. */
 function isOnObstacle(vertex: Vertex): boolean {
@@ -175,7 +177,8 @@ function narrowestThrough(
     .flatMap(edgesOf)
     .filter(
       ({covers, from, next}) =>
-        covers & stops && turn(from, next.from, spot) > 0,
+        covers & stops &&
+        turn(from, next.from, spot) > EDGE_ON_M * distance(from, next.from),
     )
     .map(({from, next}) => [from, next.from] as [Point, Point])
     .filter(wall => footOn(wall, spot).offM < reachM);
