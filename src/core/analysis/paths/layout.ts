@@ -10,7 +10,7 @@ import {isClear, layLine} from './connect';
 import {findCorners, type Corners} from './corners';
 import {flowLimits} from './flowLimits';
 import {linesAcrossFlares} from './flares';
-import {closeNarrowGaps, gapsAt, verticesOf} from './gaps';
+import {closeNarrowGaps, gapsAt, MIN_GAP_M, verticesOf} from './gaps';
 import {GATE, GATES_OPEN, OFF_GROUND, SOLID, type Mesh} from './mesh';
 import {obstacleMesh} from './obstacleMesh';
 import {blocksOf, roomsOf, type Rooms} from './rooms';
@@ -76,9 +76,9 @@ export function* walledMesh(
   return mesh;
 }
 
-/** Closing an exit shuts a gap that one blockage could, or that the exit fills. */
+/** Closing an exit shuts a gap that one blockage could, or that the exit leaves no way through. */
 export const shutsUpToM = ({widthM}: FreeExit): number =>
-  Math.max(widthM, BLOCKABLE_M - 1e-3);
+  Math.max(widthM + MIN_GAP_M, BLOCKABLE_M) - 1e-3;
 
 /** The lines between barriers and structures that limit the people on a stage. */
 function* linesOnStages(
@@ -88,14 +88,14 @@ function* linesOnStages(
 ): Steps<Line[]> {
   if (stages.length === 0) return [];
   const corners = yield* findCorners(mesh, [SOLID]);
-  const isOnStage = (points: Point[], marginM: number): boolean =>
-    itemsNear(stages, boxOf(points, marginM)).length > 0;
+  const isByStage = (at: Point): boolean =>
+    itemsNear(stages, boxOf([at], BLOCKABLE_M / 2)).length > 0;
   const lines = yield* shortestLines(corners, longestM, {
-    from: corners.all.filter(({at}) => isOnStage([at], NARROW_M)),
+    from: corners.all.filter(({at}) => isByStage(at)),
   });
   return lines.filter(
     ({ends: [a, b], endsOnGate}) =>
-      !endsOnGate && isOnStage([between(a.at, b.at, 0.5)], NARROW_M),
+      !endsOnGate && isByStage(between(a.at, b.at, 0.5)),
   );
 }
 
