@@ -35,12 +35,11 @@ export function queuesOf(
   ).map((flow, opening) => flow / problem.capacities[opening]!);
   const rankOf = (opening: number): number =>
     fullness[opening]! + (isPreferred(opening) ? PREFERENCE : 0);
-  const full = [
-    ...trafficThrough(
-      traffic,
-      fullness.map(own => own >= FULL),
-    ),
-  ].sort(([a], [b]) => rankOf(b) - rankOf(a));
+  const through = trafficThrough(
+    traffic,
+    fullness.map(own => own >= FULL),
+  );
+  const full = [...through].sort(([a], [b]) => rankOf(b) - rankOf(a));
 
   const counted = new Set<Traffic>();
   const together = createComponents(groups.count);
@@ -66,6 +65,16 @@ export function queuesOf(
       groups: held.map(([group]) => group),
       traffic: fresh,
     });
+  }
+  // Those who only pass by one opening still count, if their group waits at another beside it.
+  for (const queue of queues) {
+    for (const each of through.get(queue.openings[0]!)!) {
+      if (counted.has(each)) continue;
+      if (together.of(groupOf(each)) !== together.of(queue.groups[0]!))
+        continue;
+      counted.add(each);
+      queue.traffic.push(each);
+    }
   }
   return [
     ...groupBy(queues, queue => together.of(queue.groups[0]!)).values(),
