@@ -101,6 +101,8 @@ const CUT_OFF = [
     [zone([25, 1, 10, 4], 100)], [fence('0,0 40,0 40,25 0,0')], [exit(0, 0, 2)]],
   ['a closed exit half-way along its passage',
     [field(100)], [fence('80,21.25 40,21.25 40,40 0,40 0,0 40,0 40,18.75 80,18.75')], [exit(60, 20, 2, [0], false), exit(120, 20, 2)]],
+  ['a closed exit that leaves 0.3 m of a wide gap',
+    [field(100)], [penWithGap(12.3)], [exit(40, 20, 12, [0], false), exit(60, 20, 2)]],
   ['a fence just inside the edge of its stage',
     [stage([-0.3, -0.3, 40.6, 40.6], 100)], [PEN], [exit(60, 20, 2)]],
   ['a closed pen on one corner of its stage',
@@ -207,3 +209,23 @@ test('when a lost exit shuts its gap, people walk round to the exit beyond', () 
     expect(site.worstExitLost.tClearMin).toBeLessThan(3);
   }
 });
+
+test.each(['ga', 'stage'])(
+  'a field is not held to the limit of a pen (%s) for the few who stand in its doorway',
+  type => {
+    const zones = [
+      zone([-20, -20, 80, 80], 1000),
+      zone([0, 0, 40, 40], 200, {type}),
+    ];
+    const exits = [-20, 60].flatMap(x =>
+      [0, 40].map(y => exit(x, y, 2, [0, 1])),
+    );
+    for (const analysis of analyses(zones, [penWithGap(2)], exits)) {
+      const [outside, inside] = analysis.zones;
+      expect(inside.permitted).toBeGreaterThanOrEqual(57);
+      expect(inside.permitted).toBeLessThanOrEqual(60);
+      // Three exits of the four pass 492 a minute, for over nine minutes.
+      expect(outside.permitted).toBeGreaterThan(9 * 492 - 60);
+    }
+  },
+);

@@ -21,8 +21,6 @@ type Limit = Row<PermittedLimit>;
 const TO_SPARE = {time: 0.994, width: 0.998};
 /** Routes that were made for this multiple of the time allowed are a poor start. */
 const FAR_OVER = 1.25;
-/** How far the zones may grow on one set of routes, by the number of losses. */
-const SUITS_UP_TO = {few: 1.06, many: 1.15};
 /** The room that the worst loss gives up, so that those nearly as bad are quickly met. */
 const MARGIN = {few: 0, many: 0.01};
 /** As shares of a zone's people, and of an empty zone's safe capacity. */
@@ -203,7 +201,7 @@ function* sharesOf(
         fewest: shares[zone]!.people,
         weight:
           turnOf(zone) !== turn ? 0 : turn < 2 ? population : safeCapacity,
-        most: most[zone]!,
+        most: turnOf(zone) < turn ? shares[zone]!.people : most[zone]!,
       }));
       if (claims.every(claim => claim.weight * claim.most === 0)) continue;
       const next = yield* fairShares(
@@ -212,7 +210,6 @@ function* sharesOf(
         {
           from: passes && turn < 2 ? 1 : 0,
           finest: turn < 2 ? FINEST.occupied : FINEST.empty,
-          suitsUpTo: SUITS_UP_TO[amount],
           onProgress,
         },
       );

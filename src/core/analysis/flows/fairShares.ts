@@ -3,7 +3,7 @@
  * in proportion to its weight, until a row that it is in is full. The rest go on.
  */
 import {least} from '../../geometry/vectors';
-import {greatestOf} from '../../lists';
+import {greatestOf, indexesOf, sumOf} from '../../lists';
 import type {Steps} from '../../steps';
 
 /** A group has `fewest` + `weight` × level people, up to `most`. */
@@ -20,15 +20,11 @@ export type Row<Reason> = {
 /** Rows that hold together. Where they come from routes, better routes give looser rows. */
 export type Rule<Reason> = {
   rows: () => Row<Reason>[];
-  /**
-   * New rows that suit these people, and how to keep them. With `justFit`, any
-   * rows that fit them will do. Groups that have stopped will not grow.
-   */
+  /** New rows that fit these people, or else come as near as can be, and how to keep them. Held groups need not be moved. */
   improve?: (
     people: number[],
-    hasStopped: boolean[],
-    justFit: boolean,
-  ) => Steps<{rows: Row<Reason>[]; isBest: boolean; keep: () => void}>;
+    isHeld: boolean[],
+  ) => Steps<{rows: Row<Reason>[]; keep: () => void}>;
 };
 
 export type Share<Reason> = {people: number; reason: Reason | null};
@@ -36,22 +32,28 @@ export type Share<Reason> = {people: number; reason: Reason | null};
 export type Filling = {
   /** No group stops below this level. */
   from: number;
-  /** Rows that were made for one level are taken as the best up to this multiple of it. */
-  suitsUpTo: number;
   /** Levels closer than this are not told apart. */
   finest: number;
   onProgress: (share: number) => void;
 };
 
-/** A rule is only asked to fit a level this near to its own. */
-const NEAR_LEVEL = 3;
+/** With no other level to aim for, a rule tries this multiple of its own, and then its square. */
+const FIRST_STRIDE = 1.3;
 /** A rule aims this far past another's level, so that the other is the one that stops people. */
 const JUST_PAST = 1.001;
-/** As a share of the largest part. Looking costs a search each time, so it is only done among a few groups. */
-const SMALL_PART = 0.25;
+/** A group has a slight part in a row if each of its people counts under this share of another's. */
+const SLIGHT = 0.005;
+/** The greatest share of a row that is left for such groups. */
+const MOST_LEFT = 0.04;
 export const FEW_GROUPS = 12;
-/** Among many groups, better routes are not sought for those who could grow by less than this. */
-const WORTH_GAINING = 1.025;
+/**
+ * As multiples of a level: how near a rule is brought to its best, how far its rows are then taken as
+ * the best after others stop, and the least gain for which better rows are sought.
+ */
+const CARE = {
+  few: {closeness: 1.01, suitsUpTo: 1, worthGaining: 1},
+  many: {closeness: 1.02, suitsUpTo: 1.1, worthGaining: 1.025},
+};
 const ROUNDING = 1e-9;
 
 export function loadOf({groups, each}: Row<unknown>, people: number[]): number {
@@ -65,10 +67,11 @@ export function loadOf({groups, each}: Row<unknown>, people: number[]): number {
 export function* fairShares<Reason>(
   claims: Claim[],
   rules: Rule<Reason>[],
-  {from, suitsUpTo, finest, onProgress}: Filling,
+  {from, finest, onProgress}: Filling,
 ): Steps<Share<Reason>[]> {
   let level = from;
-  const isFew = claims.length <= FEW_GROUPS;
+  const {closeness, suitsUpTo, worthGaining} =
+    CARE[claims.length > FEW_GROUPS ? 'many' : 'few'];
   const reasons = claims.map((): Reason | null => null);
   /** By group: the level at which it stops. */
   const stops = claims.map(({fewest, weight, most}) =>
@@ -107,114 +110,104 @@ export function* fairShares<Reason>(
     return found;
   }
 
+  function fullestAt(at: number, rows: Row<Reason>[]): number {
+    const people = allAt(at);
+    return greatestOf(rows, row => loadOf(row, people) / row.room);
+  }
+
   const states = rules.map(rule => ({
     rule,
     /** It fills no sooner than this, since groups that stop only leave more room. */
     atLeast: -Infinity,
     bestUpTo: rule.improve ? -Infinity : Infinity,
-    hasTriedToFit: false,
   }));
 
   type State = (typeof states)[number];
-  const stoppedBy = claims.map((): State | null => null);
+  const stoppedBy = claims.map((): Rule<Reason> | null => null);
 
-  /** Asks a rule for rows that suit a level, and keeps them if they are no worse. */
-  function* ask(
-    state: State,
-    aim: number,
-    isHeld: boolean[],
-    justFit: boolean,
-  ): Steps<{isBest: boolean; isBetter: boolean}> {
-    const {rows, isBest, keep} = yield* state.rule.improve!(
-      allAt(aim),
-      isHeld,
-      justFit,
-    );
-    const people = allAt(level);
-    const fullestOf = (some: Row<Reason>[]): number =>
-      greatestOf(some, row => loadOf(row, people) / row.room);
+  // A group's own limits are known at once, so other rules need not be raised to each in turn.
+  for (const row of rules.flatMap(rule => (rule.improve ? [] : rule.rows()))) {
+    const group = row.groups[0]!;
+    const at = row.groups.length === 1 ? levelOf(row) : Infinity;
+    if (at === Infinity) continue;
+    stops[group] = Math.max(from, at);
+    reasons[group] = row.reason;
+  }
+
+  /** Asks a rule for rows that fit a level, keeps them if they are no worse, and says how full they are there. */
+  function* ask(state: State, aim: number): Steps<number> {
+    // Groups that something else stopped may be able to make room under this rule.
+    const isHeld = stoppedBy.map(by => by === state.rule);
+    const {rows, keep} = yield* state.rule.improve!(allAt(aim), isHeld);
     const next = tightest(rows).level;
-    const isBetter =
+    const allowed = Math.max(1, fullestAt(level, state.rule.rows()));
+    if (
       next >= state.atLeast &&
-      fullestOf(rows) <=
-        Math.max(1, fullestOf(state.rule.rows())) * (1 + ROUNDING);
-    if (isBetter) {
+      fullestAt(level, rows) <= allowed * (1 + ROUNDING)
+    ) {
       keep();
       state.atLeast = next;
     }
-    return {isBest, isBetter};
+    return fullestAt(aim, rows);
   }
 
-  /** Improves a rule until it fits the level at which another is sure to stop somebody, or is at its best. */
+  /** Raises a rule, by bisection, until another is sure to stop somebody first or it is at its best. */
   function* improve(state: State): Steps<void> {
-    for (let goesOn = true; goesOn;) {
-      const at = Math.max(level, state.atLeast);
-      const sure = least(states, ({atLeast, bestUpTo}) =>
-        atLeast <= bestUpTo ? atLeast : Infinity,
-      );
-      const sureAt =
-        Math.max(level, sure?.atLeast ?? Infinity) * JUST_PAST +
-        Number.MIN_VALUE;
-      if (at >= sureAt || at <= state.bestUpTo || at === Infinity) return;
-      const justFit = !state.hasTriedToFit && sureAt <= NEAR_LEVEL * at;
-      const aim = Math.max(justFit ? sureAt : at, finest);
-      const hasStopped = stops.map(stop => stop <= level);
-      let {isBest, isBetter} = yield* ask(state, aim, hasStopped, justFit);
-
-      // Groups that something else stopped may be able to make room under this rule.
-      const isHeld = stoppedBy.map(by => by === state);
-      if (
-        isBest &&
-        isFew &&
-        hasStopped.some(
-          (has, group) => has && !isHeld[group] && peopleAt(level, group) > 0,
-        )
-      ) {
-        const freed = yield* ask(state, aim, isHeld, justFit);
-        if (freed.isBetter)
-          ({isBest} = yield* ask(state, aim, hasStopped, justFit));
-        isBetter ||= freed.isBetter;
+    const reached = ({atLeast}: State): number => Math.max(level, atLeast);
+    const sureAt = Math.min(
+      ...states.filter(other => reached(other) <= other.bestUpTo).map(reached),
+    );
+    let atMost = Infinity;
+    let stride = FIRST_STRIDE;
+    while (state.atLeast <= sureAt && state.atLeast < Infinity) {
+      const at = reached(state);
+      if (atMost <= at * closeness + finest) {
+        state.bestUpTo = at * suitsUpTo + finest;
+        return;
       }
-
-      // A try that gained nothing would gain nothing again.
-      state.hasTriedToFit = justFit && (isBest || state.atLeast <= at);
-      if (!justFit || (isBest && isBetter && state.atLeast * suitsUpTo >= aim))
-        state.bestUpTo = Math.max(aim * suitsUpTo, aim + finest);
-      goesOn = isBest;
+      const hoped = sureAt < Infinity ? sureAt * JUST_PAST : at * stride;
+      const aim = Math.max(finest, Math.min(hoped, (at + atMost) / 2));
+      const fullest = yield* ask(state, aim);
+      // No load falls faster than the level does.
+      if (state.atLeast < aim) atMost = aim / Math.max(1, fullest);
+      stride *= stride;
     }
   }
 
-  /** By group: the level at which a fixed row of its own stops it. */
-  const ceilings = claims.map(() => Infinity);
-  for (const row of rules.flatMap(rule => (rule.improve ? [] : rule.rows()))) {
-    const [group] = row.groups;
-    if (row.groups.length === 1)
-      ceilings[group!] = Math.min(ceilings[group!]!, levelOf(row));
+  /** Whether better routes are worth finding for those in a row that fills at this level. */
+  function couldGain({groups}: Row<Reason>, at: number): boolean {
+    const totalAt = (each: number): number => sumOf(allAt(each), own => own);
+    // What a queue's last few could gain is only what the others left over.
+    if (
+      groups.some(group => stoppedBy[group]?.improve) &&
+      totalAt(Infinity) < totalAt(at) * worthGaining
+    )
+      return false;
+    return groups.some(
+      group => stops[group]! > Math.max(level, at * worthGaining),
+    );
   }
 
-  /** Whether better routes are worth finding for those in a row that fills at this level. */
-  const couldGain = ({groups}: Row<Reason>, at: number): boolean =>
-    isFew ||
-    groups.some(
-      group => stops[group]! > level && ceilings[group]! > at * WORTH_GAINING,
+  /** Stops the groups in a full row. */
+  function stopAt(
+    {groups, each, room, reason}: Row<Reason>,
+    rule: Rule<Reason>,
+  ): void {
+    const grows = (group: number): boolean => stops[group]! > level;
+    const slight =
+      SLIGHT * greatestOf(groups, (group, i) => (grows(group) ? each[i]! : 0));
+    // A field must not stop with its pen for the few who stand in the doorway, so the pen leaves room for them.
+    const wanted = sumOf(indexesOf(groups), i =>
+      each[i]! < slight && stoppedBy[groups[i]!] === null
+        ? each[i]! * (claims[groups[i]!]!.most - peopleAt(level, groups[i]!))
+        : 0,
     );
-
-  /** Stops the groups in a full row. One with a small part in it may have other routes, and is first sent to look. */
-  function stopAt({groups, each, reason}: Row<Reason>, state: State): void {
-    const parts = groups.map((group, i) =>
-      stops[group]! > level ? each[i]! * peopleAt(level + finest, group) : 0,
-    );
-    const mayLook = state.rule.improve && isFew;
-    const small = mayLook ? SMALL_PART * greatestOf(parts, part => part) : 0;
+    const left = wanted > 0 ? Math.min(MOST_LEFT, wanted / room) : 0;
     groups.forEach((group, i) => {
-      if (stops[group]! <= level) return;
-      if (parts[i]! < small) {
-        state.bestUpTo = -Infinity;
-      } else {
-        stops[group] = level;
-        reasons[group] = reason;
-        stoppedBy[group] = state;
-      }
+      if (!grows(group) || each[i]! < slight) return;
+      stops[group] = Math.max(from, level * (1 - left));
+      reasons[group] = reason;
+      stoppedBy[group] = rule;
     });
   }
 
@@ -236,7 +229,7 @@ export function* fairShares<Reason>(
       yield* improve(state);
     } else {
       level = Math.max(level, now.level);
-      stopAt(now.row!, state);
+      stopAt(now.row!, state.rule);
       onProgress(stops.filter(stop => stop <= level).length / stops.length);
     }
   }

@@ -95,12 +95,12 @@ export function* flowRule<Reason>(
       kept = yield* linesOf(kept.routing, kept.spare);
       return false;
     },
-    *improve(people, hasStopped, justFit) {
-      const stopped = people.map((own, group) => (hasStopped[group] ? own : 0));
+    *improve(people, isHeld) {
+      const stopped = people.map((own, group) => (isHeld[group] ? own : 0));
       const keepsRoutes = people.map(() => false);
       for (const row of kept.rows) {
         if (loadOf(row, stopped) < NEARLY_FULL * row.room) continue;
-        for (const group of row.groups) keepsRoutes[group] = hasStopped[group]!;
+        for (const group of row.groups) keepsRoutes[group] = isHeld[group]!;
       }
       const problem = problemFor(people);
       const {routing, isBest} = yield* steadyFlows(
@@ -110,13 +110,13 @@ export function* flowRule<Reason>(
             )
           : problem,
         kept.routing,
-        {withinMin, enough: justFit ? 1 : 0, isWarm: true},
+        {withinMin, enough: 1, isWarm: true},
       );
       const next = yield* linesOf(
         routing,
         isBest && !keepsRoutes.includes(true) ? margin : 0,
       );
-      return {rows: next.rows, isBest, keep: () => void (kept = next)};
+      return {rows: next.rows, keep: () => void (kept = next)};
     },
   };
 }

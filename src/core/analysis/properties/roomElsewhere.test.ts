@@ -44,6 +44,40 @@ test.each([
   },
 );
 
+// The figures are those of a linear programme over each parcel's routes to all its exits.
+test.each([
+  [53, 2, 1879],
+  [55, 4, 2203],
+  [75, 0, 1586],
+])(
+  'on grid %d, zone %d grows on past zones that share only some of its gates',
+  (seed, zone, most) => {
+    const dice = diceOf(seed);
+    const sketch = randomPlots(dice);
+    const plan = planFrom({
+      ...sketch,
+      zones: sketch.zones.map(own => ({
+        ...own,
+        population: dice.whole(100, 1500),
+      })),
+      standard: {
+        loseWorstExit: dice.chance(0.6),
+        targetClearMin: dice.oneOf([6, 10]),
+        exitsNeeded: [[600, 2]],
+      },
+    });
+    const {zones} = analyse(plan);
+    expect(zones[zone].permitted).toBeGreaterThan(0.95 * most);
+    expect(findingsTypedIn(plan, zones)).toEqual([]);
+  },
+);
+
+test('a queue at every exit holds everybody', () => {
+  const {site, exits, bottlenecks} = figuresOf(randomPlots(diceOf(37)));
+  expect(bottlenecks[0].openings).toHaveLength(exits.length);
+  expect(bottlenecks[0].people).toBe(site.population);
+});
+
 test('permitted figures pass where routes cross one line twice', () => {
   const plan = planOfSeed(172, {peoplePerExitM: 200});
   const {zones, site} = analyse(plan);
