@@ -84,7 +84,8 @@ function gateWidthAt({places, gates}: Survey, at: Point): number {
   const exit = least(indexesOf(gates), i => {
     const gate = gates[i];
     const offM = gate ? footOn(gate.mouth, at).offM - gate.thicknessM / 2 : NaN;
-    return offM <= IN_GAP_M ? offM : Infinity;
+    // Of two gates on one spot, the open one is the nearer.
+    return offM <= IN_GAP_M ? offM + (places[i] ? 0 : HAIR_M) : Infinity;
   });
   if (exit === undefined) return Infinity;
   const place = places[exit];

@@ -24,8 +24,34 @@ test.each([
     {zones: [crowd, {...beside, type: 'stage'}], exits},
     [],
   ],
+  [
+    'a gate where two fences cross is in the longer',
+    {
+      zones: [crowd, spare],
+      barriers: ['50,-5 50,65', '0,0 100,0 100,60 0,60 0,0'].map(line => ({
+        line: pairs(line),
+      })),
+      exits,
+    },
+    [],
+  ],
   ['a pen with one gap may hold the one-exit limit', pen(60), []],
   ['it may not hold one more', pen(61), ['one-way-out']],
+  [
+    'a gap that a stage runs through is one way out',
+    {
+      ...pen(0),
+      zones: [
+        {...crowd, population: 0},
+        {
+          rings: [pairs('39,15 41,15 41,24 49,24 49,39 31,39 31,24 39,24')],
+          type: 'stage',
+          population: 150,
+        },
+      ],
+    },
+    ['one-way-out'],
+  ],
   [
     'a closed exit on a stage shuts the gap that it stands in',
     {
@@ -37,5 +63,20 @@ test.each([
 ])('%s, wherever the site is', (_, drawn, findings) => {
   holds(5, placements, placement => {
     expect(checked(planOf(drawn, placement)).findings).toEqual(findings);
+  });
+});
+
+test('the field round a pen is not named among those whom the pen traps', () => {
+  const {soleWays} = checked(planOf(pen(200))).analysis.waysOut;
+  expect(soleWays).toMatchObject([{zoneIds: ['zones1'], people: 200}]);
+});
+
+test('two gaps in one side of a pen are two ways out, at any angle', () => {
+  const barriers = ['40,20 50,20 50,40 30,40 30,20 32,20', '34,20 38,20'].map(
+    line => ({line: pairs(line)}),
+  );
+  holds(30, placements, placement => {
+    const plan = planOf({...pen(200), barriers}, placement);
+    expect(checked(plan).findings).toEqual([]);
   });
 });

@@ -1,6 +1,13 @@
+import {itemsNear} from '../../geometry/nearby';
+import {boxOf} from '../../geometry/planar';
+import {footOn} from '../../geometry/stations';
 import {distinct, groupBy, sumOf} from '../../lists';
 import {createMemo} from '../../memo';
 import type {Steps} from '../../steps';
+import {MIN_GAP_M} from '../paths/gaps';
+import type {Layout} from '../paths/layout';
+import {spotAt} from '../paths/locate';
+import {STAGE} from '../paths/mesh';
 import {connectionsOf, type Connections} from '../paths/rooms';
 import type {Site} from './site';
 import {servedBy} from './reached';
@@ -64,18 +71,56 @@ function trappedIn(
   });
 }
 
+const SAME_LINE_M = 1e-3;
+
+/**
+ * Each cross-section that divides the ground, and all that closing it shuts. Over a
+ * stage, that is also the shorter ones on its line. A line with two others on it runs
+ * along the obstacle between them, and only rounding makes it one over free ground.
+ */
+function dividingLines({
+  mesh,
+  rooms,
+  sections,
+}: Layout): {section: number; shut: number[]}[] {
+  const laid = distinct(rooms.links.map(({section}) => section)).map(
+    section => {
+      const {a, b, widthM, divides} = sections[section]!;
+      return {
+        section,
+        widthM,
+        divides,
+        ends: [a, b],
+        box: boxOf([a, b], SAME_LINE_M),
+      };
+    },
+  );
+  return laid.flatMap(({section, widthM, divides, ends, box}) => {
+    if (!divides) return [];
+    const parts = itemsNear(laid, box).filter(
+      other =>
+        other.widthM < widthM - MIN_GAP_M &&
+        other.ends.every(end => footOn(ends, end).offM < SAME_LINE_M),
+    );
+    const toStage = parts.filter(part =>
+      part.ends.some(end => spotAt(mesh, end, STAGE)),
+    );
+    return parts.length - toStage.length > 1
+      ? []
+      : {section, shut: [section, ...toStage.map(part => part.section)]};
+  });
+}
+
 const knownTraps = createMemo<Trap[]>();
 
 /** One for each separate exit, in order, and then each cross-section that traps anybody. */
 export function trapsOf(site: Site): Steps<Trap[]> {
   return knownTraps.steps([site.zones], function* () {
     const {layout, places, separateExits} = site.survey;
-    const {rooms, sections} = layout;
+    const {rooms} = layout;
     const closable = new Set(places.flatMap(place => place?.gaps ?? []));
-    const dividing = distinct(rooms.links.map(({section}) => section)).filter(
-      section => sections[section]!.divides,
-    );
-    for (const section of dividing) closable.add(section);
+    const dividing = dividingLines(layout);
+    for (const {shut} of dividing) for (const one of shut) closable.add(one);
 
     // Rooms that no one closing can divide are taken together from the start.
     const always = connectionsOf(rooms, section => !closable.has(section));
@@ -95,8 +140,8 @@ export function trapsOf(site: Site): Steps<Trap[]> {
       });
       yield;
     }
-    for (const section of dividing) {
-      const stands = trappedIn(site, crowds, without([section]), []);
+    for (const {section, shut} of dividing) {
+      const stands = trappedIn(site, crowds, without(shut), []);
       if (stands.length > 0) traps.push({exits: [], section, stands});
       yield;
     }

@@ -26,10 +26,13 @@ const wholePeopleIn = (site: Site, stands: Stand[]): number =>
 export const isOverOneExit = (site: Site, stands: Stand[]): boolean =>
   wholePeopleIn(site, stands) > oneExitLimit(site.plan.standard);
 
-const zonesOf = ({capacity}: Site, stands: Stand[]): number[] =>
-  distinct(stands.map(({zone}) => zone))
-    .filter(zone => capacity[zone]!.population > 0)
+function zonesOf(site: Site, stands: Stand[]): number[] {
+  const zones = [...groupBy(stands, ({zone}) => zone)];
+  const named = zones.filter(([, own]) => wholePeopleIn(site, own) > 0);
+  return (named.length > 0 ? named : zones)
+    .map(([zone]) => zone)
     .sort((a, b) => a - b);
+}
 
 const crowdingBehind = (
   site: Site,

@@ -149,11 +149,15 @@ export function gateAt(
         foot.offM <= barrier.widthM / 2 + GATE_M + ROUNDING_M &&
         !isPastEnd(barriers, barrier.line, at),
     );
-  // Where one barrier ends against another, the gate is in the one that runs on.
-  const nearest = least(beside, ({barrier: {line}, foot}) =>
+  // Where barriers meet, the gate is in the one that runs on, or else in the longer.
+  const awayM = beside.map(({barrier: {line}, foot}) =>
     [line[0]!, line.at(-1)!].some(end => distance(end, foot.at) < SAME_LINE_M)
-      ? foot.offM + ROUNDING_M
+      ? foot.offM + 2 * ROUNDING_M
       : foot.offM,
+  );
+  const nearest = least(
+    beside.filter((_, i) => awayM[i]! < Math.min(...awayM) + ROUNDING_M),
+    ({barrier}) => -Math.round(stationsOf(barrier.line).at(-1)! / ROUNDING_M),
   );
   if (!nearest) return null;
 
