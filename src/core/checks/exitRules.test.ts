@@ -80,3 +80,23 @@ test('two gaps in one side of a pen are two ways out, at any angle', () => {
     expect(checked(plan).findings).toEqual([]);
   });
 });
+
+test.each([
+  ['the rim beyond the fence holds nobody', exits],
+  ['losing an exit shuts its gap', [...exits, door(40, 20, 4, both)]],
+])('on a fenced stage, as on the ground, %s', (_, all) => {
+  const [onStage, onGround] = ['stage', 'ga'].map(type => {
+    const plan = planOf({
+      zones: [
+        spare,
+        {rings: [rectangle(29.7, 19.7, 20.6, 20.6)], population: 800, type},
+      ],
+      barriers: ['42,20 50,20 50,40 41,40', '38,20 30,20 30,40 40,40'].map(
+        line => ({line: pairs(line), thicknessM: 0.1}),
+      ),
+      exits: all,
+    });
+    return checked(plan).analysis.site.worstExitLost.tClearMin;
+  });
+  expect(onStage / onGround).toBeGreaterThan(0.98);
+});

@@ -1,6 +1,4 @@
 import type {Frame, Point} from '../../geometry/frame';
-import {itemsNear} from '../../geometry/nearby';
-import {boxOf, ringsContain} from '../../geometry/planar';
 import type {Exit, Plan, Scenario} from '../../plan/records';
 import type {Steps} from '../../steps';
 import {gateAt, type Gate} from '../ground/gates';
@@ -36,12 +34,7 @@ export const isOpenIn = ({id, enabled}: Exit, scenario: Scenario): boolean =>
 /** The barriers that closing an exit adds. A closed gate leaves its own barrier whole. */
 export function closedAs(drawn: Obstacles, {at, widthM}: FreeExit): Strip[] {
   if (gateAt(drawn.barriers, at, widthM)) return [];
-  const exit = {at: offWalls(drawn, at), widthM};
-  // A stage is no obstacle to those who stand on it.
-  const isOnStage = itemsNear(drawn.stages, boxOf([exit.at])).some(({rings}) =>
-    ringsContain(rings, exit.at),
-  );
-  return barriersShutBy(isOnStage ? {...drawn, stages: []} : drawn, exit);
+  return barriersShutBy(drawn, {at: offWalls(drawn, at), widthM});
 }
 
 /** The obstacles, with the gaps shut that closed exits stand in. */

@@ -99,14 +99,21 @@ export function* closeNarrowGaps(
   }
 }
 
+/** Whether a line runs through a shorter one, and so on along an obstacle's face. */
+const holds = ({ends: [a, b], widthM}: Line, other: Line): boolean =>
+  other.widthM < widthM - MIN_GAP_M &&
+  other.ends.every(
+    ({at}) => widthOf(distance(at, nearestOnSegment(at, a.at, b.at))) === 0,
+  );
+
 /** The gaps, up to a width, that something at this point stands in. Narrowest first. */
 export function gapsAt(mesh: Mesh, point: Point, widestM: number): Line[] {
-  const spot = spotAt(mesh, point);
+  const spot = spotAt(mesh, point, FREE | STAGE);
   if (!spot) return [];
-  const near = facesIn(mesh, boxOf([point], widestM + IN_GAP_M), FREE);
-  const corners = finish(
-    findCorners(mesh, [OFF_GROUND], near.flatMap(edgesOf)),
-  );
+  // A stage is no obstacle to those who stand on it.
+  const walls = OFF_GROUND & ~spot.face.cover;
+  const near = facesIn(mesh, boxOf([point], widestM + IN_GAP_M), ~walls);
+  const corners = finish(findCorners(mesh, [walls], near.flatMap(edgesOf)));
   const lines = finish(shortestLines(corners, widestM));
   const passage = passageAt(mesh, point, widestM + MIN_GAP_M);
   if (passage) {
@@ -128,7 +135,7 @@ export function gapsAt(mesh: Mesh, point: Point, widestM: number): Line[] {
         line.widthM <= widestM &&
         offM <= IN_GAP_M &&
         // Aimed a little way along the line, so as not to graze its end.
-        sees(spot, between(nearest, between(a, b, 0.5), 0.01));
+        sees(spot, between(nearest, between(a, b, 0.5), 0.01), walls);
       return standsIn ? {line, offM} : [];
     })
     .sort((a, b) => a.line.widthM - b.line.widthM);
@@ -137,7 +144,8 @@ export function gapsAt(mesh: Mesh, point: Point, widestM: number): Line[] {
     .filter(
       ({line, offM}) =>
         line.widthM <= SAME_OPENING * found[0]!.line.widthM ||
-        widthOf(offM - nearestM) === 0,
+        (widthOf(offM - nearestM) === 0 &&
+          !found.some(other => holds(line, other.line))),
     )
     .map(({line}) => line);
 }

@@ -19,8 +19,8 @@ import {piecesNear, type ZoneOutline} from '../ground/shapes';
 import {cellOf, NO_AREA_M2, type Cell} from './cells';
 import {MIN_GAP_M} from './gaps';
 import type {Layout} from './layout';
-import {facesIn} from './locate';
-import {FREE, STAGE, wallsFor, type Face} from './mesh';
+import {edgesOf, facesIn} from './locate';
+import {FREE, SOLID, STAGE, wallsFor, type Face} from './mesh';
 
 /** Where a zone's people stand. `rings` holds the cells, and maybe obstacles too. */
 export type OwnGround = {rings: Region; cells: Cell[]};
@@ -110,7 +110,11 @@ export function* ownGround(
   );
   const cells = cellsOf(faces, drawn);
   const thin = cells.filter(cell => hugsWall(cell, drawn));
+  // A stage's outline is in the mesh, so its rim beyond a fence is whole triangles and shows no thin cell.
+  const mayHaveRim =
+    zone.isStage && faces.flatMap(edgesOf).some(({covers}) => covers & SOLID);
   const isPlain =
+    !mayHaveRim &&
     drawn.length === 1 &&
     regionArea(rings) - regionArea(drawn) < TOUCHING_M2 &&
     !comesToPoint(drawn[0]!);
