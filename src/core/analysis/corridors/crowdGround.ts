@@ -1,4 +1,9 @@
-import {difference, intersection, type Region} from '../../geometry/clip';
+import {
+  difference,
+  intersection,
+  regionArea,
+  type Region,
+} from '../../geometry/clip';
 import type {Piece} from '../../geometry/coverage';
 import type {Point} from '../../geometry/frame';
 import {itemsNear} from '../../geometry/nearby';
@@ -17,6 +22,7 @@ import {ringsOf, type Surroundings} from './solids';
 export const JOINS_M = 0.1;
 const JOINT_SIDES = 32;
 const HAIR_M = 0.01;
+const SPECK_M2 = 0.01;
 
 const joints = createMemo<Piece>();
 
@@ -60,8 +66,7 @@ const slantEndsOf = (lanes: Strip[], crowds: Area[]): Piece[] =>
         return (
           near.some(({rings}) => ringsContain(rings, at(HAIR_M, sideM))) &&
           near.every(
-            ({rings}) =>
-              withoutSlivers(intersection([other], rings)).length === 0,
+            ({rings}) => regionArea(intersection([other], rings)) < SPECK_M2,
           )
         );
       });

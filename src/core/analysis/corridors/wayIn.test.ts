@@ -58,6 +58,11 @@ test.each([
     },
     'crowd',
   ],
+  [
+    'stops 0.6 m short of the edge, at a steep slant',
+    {zones, corridors: lanes('0.6,30 15,45')},
+    'narrow',
+  ],
   ['starts at its gate', {...fenced, corridors: lanes('0,30 15,30')}, null],
   [
     'starts at the fence’s inner face',
