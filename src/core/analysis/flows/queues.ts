@@ -39,20 +39,44 @@ export function queuesOf(
     traffic,
     fullness.map(own => own >= FULL),
   );
-  const full = [...through].sort(([a], [b]) => rankOf(b) - rankOf(a));
+  const timeOf = (each: Traffic): number => times[groupOf(each)]!;
+  const full = [...through]
+    .sort(([a], [b]) => rankOf(b) - rankOf(a))
+    .map(([opening, passing]) => {
+      // It stays full until more than a few of its people are out.
+      let few = (1 - FULL) * peopleOf(passing);
+      const last = passing
+        .slice()
+        .sort((a, b) => timeOf(a) - timeOf(b))
+        .find(({people}) => (few -= people) <= 0)!;
+      return {opening, passing, untilMin: timeOf(last)};
+    });
+
+  // A small group that mostly stands in longer queues waits as long as the shortest of them.
+  const outlasted = new Map<Traffic, number>();
+  for (const {passing, untilMin} of full) {
+    for (const each of passing)
+      if (untilMin > timeOf(each) * SAME_TIME) outlasted.set(each, untilMin);
+  }
+  const waits = times.slice();
+  for (const [group, own] of groupBy([...outlasted.keys()], groupOf)) {
+    if (peopleOf(own) > sizes[group]! / 2)
+      waits[group] = Math.min(...own.map(each => outlasted.get(each)!));
+  }
 
   const counted = new Set<Traffic>();
   const together = createComponents(groups.count);
   const queues: Queue[] = [];
-  for (const [opening, passing] of full) {
+  for (const {opening, passing, untilMin} of full) {
     const all = peopleOf(passing);
     const users = [...groupBy(passing, groupOf)].filter(
       ([group, own]) => peopleOf(own) >= STRAY * Math.min(all, sizes[group]!),
     );
-    // Those with a longer time were held up elsewhere.
-    const soonest = Math.min(...users.map(([group]) => times[group]!));
+    // Those with a longer time were held up elsewhere, and those with a shorter have another way.
     const held = users.filter(
-      ([group]) => times[group]! <= soonest * SAME_TIME,
+      ([group]) =>
+        waits[group]! <= untilMin * SAME_TIME &&
+        untilMin <= waits[group]! * SAME_TIME,
     );
     const waiting = distinct(held.flatMap(([, own]) => own));
     const fresh = waiting.filter(each => !counted.has(each));

@@ -78,6 +78,14 @@ test('a queue at every exit holds everybody', () => {
   expect(bottlenecks[0].people).toBe(site.population);
 });
 
+test.each([213, 273])(
+  'on grid %d, a few who are out sooner do not hide the queue that sets the time',
+  seed => {
+    const {site, bottlenecks} = figuresOf(randomPlots(diceOf(seed)));
+    expect(bottlenecks[0].clearMin).toBe(site.tClearMin);
+  },
+);
+
 test('permitted figures pass where routes cross one line twice', () => {
   const plan = planOfSeed(172, {peoplePerExitM: 200});
   const {zones, site} = analyse(plan);
