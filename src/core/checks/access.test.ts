@@ -46,6 +46,26 @@ test.each([
   expect(plan.text(kind)).toMatch(text);
 });
 
+test('a gate that is closed across a lane is named, and opening it is the fix', () => {
+  const open = workedPlan('access/lane-through-a-vehicle-gate');
+  const gate = open.exits.find(({use}) => use === 'vehicles');
+  const {findings, text, labels} = checked({
+    ...open,
+    exits: open.exits.map(exit =>
+      exit === gate ? {...exit, name: 'Ambulance gate'} : exit,
+    ),
+    scenarios: open.scenarios.map(one => ({
+      ...one,
+      disabledExitIds: [gate.id],
+    })),
+  });
+  expect(findings).toEqual(['corridor-crossed']);
+  expect(text('corridor-crossed')).toBe(
+    'Ambulance gate is closed across Corridor 1.',
+  );
+  expect(labels('corridor-crossed')).toEqual(['Open Ambulance gate']);
+});
+
 test('the limits are the standard’s', () => {
   const lax = name =>
     checked(

@@ -241,3 +241,10 @@ test('the worked plans’ findings are whole sentences in feet, and agree with t
     );
   }
 });
+
+test('a walk that is late for the start delay says so', () => {
+  const plan = under(field(10), {targetClearMin: 6, startDelayMin: 7});
+  expect(checked(plan).text('long-walk')).toMatch(
+    /, and the start delay takes 7.min\.$/,
+  );
+});

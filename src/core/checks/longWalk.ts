@@ -13,7 +13,7 @@ const m = defineMessages({
   text: {
     id: 'finding.longWalk',
     defaultMessage:
-      '{name} needs {time} to clear: its farthest point is {distance} from an exit.',
+      '{name} needs {time} to clear: its farthest point is {distance} from an exit{hasDelay, select, true {, and the start delay takes {delay}} other {}}.',
   },
   advice: {
     id: 'advice.longWalk',
@@ -53,6 +53,8 @@ export const longWalk: Check<CheckedZone> = {
       name: zoneName(wording, id),
       time: format.minutes(tTogetherMin, plan.standard.targetClearMin),
       distance: format.distance(farthestM),
+      hasDelay: String(plan.standard.startDelayMin > 0),
+      delay: format.target(plan.standard.startDelayMin),
     });
   },
   advice: m.advice,

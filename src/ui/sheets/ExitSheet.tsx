@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {defineMessages} from 'react-intl';
 
+import {THICKEST_M} from '../../core/analysis/ground/gates';
 import {isVehicleGate, type Exit} from '../../core/objects/exit';
 import {scenarioOf} from '../../core/plan/edits';
 import {exitStateWords, terms} from '../../core/text/words';
@@ -29,7 +30,7 @@ const m = defineMessages({
   fencedIn: {
     id: 'exit.fencedIn',
     defaultMessage:
-      'This exit is shut in by a fence or a structure, so it does not count. Move it to a clear place on the site’s edge.',
+      'This exit is shut in by a fence or a structure, so it does not count. Move it to a clear place on the site’s edge. A wall over {thickest} thick needs a gap cut in it first.',
   },
   forVehicles: {
     id: 'exit.forVehicles',
@@ -43,7 +44,8 @@ const m = defineMessages({
 });
 
 export function ExitSheet({record, frame}: SheetProps<Exit>): ReactElement {
-  const {formatMessage} = useFormatter().intl;
+  const format = useFormatter();
+  const {formatMessage} = format.intl;
   const bind = useRecordEdit('exits', record);
   const nameOf = useScenarioName();
   const scenario = useProject(({plan}) => scenarioOf(plan));
@@ -71,7 +73,12 @@ export function ExitSheet({record, frame}: SheetProps<Exit>): ReactElement {
         />
       )}
       {figures?.state === 'fenced-in' && (
-        <Notice tone="danger" message={formatMessage(m.fencedIn)} />
+        <Notice
+          tone="danger"
+          message={formatMessage(m.fencedIn, {
+            thickest: format.limit('length', THICKEST_M),
+          })}
+        />
       )}
       {scenario.disabledExitIds.includes(record.id) && (
         <Notice

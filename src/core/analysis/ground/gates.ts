@@ -19,7 +19,7 @@ import type {Strip} from './shapes';
 /** An exit this near a barrier's strip is a gate in it. */
 export const GATE_M = 0.5;
 /** Anything thicker is a building, and an exit beside it is no tunnel. */
-const THICKEST_M = 2;
+export const THICKEST_M = 2;
 /** Barriers this close lie on one line, or meet end to end. */
 const SAME_LINE_M = 0.1;
 /** No less of a barrier is left standing between two gates. */

@@ -61,11 +61,16 @@ function* linkOpenExits(
   return null;
 }
 
-function open({plan, figures}: Trial, exit: Exit, zoneIds: string[]): Fix {
+export function openExit(
+  {plan, figures}: Trial,
+  exit: Exit,
+  zoneIds: string[],
+): Fix {
   const scenario = scenarioOf(plan, figures.scenarioId);
   const isInScenario = scenario.disabledExitIds.includes(exit.id);
   // An exit that already serves some of them is opened as it is.
-  const isLinked = unlinked(exit, zoneIds).length < zoneIds.length;
+  const isLinked =
+    zoneIds.length === 0 || unlinked(exit, zoneIds).length < zoneIds.length;
   return {
     kind: 'open',
     at: exit.point.coordinates,
@@ -104,6 +109,6 @@ export function otherExits(trial: Trial, zoneIds: string[]): Attempt[] {
       inState('open').filter(exit => unlinked(exit, zoneIds).length > 0),
       zoneIds,
     ),
-    ...inState('closed').map(exit => open(trial, exit, zoneIds)),
+    ...inState('closed').map(exit => openExit(trial, exit, zoneIds)),
   ];
 }
